@@ -1,0 +1,64 @@
+import { getDistance } from '@/core/geometry/point';
+import type { Point } from '@/types/geometry';
+
+/** Bounds the 2-opt search, which keeps a 969-control course interactive without a JIT. */
+const MAX_COMPARISON_COUNT = 20_000;
+const MIN_IMPROVEMENT = 1e-9;
+
+/** A short path through all `points`: nearest neighbour, improved by 2-opt. Not always optimal. */
+export function findShortTour(
+  start: Point | null,
+  points: readonly Point[],
+  finish: Point | null,
+): Point[] {
+  const remaining = new Set(points);
+  const tour = start ? [start] : [];
+  while (remaining.size > 0) {
+    const next = findNearestPoint(tour.at(-1) ?? { x: 0, y: 0 }, remaining);
+    remaining.delete(next);
+    tour.push(next);
+  }
+  const lastMovableIndex = tour.length - 1;
+  if (finish) tour.push(finish);
+
+  const passCount = Math.floor(MAX_COMPARISON_COUNT / (tour.length ** 2 / 2 + 1));
+  for (let pass = 0; pass < passCount; pass++) {
+    if (!reverseWastefulSections(tour, lastMovableIndex)) break;
+  }
+  return tour;
+}
+
+function findNearestPoint(origin: Point, candidates: Set<Point>): Point {
+  let nearestPoint = origin;
+  let nearestDistance = Infinity;
+  for (const candidate of candidates) {
+    const distance = getDistance(origin, candidate);
+    if (distance <= nearestDistance) {
+      nearestPoint = candidate;
+      nearestDistance = distance;
+    }
+  }
+  return nearestPoint;
+}
+
+/** One in-place 2-opt pass. Returns whether `tour` became shorter. */
+function reverseWastefulSections(tour: Point[], lastMovableIndex: number): boolean {
+  const getEdgeLength = (fromIndex: number, toIndex: number) => {
+    const from = tour[fromIndex];
+    const to = tour[toIndex];
+    return from && to ? getDistance(from, to) : 0;
+  };
+  let isImproved = false;
+  for (let first = 1; first < lastMovableIndex; first++) {
+    for (let last = first + 1; last <= lastMovableIndex; last++) {
+      const currentLength = getEdgeLength(first - 1, first) + getEdgeLength(last, last + 1);
+      const reversedLength = getEdgeLength(first - 1, last) + getEdgeLength(first, last + 1);
+      if (currentLength - reversedLength > MIN_IMPROVEMENT) {
+        const section = tour.slice(first, last + 1).reverse();
+        tour.splice(first, section.length, ...section);
+        isImproved = true;
+      }
+    }
+  }
+  return isImproved;
+}

@@ -1,0 +1,24 @@
+import type { Size } from '@/types/geometry';
+import type { Paper } from '@/types/layout';
+
+export const MM_PER_POINT = 25.4 / 72;
+
+/** Printers cannot reach this border. */
+export const UNPRINTABLE_MARGIN_MM = 5;
+
+/** Whole points, because Android's print adapter drops fractions. */
+export const PAPER_SIZES_PT: Record<Paper, Size> = {
+  A5P: { width: 420, height: 595 },
+  A5L: { width: 595, height: 420 },
+  A4P: { width: 595, height: 842 },
+  A4L: { width: 842, height: 595 },
+  A3P: { width: 842, height: 1191 },
+  A3L: { width: 1191, height: 842 },
+  LetterP: { width: 612, height: 792 },
+  LetterL: { width: 792, height: 612 },
+};
+
+export function getPaperSizeMm(paper: Paper): Size {
+  const { width, height } = PAPER_SIZES_PT[paper];
+  return { width: width * MM_PER_POINT, height: height * MM_PER_POINT };
+}

@@ -1,0 +1,3 @@
+export const PAPER_WHITE = '#FFFFFF';
+export const INK_BLACK = '#000000';
+export const INK_GREY = '#555555';

@@ -1,0 +1,27 @@
+import type { Catalogue } from '../en';
+
+export const common: Catalogue['common'] = {
+  save: 'Enregistrer',
+  cancel: 'Annuler',
+  done: 'Terminé',
+  close: 'Fermer',
+  back: 'Retour',
+  next: 'Suivant',
+  delete: 'Supprimer',
+  rename: 'Renommer',
+  duplicate: 'Dupliquer',
+  undo: 'Annuler l’action',
+  redo: 'Rétablir',
+  retry: 'Réessayer',
+  help: 'Aide',
+  start: 'Départ',
+  finish: 'Arrivée',
+  crossingPoint: 'Point de passage',
+  masterMap: 'Carte mère',
+  controlCount: { one: '%{count} balise', other: '%{count} balises' },
+  courseCount: { one: '%{count} parcours', other: '%{count} parcours' },
+  metres: '%{value} m',
+  kilometres: '%{value} km',
+  minutes: '%{value} min',
+  unexpectedError: 'Un problème est survenu. Veuillez réessayer.',
+};

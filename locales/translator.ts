@@ -1,0 +1,82 @@
+import { I18n } from 'i18n-js';
+
+import { en, type Catalogue } from './en';
+import { fr } from './fr';
+
+export type Language = 'en' | 'fr';
+
+interface PluralMessage {
+  one: string;
+  other: string;
+}
+
+export interface HelpContent {
+  title: string;
+  tips: { heading: string; body: string }[];
+}
+
+/** Dotted paths to the values of type `Leaf` in `Tree`. */
+type PathsTo<Tree, Leaf> = {
+  [Key in keyof Tree & string]: Tree[Key] extends Leaf
+    ? Key
+    : Tree[Key] extends string | PluralMessage | HelpContent
+      ? never
+      : `${Key}.${PathsTo<Tree[Key], Leaf>}`;
+}[keyof Tree & string];
+
+export type MessageKey = PathsTo<Catalogue, string | PluralMessage>;
+export type HelpKey = PathsTo<Catalogue, HelpContent>;
+
+/** `count` also selects the plural form. */
+export type MessageParams = Record<string, string | number>;
+
+export interface Translator {
+  language: Language;
+  t: (key: MessageKey, params?: MessageParams) => string;
+  getHelp: (key: HelpKey) => HelpContent;
+  /** No digit grouping. Trailing zeros are dropped down to `minDecimals`. */
+  formatNumber: (value: number, maxDecimals?: number, minDecimals?: number) => string;
+  /** Whole metres below 1 km, otherwise kilometres with one or two decimals. */
+  formatDistance: (metres: number) => string;
+  formatDate: (date: Date) => string;
+}
+
+const LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
+
+export function createTranslator(language: Language): Translator {
+  const i18n = new I18n({ en, fr }, { locale: language });
+  // French uses the singular for zero.
+  i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
+  const t: Translator['t'] = (key, params) => i18n.t(key, params);
+
+  // Constructing an Intl formatter is slow on Hermes, so each one is created once.
+  const dateFormat = new Intl.DateTimeFormat(LOCALE_TAGS[language], {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  const numberFormats: Record<string, Intl.NumberFormat> = {};
+  const formatNumber = (value: number, maxDecimals = 0, minDecimals = 0) => {
+    const format = (numberFormats[`${minDecimals}-${maxDecimals}`] ??= new Intl.NumberFormat(
+      LOCALE_TAGS[language],
+      {
+        minimumFractionDigits: minDecimals,
+        maximumFractionDigits: maxDecimals,
+        useGrouping: false,
+      },
+    ));
+    return format.format(value);
+  };
+
+  return {
+    language,
+    t,
+    getHelp: (key) => i18n.get(key),
+    formatNumber,
+    formatDistance: (metres) =>
+      Math.round(metres) < 1000
+        ? t('common.metres', { value: formatNumber(metres) })
+        : t('common.kilometres', { value: formatNumber(metres / 1000, 2, 1) }),
+    formatDate: (date) => dateFormat.format(date),
+  };
+}

@@ -1,0 +1,58 @@
+import { createStore } from 'zustand/vanilla';
+
+import {
+  createHistory,
+  recordEdit,
+  redoEdit,
+  undoEdit,
+  type EditHistory,
+} from '@/core/edits/history';
+import type { PlatformServices } from '@/services/ports';
+import type { DocumentEdit, MapDocument } from '@/types/document';
+
+export interface DocumentState {
+  /** Null until a map is opened. `history.present` is the open document. */
+  history: EditHistory | null;
+  /** Replaces the open document and clears the undo history. */
+  loadDocument: (document: MapDocument | null) => void;
+  /**
+   * Returns whether the document changed. Consecutive edits with the same `mergeKey`, such as the
+   * nudges of one control, form one undo step.
+   */
+  applyEdit: (edit: DocumentEdit, mergeKey?: string) => boolean;
+  /** Stores page hashes by course id, without an undo step or a new edit date. */
+  recordExport: (pageHashes: Record<string, string>) => void;
+  undo: () => void;
+  redo: () => void;
+}
+
+export function createDocumentStore(services: Pick<PlatformServices, 'getCurrentDate'>) {
+  return createStore<DocumentState>((set, get) => {
+    const updateHistory = (transform: (history: EditHistory) => EditHistory) => {
+      const { history } = get();
+      const next = history && transform(history);
+      if (!next || next === history) return false;
+      const updatedAt = services.getCurrentDate().toISOString();
+      set({ history: { ...next, present: { ...next.present, updatedAt } } });
+      return true;
+    };
+
+    return {
+      history: null,
+      loadDocument: (document) => set({ history: document && createHistory(document) }),
+      applyEdit: (edit, mergeKey) =>
+        updateHistory((history) => {
+          const edited = edit(history.present);
+          return edited === history.present ? history : recordEdit(history, edited, mergeKey);
+        }),
+      recordExport: (pageHashes) => {
+        const { history } = get();
+        if (!history) return;
+        const exportedPageHashes = { ...history.present.exportedPageHashes, ...pageHashes };
+        set({ history: { ...history, present: { ...history.present, exportedPageHashes } } });
+      },
+      undo: () => updateHistory(undoEdit),
+      redo: () => updateHistory(redoEdit),
+    };
+  });
+}
