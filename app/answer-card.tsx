@@ -1,0 +1,3 @@
+export function AnswerCardScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CourseCheckScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LayoutScreen() {
+  return null;
+}

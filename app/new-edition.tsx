@@ -1,0 +1,3 @@
+export function NewEditionScreen() {
+  return null;
+}

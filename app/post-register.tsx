@@ -1,0 +1,3 @@
+export function PostRegisterScreen() {
+  return null;
+}

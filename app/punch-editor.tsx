@@ -1,0 +1,3 @@
+export function PunchEditorScreen() {
+  return null;
+}
