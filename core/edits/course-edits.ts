@@ -3,7 +3,7 @@ import { createUniqueName } from '@/core/document/names';
 import { findCourse } from '@/core/document/queries';
 import type { ControlKind } from '@/types/control';
 import type { Course, CourseMode, CourseSet, CourseType } from '@/types/course';
-import type { MapDocument } from '@/types/document';
+import type { IdGenerator, MapDocument } from '@/types/document';
 
 import { applyChanges, updateEntity } from './entity-list';
 
@@ -61,13 +61,24 @@ export function setCourseType(
   return updateCourse(document, courseId, { type, mode: PRESET_MODES[type] });
 }
 
+/** Copies the course with its own overlays. `changes` holds at least the copy's id and name. */
 export function duplicateCourse(
   document: MapDocument,
   courseId: string,
-  copy: Pick<Course, 'id' | 'name'>,
+  changes: NewCourseFields,
+  generateId: IdGenerator,
 ): MapDocument {
   const course = findCourse(document, courseId);
-  return course ? addCourse(document, { ...course, ...copy, setId: null }) : document;
+  if (!course) return document;
+  const overlayCopies = document.overlays
+    .filter((overlay) => overlay.courseId === courseId)
+    .map((overlay) => ({ ...overlay, id: generateId(), courseId: changes.id }));
+  const overlays = [...document.overlays, ...overlayCopies];
+  return addCourse({ ...document, overlays }, { ...course, setId: null, ...changes });
+}
+
+export function renameCourseSet(document: MapDocument, setId: string, name: string): MapDocument {
+  return applyChanges(document, { courseSets: updateEntity(document.courseSets, setId, { name }) });
 }
 
 export function reverseCourse(document: MapDocument, courseId: string): MapDocument {

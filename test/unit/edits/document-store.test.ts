@@ -1,0 +1,51 @@
+import { createDocumentStore } from '@/store/document-store';
+import { buildDocument } from '@/test/fixtures/documents';
+
+const NOW = '2027-02-03T10:00:00.000Z';
+
+function openStore() {
+  const store = createDocumentStore({ getCurrentDate: () => new Date(NOW) });
+  store.getState().loadDocument(buildDocument());
+  return {
+    ...store.getState(),
+    renameMap: (name, mergeKey) =>
+      store.getState().applyEdit((map) => ({ ...map, name }), mergeKey),
+    getHistory: () => store.getState().history,
+  };
+}
+
+test('an edit sets updatedAt', () => {
+  const { renameMap, getHistory } = openStore();
+  renameMap('Forest');
+  expect(getHistory().present.updatedAt).toBe(NOW);
+});
+
+test('redo restores an undone edit', () => {
+  const { renameMap, undo, redo, getHistory } = openStore();
+  renameMap('Forest');
+  undo();
+  redo();
+  expect(getHistory().present.name).toBe('Forest');
+});
+
+test('edits with one merge key are one undo step', () => {
+  const { renameMap, undo, getHistory } = openStore();
+  renameMap('F', 'name');
+  renameMap('Forest', 'name');
+  undo();
+  expect(getHistory().present.name).toBe('Park');
+});
+
+test('an edit that changes nothing adds no undo step', () => {
+  const { applyEdit, getHistory } = openStore();
+  applyEdit((document) => document);
+  expect(getHistory().past).toEqual([]);
+});
+
+test('undo keeps the export record', () => {
+  const { renameMap, recordExport, undo, getHistory } = openStore();
+  renameMap('Forest');
+  recordExport({ Blue: 'hash' });
+  undo();
+  expect(getHistory().present.exportedPageHashes).toEqual({ Blue: 'hash' });
+});
