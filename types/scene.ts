@@ -33,7 +33,7 @@ export interface TextShape extends ShapeBase, Point {
   fill: string;
   bold?: boolean;
   anchor?: 'start' | 'middle' | 'end';
-  /** Width of a white outline drawn behind the glyphs. */
+  /** Visible width of a white outline around the glyphs, which is half of its stroke width. */
   haloWidth?: number;
 }
 
@@ -56,6 +56,8 @@ export interface ImageLayer {
   /** Image pixels to paper millimetres: translation, rotation, mirroring and uniform scale only. */
   transform: Matrix;
   clip?: Rect;
+  /** From 0 to 1; omitted means opaque. */
+  opacity?: number;
 }
 
 export interface ShapeLayer {
