@@ -1,1 +1,1 @@
-export const control = {};
+export const control = { noCode: 'No code' };

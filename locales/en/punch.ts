@@ -1,1 +1,20 @@
-export const punch = {};
+export const punch = {
+  numberedName: 'Punch %{number}',
+  presets: {
+    cross: 'Cross',
+    plus: 'Plus',
+    letterT: 'Letter T',
+    letterL: 'Letter L',
+    letterU: 'Letter U',
+    letterH: 'Letter H',
+    letterY: 'Letter Y',
+    letterZ: 'Letter Z',
+    ring: 'Ring',
+    diamond: 'Diamond',
+    corners: 'Corners',
+    wedge: 'Wedge',
+    heart: 'Heart',
+    line: 'Line',
+    block: 'Block',
+  },
+};

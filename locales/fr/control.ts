@@ -1,3 +1,3 @@
 import type { Catalogue } from '../en';
 
-export const control: Catalogue['control'] = {};
+export const control: Catalogue['control'] = { noCode: 'Sans code' };
