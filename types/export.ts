@@ -1,0 +1,36 @@
+export interface CardSettings {
+  style: 'table' | 'grid';
+  /** An answer key shows punch patterns, answers and hidden codes; a blank card shows none. */
+  isKey: boolean;
+}
+
+export interface ExportSettings {
+  content: 'map' | 'card' | 'both';
+  card: CardSettings;
+  copierMode: boolean;
+  includeSolution: boolean;
+  includeDescriptionSheets: boolean;
+}
+
+export type ExportFormat = 'pdf' | 'png';
+
+export type ExportDestination = 'share' | 'print' | 'mail' | 'photos';
+
+export type PaperFormat = 'A5' | 'A4' | 'A3' | 'Letter';
+
+export type MapsPerSheet = 1 | 2 | 4;
+
+export interface PackSettings {
+  courseIds: readonly string[];
+  copyCount: number;
+  paperFormat: PaperFormat;
+  mapsPerSheet: MapsPerSheet;
+  /** `onMap` puts the punch boxes in the map's margin; a card style prints separate cards. */
+  cards: 'onMap' | CardSettings['style'] | 'none';
+  copierMode: boolean;
+  includeAnswerKey: boolean;
+  includeFlagList: boolean;
+  includeTeamGrid: boolean;
+  teamCount: number;
+  includeMarkers: boolean;
+}
