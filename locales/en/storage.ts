@@ -1,1 +1,30 @@
-export const storage = {};
+export const storage = {
+  errors: {
+    emptyFile: 'This file is empty.',
+    notMapFile: 'This file is not a Pinpunch map.',
+    truncated: 'This map file is cut short or damaged, so it cannot be read.',
+    missingField: 'This map file is damaged: “%{field}” is missing.',
+    invalidField: 'This map file is damaged: “%{field}” cannot be %{value}.',
+    duplicateId: 'This map file is damaged: two items have the same id, “%{id}”.',
+    newerVersion:
+      'This map was saved by a newer version of Pinpunch (file version %{version}). Update the app to open it.',
+    mapFileTooLarge:
+      'This map file is too large. The limit is %{limit} MB, not counting the image.',
+    nestedTooDeeply: 'This map file is nested too deeply. The limit is %{limit} levels.',
+    mapFileMissing: 'The file of this map is missing.',
+    deviceFull: 'This device is full. Free some space, then try again.',
+    storageFailed: 'The device’s storage did not respond. Please try again.',
+  },
+  saveFailure: {
+    title: 'Your changes are not saved',
+    reassurance: 'Keep Pinpunch open. The last saved copy is safe.',
+    resolved: 'Your changes are saved.',
+  },
+  recovered: {
+    title: 'Opened the last good copy',
+    message:
+      'The file of “%{name}” was damaged, so Pinpunch went back to the copy saved just before it. Check your latest changes.',
+  },
+  danglingReferences:
+    'The file referred to controls, punches or courses that it does not contain. They were left out, so check the courses.',
+};

@@ -1,0 +1,138 @@
+import * as v from 'valibot';
+
+import { UserFacingError } from '@/core/errors';
+import type { MapDocument } from '@/types/document';
+
+import { CURRENT_SCHEMA_VERSION } from './defaults';
+import { isJsonObject, migrateMapFile } from './migrations';
+import { removeDanglingReferences } from './references';
+import { mapDocumentSchema } from './schema';
+
+/** A map of 300 controls and 80 courses takes 0.3 MB. */
+const MAX_MAP_FILE_MEGABYTES = 20;
+const MAX_NESTING_DEPTH = 64;
+const MAX_QUOTED_VALUE_LENGTH = 40;
+
+/** Documents are immutable, so a save validates only the entities that an edit created. */
+const validatedEntities = new WeakSet<object>();
+
+export interface MapFileContent {
+  document: MapDocument;
+  /** The file referred to controls, punches or courses that it does not contain. */
+  hadDanglingReferences: boolean;
+}
+
+/** Reads any supported schema version. Throws a `UserFacingError` that names the cause. */
+export function readMapFile(text: string): MapFileContent {
+  assertMapFileSize(text.length);
+  const file = parseJson(text);
+  if (!isJsonObject(file) || !('schemaVersion' in file || 'imageUri' in file)) {
+    throw new UserFacingError('storage.errors.notMapFile');
+  }
+  const schemaVersion = parseSchemaVersion(file.schemaVersion);
+  if (exceedsDepth(file, MAX_NESTING_DEPTH)) {
+    throw new UserFacingError('storage.errors.nestedTooDeeply', { limit: MAX_NESTING_DEPTH });
+  }
+  const migrated: unknown = migrateMapFile(file, schemaVersion);
+  assertMatchesSchema(migrated);
+  assertUniqueIds(migrated);
+  const document = removeDanglingReferences(migrated);
+  return { document, hadDanglingReferences: document !== migrated };
+}
+
+export function parseMapFile(text: string): MapDocument {
+  return readMapFile(text).document;
+}
+
+/** Throws for a document that `parseMapFile` would refuse, so it never replaces a readable file. */
+export function serialiseMapFile(document: MapDocument): string {
+  const isUnvalidated = (entity: object) => !validatedEntities.has(entity);
+  assertMatchesSchema({
+    ...document,
+    controls: document.controls.filter(isUnvalidated),
+    punches: document.punches.filter(isUnvalidated),
+    courses: document.courses.filter(isUnvalidated),
+    overlays: document.overlays.filter(isUnvalidated),
+  });
+  assertUniqueIds(document);
+  const text = JSON.stringify(document);
+  assertMapFileSize(text.length);
+  return text;
+}
+
+/** Lets a caller refuse a file before reading it. */
+export function assertMapFileSize(byteCount: number): void {
+  if (byteCount > MAX_MAP_FILE_MEGABYTES * 1e6) {
+    throw new UserFacingError('storage.errors.mapFileTooLarge', { limit: MAX_MAP_FILE_MEGABYTES });
+  }
+}
+
+export function isNewerVersionError(error: unknown): boolean {
+  return error instanceof UserFacingError && error.messageKey === 'storage.errors.newerVersion';
+}
+
+function parseJson(text: string): unknown {
+  // `trim` also removes a byte-order mark.
+  const json = text.trim();
+  if (json === '') throw new UserFacingError('storage.errors.emptyFile');
+  if (!json.startsWith('{')) throw new UserFacingError('storage.errors.notMapFile');
+  try {
+    return JSON.parse(json);
+  } catch (cause) {
+    throw new UserFacingError('storage.errors.truncated', {}, { cause });
+  }
+}
+
+function parseSchemaVersion(version: unknown): number {
+  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
+    throw createFieldError('schemaVersion', version);
+  }
+  if (version > CURRENT_SCHEMA_VERSION) {
+    throw new UserFacingError('storage.errors.newerVersion', { version });
+  }
+  return version;
+}
+
+function exceedsDepth(container: object, maxDepth: number): boolean {
+  if (maxDepth === 0) return true;
+  const children: unknown[] = Array.isArray(container) ? container : Object.values(container);
+  return children.some(
+    (child) => typeof child === 'object' && child !== null && exceedsDepth(child, maxDepth - 1),
+  );
+}
+
+/** Callers keep `value` instead of valibot's copy, which reorders keys and omits some unknown ones. */
+function assertMatchesSchema(value: unknown): asserts value is MapDocument {
+  const [issue] = v.safeParse(mapDocumentSchema, value, { abortEarly: true }).issues ?? [];
+  if (issue) throw createFieldError(v.getDotPath(issue) ?? '', issue.input);
+  for (const entities of getEntityLists(value as MapDocument)) {
+    for (const entity of entities) validatedEntities.add(entity);
+  }
+}
+
+function assertUniqueIds(document: MapDocument): void {
+  for (const entities of getEntityLists(document)) {
+    const seenIds = new Set<string>();
+    for (const { id } of entities) {
+      if (seenIds.has(id)) throw new UserFacingError('storage.errors.duplicateId', { id });
+      seenIds.add(id);
+    }
+  }
+}
+
+function getEntityLists(document: MapDocument): { id: string }[][] {
+  const { controls, punches, courses, courseSets, overlays } = document;
+  return [controls, punches, courses, courseSets, overlays];
+}
+
+function createFieldError(path: string, input: unknown): UserFacingError {
+  const field = truncateText(path, 2 * MAX_QUOTED_VALUE_LENGTH);
+  if (input === undefined) return new UserFacingError('storage.errors.missingField', { field });
+  const text = typeof input === 'number' ? String(input) : JSON.stringify(input);
+  const value = truncateText(text, MAX_QUOTED_VALUE_LENGTH);
+  return new UserFacingError('storage.errors.invalidField', { field, value });
+}
+
+function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}
