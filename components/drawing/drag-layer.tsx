@@ -1,0 +1,159 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+
+import { toViewPoint } from '@/core/canvas/viewport';
+import { formatPolygonPath } from '@/core/scene/path-data';
+import type { DecodedImage } from '@/hooks/use-decoded-image';
+import type { DragPreview, ViewFrame } from '@/types/canvas';
+import type { Point } from '@/types/geometry';
+
+import { CasedPath } from './cased-path';
+import { Magnifier } from './magnifier';
+import { ViewportSvg } from './scene-painter';
+import {
+  layerStyles,
+  MARK_CASING_COLOUR,
+  MARK_CASING_WIDTH,
+  MARK_COLOUR,
+  MARK_WIDTH,
+} from './view-styles';
+
+interface DragLayerProps {
+  preview: DragPreview;
+  frame: ViewFrame;
+  /** Content coordinates. */
+  offset: SharedValue<Point>;
+  trail: SharedValue<Point[]>;
+  magnifierImage: DecodedImage | null;
+}
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+const LINE_LAYOUT_LENGTH = 100;
+
+/** Moves plain views where it can, because any change to an Svg repaints its whole bitmap. */
+export function DragLayer({ preview, frame, offset, trail, magnifierImage }: DragLayerProps) {
+  const { viewport } = frame;
+  const { outline, anchors, box } = preview;
+  const { x, y } = preview.point;
+  const point = useDerivedValue(() => ({ x: x + offset.get().x, y: y + offset.get().y }));
+  const viewPoint = useDerivedValue(() => toViewPoint(viewport, point.get()));
+  const outlineStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get().x * viewport.scale },
+      { translateY: offset.get().y * viewport.scale },
+    ],
+  }));
+
+  return (
+    <View style={layerStyles.passive}>
+      {anchors?.map((anchor, index) => (
+        <ElasticLine key={index} from={toViewPoint(viewport, anchor)} to={viewPoint} />
+      ))}
+      {box && (
+        <ElasticBox
+          from={toViewPoint(viewport, box.corner)}
+          to={viewPoint}
+          isEllipse={box.shape === 'ellipse'}
+        />
+      )}
+      {outline && (
+        <Animated.View style={[layerStyles.passive, outlineStyle]}>
+          <ViewportSvg frame={frame}>
+            <CasedPath data={formatPolygonPath(outline)} scale={viewport.scale} />
+          </ViewportSvg>
+        </Animated.View>
+      )}
+      {preview.hasTrail && <Trail frame={frame} trail={trail} />}
+      {preview.isMagnified && magnifierImage && (
+        <Magnifier image={magnifierImage} frame={frame} point={point} />
+      )}
+    </View>
+  );
+}
+
+/** View points. */
+interface ElasticProps {
+  from: Point;
+  to: DerivedValue<Point>;
+}
+
+function ElasticLine({ from, to }: ElasticProps) {
+  const animatedStyle = useAnimatedStyle(() => {
+    const dx = to.get().x - from.x;
+    const dy = to.get().y - from.y;
+    return {
+      transform: [
+        { translateX: from.x + (dx - LINE_LAYOUT_LENGTH) / 2 },
+        { translateY: from.y + (dy - MARK_CASING_WIDTH) / 2 },
+        { rotate: `${Math.atan2(dy, dx).toFixed(5)}rad` },
+        { scaleX: Math.max(Math.hypot(dx, dy), 1) / LINE_LAYOUT_LENGTH },
+      ],
+    };
+  });
+  return <Animated.View style={[styles.line, animatedStyle]} />;
+}
+
+function ElasticBox({ from, to, isEllipse }: ElasticProps & { isEllipse: boolean }) {
+  const animatedStyle = useAnimatedStyle(() => ({
+    left: Math.min(from.x, to.get().x),
+    top: Math.min(from.y, to.get().y),
+    width: Math.abs(to.get().x - from.x),
+    height: Math.abs(to.get().y - from.y),
+  }));
+  return (
+    <Animated.View style={[styles.boxCasing, isEllipse && styles.ellipse, animatedStyle]}>
+      <View style={[styles.box, isEllipse && styles.ellipse]} />
+    </Animated.View>
+  );
+}
+
+function Trail({ frame, trail }: Pick<DragLayerProps, 'frame' | 'trail'>) {
+  const animatedProps = useAnimatedProps(() => ({
+    d: trail
+      .get()
+      .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(2)} ${y.toFixed(2)}`)
+      .join(''),
+  }));
+  return (
+    <ViewportSvg frame={frame}>
+      <AnimatedPath
+        animatedProps={animatedProps}
+        fill="none"
+        stroke={MARK_COLOUR}
+        strokeWidth={(MARK_WIDTH + 1) / frame.viewport.scale}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </ViewportSvg>
+  );
+}
+
+const CASING_EDGE_WIDTH = (MARK_CASING_WIDTH - MARK_WIDTH) / 2;
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: LINE_LAYOUT_LENGTH,
+    height: MARK_CASING_WIDTH,
+    backgroundColor: MARK_COLOUR,
+    borderColor: MARK_CASING_COLOUR,
+    borderTopWidth: CASING_EDGE_WIDTH,
+    borderBottomWidth: CASING_EDGE_WIDTH,
+  },
+  boxCasing: {
+    position: 'absolute',
+    borderColor: MARK_CASING_COLOUR,
+    borderWidth: CASING_EDGE_WIDTH,
+  },
+  box: { flex: 1, borderColor: MARK_COLOUR, borderWidth: MARK_WIDTH },
+  ellipse: { borderRadius: '50%' },
+});

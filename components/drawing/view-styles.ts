@@ -1,0 +1,33 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+
+import type { Matrix, Rect } from '@/types/geometry';
+
+/** Orange vanishes on a map, so marks on the canvas are dark with a white casing in both themes. */
+export const MARK_COLOUR = '#1B1B1B';
+export const MARK_CASING_COLOUR = '#FFFFFF';
+export const MARK_WIDTH = 2;
+export const MARK_CASING_WIDTH = 5;
+
+export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {
+  return { position: 'absolute', left: x, top: y, width, height };
+}
+
+/** `matrix` must have no skew. Use with `layerStyles.origin`. */
+export function getTransformStyle([a, b, c, d, e, f]: Matrix): ViewStyle {
+  const scaleX = Math.hypot(a, b);
+  return {
+    transform: [
+      { translateX: e },
+      { translateY: f },
+      { rotate: `${Math.atan2(b, a).toFixed(8)}rad` },
+      { scaleX },
+      { scaleY: (a * d - b * c) / scaleX },
+    ],
+  };
+}
+
+export const layerStyles = StyleSheet.create({
+  origin: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
+  clipped: { overflow: 'hidden' },
+  passive: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
