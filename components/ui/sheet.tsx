@@ -1,0 +1,57 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
+
+import { useAndroidBack } from '@/hooks/use-android-back';
+
+import { useSheetHostStore } from './sheet-host';
+import { SheetSurface, type SheetProps } from './sheet-surface';
+
+const CLOSE_DURATION_MS = 160;
+
+/** May be rendered anywhere in a screen. `children` are mounted only while `isOpen`. */
+export function Sheet(props: SheetProps) {
+  const [isMounted, setIsMounted] = useState(false);
+  if (props.isOpen && !isMounted) setIsMounted(true);
+  return isMounted && <MountedSheet {...props} onClosed={() => setIsMounted(false)} />;
+}
+
+function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => void }) {
+  const { isOpen, onClose, isModal = true } = props;
+  const portalKey = useId();
+  const hostStore = useSheetHostStore();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
+  const handleClosed = useEffectEvent(onClosed);
+  useAndroidBack(isOpen, onClose);
+
+  // Runs after each swipe too, which brings back a sheet whose owner declined to close it.
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.snapToIndex(0);
+      return;
+    }
+    sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
+    const timer = setTimeout(() => handleClosed(), CLOSE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, swipeCount]);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const counter = isModal ? 'modalSheetCount' : 'panelSheetCount';
+    hostStore.setState((state) => ({ [counter]: state[counter] + 1 }));
+    return () => hostStore.setState((state) => ({ [counter]: state[counter] - 1 }));
+  }, [hostStore, isOpen, isModal]);
+
+  const handleSwipeDown = () => {
+    if (!isOpen) return;
+    onClose();
+    setSwipeCount((count) => count + 1);
+  };
+
+  return (
+    <Portal>
+      <SheetSurface key={portalKey} {...props} sheetRef={sheetRef} onSwipeDown={handleSwipeDown} />
+    </Portal>
+  );
+}

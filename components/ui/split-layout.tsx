@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIDE_PANEL_SIZE } from '@/constants/metrics';
+import type { Palette } from '@/constants/palette';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useStyles } from '@/hooks/use-styles';
+
+import { ScrollBody, StickyFooter } from './scroll-body';
+
+interface SplitLayoutProps {
+  preview: ReactNode;
+  /** The settings. */
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A preview with its settings: stacked on a phone, side by side in the wide layout. */
+export function SplitLayout({ preview, children, footer }: SplitLayoutProps) {
+  const styles = useStyles(createStyles);
+  const isWide = useIsWideLayout();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const stackedStyle = isKeyboardVisible ? styles.settingsAboveKeyboard : styles.settingsBelow;
+
+  return (
+    <View style={[styles.container, isWide && styles.sideBySide]}>
+      <View style={styles.preview}>{preview}</View>
+      <View style={isWide ? styles.settingsBeside : stackedStyle}>
+        <ScrollBody>{children}</ScrollBody>
+        <StickyFooter>{footer}</StickyFooter>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    sideBySide: { flexDirection: 'row' },
+    preview: { flex: 1, backgroundColor: palette.inset, overflow: 'hidden' },
+    settingsBelow: { maxHeight: '60%' },
+    settingsAboveKeyboard: { maxHeight: '85%' },
+    settingsBeside: SIDE_PANEL_SIZE,
+  });
