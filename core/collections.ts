@@ -8,3 +8,17 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
   );
 }
+
+/** The first `maxCount` permutations, in lexicographic order of the indices. */
+export function listPermutations<Item>(items: readonly Item[], maxCount: number): Item[][] {
+  if (items.length === 0) return [[]];
+  const permutations: Item[][] = [];
+  for (const [firstIndex, first] of items.entries()) {
+    const remainingCount = maxCount - permutations.length;
+    if (remainingCount === 0) break;
+    const others = items.filter((_, index) => index !== firstIndex);
+    for (const rest of listPermutations(others, remainingCount))
+      permutations.push([first, ...rest]);
+  }
+  return permutations;
+}

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CardSettings } from './export';
 import type { PickedFile } from './files';
 
 /** A null `courseId` means the master map. */
@@ -17,7 +18,7 @@ export type RouteParams = {
   PunchEditor: { punchId: string | null; controlId: string | null };
   Layout: { courseId: string | null };
   AnswerCard: { courseId: string | null };
-  Export: { courseId: string | null };
+  Export: { courseId: string | null; card?: CardSettings };
   LessonPack: { courseIds: string[] | null };
   Reprint: undefined;
   ClassSet: undefined;

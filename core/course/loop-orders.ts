@@ -1,3 +1,4 @@
+import { listPermutations } from '@/core/collections';
 import type { Course } from '@/types/course';
 
 import { formatLetterIndex } from './letters';
@@ -24,19 +25,6 @@ export function buildLoopOrders(course: Course, loops: readonly Loop[]): LoopOrd
       controlIds: substituteLoops(course.controlIds, loops, order),
     }))
     .sort((a, b) => a.letters.localeCompare(b.letters));
-}
-
-function listPermutations<Item>(items: readonly Item[], maxCount: number): Item[][] {
-  if (items.length === 0) return [[]];
-  const permutations: Item[][] = [];
-  for (const first of items) {
-    const remainingCount = maxCount - permutations.length;
-    if (remainingCount === 0) break;
-    const others = items.filter((item) => item !== first);
-    for (const rest of listPermutations(others, remainingCount))
-      permutations.push([first, ...rest]);
-  }
-  return permutations;
 }
 
 function listRotations<Item>(items: readonly Item[]): Item[][] {
