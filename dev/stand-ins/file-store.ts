@@ -1,0 +1,104 @@
+import { createStore, get, promisifyRequest, set } from 'idb-keyval';
+
+import type { FileStore } from '@/services/ports';
+import type { FilePath } from '@/types/files';
+
+import { FILE_DATABASE } from './file-database';
+import { isSimulated } from './simulated-conditions';
+
+const FREE_BYTE_COUNT = 8e9;
+
+const database = createStore(FILE_DATABASE.name, FILE_DATABASE.storeName);
+
+/** Like a device's image cache, a URI keeps showing the content that it had when first requested. */
+const displayUris = new Map<FilePath, string>();
+
+function getDescendantRange(directory: FilePath): IDBKeyRange {
+  const prefix = directory.endsWith('/') ? directory : `${directory}/`;
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+}
+
+function findBlob(path: FilePath): Promise<Blob | undefined> {
+  return get<Blob>(path, database);
+}
+
+export async function readBlob(path: FilePath): Promise<Blob> {
+  const blob = await findBlob(path);
+  if (!blob) throw new Error(`File does not exist: ${path}`);
+  return blob;
+}
+
+export async function writeBlob(path: FilePath, blob: Blob): Promise<void> {
+  if (isSimulated('diskFull')) throw new Error(`Unable to write file: ${path}`);
+  await set(path, blob, database);
+}
+
+async function copyFile(source: FilePath, destination: FilePath): Promise<void> {
+  if (await findBlob(destination)) throw new Error(`Destination already exists: ${destination}`);
+  await writeBlob(destination, await readBlob(source));
+}
+
+async function renameFile(source: FilePath, destination: FilePath): Promise<void> {
+  const blob = await readBlob(source);
+  await database('readwrite', (store) => {
+    // `add` aborts the transaction when `destination` exists.
+    store.add(blob, destination);
+    store.delete(source);
+    return promisifyRequest(store.transaction);
+  });
+}
+
+function deletePath(path: FilePath): Promise<void> {
+  return database('readwrite', (store) => {
+    store.delete(path);
+    store.delete(getDescendantRange(path));
+    return promisifyRequest(store.transaction);
+  });
+}
+
+async function listDirectory(path: FilePath): Promise<string[]> {
+  const range = getDescendantRange(path);
+  const keys = await database('readonly', (store) => promisifyRequest(store.getAllKeys(range)));
+  const relativePaths = keys.map((key) => String(key).slice(range.lower.length));
+  return [...new Set(relativePaths.map((relativePath) => relativePath.replace(/\/.*/, '')))];
+}
+
+async function readBase64(path: FilePath): Promise<string> {
+  const reader = new FileReader();
+  reader.readAsDataURL(await readBlob(path));
+  await new Promise((resolve, reject) => {
+    reader.onload = resolve;
+    reader.onerror = () => reject(reader.error);
+  });
+  const dataUrl = String(reader.result);
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
+}
+
+async function getDisplayUri(path: FilePath): Promise<string> {
+  const blob = await readBlob(path);
+  const uri = displayUris.get(path) ?? URL.createObjectURL(blob);
+  displayUris.set(path, uri);
+  return uri;
+}
+
+const toBytes = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+const toBlob = (bytes: Uint8Array) => new Blob([bytes as Uint8Array<ArrayBuffer>]);
+
+export const browserFileStore: FileStore = {
+  readText: async (path) => (await readBlob(path)).text(),
+  readBytes: async (path) => toBytes(await readBlob(path)),
+  readByteRange: async (path, offset, length) =>
+    toBytes((await readBlob(path)).slice(offset, offset + length)),
+  readBase64,
+  writeText: (path, text) => writeBlob(path, new Blob([text])),
+  writeBytes: (path, bytes) => writeBlob(path, toBlob(bytes)),
+  appendBytes: async (path, bytes) =>
+    writeBlob(path, new Blob([(await findBlob(path)) ?? '', toBlob(bytes)])),
+  copyFile,
+  renameFile,
+  deletePath,
+  listDirectory,
+  getFileSize: async (path) => (await findBlob(path))?.size ?? null,
+  getFreeByteCount: async () => (isSimulated('diskFull') ? 0 : FREE_BYTE_COUNT),
+  getDisplayUri,
+};

@@ -1,0 +1,28 @@
+import { test as base, expect } from '@playwright/test';
+
+export const test = base.extend({
+  /** Any entry left here fails the test. A test that provokes an error removes it. */
+  pageErrors: [
+    async ({ page }, runTest) => {
+      const errors = [];
+      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        if (message.type() === 'error')
+          errors.push(`${message.text()} (${message.location().url})`);
+      });
+      await runTest(errors);
+      expect(errors, 'page errors and console errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** `count` is the number of touches that began, across reloads. It may be reset. */
+  tapCounter: async ({ page }, runTest) => {
+    const counter = { count: 0 };
+    await page.exposeFunction('recordTap', () => void counter.count++);
+    await page.addInitScript(() =>
+      addEventListener('pointerdown', (event) => event.isPrimary && window.recordTap(), true),
+    );
+    await runTest(counter);
+  },
+});

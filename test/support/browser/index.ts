@@ -1,0 +1,10 @@
+export { expect } from '@playwright/test';
+
+export { getCanvas, locateImagePoint, tapImagePoint } from '@/dev/automation/canvas';
+export { getMapCard, seedFiles } from '@/dev/automation/library';
+export { connectTouchscreen, dragFinger, pinchFingers } from '@/dev/automation/touch';
+
+export { catchDownload, chooseFile, openMap, seedMap, simulateConditions } from './app';
+export { test } from './fixtures';
+export { createMapImage, MAP_IMAGE_COLOUR, readImage } from './images';
+export { readPdf } from './pdf';
