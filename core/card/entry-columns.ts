@@ -1,0 +1,106 @@
+import { buildDescriptionCells } from '@/core/descriptions/description-cells';
+import { DESCRIPTION_COLUMNS } from '@/core/descriptions/symbols';
+import { inflateRect } from '@/core/geometry/rect';
+import { buildPunchShape } from '@/core/punch/punch-shape';
+import { buildParagraph, buildRules, THICK_RULE_MM } from '@/core/scene/form-shapes';
+import { formatRectPath } from '@/core/scene/path-data';
+import type { Translator } from '@/locales/translator';
+import type { ControlDescription } from '@/types/control';
+import type { Point, Rect } from '@/types/geometry';
+import type { Shape } from '@/types/scene';
+
+import type { CardEntry } from './card-content';
+import { removeTopOfRect } from './sheet-heading';
+import { buildCentredCell, CELL_PADDING_MM, type TableColumn } from './table';
+
+const SYMBOL_CELL_MM = 6;
+const SYMBOL_STRIP_WIDTH_MM = SYMBOL_CELL_MM * DESCRIPTION_COLUMNS.length;
+/** With less room beside the symbols, the words go below them. */
+const MIN_WORDS_WIDTH_MM = 30;
+const WORDS_GAP_MM = 3;
+const WORDS_FONT_SIZE = 3.5;
+const STACKED_WORDS_FONT_SIZE = 3;
+
+type EntryColumnName = 'number' | 'code' | 'description' | 'points' | 'answer' | 'punch';
+
+/** The columns from which cards and control lists choose. */
+export function createEntryColumns(
+  translator: Translator,
+  hasNumbers: boolean,
+): Record<EntryColumnName, TableColumn<CardEntry>> {
+  const { t } = translator;
+  return {
+    number: {
+      header: t('card.columns.number'),
+      width: 10,
+      buildCell: (entry, cell) => buildCentredCell(entry.number, cell, 5.6, true),
+    },
+    code: {
+      header: t('card.columns.code'),
+      width: 14,
+      buildCell: (entry, cell) => buildCentredCell(entry.code, cell, 4.8, !hasNumbers),
+    },
+    description: {
+      header: t('card.columns.description'),
+      headerAnchor: 'start',
+      buildCell: (entry, cell) => buildDescriptionCell(entry, cell, translator),
+    },
+    points: {
+      header: t('card.columns.points'),
+      width: 12,
+      buildCell: (entry, cell) => buildCentredCell(entry.points, cell, 4),
+    },
+    answer: {
+      header: t('card.columns.answer'),
+      headerAnchor: 'start',
+      width: 28,
+      buildCell: (entry, cell) =>
+        buildParagraph(entry.answer, inflateRect(cell, -CELL_PADDING_MM), WORDS_FONT_SIZE),
+    },
+    punch: {
+      header: t('card.columns.punch'),
+      width: 22,
+      buildCell: ({ pins }, cell) => [
+        buildRules([formatRectPath(cell)], THICK_RULE_MM),
+        ...(pins ? [buildPunchShape(pins, cell)] : []),
+      ],
+    },
+  };
+}
+
+function buildDescriptionCell(
+  { symbols, words }: CardEntry,
+  cell: Rect,
+  translator: Translator,
+): Shape[] {
+  const area = inflateRect(cell, -CELL_PADDING_MM);
+  if (!symbols) return buildParagraph(words, area, WORDS_FONT_SIZE);
+
+  const indent = SYMBOL_STRIP_WIDTH_MM + WORDS_GAP_MM;
+  if (area.width - indent >= MIN_WORDS_WIDTH_MM) {
+    const origin = { x: area.x, y: area.y + (area.height - SYMBOL_CELL_MM) / 2 };
+    const wordsBox = { ...area, x: area.x + indent, width: area.width - indent };
+    return [
+      ...buildSymbolStrip(symbols, origin, SYMBOL_CELL_MM, translator),
+      ...buildParagraph(words, wordsBox, WORDS_FONT_SIZE),
+    ];
+  }
+  const cellMm = Math.min(SYMBOL_CELL_MM, area.width / DESCRIPTION_COLUMNS.length);
+  const wordsBox = { ...removeTopOfRect(area, cellMm), y: area.y + cellMm + CELL_PADDING_MM / 2 };
+  return [
+    ...buildSymbolStrip(symbols, area, cellMm, translator),
+    ...buildParagraph(words, wordsBox, STACKED_WORDS_FONT_SIZE),
+  ];
+}
+
+function buildSymbolStrip(
+  symbols: ControlDescription,
+  { x, y }: Point,
+  cellMm: number,
+  translator: Translator,
+): Shape[] {
+  const outlines = DESCRIPTION_COLUMNS.map((_, index) =>
+    formatRectPath({ x: x + index * cellMm, y, width: cellMm, height: cellMm }),
+  );
+  return [buildRules(outlines), ...buildDescriptionCells(symbols, { x, y }, cellMm, translator)];
+}

@@ -1,0 +1,52 @@
+import { inflateRect } from '@/core/geometry/rect';
+import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
+import { createShapeScene } from '@/core/scene/place-scene';
+import type { Size } from '@/types/geometry';
+import type { Scene } from '@/types/scene';
+
+import type { CardContent } from './card-content';
+import { buildCardHeader, measureCardHeader } from './card-header';
+import {
+  ALL_EDGES,
+  EDGE_STRIP_MM,
+  getBoxCapacity,
+  getInteriorRect,
+  layOutEdgeBoxes,
+  MIN_PUNCH_BOX_MM,
+  type Edge,
+} from './edge-boxes';
+import { buildPunchBoxes } from './punch-boxes';
+import type { SheetOptions } from './sheet-heading';
+
+const ROW_EDGES: readonly Edge[] = ['top', 'bottom'];
+
+/**
+ * Cards to cut out, as wide as the page and no taller than they need to be. A punch reaches only
+ * boxes on an edge, so the header is in the middle and the boxes surround it.
+ */
+export function buildGridCards(content: CardContent, options: SheetOptions): Scene[] {
+  const { pageSize, translator } = options;
+  const entryCount = content.entries.length;
+  const pageCount = Math.max(1, Math.ceil(entryCount / getBoxCapacity(pageSize, ALL_EDGES)));
+  const entriesPerCard = Math.ceil(entryCount / pageCount);
+
+  const sideBoxCount = Math.ceil((entriesPerCard - getBoxCapacity(pageSize, ROW_EDGES)) / 2);
+  const edges = sideBoxCount > 0 ? ALL_EDGES : ROW_EDGES;
+  const getHeaderArea = (size: Size) =>
+    inflateRect(getInteriorRect(size, edges), -UNPRINTABLE_MARGIN_MM);
+  const interiorHeight = Math.max(
+    measureCardHeader(content, getHeaderArea(pageSize).width) + 2 * UNPRINTABLE_MARGIN_MM,
+    sideBoxCount * MIN_PUNCH_BOX_MM,
+  );
+  const cardSize = { width: pageSize.width, height: interiorHeight + 2 * EDGE_STRIP_MM };
+  const boxes = layOutEdgeBoxes(cardSize, edges, entriesPerCard);
+
+  return Array.from({ length: pageCount }, (_, pageIndex) => {
+    const firstIndex = pageIndex * entriesPerCard;
+    const entries = content.entries.slice(firstIndex, firstIndex + entriesPerCard);
+    return createShapeScene(cardSize, [
+      ...buildCardHeader(content, getHeaderArea(cardSize), { pageIndex, pageCount }, options),
+      ...buildPunchBoxes(entries, boxes, translator),
+    ]);
+  });
+}

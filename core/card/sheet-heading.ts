@@ -1,0 +1,96 @@
+import { inflateRect } from '@/core/geometry/rect';
+import { INK_BLACK, INK_GREY, PAPER_WHITE } from '@/core/scene/colours';
+import { buildLabel } from '@/core/scene/form-shapes';
+import { formatRectPath } from '@/core/scene/path-data';
+import { measureText } from '@/core/scene/text-metrics';
+import type { Translator } from '@/locales/translator';
+import type { MapDocument } from '@/types/document';
+import type { Rect, Size } from '@/types/geometry';
+import type { Shape } from '@/types/scene';
+
+import { FACT_SEPARATOR } from './card-content';
+
+/** What every card, list and key of one export has in common. */
+export interface SheetOptions {
+  document: MapDocument;
+  translator: Translator;
+  date: Date | null;
+  pageSize: Size;
+}
+
+export interface PagePosition {
+  pageIndex: number;
+  pageCount: number;
+}
+
+interface Heading extends PagePosition {
+  title: string;
+  facts: readonly string[];
+  /** Printed white on black, to keep a setter's page out of the participants' pile. */
+  badge?: string;
+}
+
+export const HEADING_HEIGHT_MM = 15;
+
+/** Just clear of the unprintable border, so that a punch reaches the outermost column. */
+const SHEET_MARGIN_MM = 6;
+const TITLE_HEIGHT_MM = 8;
+const TITLE_FONT_SIZE = 6.4;
+const FACTS_HEIGHT_MM = 5;
+const FACTS_FONT_SIZE = 3.3;
+const BADGE_HEIGHT_MM = 5.6;
+const BADGE_FONT_SIZE = 3;
+const BADGE_PADDING_MM = 2.2;
+const GAP_MM = 3;
+
+export function getSheetContentRect({ width, height }: Size): Rect {
+  return inflateRect({ x: 0, y: 0, width, height }, -SHEET_MARGIN_MM);
+}
+
+export function removeTopOfRect(rect: Rect, height: number): Rect {
+  return { ...rect, y: rect.y + height, height: rect.height - height };
+}
+
+/** Occupies the top `HEADING_HEIGHT_MM` of `area`. */
+export function buildSheetHeading(
+  { title, facts, badge, pageIndex, pageCount }: Heading,
+  area: Rect,
+  { document, translator, date }: SheetOptions,
+): Shape[] {
+  const badgeWidth = badge ? measureText(badge, BADGE_FONT_SIZE, true) + 2 * BADGE_PADDING_MM : 0;
+  const badgeBox = {
+    x: area.x + area.width - badgeWidth,
+    y: area.y + (TITLE_HEIGHT_MM - BADGE_HEIGHT_MM) / 2,
+    width: badgeWidth,
+    height: BADGE_HEIGHT_MM,
+  };
+  const titleBox = { ...area, width: area.width - badgeWidth - GAP_MM, height: TITLE_HEIGHT_MM };
+
+  const imprint = [
+    ...(date ? [translator.formatDate(date)] : []),
+    ...(pageCount > 1 ? [`${pageIndex + 1}/${pageCount}`] : []),
+  ].join(FACT_SEPARATOR);
+  const factsRow = { ...area, y: area.y + TITLE_HEIGHT_MM, height: FACTS_HEIGHT_MM };
+  const factsWidth = area.width - measureText(imprint, FACTS_FONT_SIZE) - GAP_MM;
+  const factsText = [document.titleText || document.name, ...facts].join(FACT_SEPARATOR);
+  const factsStyle = { fontSize: FACTS_FONT_SIZE, fill: INK_GREY };
+
+  return [
+    ...buildLabel(title, titleBox, { fontSize: TITLE_FONT_SIZE, bold: true }),
+    ...(badge ? buildBadge(badge, badgeBox) : []),
+    ...buildLabel(factsText, { ...factsRow, width: factsWidth }, factsStyle),
+    ...buildLabel(imprint, factsRow, { ...factsStyle, anchor: 'end' }),
+  ];
+}
+
+function buildBadge(text: string, box: Rect): Shape[] {
+  return [
+    { kind: 'path', data: formatRectPath(box), fill: INK_BLACK },
+    ...buildLabel(text, box, {
+      fontSize: BADGE_FONT_SIZE,
+      bold: true,
+      anchor: 'middle',
+      fill: PAPER_WHITE,
+    }),
+  ];
+}
