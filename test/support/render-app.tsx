@@ -1,0 +1,57 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { AppRoot } from '@/app/app-root';
+import { HomeScreen } from '@/app/home';
+import { getImagePath, getMapFilePath } from '@/services/library/paths';
+import * as appStoresModule from '@/store/app-stores';
+
+import { createTestServices } from './test-services';
+
+/** Writes `document` and a stub image into the library's directory. */
+export async function storeMap({ files }, document) {
+  await files.writeText(getMapFilePath(document.id), JSON.stringify(document));
+  await files.writeBytes(getImagePath(document), Uint8Array.of(0xff, 0xd8, 0xff, 0xe0));
+}
+
+/**
+ * Launches the whole app. With a `document`, it opens that map in the editor, on `courseId` if
+ * given. `route` is then pushed, so going back leads where it does for a user.
+ */
+export async function renderApp({
+  route = null,
+  params = undefined,
+  document = null,
+  courseId = null,
+  services = createTestServices(),
+  windowSize = { width: 390, height: 844 },
+} = {}) {
+  const metrics = { ...windowSize, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: metrics, screen: metrics });
+  if (document) await storeMap(services, document);
+
+  const createStoresSpy = jest.spyOn(appStoresModule, 'createAppStores');
+  await renderAsync(<AppRoot services={services} SheetTextInput={BottomSheetTextInput} />);
+  const stores = createStoresSpy.mock.results.at(-1).value;
+  createStoresSpy.mockRestore();
+
+  const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
+  const navigate = (name, routeParams) => act(async () => navigation.navigate(name, routeParams));
+  if (document) {
+    await act(async () => {
+      await stores.libraryStore.getState().openMap(document.id);
+      stores.editorStore.getState().showCourse(courseId);
+    });
+    await navigate('Editor');
+  }
+  if (route) await navigate(route, params);
+
+  return {
+    services,
+    stores,
+    navigate,
+    getDocument: () => stores.documentStore.getState().history?.present,
+    getRoute: () => navigation.getState().routes.at(-1),
+  };
+}
