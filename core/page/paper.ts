@@ -1,3 +1,4 @@
+import type { Translator } from '@/locales/translator';
 import type { Size } from '@/types/geometry';
 import type { Paper } from '@/types/layout';
 
@@ -21,4 +22,16 @@ export const PAPER_SIZES_PT: Record<Paper, Size> = {
 export function getPaperSizeMm(paper: Paper): Size {
   const { width, height } = PAPER_SIZES_PT[paper];
   return { width: width * MM_PER_POINT, height: height * MM_PER_POINT };
+}
+
+export const PAPER_FORMATS = ['A4', 'A3', 'A5', 'Letter'] as const;
+
+export function splitPaper(paper: Paper) {
+  const format = PAPER_FORMATS.find((candidate) => paper.startsWith(candidate)) ?? 'A4';
+  return { format, orientation: paper.endsWith('P') ? 'P' : 'L' } as const;
+}
+
+export function formatPaperName(paper: Paper, { t }: Translator): string {
+  const { format, orientation } = splitPaper(paper);
+  return t(`layout.paperNames.${orientation}`, { format });
 }

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
+import type { Palette } from '@/constants/palette';
+import { useStyles } from '@/hooks/use-styles';
+import type { IconName } from '@/types/ui';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Tappable } from './tappable';
+
+/** Toolbars share the screen with the canvas, so their labels grow less than other text. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+interface ToolButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  /** A custom drawing in place of `icon`. */
+  glyph?: ReactNode;
+  isSelected?: boolean;
+  'aria-label'?: string;
+}
+
+export function ToolButton({
+  label,
+  onPress,
+  icon,
+  glyph,
+  isSelected,
+  'aria-label': accessibleName,
+}: ToolButtonProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <Tappable
+      aria-label={accessibleName ?? label}
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+      style={[styles.button, isSelected && styles.selected]}
+    >
+      {icon ? <Icon name={icon} /> : glyph}
+      <AppText
+        variant="captionStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    button: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: MIN_TOUCH_TARGET,
+      minHeight: 48,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: 2,
+      paddingVertical: SPACING.xs,
+      borderRadius: RADII.md,
+    },
+    selected: { backgroundColor: palette.accentSelected },
+  });
