@@ -16,6 +16,10 @@ export type Exercise =
       zoom: boolean;
     };
 
+export type ExerciseKind = Exercise['kind'];
+
+export type ExerciseOfKind<Kind extends ExerciseKind> = Extract<Exercise, { kind: Kind }>;
+
 /** The finger-drawn route between two controls. It replaces that leg's bends. */
 export interface DrawnLeg {
   fromId: string;

@@ -1,6 +1,29 @@
-import type { Matrix, Point, Rect } from './geometry';
+import type { Translator } from '@/locales/translator';
+
+import type { Matrix, Point, Rect, Size } from './geometry';
 import type { Paper } from './layout';
 import type { Scene } from './scene';
+
+export interface MapPageOptions {
+  translator: Translator;
+  /** Printed beside the scale; null omits it. */
+  date: Date | null;
+  /** Defaults to `participant`. Only a `setter` sees hidden codes. */
+  audience?: 'participant' | 'setter';
+  /** A lightened map under a black overprint with a white edge. */
+  copierMode?: boolean;
+  /** The coach's page of an exercise: the whole map, with the exercise's areas outlined. */
+  showSolution?: boolean;
+  /** A slot smaller than the paper, in millimetres. It is framed on the course at true scale. */
+  pageSize?: Size;
+  /** Draws the controls that the course does not use, faintly, and gives them regions. */
+  showOtherControls?: boolean;
+  /**
+   * Draws every control at its true position whatever the exercise, and reuses the unchanged shapes
+   * of the previous `isEditing` page.
+   */
+  isEditing?: boolean;
+}
 
 /** Which part of the image a page shows, and at what scale. */
 export interface PrintFrame {
@@ -39,6 +62,8 @@ export interface PageRegions {
 
 export interface MapPage {
   scene: Scene;
+  /** Further sheets of memory cards or puzzle pieces. */
+  extraScenes: readonly Scene[];
   frame: PrintFrame;
   regions: PageRegions;
 }

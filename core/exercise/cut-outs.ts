@@ -1,0 +1,167 @@
+import { getBoundingRect } from '@/core/geometry/rect';
+import { buildBlockShape, placeBlockAt, type PlacedBlock } from '@/core/page/blocks';
+import { placeLeg, placeSymbol } from '@/core/page/course-geometry';
+import { buildMapSymbolShapes } from '@/core/page/map-symbols';
+import { buildOverprint } from '@/core/page/overprint';
+import type { PageContext } from '@/core/page/page-context';
+import {
+  buildPieceLayers,
+  createPiece,
+  getPieceTransform,
+  type Piece,
+  type PieceOrientation,
+} from '@/core/page/pieces';
+import { createScaleBlock } from '@/core/page/scale-block';
+import { createTitleBlock } from '@/core/page/text-blocks';
+import { INK_BLACK, INK_GREY, PAPER_WHITE } from '@/core/scene/colours';
+import { formatRectPath } from '@/core/scene/path-data';
+import { fitText } from '@/core/scene/text-metrics';
+import type { Control } from '@/types/control';
+import type { Rect, Size } from '@/types/geometry';
+import type { Leg } from '@/types/resolved-course';
+import type { Scene, SceneLayer, Shape } from '@/types/scene';
+
+export const CUT_OUT_GAP_MM = 2;
+const PADDING_MM = 2;
+const CAPTION = { fontSize: 4.5, height: 4.5, baseline: 5.1 };
+const NOTE = { fontSize: 2.6, height: 3 };
+const CUT_LINE = { stroke: INK_GREY, strokeWidth: 0.15, dash: [1.5, 1] };
+
+/** A captioned cut-out of the map: a memory cutOut or a lettered puzzle piece. */
+export interface CutOut {
+  key: string;
+  /** Printed above the map. */
+  caption: string;
+  /** Printed below the map; may be empty. */
+  note: string;
+  /** Paper millimetres, including the texts and the padding. */
+  size: Size;
+  /** Image pixels. */
+  source: Rect;
+  orientation: PieceOrientation;
+  /** The controls to draw, with their labels. */
+  labels: Map<Control, string>;
+  legs: Leg[];
+}
+
+export interface PlacedCutOut {
+  cutOut: CutOut;
+  bounds: Rect;
+}
+
+/** How much larger than its map a cut-out is. */
+export function getCutOutBorderSize(hasNote: boolean): Size {
+  const textHeight = CAPTION.height + (hasNote ? NOTE.height : 0);
+  return { width: 2 * PADDING_MM, height: 2 * PADDING_MM + textHeight };
+}
+
+/** The part of a sheet below its header. */
+export function getCutOutArea(context: PageContext): Rect {
+  const { printableArea: area } = context;
+  const headerHeight = Math.max(...placeHeader(context).map(({ bounds }) => bounds.height));
+  const offset = headerHeight + CUT_OUT_GAP_MM;
+  return { ...area, y: area.y + offset, height: area.height - offset };
+}
+
+/** Fills sheets row by row, in order. Each of `cutOuts` must fit in `getCutOutArea`. */
+export function buildCutOutSheets(context: PageContext, cutOuts: readonly CutOut[]): Scene[] {
+  const shapes = placeHeader(context).map(buildBlockShape);
+  return arrangeInRows(cutOuts, getCutOutArea(context)).map((placedCutOuts) => ({
+    ...context.size,
+    layers: [
+      { kind: 'shapes', key: 'blocks', shapes },
+      ...buildCutOutLayers(context, placedCutOuts),
+    ],
+  }));
+}
+
+export function buildCutOutLayers(
+  context: PageContext,
+  placedCutOuts: readonly PlacedCutOut[],
+): SceneLayer[] {
+  const entries = placedCutOuts.map((placed) => ({ placed, piece: placePiece(context, placed) }));
+  const data = placedCutOuts.map(({ bounds }) => formatRectPath(bounds)).join('');
+  const contents = entries.map(({ placed, piece }) => buildContent(context, placed, piece));
+  return [
+    {
+      kind: 'shapes',
+      key: 'cut-out-borders',
+      shapes: [{ kind: 'path', data, fill: PAPER_WHITE, ...CUT_LINE }],
+    },
+    ...buildPieceLayers(
+      context,
+      'cut-outs',
+      entries.map(({ piece }) => piece),
+    ),
+    { kind: 'shapes', key: 'cut-out-contents', shapes: contents },
+  ];
+}
+
+function placeHeader(context: PageContext): PlacedBlock[] {
+  const { printableArea: area } = context;
+  const scale = placeBlockAt(createScaleBlock(context), { x: Infinity, y: area.y }, area);
+  const titleArea = { ...area, width: area.width - scale.bounds.width, height: area.height / 8 };
+  return [placeBlockAt(createTitleBlock(context), area, titleArea), scale];
+}
+
+function arrangeInRows(cutOuts: readonly CutOut[], area: Rect): PlacedCutOut[][] {
+  const sheets: PlacedCutOut[][] = [];
+  let sheet: PlacedCutOut[] = [];
+  let x = 0;
+  let y = 0;
+  let rowHeight = 0;
+  for (const cutOut of cutOuts) {
+    if (x > 0 && x + cutOut.size.width > area.width) {
+      y += rowHeight + CUT_OUT_GAP_MM;
+      x = rowHeight = 0;
+    }
+    if (sheet.length > 0 && y > 0 && y + cutOut.size.height > area.height) {
+      sheets.push(sheet);
+      sheet = [];
+      x = y = rowHeight = 0;
+    }
+    sheet.push({ cutOut, bounds: { x: area.x + x, y: area.y + y, ...cutOut.size } });
+    x += cutOut.size.width + CUT_OUT_GAP_MM;
+    rowHeight = Math.max(rowHeight, cutOut.size.height);
+  }
+  return sheet.length > 0 ? [...sheets, sheet] : sheets;
+}
+
+function placePiece({ frame }: PageContext, { cutOut, bounds }: PlacedCutOut): Piece {
+  const { key, source, orientation, note } = cutOut;
+  const centre = {
+    x: bounds.x + bounds.width / 2,
+    y: bounds.y + (bounds.height + CAPTION.height - (note ? NOTE.height : 0)) / 2,
+  };
+  const imageToPaper = getPieceTransform(source, orientation, frame.mmPerPixel, centre);
+  return createPiece({ key, source, imageToPaper, respectsMapMasks: true });
+}
+
+function buildContent(context: PageContext, { cutOut, bounds }: PlacedCutOut, piece: Piece): Shape {
+  const { imageToPaper } = piece;
+  const mapArea = getBoundingRect(piece.outline);
+  const geometry = {
+    symbols: [...cutOut.labels].map(([control, label]) => ({
+      ...placeSymbol({ ...context.resolved, legs: cutOut.legs }, control, imageToPaper, label),
+      manualOffset: null,
+    })),
+    legs: cutOut.legs.map((leg) => placeLeg(leg, imageToPaper)),
+  };
+  const buildText = (text: string, y: number, fontSize: number, bold: boolean): Shape => ({
+    kind: 'text',
+    ...fitText(text, bounds.width - 2 * PADDING_MM, fontSize, bold),
+    x: bounds.x + PADDING_MM,
+    y: bounds.y + y,
+    bold,
+    fill: INK_BLACK,
+  });
+  const shapes = [
+    ...buildMapSymbolShapes(context, imageToPaper, mapArea),
+    ...buildOverprint(context, geometry, mapArea).shapes,
+    buildText(cutOut.caption, CAPTION.baseline, CAPTION.fontSize, true),
+  ];
+  if (cutOut.note) {
+    shapes.push(buildText(cutOut.note, bounds.height - PADDING_MM, NOTE.fontSize, false));
+  }
+  return { kind: 'group', key: cutOut.key, shapes };
+}

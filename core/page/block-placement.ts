@@ -1,0 +1,113 @@
+import { getDistance } from '@/core/geometry/point';
+import { doRectsOverlap, inflateRect } from '@/core/geometry/rect';
+import { getRectClearance, intersectRects } from '@/core/geometry/rect-overlap';
+import type { Point, Rect, Size } from '@/types/geometry';
+
+import { getSegmentClearance, type Segment } from './leg-paths';
+
+/** What a position costs for each thing that the block would cover there. */
+export const PLACEMENT_COSTS = {
+  block: 1000,
+  control: 100,
+  leg: 10,
+  controlSurroundings: 4,
+  detail: 2,
+  /** Times the fraction of the block that lies on the image. */
+  image: 1,
+  notInCorner: 0.15,
+  /** Times the distance from the preferred corner, in page widths and heights. */
+  distance: 0.05,
+};
+
+/** The map that a runner reads round a circle and beside a leg. The former also holds the number. */
+const CONTROL_SURROUNDINGS_MM = 8;
+const LEG_SURROUNDINGS_MM = 3;
+const BLOCK_SPACING_MM = 1;
+
+const EDGE_FRACTIONS = [0, 1 / 6, 2 / 6, 3 / 6, 4 / 6, 5 / 6, 1];
+
+/** Positions round the edge of the page, as fractions of the space that a block leaves free. */
+const ANCHORS = EDGE_FRACTIONS.flatMap((y) => EDGE_FRACTIONS.map((x) => ({ x, y }))).filter(
+  ({ x, y }) => Number.isInteger(x) || Number.isInteger(y),
+);
+
+export const CORNERS = {
+  topLeft: { x: 0, y: 0 },
+  topRight: { x: 1, y: 0 },
+  bottomLeft: { x: 0, y: 1 },
+};
+
+/** What is on the page so far, in paper millimetres. */
+export interface PageContent {
+  printableArea: Rect;
+  imageArea: Rect;
+  /** Blocks and puzzle pieces. */
+  blocks: Rect[];
+  controls: Rect[];
+  segments: Segment[];
+  /** Windows, out-of-bounds areas and symbols. */
+  details: Rect[];
+}
+
+export interface Placement {
+  bounds: Rect;
+  cost: number;
+}
+
+/**
+ * The cheapest of a fixed set of positions along the page's edge. Costs count what is covered and
+ * ignore how far away the rest is, so a block moves only when the course reaches it.
+ */
+export function findPlacement(size: Size, preferredCorner: Point, content: PageContent): Placement {
+  const { printableArea: area } = content;
+  const { width, height } = size;
+  const candidates = ANCHORS.map((anchor) => {
+    const x = area.x + anchor.x * (area.width - width);
+    const bounds = { x, y: area.y + anchor.y * (area.height - height), width, height };
+    const isCorner = Number.isInteger(anchor.x) && Number.isInteger(anchor.y);
+    const cost =
+      PLACEMENT_COSTS.image * getImageCoverage(bounds, content) +
+      PLACEMENT_COSTS.distance * getDistance(anchor, preferredCorner) +
+      (isCorner ? 0 : PLACEMENT_COSTS.notInCorner);
+    return { bounds, cost };
+  }).sort((a, b) => a.cost - b.cost);
+
+  let best: Placement = { bounds: { ...area, width, height }, cost: Infinity };
+  for (const { bounds, cost: baseCost } of candidates) {
+    if (baseCost >= best.cost) break;
+    const cost = baseCost + getOverlapCost(bounds, content, best.cost - baseCost);
+    if (cost < best.cost) best = { bounds, cost };
+  }
+  return best;
+}
+
+/** The fraction of `bounds` that lies on the image. */
+export function getImageCoverage(bounds: Rect, { imageArea }: PageContent): number {
+  const overlap = intersectRects(bounds, imageArea);
+  return (overlap.width * overlap.height) / (bounds.width * bounds.height);
+}
+
+/** Zero when `bounds` covers nothing but the image. Stops adding once the sum reaches `limit`. */
+function getOverlapCost(bounds: Rect, content: PageContent, limit: number): number {
+  let cost = 0;
+  for (const block of content.blocks) {
+    if (getRectClearance(bounds, block) < BLOCK_SPACING_MM) cost += PLACEMENT_COSTS.block;
+  }
+  for (const detail of content.details) {
+    if (doRectsOverlap(bounds, detail)) cost += PLACEMENT_COSTS.detail;
+  }
+  const controlZone = inflateRect(bounds, CONTROL_SURROUNDINGS_MM);
+  for (const control of content.controls) {
+    if (!doRectsOverlap(controlZone, control)) continue;
+    const isCovered = getRectClearance(bounds, control) < BLOCK_SPACING_MM;
+    cost += isCovered ? PLACEMENT_COSTS.control : PLACEMENT_COSTS.controlSurroundings;
+    if (cost >= limit) return cost;
+  }
+  const legZone = inflateRect(bounds, LEG_SURROUNDINGS_MM);
+  for (const segment of content.segments) {
+    if (!doRectsOverlap(legZone, segment.bounds)) continue;
+    if (getSegmentClearance(segment, legZone) < 0) cost += PLACEMENT_COSTS.leg;
+    if (cost >= limit) return cost;
+  }
+  return cost;
+}

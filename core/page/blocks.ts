@@ -1,0 +1,81 @@
+import { clampNumber, sumNumbers } from '@/core/numbers';
+import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
+import { formatRectPath } from '@/core/scene/path-data';
+import { CAP_HEIGHT_RATIO, measureText } from '@/core/scene/text-metrics';
+import type { Point, Rect, Size } from '@/types/geometry';
+import type { Shape } from '@/types/scene';
+
+export const BLOCK_PADDING_MM = 1.5;
+const LINE_HEIGHT_RATIO = 1.2;
+
+/** A box of page furniture, such as the title. Layout reads only `size`; drawing is deferred. */
+export interface Block {
+  key: string;
+  size: Size;
+  /** The shapes have their origin at the block's top-left corner. */
+  buildShapes: () => readonly Shape[];
+}
+
+export interface PlacedBlock {
+  block: Block;
+  /** Paper millimetres. The block is scaled to this size. */
+  bounds: Rect;
+}
+
+export interface TextLine {
+  text: string;
+  fontSize: number;
+  bold: boolean;
+}
+
+/** Keeps a block legible over an aerial photo. */
+export function buildWhiteBackground(size: Size): Shape {
+  const data = formatRectPath({ x: 0, y: 0, ...size });
+  return { kind: 'path', key: 'background', data, fill: PAPER_WHITE };
+}
+
+/** `lines` must not be empty. */
+export function createTextBlock(key: string, lines: readonly TextLine[]): Block {
+  const widths = lines.map(({ text, fontSize, bold }) => measureText(text, fontSize, bold));
+  const textHeight = sumNumbers(lines.map((line) => line.fontSize * LINE_HEIGHT_RATIO));
+  const size = {
+    width: Math.max(...widths) + 2 * BLOCK_PADDING_MM,
+    height: textHeight + BLOCK_PADDING_MM,
+  };
+  const buildShapes = () => {
+    const shapes = [buildWhiteBackground(size)];
+    let lineTop = BLOCK_PADDING_MM / 2;
+    for (const line of lines) {
+      const y = lineTop + (line.fontSize * (LINE_HEIGHT_RATIO + CAP_HEIGHT_RATIO)) / 2;
+      if (line.text)
+        shapes.push({ kind: 'text', ...line, x: BLOCK_PADDING_MM, y, fill: INK_BLACK });
+      lineTop += line.fontSize * LINE_HEIGHT_RATIO;
+    }
+    return shapes;
+  };
+  return { key, size, buildShapes };
+}
+
+/** `size` times `scale`, reduced further if that is larger than `area`. */
+export function scaleToFit(size: Size, scale: number, area: Size): Size {
+  const factor = Math.min(scale, area.width / size.width, area.height / size.height);
+  return { width: size.width * factor, height: size.height * factor };
+}
+
+/** Puts the top-left corner as near to `position` as keeps the block inside `area`. */
+export function placeBlockAt(block: Block, position: Point, area: Rect): PlacedBlock {
+  const size = scaleToFit(block.size, 1, area);
+  const x = clampNumber(position.x, area.x, area.x + area.width - size.width);
+  const y = clampNumber(position.y, area.y, area.y + area.height - size.height);
+  return { block, bounds: { x, y, ...size } };
+}
+
+export function buildBlockShape({ block, bounds }: PlacedBlock): Shape {
+  const scale = bounds.width / block.size.width;
+  return {
+    kind: 'group',
+    key: block.key,
+    transform: [scale, 0, 0, scale, bounds.x, bounds.y],
+    shapes: block.buildShapes(),
+  };
+}

@@ -1,0 +1,128 @@
+import { buildCutOutLayers, buildCutOutSheets } from '@/core/exercise/cut-outs';
+import { applyExerciseToCourse } from '@/core/exercise/exercise-course';
+import { buildExerciseOutline, getExerciseMasks } from '@/core/exercise/exercise-masks';
+import { createMemoryCards } from '@/core/exercise/memory-cards';
+import { createPuzzleCutOuts, placeBesideCourse } from '@/core/exercise/puzzle';
+import type { MapDocument } from '@/types/document';
+import type { MapPage, MapPageOptions, PageRegions } from '@/types/map-page';
+import type { SceneLayer, Shape } from '@/types/scene';
+
+import { buildBlockShape } from './blocks';
+import { placeCourse } from './course-geometry';
+import { buildMapSymbolShapes } from './map-symbols';
+import { buildMaskShapes, getHiddenArea } from './masks';
+import { buildNorthLines } from './north';
+import { buildOtherControlShapes, placeOtherControls } from './other-controls';
+import { buildOverprint } from './overprint';
+import { buildImageLayer } from './overprint-paint';
+import type { PageContext } from './page-context';
+import { layOutPage, type PageLayout } from './page-layout';
+import { buildPageRegions } from './page-regions';
+import { buildPieceLayers, repeatSymbolsOnPiece } from './pieces';
+import { getImageBounds } from './print-frame';
+import { reuseEqualParts } from './structural-sharing';
+
+const NO_REGIONS: PageRegions = {
+  controls: [],
+  numbers: [],
+  legs: [],
+  overlays: [],
+  title: null,
+  descriptionPanel: null,
+};
+
+/** Affects only the identity of the next editor page's parts, never their values. */
+let previousEditorPage: MapPage | null = null;
+
+/** The page that the editor, the PNG and the PDF all show. A null `courseId` shows all controls. */
+export function buildMapPage(
+  document: MapDocument,
+  courseId: string | null,
+  options: MapPageOptions,
+): MapPage {
+  const page = drawExercisePages(layOutPage(document, courseId, options));
+  if (!options.isEditing) return page;
+  previousEditorPage = {
+    ...page,
+    scene: reuseEqualParts(previousEditorPage?.scene, page.scene),
+    frame: reuseEqualParts(previousEditorPage?.frame, page.frame),
+  };
+  return previousEditorPage;
+}
+
+function drawExercisePages(layout: PageLayout): MapPage {
+  const { context, content } = layout;
+  const { exercise, frame, isEditing, showSolution } = context;
+  if (exercise?.kind === 'memory' && !showSolution && !isEditing) {
+    const [scene, ...extraScenes] = buildCutOutSheets(
+      context,
+      createMemoryCards(context, exercise),
+    );
+    if (scene) return { scene, extraScenes, frame, regions: NO_REGIONS };
+  }
+  if (exercise?.kind === 'puzzle' && !showSolution) {
+    const cutOuts = createPuzzleCutOuts(context, exercise);
+    const placedCutOuts = placeBesideCourse(context, exercise, cutOuts, content);
+    if (placedCutOuts) return drawPage(layout, buildCutOutLayers(context, placedCutOuts));
+    return {
+      ...drawPage(layout),
+      extraScenes: isEditing ? [] : buildCutOutSheets(context, cutOuts),
+    };
+  }
+  return drawPage(layout);
+}
+
+function drawPage(layout: PageLayout, cutOutLayers: readonly SceneLayer[] = []): MapPage {
+  const { context, pieces, blocks } = layout;
+  const course = placeCourse(context);
+  const { symbols, legs } = applyExerciseToCourse(context, course);
+  const pieceSymbols = pieces.flatMap((piece) => repeatSymbolsOnPiece(context, piece, symbols));
+  const overprint = buildOverprint(
+    context,
+    { symbols: [...symbols, ...pieceSymbols], legs },
+    context.printableArea,
+    blocks.map((block) => block.bounds),
+  );
+  const otherSymbols = context.showOtherControls ? placeOtherControls(context) : [];
+
+  const layers = [
+    ...buildMapLayers(context),
+    ...buildPieceLayers(context, 'pieces', pieces),
+    ...cutOutLayers,
+    createShapeLayer('blocks', blocks.map(buildBlockShape)),
+    createShapeLayer('other-controls', buildOtherControlShapes(context, otherSymbols)),
+    createShapeLayer('course', overprint.shapes),
+  ].filter((layer) => layer.kind === 'image' || layer.shapes.length > 0);
+
+  const selectable = { symbols: [...course.symbols, ...otherSymbols], legs: course.legs };
+  return {
+    scene: { ...context.size, layers },
+    extraScenes: [],
+    frame: context.frame,
+    regions: buildPageRegions(layout, selectable, overprint.numbers),
+  };
+}
+
+function buildMapLayers(context: PageContext): SceneLayer[] {
+  const { document, resolved, showSolution, imageArea } = context;
+  const { imageToPaper } = context.frame;
+  const hiddenArea = showSolution
+    ? getHiddenArea(document, null)
+    : getHiddenArea(document, resolved.course?.id ?? null, getExerciseMasks(context));
+  return [
+    buildImageLayer(context, 'map', getImageBounds(document), imageToPaper),
+    {
+      ...createShapeLayer('masks', buildMaskShapes('mask', hiddenArea, imageToPaper)),
+      isMask: true,
+    },
+    createShapeLayer('map-symbols', [
+      ...buildNorthLines(context),
+      ...buildExerciseOutline(context),
+      ...buildMapSymbolShapes(context, imageToPaper, imageArea),
+    ]),
+  ];
+}
+
+function createShapeLayer(key: string, shapes: readonly Shape[]) {
+  return { kind: 'shapes', key, shapes } as const;
+}

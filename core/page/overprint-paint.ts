@@ -1,0 +1,79 @@
+import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
+import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
+import type { Matrix, Rect } from '@/types/geometry';
+import type { ImageLayer, PathShape } from '@/types/scene';
+
+import type { PageContext } from './page-context';
+
+/** Only the darkest map detail stays darker than mid grey, so a copier keeps it apart from the course. */
+const COPIER_IMAGE_OPACITY = 0.55;
+
+/** The visible width of the white edges. */
+const COPIER_EDGE_MM = 0.5;
+const NUMBER_EDGE_MM = 0.15;
+
+/** Thinner lines break up on a photocopy. */
+const MIN_COPIER_LINE_MM = 0.5;
+
+export function buildImageLayer(
+  { copierMode }: PageContext,
+  key: string,
+  source: Rect,
+  transform: Matrix,
+): ImageLayer {
+  const layer = { kind: 'image', key, source, transform } as const;
+  return copierMode ? { ...layer, opacity: COPIER_IMAGE_OPACITY } : layer;
+}
+
+/** `colour` defaults to that of the course's legs. */
+export function getInkColour({ copierMode, resolved }: PageContext, colour?: string): string {
+  return copierMode ? INK_BLACK : (colour ?? resolved.course?.colour ?? DEFAULT_OVERPRINT_COLOUR);
+}
+
+export function getLineWidth({ copierMode, resolved }: PageContext): number {
+  return copierMode ? Math.max(resolved.layout.lineMm, MIN_COPIER_LINE_MM) : resolved.layout.lineMm;
+}
+
+export function getNumberEdgeWidth({ copierMode }: PageContext): number {
+  return copierMode ? COPIER_EDGE_MM : NUMBER_EDGE_MM;
+}
+
+export interface Stroke {
+  key: string;
+  data: string;
+  colour: string;
+  fill?: string;
+  dash?: readonly number[];
+}
+
+/** Skips empty strokes. In copier mode, one white casing lies under all of them. */
+export function buildStrokeShapes(context: PageContext, strokes: readonly Stroke[]): PathShape[] {
+  const strokeWidth = getLineWidth(context);
+  const shapes = strokes
+    .filter(({ data }) => data !== '')
+    .map(({ colour, ...path }): PathShape => ({
+      kind: 'path',
+      ...path,
+      stroke: colour,
+      strokeWidth,
+    }));
+  const [firstShape] = shapes;
+  if (!context.copierMode || !firstShape) return shapes;
+  const data = shapes.map((shape) => shape.data).join('');
+  return [
+    buildCasing(`${firstShape.key}-casing`, data, strokeWidth + 2 * COPIER_EDGE_MM),
+    ...shapes,
+  ];
+}
+
+export function buildCasing(key: string, data: string, strokeWidth: number): PathShape {
+  return {
+    kind: 'path',
+    key,
+    data,
+    stroke: PAPER_WHITE,
+    strokeWidth,
+    lineCap: 'round',
+    lineJoin: 'round',
+  };
+}

@@ -1,0 +1,140 @@
+import { createCentredRect } from '@/core/geometry/rect';
+import { sumNumbers } from '@/core/numbers';
+import type { Rect } from '@/types/geometry';
+import type { Shape, TextShape } from '@/types/scene';
+
+import { formatSymbolPath, getSymbolRadius, type Circle } from './control-symbols';
+import type { CourseGeometry, PlacedSymbol } from './course-geometry';
+import { formatLegPath, removeRepeatedLegs, splitIntoSegments, type Segment } from './leg-paths';
+import { placeNumbers, type PlacedNumber } from './number-placement';
+import {
+  buildStrokeShapes,
+  getInkColour,
+  getNumberEdgeWidth,
+  type Stroke,
+} from './overprint-paint';
+import type { PageContext } from './page-context';
+import { MM_PER_POINT } from './paper';
+import { createSpatialIndex, type SpatialIndex } from './spatial-index';
+
+const MARKED_LEG_DASH_MM = [2, 0.75];
+
+interface Overprint {
+  shapes: Shape[];
+  numbers: PlacedNumber[];
+}
+
+/** Draws legs, symbols and numbers. Numbers stay inside `area` and avoid `blockedAreas`. */
+export function buildOverprint(
+  context: PageContext,
+  geometry: CourseGeometry,
+  area: Rect,
+  blockedAreas: readonly Rect[] = [],
+): Overprint {
+  const { size: pageSize, resolved } = context;
+  const { symbols } = geometry;
+  const minCellSize = 4 * resolved.layout.circleMm;
+  const symbolIndex = createSpatialIndex<PlacedSymbol>(pageSize, symbols.length, minCellSize);
+  symbols.forEach((symbol) => symbolIndex.insertItem(symbol, getCircleBounds(symbol)));
+
+  const { strokes: legStrokes, segmentIndex } = buildLegStrokes(context, geometry, symbolIndex);
+  const symbolStrokes = buildSymbolStrokes(context, symbols, symbolIndex);
+  const fontSize = resolved.layout.numberPt * MM_PER_POINT;
+  const surroundings = { pageSize, area, blockedAreas, symbolIndex, segmentIndex };
+  const numbers = placeNumbers(geometry, fontSize, surroundings);
+  return {
+    shapes: [
+      ...buildStrokeShapes(context, [...legStrokes, ...symbolStrokes]),
+      ...numbers.map((number) => buildNumberShape(context, number, fontSize)),
+    ],
+    numbers,
+  };
+}
+
+export function getCircleBounds({ centre, radius }: Circle): Rect {
+  return createCentredRect(centre, { width: 2 * radius, height: 2 * radius });
+}
+
+function buildLegStrokes(
+  context: PageContext,
+  geometry: CourseGeometry,
+  symbolIndex: SpatialIndex<PlacedSymbol>,
+) {
+  const legs = removeRepeatedLegs(geometry.legs).map(({ leg, points }) => ({
+    isMarked: leg.marked,
+    segments: splitIntoSegments(points),
+  }));
+  const lengths = legs.flatMap(({ segments }) => segments.map((segment) => segment.length));
+  const meanLength = sumNumbers(lengths) / Math.max(lengths.length, 1);
+  const segmentIndex = createSpatialIndex<Segment>(context.size, lengths.length, meanLength);
+
+  let solidData = '';
+  let markedData = '';
+  for (const { isMarked, segments } of legs) {
+    const data = formatLegPath(segments, context.resolved.layout, symbolIndex, segmentIndex);
+    if (isMarked) markedData += data;
+    else solidData += data;
+    segments.forEach((segment) => segmentIndex.insertItem(segment, segment.bounds));
+  }
+  const colour = getInkColour(context);
+  const strokes: Stroke[] = [
+    { key: 'legs', data: solidData, colour },
+    { key: 'marked-legs', data: markedData, colour, dash: MARKED_LEG_DASH_MM },
+  ];
+  return { strokes, segmentIndex };
+}
+
+/** One stroke per colour. */
+function buildSymbolStrokes(
+  context: PageContext,
+  symbols: readonly PlacedSymbol[],
+  symbolIndex: SpatialIndex<PlacedSymbol>,
+): Stroke[] {
+  const { layout, finish } = context.resolved;
+  const dataByColour = new Map<string, string>();
+  for (const symbol of symbols) {
+    const { control, centre, direction } = symbol;
+    const overlappingCircles = symbolIndex
+      .findItems(getCircleBounds(symbol))
+      .filter((other) => other !== symbol && isCircular(other))
+      .map((other) => ({
+        centre: other.centre,
+        radius: getSymbolRadius(other.control.kind, layout.circleMm),
+      }));
+    let data = formatSymbolPath(
+      control.kind,
+      centre,
+      layout.circleMm,
+      direction,
+      overlappingCircles,
+    );
+    if (control === finish && control.kind === 'start') {
+      data += formatSymbolPath('finish', centre, layout.circleMm);
+    }
+    const colour = getInkColour(context, control.colour);
+    dataByColour.set(colour, (dataByColour.get(colour) ?? '') + data);
+  }
+  return [...dataByColour].map(([colour, data]) => ({ key: `symbols-${colour}`, data, colour }));
+}
+
+function isCircular({ control }: PlacedSymbol): boolean {
+  return control.kind === 'control' || control.kind === 'finish';
+}
+
+function buildNumberShape(
+  context: PageContext,
+  { symbol, bounds }: PlacedNumber,
+  fontSize: number,
+): TextShape {
+  return {
+    kind: 'text',
+    key: symbol.key,
+    text: symbol.label,
+    x: bounds.x + bounds.width / 2,
+    y: bounds.y + bounds.height,
+    anchor: 'middle',
+    fontSize,
+    fill: getInkColour(context, symbol.control.colour),
+    haloWidth: getNumberEdgeWidth(context),
+  };
+}

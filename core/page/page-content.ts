@@ -1,0 +1,46 @@
+import { getExerciseMasks } from '@/core/exercise/exercise-masks';
+import { transformPoint } from '@/core/geometry/matrix';
+import { getBoundingRect } from '@/core/geometry/rect';
+import type { Rect } from '@/types/geometry';
+
+import type { PageContent } from './block-placement';
+import { getSymbolRadius } from './control-symbols';
+import { splitIntoSegments } from './leg-paths';
+import { getOverlaySymbolBounds } from './map-symbols';
+import { getCircleBounds } from './overprint';
+import { convertToPaper, type PageContext } from './page-context';
+
+/** Everything that automatically placed blocks avoid. `blocks` are those already placed. */
+export function collectPageContent(context: PageContext, blocks: Rect[]): PageContent {
+  const { resolved, frame, printableArea, imageArea } = context;
+  return {
+    printableArea,
+    imageArea,
+    blocks,
+    controls: resolved.route.map((control) =>
+      getCircleBounds({
+        centre: transformPoint(frame.imageToPaper, control),
+        radius: getSymbolRadius(control.kind, resolved.layout.circleMm),
+      }),
+    ),
+    segments: resolved.legs.flatMap((leg) =>
+      splitIntoSegments(convertToPaper(context, leg.points)),
+    ),
+    details: collectDetails(context),
+  };
+}
+
+function collectDetails(context: PageContext): Rect[] {
+  const exerciseWindows = getExerciseMasks(context)?.windows.flat() ?? [];
+  const details = exerciseWindows.map((outline) =>
+    getBoundingRect(convertToPaper(context, outline)),
+  );
+  for (const overlay of context.overlays) {
+    if (overlay.kind === 'symbol') {
+      details.push(getOverlaySymbolBounds(context, overlay));
+    } else if (overlay.kind === 'outOfBounds' || (overlay.kind === 'mask' && overlay.maskInvert)) {
+      details.push(getBoundingRect(convertToPaper(context, overlay.geometry.points)));
+    }
+  }
+  return details;
+}

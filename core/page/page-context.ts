@@ -1,0 +1,59 @@
+import { resolveCourse } from '@/core/course/resolve-course';
+import { getActiveExercise } from '@/core/exercise/active-exercise';
+import { transformPoint } from '@/core/geometry/matrix';
+import type { MapDocument } from '@/types/document';
+import type { Exercise } from '@/types/exercise';
+import type { Point, Rect, Size } from '@/types/geometry';
+import type { MapPageOptions, PrintFrame } from '@/types/map-page';
+import type { Overlay } from '@/types/overlay';
+import type { ResolvedCourse } from '@/types/resolved-course';
+
+import { getPaperSizeMm } from './paper';
+import { getPrintableArea, getPrintFrame } from './print-frame';
+
+/** What every part of a map page is derived from. Rectangles and sizes are paper millimetres. */
+export interface PageContext extends MapPageOptions {
+  audience: 'participant' | 'setter';
+  document: MapDocument;
+  resolved: ResolvedCourse;
+  frame: PrintFrame;
+  size: Size;
+  printableArea: Rect;
+  /** The whole image, which may extend past the page. */
+  imageArea: Rect;
+  /** The master map's overlays and the course's own. */
+  overlays: Overlay[];
+  exercise: Exercise | null;
+}
+
+export function createPageContext(
+  document: MapDocument,
+  courseId: string | null,
+  options: MapPageOptions,
+): PageContext {
+  const resolved = resolveCourse(document, courseId);
+  const frame = getPrintFrame(document, courseId, options.pageSize);
+  const { width, height } = options.pageSize ?? getPaperSizeMm(frame.paper);
+  return {
+    ...options,
+    audience: options.audience ?? 'participant',
+    document,
+    resolved,
+    frame,
+    size: { width, height },
+    printableArea: getPrintableArea({ width, height }),
+    imageArea: {
+      ...transformPoint(frame.imageToPaper, { x: 0, y: 0 }),
+      width: document.imageWidth * frame.mmPerPixel,
+      height: document.imageHeight * frame.mmPerPixel,
+    },
+    overlays: document.overlays.filter(
+      (overlay) => overlay.courseId === null || overlay.courseId === resolved.course?.id,
+    ),
+    exercise: getActiveExercise(resolved),
+  };
+}
+
+export function convertToPaper({ frame }: PageContext, imagePoints: readonly Point[]): Point[] {
+  return imagePoints.map((point) => transformPoint(frame.imageToPaper, point));
+}
