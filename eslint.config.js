@@ -103,7 +103,7 @@ module.exports = defineConfig([
     files: ['core/**'],
     rules: {
       ...restrictImports(
-        [...IO_MODULES, 'react', 'react-*', 'expo*'],
+        [...IO_MODULES, 'react', 'react-*', 'expo', 'expo-*', '@expo/*'],
         'core/ has no React or I/O.',
       ),
       'no-restricted-syntax': [

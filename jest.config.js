@@ -39,7 +39,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
-    transform: { '^(?!.*node_modules).*\\.tsx?$': ['babel-jest', { caller }] },
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.tsx'],
   };

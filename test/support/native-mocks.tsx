@@ -10,6 +10,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Metro resolves this package to its source. In the CommonJS build, worklets capture whole modules.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
 jest.mock('react-native/Libraries/Components/View/View', () => {
   const MockView = jest.requireActual('@react-native/jest-preset/jest/mocks/View').default;
   class LaidOutView extends MockView {
@@ -32,6 +35,8 @@ jest.mock('expo-image', () => {
   const { useEffect, useEffectEvent } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   function Image({ onDisplay, ...props }) {
+    // A mock factory cannot reference the import that React Compiler would add.
+    'use no memo';
     const reportDisplay = useEffectEvent(() => onDisplay?.());
     useEffect(() => void reportDisplay(), []);
     return <View {...props} />;
