@@ -4,6 +4,7 @@ import type { FilePath } from '@/types/files';
 /** Holds one directory per map, named by the map's id. */
 export const MAPS_DIRECTORY: FilePath = 'documents/maps';
 export const THUMBNAILS_DIRECTORY: FilePath = 'cache/thumbnails';
+export const SUMMARIES_PATH: FilePath = 'cache/summaries.json';
 
 export const MAP_FILE_NAME = 'map.json';
 

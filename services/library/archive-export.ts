@@ -1,0 +1,111 @@
+import { strToU8 } from 'fflate';
+
+import { createByteSource } from '@/core/archive/byte-source';
+import { ARCHIVE_EXTENSION } from '@/core/archive/map-archive';
+import { writeZip, type ZipInput } from '@/core/archive/zip-writer';
+import { serialiseMapFile } from '@/core/document/map-file';
+import { createSafeFileName } from '@/core/file-name';
+import { sumNumbers } from '@/core/numbers';
+import type { FileStore, OutgoingFile, PlatformServices } from '@/services/ports';
+import type { MapDocument } from '@/types/document';
+import type { FilePath } from '@/types/files';
+
+import { createFileSource } from './file-source';
+import { getMapDirectory, MAP_FILE_NAME } from './paths';
+import { createStorageError, ignoreError } from './storage-errors';
+
+type ExportServices = Pick<PlatformServices, 'files' | 'getCurrentDate'>;
+type ProgressListener = (fraction: number) => void;
+
+/** With a zip's own type, some receivers append ".zip" or unpack the file. */
+const ARCHIVE_MIME_TYPE = 'application/octet-stream';
+
+export async function writeMapArchive(
+  services: ExportServices,
+  document: MapDocument,
+  onProgress: ProgressListener,
+): Promise<OutgoingFile> {
+  const inputs = await listMapInputs(services.files, document);
+  return writeArchive(services, document.name, inputs, onProgress);
+}
+
+/** An unreadable map's files are archived as they are, since a newer app may read them. */
+export async function writeBackupArchive(
+  services: ExportServices,
+  mapIds: string[],
+  readMap: (mapId: string) => Promise<MapDocument>,
+  onProgress: ProgressListener,
+): Promise<OutgoingFile> {
+  const inputs: ZipInput[] = [];
+  for (const mapId of mapIds) {
+    const mapInputs = await readMap(mapId).then(
+      (document) => listMapInputs(services.files, document),
+      () => listUnreadableMapInputs(services.files, mapId),
+    );
+    inputs.push(...mapInputs.map((input) => ({ ...input, name: `${mapId}/${input.name}` })));
+  }
+  const title = `Pinpunch ${formatLocalIsoDate(services.getCurrentDate())}`;
+  return writeArchive(services, title, inputs, onProgress);
+}
+
+async function listMapInputs(files: FileStore, document: MapDocument): Promise<ZipInput[]> {
+  return [
+    { name: MAP_FILE_NAME, source: createByteSource(strToU8(serialiseMapFile(document))) },
+    ...(await listFileInputs(files, document.id, [document.imageUri])),
+  ];
+}
+
+async function listUnreadableMapInputs(files: FileStore, mapId: string): Promise<ZipInput[]> {
+  const fileNames = await files.listDirectory(getMapDirectory(mapId));
+  // Any other JSON entry would be opened as a further map.
+  const archivedNames = fileNames.filter(
+    (name) => name === MAP_FILE_NAME || !name.endsWith('.json'),
+  );
+  return listFileInputs(files, mapId, archivedNames);
+}
+
+/** Omits missing files. */
+async function listFileInputs(files: FileStore, mapId: string, fileNames: string[]) {
+  const inputs: ZipInput[] = [];
+  for (const name of fileNames) {
+    const path: FilePath = `${getMapDirectory(mapId)}/${name}`;
+    const byteCount = await files.getFileSize(path);
+    if (byteCount) inputs.push({ name, source: createFileSource(files, path, byteCount) });
+  }
+  return inputs;
+}
+
+async function writeArchive(
+  services: ExportServices,
+  title: string,
+  inputs: ZipInput[],
+  onProgress: ProgressListener,
+): Promise<OutgoingFile> {
+  const { files } = services;
+  const path: FilePath = `cache/archives/${createSafeFileName(title, ARCHIVE_EXTENSION)}`;
+  const inputByteCount = sumNumbers(inputs.map(({ source }) => source.byteCount));
+  let writtenByteCount = 0;
+  try {
+    await files.deletePath(path);
+    await writeZip(inputs, services.getCurrentDate(), async (chunk) => {
+      await files.appendBytes(path, chunk);
+      writtenByteCount += chunk.length;
+      onProgress(Math.min(1, writtenByteCount / inputByteCount));
+    });
+    if ((await files.getFileSize(path)) !== writtenByteCount) {
+      throw new Error(`Size of ${path} differs from the ${writtenByteCount} bytes written`);
+    }
+    return { path, mimeType: ARCHIVE_MIME_TYPE };
+  } catch (cause) {
+    // The free space is read first, because deleting the partial archive would hide a full disk.
+    const error = await createStorageError(files, cause);
+    await files.deletePath(path).catch(ignoreError);
+    throw error;
+  }
+}
+
+function formatLocalIsoDate(date: Date): string {
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+}

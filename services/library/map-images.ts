@@ -1,0 +1,96 @@
+import type { FileStore, PlatformServices } from '@/services/ports';
+import type { FilePath } from '@/types/files';
+import type { MapImage } from '@/types/library';
+
+import { DAMAGED_FILE_PREFIX } from './map-file-storage';
+import { getImagePath, getMapDirectory, type ImageReference } from './paths';
+
+const GENERATED_IMAGE_NAME = /^image-[\w-]+\.(jpg|png)$/;
+
+export function isGeneratedImageName(fileName: string): boolean {
+  return GENERATED_IMAGE_NAME.test(fileName);
+}
+
+/**
+ * Copies an image into a map's directory and resolves to its file name. `preferredName` is kept
+ * only if the app could have generated it and no different image has it.
+ */
+export async function storeImageFile(
+  { files, generateId }: Pick<PlatformServices, 'files' | 'generateId'>,
+  mapId: string,
+  sourcePath: FilePath,
+  preferredName = '',
+): Promise<string> {
+  const extension = sourcePath.toLowerCase().endsWith('.png') ? '.png' : '.jpg';
+  let imageUri = `image-${generateId()}${extension}`;
+  if (isGeneratedImageName(preferredName) && preferredName.endsWith(extension)) {
+    const preferredPath = getImagePath({ id: mapId, imageUri: preferredName });
+    if ((await files.getFileSize(preferredPath)) === null) imageUri = preferredName;
+    else if (await haveSameContent(files, sourcePath, preferredPath)) return preferredName;
+  }
+  // A map file may already refer to the final name, so a partial copy must never have it.
+  const pendingPath: FilePath = `${getMapDirectory(mapId)}/image.pending`;
+  await files.deletePath(pendingPath);
+  await copyFileCompletely(files, sourcePath, pendingPath);
+  await files.renameFile(pendingPath, getImagePath({ id: mapId, imageUri }));
+  return imageUri;
+}
+
+/** Deletes a partial copy and rejects, even when the device reported no error. */
+export async function copyFileCompletely(
+  files: FileStore,
+  source: FilePath,
+  destination: FilePath,
+): Promise<void> {
+  try {
+    await files.copyFile(source, destination);
+    if ((await files.getFileSize(destination)) !== (await files.getFileSize(source))) {
+      throw new Error(`Size of ${destination} differs from the size of ${source}`);
+    }
+  } catch (error) {
+    await files.deletePath(destination);
+    throw error;
+  }
+}
+
+/** Null when the image file is missing. */
+export async function findImagePath(
+  files: FileStore,
+  image: ImageReference,
+): Promise<FilePath | null> {
+  const path = getImagePath(image);
+  return (await files.getFileSize(path)) ? path : null;
+}
+
+/** An unreadable image counts as missing, so that the map still opens. */
+export async function resolveMapImage(files: FileStore, image: ImageReference): Promise<MapImage> {
+  const uri = await findImagePath(files, image)
+    .then((path) => path && files.getDisplayUri(path))
+    .catch(() => null);
+  return uri === null ? { status: 'missing', uri } : { status: 'ready', uri };
+}
+
+/** Call only while the map has no undo history, which may refer to a replaced image. */
+export async function deleteUnreferencedImages(files: FileStore, mapId: string): Promise<void> {
+  const directory = getMapDirectory(mapId);
+  const fileNames = await files.listDirectory(directory);
+  const imageNames = fileNames.filter(isGeneratedImageName);
+  // A damaged file may have lost the name of its image.
+  const hasDamagedFile = fileNames.some((name) => name.startsWith(DAMAGED_FILE_PREFIX));
+  if (imageNames.length < 2 || hasDamagedFile) return;
+  const mapFileTexts = await Promise.all(
+    fileNames
+      .filter((name) => name.endsWith('.json'))
+      .map((name) => files.readText(`${directory}/${name}`)),
+  );
+  for (const imageName of imageNames) {
+    const isReferenced = mapFileTexts.some((text) => text.includes(imageName));
+    if (!isReferenced) await files.deletePath(`${directory}/${imageName}`);
+  }
+}
+
+/** Compares base64 strings, because comparing bytes in JavaScript is slow without a JIT. */
+async function haveSameContent(files: FileStore, a: FilePath, b: FilePath): Promise<boolean> {
+  if ((await files.getFileSize(a)) !== (await files.getFileSize(b))) return false;
+  return (await files.readBase64(a)) === (await files.readBase64(b));
+}
