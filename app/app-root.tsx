@@ -6,6 +6,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { StorageScope } from '@/components/features/storage/storage-scope';
 import { DialogHost, Notice, SheetInputContext, type TextInputComponent } from '@/components/ui';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@/constants/palette';
 import { AppContext } from '@/hooks/use-app-context';
@@ -53,7 +54,9 @@ function AppContent() {
     <>
       <DialogHost>
         <NavigationContainer theme={createNavigationTheme(palette)} onReady={SplashScreen.hide}>
-          <AppNavigator />
+          <StorageScope>
+            <AppNavigator />
+          </StorageScope>
         </NavigationContainer>
       </DialogHost>
       <Notice />

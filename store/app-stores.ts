@@ -3,6 +3,7 @@ import type { PlatformServices } from '@/services/ports';
 import { createDialogStore } from './dialog-store';
 import { createDocumentStore } from './document-store';
 import { createEditorStore } from './editor-store';
+import { createLibraryStore } from './library-store';
 import { createNoticeStore } from './notice-store';
 import { createSettingsStore } from './settings-store';
 
@@ -12,6 +13,7 @@ export function createAppStores(services: PlatformServices) {
   return {
     documentStore,
     editorStore,
+    libraryStore: createLibraryStore(services, documentStore, editorStore),
     settingsStore: createSettingsStore(services),
     noticeStore: createNoticeStore(services),
     dialogStore: createDialogStore(),

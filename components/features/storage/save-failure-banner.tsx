@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Banner } from '@/components/ui';
+import { SPACING } from '@/constants/metrics';
+import { describeError } from '@/core/errors';
+import { useStores } from '@/hooks/use-app-context';
+import { useLibraryStore } from '@/hooks/use-library-store';
+import { useNotices } from '@/hooks/use-notices';
+import { useTranslator } from '@/hooks/use-translator';
+
+export function SaveFailureBanner() {
+  const { libraryStore } = useStores();
+  const translator = useTranslator();
+  const notices = useNotices();
+  const cause = useLibraryStore((state) => describeError(state.saveError, translator));
+  const { t } = translator;
+
+  async function retrySave() {
+    await libraryStore.getState().flushSave();
+    const { saveError } = libraryStore.getState();
+    if (saveError) notices.showFailure(saveError);
+    else notices.showSuccess(t('storage.saveFailure.resolved'));
+  }
+
+  return (
+    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.container}>
+      <Banner
+        tone="error"
+        title={t('storage.saveFailure.title')}
+        message={`${cause} ${t('storage.saveFailure.reassurance')}`}
+        actions={[{ label: t('common.retry'), onPress: retrySave }]}
+      />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: SPACING.sm },
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLibraryStore } from '@/hooks/use-library-store';
+import { useSaveTriggers } from '@/hooks/use-save-triggers';
+
+import { SaveFailureBanner } from './save-failure-banner';
+import { TransferOverlay } from './transfer-overlay';
+
+/** Wraps the navigator. The banner takes its space from the screens, so it covers no control. */
+export function StorageScope({ children }: { children: ReactNode }) {
+  useSaveTriggers();
+  const insets = useSafeAreaInsets();
+  const hasSaveFailed = useLibraryStore((state) => state.saveError !== null);
+
+  return (
+    <>
+      <SafeAreaInsetsContext value={hasSaveFailed ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {hasSaveFailed && <SaveFailureBanner />}
+      <TransferOverlay />
+    </>
+  );
+}
