@@ -2,9 +2,15 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import type { View } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { fitViewport, moveViewport, toViewPoint } from '@/core/canvas/viewport';
-import type { ViewportLimits } from '@/core/canvas/viewport';
-import { getRectCentre, inflateRect, isPointInRect } from '@/core/geometry/rect';
+import {
+  fitViewport,
+  getRevealOffset,
+  moveViewport,
+  toViewPoint,
+  toViewRect,
+  type ViewportLimits,
+} from '@/core/canvas/viewport';
+import { getRectCentre, inflateRect } from '@/core/geometry/rect';
 import type { ViewFrame, Viewport } from '@/types/canvas';
 import type { Point, Rect, Size } from '@/types/geometry';
 
@@ -15,14 +21,15 @@ export interface ViewportCommands {
   fitContent: () => void;
   /** `coveredHeight` is the part of the view, from its bottom edge, that something else hides. */
   centreOnPoint: (point: Point, coveredHeight?: number) => void;
-  /** Like `centreOnPoint`, but does nothing while `point` is well inside the uncovered area. */
-  revealPoint: (point: Point, coveredHeight?: number) => void;
+  /** Pans as little as brings `rect` into the uncovered area. */
+  revealRect: (rect: Rect, coveredHeight?: number) => void;
 }
 
 /** Relative to the scale at which the content fits the view. */
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 64;
-const REVEAL_MARGIN = 20;
+const REVEAL_MARGIN = 8;
+const MIN_UNCOVERED_HEIGHT = 64;
 const TRANSITION_MS = 180;
 const WHEEL_COMMIT_DELAY_MS = 120;
 
@@ -79,11 +86,11 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
 
   const commands: ViewportCommands = {
     centreOnPoint,
-    revealPoint: (point, coveredHeight = 0) => {
+    revealRect: (rect, coveredHeight = 0) => {
       if (!frame) return;
-      const clearRect = inflateRect(getUncoveredRect(frame.size, coveredHeight), -REVEAL_MARGIN);
-      if (isPointInRect(toViewPoint(frame.viewport, point), clearRect)) return;
-      centreOnPoint(point, coveredHeight);
+      const area = inflateRect(getUncoveredRect(frame.size, coveredHeight), -REVEAL_MARGIN);
+      const offset = getRevealOffset(toViewRect(frame.viewport, rect), area);
+      if (offset.x !== 0 || offset.y !== 0) moveContent({ x: 0, y: 0 }, offset, 1);
     },
     zoomBy: (zoomFactor) => {
       if (!size) return;
@@ -129,5 +136,5 @@ function getLimits(contentRect: Rect, viewSize: Size): ViewportLimits {
 }
 
 function getUncoveredRect({ width, height }: Size, coveredHeight: number): Rect {
-  return { x: 0, y: 0, width, height: Math.max(height - coveredHeight, 2 * REVEAL_MARGIN) };
+  return { x: 0, y: 0, width, height: Math.max(height - coveredHeight, MIN_UNCOVERED_HEIGHT) };
 }

@@ -1,6 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { MARK_CASING_COLOUR, MARK_CASING_WIDTH, MARK_COLOUR, MARK_WIDTH } from './view-styles';
+import { CANVAS_COLOURS } from '@/constants/palette';
+
+import { MARK_CASING_WIDTH, MARK_WIDTH } from './view-styles';
 
 interface CasedPathProps {
   data: string;
@@ -20,14 +22,14 @@ export function CasedPath({ data, scale, fill = 'none', isDashed }: CasedPathPro
       <Path
         d={data}
         fill="none"
-        stroke={MARK_CASING_COLOUR}
+        stroke={CANVAS_COLOURS.casing}
         strokeWidth={MARK_CASING_WIDTH / scale}
         strokeLinejoin="round"
       />
       <Path
         d={data}
         fill={fill}
-        stroke={MARK_COLOUR}
+        stroke={CANVAS_COLOURS.selection}
         strokeWidth={MARK_WIDTH / scale}
         strokeLinejoin="round"
         strokeDasharray={isDashed ? [DASH_LENGTH / scale, DASH_LENGTH / scale] : undefined}

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
+import { CANVAS_COLOURS } from '@/constants/palette';
 import { toViewPoint } from '@/core/canvas/viewport';
 import { formatPolygonPath } from '@/core/scene/path-data';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
@@ -17,13 +18,7 @@ import type { Point } from '@/types/geometry';
 import { CasedPath } from './cased-path';
 import { Magnifier } from './magnifier';
 import { ViewportSvg } from './scene-painter';
-import {
-  layerStyles,
-  MARK_CASING_COLOUR,
-  MARK_CASING_WIDTH,
-  MARK_COLOUR,
-  MARK_WIDTH,
-} from './view-styles';
+import { layerStyles, MARK_CASING_WIDTH, MARK_WIDTH } from './view-styles';
 
 interface DragLayerProps {
   preview: DragPreview;
@@ -126,7 +121,7 @@ function Trail({ frame, trail }: Pick<DragLayerProps, 'frame' | 'trail'>) {
       <AnimatedPath
         animatedProps={animatedProps}
         fill="none"
-        stroke={MARK_COLOUR}
+        stroke={CANVAS_COLOURS.selection}
         strokeWidth={(MARK_WIDTH + 1) / frame.viewport.scale}
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -144,16 +139,16 @@ const styles = StyleSheet.create({
     top: 0,
     width: LINE_LAYOUT_LENGTH,
     height: MARK_CASING_WIDTH,
-    backgroundColor: MARK_COLOUR,
-    borderColor: MARK_CASING_COLOUR,
+    backgroundColor: CANVAS_COLOURS.selection,
+    borderColor: CANVAS_COLOURS.casing,
     borderTopWidth: CASING_EDGE_WIDTH,
     borderBottomWidth: CASING_EDGE_WIDTH,
   },
   boxCasing: {
     position: 'absolute',
-    borderColor: MARK_CASING_COLOUR,
+    borderColor: CANVAS_COLOURS.casing,
     borderWidth: CASING_EDGE_WIDTH,
   },
-  box: { flex: 1, borderColor: MARK_COLOUR, borderWidth: MARK_WIDTH },
+  box: { flex: 1, borderColor: CANVAS_COLOURS.selection, borderWidth: MARK_WIDTH },
   ellipse: { borderRadius: '50%' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
+import { CANVAS_COLOURS } from '@/constants/palette';
 import { toViewPoint } from '@/core/canvas/viewport';
 import { PAPER_WHITE } from '@/core/scene/colours';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
@@ -10,7 +11,7 @@ import type { Point } from '@/types/geometry';
 
 import { CasedPath } from './cased-path';
 import { FullSizeImage } from './image-layer-view';
-import { layerStyles, MARK_COLOUR, MARK_WIDTH } from './view-styles';
+import { layerStyles, MARK_WIDTH } from './view-styles';
 
 interface MagnifierProps {
   image: DecodedImage;
@@ -76,6 +77,6 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     borderRadius: RADIUS,
     borderWidth: MARK_WIDTH,
-    borderColor: MARK_COLOUR,
+    borderColor: CANVAS_COLOURS.selection,
   },
 });

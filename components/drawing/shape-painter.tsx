@@ -1,18 +1,19 @@
 import { memo, useId } from 'react';
 import { ClipPath, G, Path, Rect, Text } from 'react-native-svg';
 
+import { PAGE_FONT_FAMILIES } from '@/constants/typography';
 import { PAPER_WHITE } from '@/core/scene/colours';
 import type { GroupShape, PathShape, Shape, TextShape } from '@/types/scene';
 
 interface ShapeListProps {
   shapes: readonly Shape[];
-  /** In the coordinates of `shapes`. */
-  minStrokeWidth: number;
+  /** Not applied inside groups, whose fine rules and glyphs it would clog. */
+  minStrokeWidth?: number;
   /** Applied per path, because group opacity allocates a second bitmap on Android. */
   fillOpacity?: number;
 }
 
-export function ShapeList({ shapes, minStrokeWidth, fillOpacity }: ShapeListProps) {
+export function ShapeList({ shapes, minStrokeWidth = 0, fillOpacity }: ShapeListProps) {
   return shapes.map(({ key, ...shape }, index) => {
     const elementKey = key ?? String(index);
     switch (shape.kind) {
@@ -28,14 +29,7 @@ export function ShapeList({ shapes, minStrokeWidth, fillOpacity }: ShapeListProp
       case 'text':
         return <TextPainter key={elementKey} {...shape} />;
       case 'group':
-        return (
-          <GroupPainter
-            key={elementKey}
-            {...shape}
-            minStrokeWidth={minStrokeWidth}
-            fillOpacity={fillOpacity}
-          />
-        );
+        return <GroupPainter key={elementKey} {...shape} fillOpacity={fillOpacity} />;
     }
   });
 }
@@ -70,7 +64,7 @@ const TextPainter = memo(function TextPainter(shape: TextShape) {
     x: shape.x,
     y: shape.y,
     fontSize: shape.fontSize,
-    fontFamily: shape.bold ? 'Arimo_700Bold' : 'Arimo_400Regular',
+    fontFamily: shape.bold ? PAGE_FONT_FAMILIES.bold : PAGE_FONT_FAMILIES.regular,
     textAnchor: shape.anchor,
   };
   return (
@@ -94,16 +88,11 @@ const TextPainter = memo(function TextPainter(shape: TextShape) {
 });
 
 function GroupPainter(group: GroupShape & ShapeListProps) {
-  const { shapes, transform, clip, minStrokeWidth, fillOpacity } = group;
+  const { shapes, transform, clip, fillOpacity } = group;
   const clipId = useId();
-  const scale = transform ? Math.hypot(transform[0], transform[1]) : 1;
   const content = (
     <G transform={transform && [...transform]}>
-      <ShapeList
-        shapes={shapes}
-        minStrokeWidth={minStrokeWidth / scale}
-        fillOpacity={fillOpacity}
-      />
+      <ShapeList shapes={shapes} fillOpacity={fillOpacity} />
     </G>
   );
   if (!clip) return content;

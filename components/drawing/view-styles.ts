@@ -2,9 +2,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Matrix, Rect } from '@/types/geometry';
 
-/** Orange vanishes on a map, so marks on the canvas are dark with a white casing in both themes. */
-export const MARK_COLOUR = '#1B1B1B';
-export const MARK_CASING_COLOUR = '#FFFFFF';
+/** View points: the dark line of a mark on the canvas, and its white casing. */
 export const MARK_WIDTH = 2;
 export const MARK_CASING_WIDTH = 5;
 

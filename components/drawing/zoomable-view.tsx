@@ -13,6 +13,7 @@ import type { Rect } from '@/types/geometry';
 
 import { DragLayer } from './drag-layer';
 import { getTransformStyle, layerStyles } from './view-styles';
+import { ZoomButtons } from './zoom-buttons';
 
 interface ZoomableViewProps extends CanvasHandlers {
   ref?: Ref<ViewportCommands>;
@@ -39,36 +40,42 @@ export function ZoomableView(props: ZoomableViewProps) {
     limits,
     commitViewport,
   });
+  // `commands` changes with every commit; a ref keeps the buttons from rendering each time.
+  const commandsRef = useRef<ViewportCommands>(null);
+  useImperativeHandle(commandsRef, () => commands, [commands]);
   useImperativeHandle(ref, () => commands, [commands]);
 
   return (
-    <View
-      ref={viewRef}
-      accessible
-      role="img"
-      aria-label={label}
-      style={styles.surface}
-      onLayout={({ nativeEvent: { layout } }) =>
-        resizeView({ width: layout.width, height: layout.height })
-      }
-    >
-      {frame && (
-        <LiveTransform frame={frame} liveViewport={liveViewport}>
-          {children(frame)}
-        </LiveTransform>
-      )}
-      {frame && dragPreview && (
-        <DragLayer
-          preview={dragPreview}
-          frame={frame}
-          offset={dragOffset}
-          trail={dragTrail}
-          magnifierImage={magnifierImage}
-        />
-      )}
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+    <View style={styles.surface}>
+      <View
+        ref={viewRef}
+        accessible
+        role="img"
+        aria-label={label}
+        style={styles.surface}
+        onLayout={({ nativeEvent: { layout } }) =>
+          resizeView({ width: layout.width, height: layout.height })
+        }
+      >
+        {frame && (
+          <LiveTransform frame={frame} liveViewport={liveViewport}>
+            {children(frame)}
+          </LiveTransform>
+        )}
+        {frame && dragPreview && (
+          <DragLayer
+            preview={dragPreview}
+            frame={frame}
+            offset={dragOffset}
+            trail={dragTrail}
+            magnifierImage={magnifierImage}
+          />
+        )}
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+      </View>
+      <ZoomButtons commandsRef={commandsRef} />
     </View>
   );
 }

@@ -36,6 +36,7 @@ export function ToolButton({
     <Tappable
       aria-label={accessibleName ?? label}
       accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelected}
       onPress={() => onPress()}
       style={[styles.button, isSelected && styles.selected]}
     >

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/core/numbers';
 import type { Viewport } from '@/types/canvas';
 import type { Matrix, Point, Rect, Size } from '@/types/geometry';
 
@@ -43,6 +44,18 @@ export function fitViewport(rect: Rect, viewSize: Size): Viewport {
     x: (viewSize.width - rect.width * scale) / 2 - rect.x * scale,
     y: (viewSize.height - rect.height * scale) / 2 - rect.y * scale,
   };
+}
+
+/** The shortest translation that puts `rect` inside `area`, or over it when it is too large. */
+export function getRevealOffset(rect: Rect, area: Rect): Point {
+  const getAxisOffset = (axis: 'x' | 'y', extent: 'width' | 'height') => {
+    const toAlignStarts = area[axis] - rect[axis];
+    const toAlignEnds = toAlignStarts + area[extent] - rect[extent];
+    if (rect[extent] <= area[extent]) return clampNumber(0, toAlignStarts, toAlignEnds);
+    const isOverlapping = toAlignStarts > -area[extent] && toAlignStarts < rect[extent];
+    return isOverlapping ? 0 : clampNumber(0, toAlignEnds, toAlignStarts);
+  };
+  return { x: getAxisOffset('x', 'width'), y: getAxisOffset('y', 'height') };
 }
 
 function clampOffset(offset: number, start: number, length: number, viewLength: number): number {

@@ -1,1 +1,64 @@
-export const overlay = {};
+export const overlay = {
+  defaultText: 'Text',
+  names: {
+    text: 'Text box',
+    mask: 'Mask',
+    window: 'Window',
+    puzzle: 'Puzzle piece',
+    title: 'Title',
+    descriptionPanel: 'Descriptions panel',
+  },
+  deleted: 'Deleted: %{name}',
+  owner: 'Shown on',
+  ownerMap: 'Every course',
+  ownerCourse: 'Only %{name}',
+  shape: 'Shape',
+  shapes: { rectangle: 'Rectangle', ellipse: 'Ellipse', polygon: 'Polygon' },
+  hides: 'What it hides',
+  hideInside: 'Hide inside',
+  hideOutside: 'Hide outside',
+  maskNote: 'Masks are see-through here and plain white on the printed map.',
+  undoCorner: 'Undo corner',
+  closeShape: 'Close shape',
+  text: 'Text',
+  emptyText: 'Type some text, or delete this box.',
+  textSize: 'Text size',
+  rotation: 'Rotation',
+  quarterTurn: 'Turn a quarter',
+  zoom: 'Zoom',
+  mirrorH: 'Mirror left to right',
+  mirrorV: 'Mirror top to bottom',
+  hideSource: 'Hide the source area',
+  puzzleNote: 'Drag the piece to place it. The dashed box and its handles set the source area.',
+  north: {
+    style: 'Show north as',
+    styles: { none: 'Nothing', arrow: 'Arrow', lines: 'Lines' },
+    angle: 'Angle',
+    note: 'The angle runs clockwise from the top of the image. It applies to every course.',
+  },
+  help: {
+    title: 'Masking tips',
+    tips: [
+      {
+        heading: 'Draw a mask',
+        body: 'Drag across the map or tap two corners. For a polygon, tap each corner and then the first one again. Two fingers still pan and zoom.',
+      },
+      {
+        heading: 'Windows and corridors',
+        body: 'Hide inside blanks the shape. Hide outside leaves only the shape, as a window or a corridor. Several windows add up.',
+      },
+      {
+        heading: 'Reshape and move',
+        body: 'Tap a mask or piece to select it. Then drag it, drag its handles, or tap a handle and use the arrows.',
+      },
+      {
+        heading: 'Puzzle pieces',
+        body: 'Mark the area to copy and drag the piece into place. Edit turns, mirrors and zooms it, and can hide its source.',
+      },
+      {
+        heading: 'One course or all',
+        body: 'What you draw on the master map shows on every course. What you draw in a course stays in that course. Controls always print above masks.',
+      },
+    ],
+  },
+};

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, IconButton } from '@/components/ui';
+import { SPACING } from '@/constants/metrics';
+import type { Palette } from '@/constants/palette';
+import { toViewRect } from '@/core/canvas/viewport';
+import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
+import { usePalette } from '@/hooks/use-palette';
+import { useStyles } from '@/hooks/use-styles';
+import { useTranslator } from '@/hooks/use-translator';
+import type { Scene } from '@/types/scene';
+
+import { PaperSheet, PaperSurround } from './paper-sheet';
+import { ScenePainter } from './scene-painter';
+import { ZoomableView } from './zoomable-view';
+
+/** Fills its parent with zoomable pages of the open map, one at a time. */
+export function PagePreview({ scenes }: { scenes: readonly Scene[] }) {
+  const { t } = useTranslator();
+  const palette = usePalette();
+  const styles = useStyles(createStyles);
+  const { decodedImage } = useDecodedMapImage();
+  const [requestedIndex, setPageIndex] = useState(0);
+  const pageIndex = Math.min(requestedIndex, scenes.length - 1);
+  const scene = scenes[pageIndex];
+  if (!scene) return <View style={styles.preview} />;
+
+  const pageRect = { x: 0, y: 0, width: scene.width, height: scene.height };
+  return (
+    <View style={styles.preview}>
+      {/* The key fits the view afresh when the paper changes. */}
+      <ZoomableView
+        key={`${scene.width}x${scene.height}`}
+        label={t('editor.preview.label')}
+        contentRect={pageRect}
+      >
+        {(frame) => {
+          const paperRect = toViewRect(frame.viewport, pageRect);
+          return (
+            <>
+              <PaperSheet rect={paperRect} />
+              <ScenePainter layers={scene.layers} image={decodedImage} frame={frame} />
+              <PaperSurround rect={paperRect} viewSize={frame.size} colour={palette.inset} />
+            </>
+          );
+        }}
+      </ZoomableView>
+      {scenes.length > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            icon="chevron-back"
+            label={t('editor.preview.previousPage')}
+            disabled={pageIndex === 0}
+            onPress={() => setPageIndex(pageIndex - 1)}
+          />
+          <AppText variant="labelStrong" aria-live="polite">
+            {t('editor.preview.pageNumber', { number: pageIndex + 1, total: scenes.length })}
+          </AppText>
+          <IconButton
+            icon="chevron-forward"
+            label={t('editor.preview.nextPage')}
+            disabled={pageIndex === scenes.length - 1}
+            onPress={() => setPageIndex(pageIndex + 1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    preview: { flex: 1, backgroundColor: palette.inset },
+    pager: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACING.sm,
+    },
+  });

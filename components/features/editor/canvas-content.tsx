@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { PaperSheet, PaperSurround } from '@/components/drawing/paper-sheet';
+import { ScenePainter } from '@/components/drawing/scene-painter';
+import { getRectStyle } from '@/components/drawing/view-styles';
+import { Icon } from '@/components/ui';
+import { LIGHT_PALETTE } from '@/constants/palette';
+import { outlineLayerText } from '@/core/canvas/text-outlines';
+import { toViewRect } from '@/core/canvas/viewport';
+import { getImageBounds } from '@/core/page/print-frame';
+import { useCanvasModel } from '@/hooks/use-canvas-model';
+import type { DecodedImage } from '@/hooks/use-decoded-image';
+import { usePalette } from '@/hooks/use-palette';
+import type { ViewFrame } from '@/types/canvas';
+
+interface CanvasContentProps {
+  /** Its viewport maps image pixels, so the map stays still when the print frame moves. */
+  frame: ViewFrame;
+  image: DecodedImage | null;
+  isImageMissing: boolean;
+}
+
+const MASK_OPACITY = 0.72;
+/** Appended to a `#RRGGBB` colour: 70%. */
+const DIMMING_ALPHA = 'B3';
+const MIN_STROKE_WIDTHS = { course: 1.5, 'other-controls': 1 };
+
+export function CanvasContent({ frame, image, isImageMissing }: CanvasContentProps) {
+  const palette = usePalette();
+  const { document, page } = useCanvasModel();
+  const paperRect = toViewRect(frame.viewport, page.frame.imageRect);
+  const scale = frame.viewport.scale / page.frame.mmPerPixel;
+  const paperFrame = { size: frame.size, viewport: { x: paperRect.x, y: paperRect.y, scale } };
+
+  return (
+    <>
+      <PaperSheet rect={paperRect} />
+      {isImageMissing && (
+        <View
+          style={[
+            styles.placeholder,
+            getRectStyle(toViewRect(frame.viewport, getImageBounds(document))),
+          ]}
+        >
+          <Icon name="image-outline" size={64} colour={LIGHT_PALETTE.outline} />
+        </View>
+      )}
+      <ScenePainter
+        layers={page.scene.layers.map(outlineLayerText)}
+        image={image}
+        frame={paperFrame}
+        maskOpacity={MASK_OPACITY}
+        minStrokeWidths={MIN_STROKE_WIDTHS}
+      />
+      <PaperSurround
+        rect={paperRect}
+        viewSize={frame.size}
+        colour={palette.inset + DIMMING_ALPHA}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It lies on the paper, which is white in both colour schemes.
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: LIGHT_PALETTE.hairline,
+  },
+});

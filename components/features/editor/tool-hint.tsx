@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { RADII, SPACING } from '@/constants/metrics';
+import { CANVAS_COLOURS } from '@/constants/palette';
+import { getDraftShape, isAreaTool, MIN_POLYGON_VERTEX_COUNT } from '@/core/canvas/new-overlays';
+import { useEditorStore } from '@/hooks/use-editor-store';
+import { useTranslator } from '@/hooks/use-translator';
+import type { MessageKey } from '@/locales/translator';
+import type { EditorViewState } from '@/types/editor';
+
+/** Says what the next touch on the canvas will do. Touches pass through it. */
+export function ToolHint() {
+  const { t } = useTranslator();
+  const hintKey = useEditorStore(getHintKey);
+  if (!hintKey) return null;
+  return (
+    <View style={styles.hint}>
+      <AppText isCentred variant="captionStrong" aria-live="polite" style={styles.text}>
+        {t(hintKey)}
+      </AppText>
+    </View>
+  );
+}
+
+function getHintKey(view: EditorViewState): MessageKey | null {
+  const { tool, draftPoints, selection } = view;
+  if (view.isAddingVisits) {
+    return selection?.kind === 'leg' ? 'editor.hints.insertVisit' : 'editor.hints.addVisits';
+  }
+  if (!isAreaTool(tool)) return tool && `editor.hints.${tool}`;
+  if (getDraftShape(view) !== 'polygon') {
+    return draftPoints.length > 0 ? 'editor.hints.secondCorner' : 'editor.hints.box';
+  }
+  const canClose = draftPoints.length >= MIN_POLYGON_VERTEX_COUNT;
+  return canClose ? 'editor.hints.closePolygon' : 'editor.hints.polygon';
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADII.lg,
+    backgroundColor: CANVAS_COLOURS.selection,
+    borderWidth: 1,
+    borderColor: CANVAS_COLOURS.casing,
+    pointerEvents: 'none',
+  },
+  text: { color: CANVAS_COLOURS.casing },
+});

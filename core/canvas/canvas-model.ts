@@ -1,0 +1,53 @@
+import { resolveCourse } from '@/core/course/resolve-course';
+import { getBoundingRect, getRectCorners } from '@/core/geometry/rect';
+import { buildMapPage } from '@/core/page/map-page';
+import { getImageBounds, getPrintFrame } from '@/core/page/print-frame';
+import type { Translator } from '@/locales/translator';
+import type { Control, ControlKind } from '@/types/control';
+import type { MapDocument } from '@/types/document';
+import type { CanvasModel, EditorTool, EditorViewState } from '@/types/editor';
+import type { Point, Rect } from '@/types/geometry';
+
+export function isControlTool(tool: EditorTool | null): tool is ControlKind {
+  return tool === 'control' || tool === 'start' || tool === 'finish' || tool === 'crossing';
+}
+
+/** A control tool also shows them, so that the setter reuses a control instead of doubling it. */
+export function shouldShowOtherControls(view: EditorViewState): boolean {
+  return view.activeCourseId !== null && (view.isAddingVisits || isControlTool(view.tool));
+}
+
+export function buildCanvasModel(
+  document: MapDocument,
+  activeCourseId: string | null,
+  options: { translator: Translator; showOtherControls: boolean; date: Date | null },
+): CanvasModel {
+  const resolved = resolveCourse(document, activeCourseId);
+  const courseId = resolved.course?.id ?? null;
+  const page = buildMapPage(document, courseId, { ...options, isEditing: true });
+  return { document, courseId, resolved, page };
+}
+
+/** Image pixels: the image together with the page. */
+export function getCanvasBounds(document: MapDocument, courseId: string | null): Rect {
+  const { imageRect } = getPrintFrame(document, courseId);
+  return getBoundingRect([getImageBounds(document), imageRect].flatMap(getRectCorners));
+}
+
+export function toImagePoint({ page: { frame } }: CanvasModel, paperPoint: Point): Point {
+  return {
+    x: frame.imageRect.x + paperPoint.x / frame.mmPerPixel,
+    y: frame.imageRect.y + paperPoint.y / frame.mmPerPixel,
+  };
+}
+
+/** Image pixels. */
+export function getCircleRadius({ resolved, page }: CanvasModel): number {
+  return resolved.layout.circleMm / 2 / page.frame.mmPerPixel;
+}
+
+/** No page prints these, but the master map's canvas still shows them. */
+export function getOutOfUseControls({ document, courseId }: CanvasModel): Control[] {
+  if (courseId !== null) return [];
+  return document.controls.filter((control) => control.postState === 'outOfUse');
+}

@@ -1,0 +1,78 @@
+import { getDisplayCode } from '@/core/document/queries';
+import { findOverlay } from '@/core/edits/overlay-edits';
+import { translatePoint } from '@/core/geometry/point';
+import { getRectCentre, getRectCorners } from '@/core/geometry/rect';
+import { INK_GREY } from '@/core/scene/colours';
+import { formatCirclePath, formatPolygonPath, formatPolylinePath } from '@/core/scene/path-data';
+import type { CanvasModel, EditorViewState } from '@/types/editor';
+import type { Point } from '@/types/geometry';
+import type { PageItem } from '@/types/map-page';
+import type { Shape } from '@/types/scene';
+
+import { getCircleRadius, getOutOfUseControls } from './canvas-model';
+import { getHandles } from './handles';
+import { getItemMovable } from './movables';
+
+// Everything in this file is in image pixels.
+
+/** View points. */
+const HANDLE_RADIUS = 6;
+
+/** Path data for each kind of mark. `scale` is view points per image pixel. */
+export function buildSelectionMarks(
+  model: CanvasModel,
+  view: Pick<EditorViewState, 'selection' | 'handleIndex' | 'draftPoints'>,
+  scale: number,
+) {
+  const { selection, handleIndex, draftPoints } = view;
+  const handles = selection ? getHandles(model, selection) : [];
+  const handlePoints = handles.map(({ preview }) => preview.point);
+  const formatHandles = (points: readonly Point[]) =>
+    points.map((point) => formatCirclePath(point, HANDLE_RADIUS / scale)).join('');
+  return {
+    outline: formatPolylinePath(draftPoints) + (selection ? formatOutline(model, selection) : ''),
+    guides: selection ? formatPuzzleSource(model, selection) : '',
+    handles: formatHandles([...draftPoints, ...handlePoints]),
+    selectedHandle: formatHandles(handlePoints.filter((_, index) => index === handleIndex)),
+  };
+}
+
+/** A struck-out grey circle with its code for each control that is out of use. */
+export function buildOutOfUseShapes(model: CanvasModel): Shape[] {
+  const radius = getCircleRadius(model);
+  return getOutOfUseControls(model).flatMap((control): Shape[] => {
+    const strike = [
+      translatePoint(control, -radius, -radius),
+      translatePoint(control, radius, radius),
+    ];
+    return [
+      {
+        kind: 'path',
+        data: formatCirclePath(control, radius) + formatPolylinePath(strike),
+        stroke: INK_GREY,
+        strokeWidth: radius / 8,
+      },
+      {
+        kind: 'text',
+        ...translatePoint(control, radius, -radius / 2),
+        text: getDisplayCode(control),
+        fontSize: radius * 1.5,
+        fill: INK_GREY,
+        haloWidth: radius / 12,
+      },
+    ];
+  });
+}
+
+function formatOutline(model: CanvasModel, item: PageItem): string {
+  return item.kind === 'leg'
+    ? formatPolylinePath(model.resolved.legs[item.legIndex]?.points ?? [])
+    : formatPolygonPath(getItemMovable(model, item)?.preview.outline ?? []);
+}
+
+function formatPuzzleSource({ document }: CanvasModel, item: PageItem): string {
+  const overlay = item.kind === 'overlay' ? findOverlay(document, item.overlayId) : null;
+  if (overlay?.kind !== 'puzzle') return '';
+  const { src, dest } = overlay.puzzle;
+  return formatPolygonPath(getRectCorners(src)) + formatPolylinePath([getRectCentre(src), dest]);
+}

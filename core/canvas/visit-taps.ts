@@ -1,0 +1,55 @@
+import { updateCourse } from '@/core/edits/course-edits';
+import { insertVisit } from '@/core/edits/visit-edits';
+import type { Control } from '@/types/control';
+import type { Course } from '@/types/course';
+import type { MapDocument } from '@/types/document';
+
+import { createSelection, type EditorContext, type EditorOutcome } from './outcome';
+
+/** Adds `control` to `course`. `document` differs from the model's when the control is new. */
+export function resolveVisitTap(
+  { model, view: { selection } }: EditorContext,
+  document: MapDocument,
+  course: Course,
+  control: Control,
+): EditorOutcome {
+  const { legs } = model.resolved;
+  const selectedLeg = selection?.kind === 'leg' ? legs[selection.legIndex] : undefined;
+  const index = selectedLeg?.insertionIndex ?? course.controlIds.length;
+
+  if (control.kind === 'finish') {
+    return {
+      document: updateCourse(document, course.id, { finishId: control.id }),
+      noticeKey: 'editor.notices.finishesHere',
+    };
+  }
+  const isReturnToStart = control.id === course.startId && course.mode === 'line' && index > 0;
+  if (control.kind === 'start' && !isReturnToStart) {
+    return {
+      document: assignStart(document, course, control.id),
+      noticeKey: 'editor.notices.startsHere',
+    };
+  }
+  if (course.mode !== 'line' && control.kind === 'crossing') {
+    return { document, noticeKey: 'editor.notices.crossingNeedsLine' };
+  }
+  if (course.mode !== 'line' && course.controlIds.includes(control.id)) {
+    return { noticeKey: 'editor.notices.alreadyInCourse' };
+  }
+
+  const edited = insertVisit(document, course.id, control.id, index);
+  if (edited === document) return { noticeKey: 'editor.notices.consecutiveRepeat' };
+  // Selecting the leg after the new control makes successive taps insert in order.
+  const view =
+    selectedLeg && createSelection({ kind: 'leg', legIndex: legs.indexOf(selectedLeg) + 1 });
+  return { document: edited, view };
+}
+
+/** A course that finishes at its start still does so. */
+function assignStart(document: MapDocument, course: Course, startId: string): MapDocument {
+  const finishesAtStart = course.finishId !== null && course.finishId === course.startId;
+  return updateCourse(document, course.id, {
+    startId,
+    finishId: finishesAtStart ? startId : course.finishId,
+  });
+}

@@ -1,0 +1,53 @@
+import { getRectCorners } from '@/core/geometry/rect';
+import type { MapDocument } from '@/types/document';
+import type { Rect } from '@/types/geometry';
+import type { Overlay, OverlayGeometry, PuzzleSettings } from '@/types/overlay';
+
+import { applyChanges, updateEntity } from './entity-list';
+
+export function findOverlay(document: MapDocument, overlayId: string): Overlay | null {
+  return document.overlays.find((overlay) => overlay.id === overlayId) ?? null;
+}
+
+export function addOverlay(document: MapDocument, overlay: Overlay): MapDocument {
+  return { ...document, overlays: [...document.overlays, overlay] };
+}
+
+export function updateOverlay(
+  document: MapDocument,
+  overlayId: string,
+  changes: Partial<Overlay>,
+): MapDocument {
+  return applyChanges(document, { overlays: updateEntity(document.overlays, overlayId, changes) });
+}
+
+export function updatePuzzle(
+  document: MapDocument,
+  overlayId: string,
+  changes: Partial<PuzzleSettings>,
+): MapDocument {
+  const overlay = findOverlay(document, overlayId);
+  if (overlay?.kind !== 'puzzle') return document;
+  return updateOverlay(document, overlayId, { puzzle: applyChanges(overlay.puzzle, changes) });
+}
+
+export function setOverlayPoints(
+  document: MapDocument,
+  overlayId: string,
+  points: OverlayGeometry['points'],
+): MapDocument {
+  const overlay = findOverlay(document, overlayId);
+  if (!overlay) return document;
+  return updateOverlay(document, overlayId, { geometry: { ...overlay.geometry, points } });
+}
+
+export function deleteOverlay(document: MapDocument, overlayId: string): MapDocument {
+  if (!findOverlay(document, overlayId)) return document;
+  return { ...document, overlays: document.overlays.filter(({ id }) => id !== overlayId) };
+}
+
+/** The `geometry.points` of a rectangle or ellipse that fills `rect`. */
+export function getBoxPoints(rect: Rect): OverlayGeometry['points'] {
+  const [topLeft, , bottomRight] = getRectCorners(rect);
+  return [topLeft, bottomRight];
+}

@@ -1,0 +1,40 @@
+import { shallow } from 'zustand/shallow';
+
+import { buildCanvasModel, shouldShowOtherControls } from '@/core/canvas/canvas-model';
+import type { MapDocument } from '@/types/document';
+import type { CanvasModel } from '@/types/editor';
+
+import { useServices } from './use-app-context';
+import { useOpenDocument } from './use-document';
+import { useEditorStore } from './use-editor-store';
+import { useTranslator } from './use-translator';
+
+/** One entry, shared by components and handlers. A cache per document would grow with undo. */
+let latest: { inputs: unknown[]; model: CanvasModel } | null = null;
+
+export function useCanvasModelGetter() {
+  const translator = useTranslator();
+  const services = useServices();
+  return (document: MapDocument, courseId: string | null, showOtherControls: boolean) =>
+    getCachedModel([document, courseId, showOtherControls, translator], () =>
+      buildCanvasModel(document, courseId, {
+        translator,
+        showOtherControls,
+        date: services.getCurrentDate(),
+      }),
+    );
+}
+
+/** Re-renders after every edit. */
+export function useCanvasModel(): CanvasModel {
+  const getModel = useCanvasModelGetter();
+  const document = useOpenDocument();
+  const courseId = useEditorStore((state) => state.activeCourseId);
+  const showOtherControls = useEditorStore(shouldShowOtherControls);
+  return getModel(document, courseId, showOtherControls);
+}
+
+function getCachedModel(inputs: unknown[], buildModel: () => CanvasModel): CanvasModel {
+  if (!latest || !shallow(latest.inputs, inputs)) latest = { inputs, model: buildModel() };
+  return latest.model;
+}

@@ -1,0 +1,72 @@
+import { shouldShowOtherControls } from '@/core/canvas/canvas-model';
+import { findEditorDrag, resolvePanStart } from '@/core/canvas/drags';
+import { resolveNudge, type EditorContext, type EditorOutcome } from '@/core/canvas/outcome';
+import { resolveTap } from '@/core/canvas/taps';
+import type { Point } from '@/types/geometry';
+
+import { useServices, useStores } from './use-app-context';
+import type { CanvasHandlers } from './use-canvas-gesture';
+import { useCanvasModelGetter } from './use-canvas-model';
+import { useNotices } from './use-notices';
+import { useTranslator } from './use-translator';
+
+/** Applies the rules in core/canvas to the stores. It subscribes to neither of them. */
+export function useEditorActions() {
+  const { documentStore, editorStore } = useStores();
+  const { haptics, generateId } = useServices();
+  const translator = useTranslator();
+  const notices = useNotices();
+  const getModel = useCanvasModelGetter();
+
+  const getContext = (): EditorContext => {
+    const { history } = documentStore.getState();
+    if (!history) throw new Error('useEditorActions requires an open document');
+    const view = editorStore.getState();
+    const model = getModel(history.present, view.activeCourseId, shouldShowOtherControls(view));
+    return { model, view, translator, generateId };
+  };
+
+  const unlockAction = {
+    label: translator.t('editor.unlock'),
+    onPress: () =>
+      documentStore.getState().applyEdit((document) => ({ ...document, locked: false })),
+  };
+
+  const applyOutcome = ({ document, view, noticeKey }: EditorOutcome, mergeKey?: string) => {
+    const hasChanged = document && documentStore.getState().applyEdit(() => document, mergeKey);
+    // Merged edits repeat quickly, and their button already gives feedback.
+    if (hasChanged && mergeKey === undefined) haptics.playFeedback('place');
+    if (view) editorStore.getState().updateView(view);
+    if (noticeKey) {
+      const action = noticeKey === 'editor.notices.locked' ? unlockAction : undefined;
+      notices.showInfo(translator.t(noticeKey), action);
+    }
+  };
+
+  const canvasHandlers: CanvasHandlers = {
+    onTap: (point, scale) => applyOutcome(resolveTap(getContext(), { point, scale })),
+    onPanStart: (point, scale) => applyOutcome(resolvePanStart(getContext(), { point, scale })),
+    findDrag: (point, scale) => {
+      const drag = findEditorDrag(getContext(), { point, scale });
+      return (
+        drag && {
+          preview: drag.preview,
+          onDrop: (offset) => applyOutcome(drag.resolveDrop(offset)),
+        }
+      );
+    },
+  };
+
+  return {
+    canvasHandlers,
+    getContext,
+    applyOutcome,
+    /** `offset` is in image pixels. Successive nudges of one item form one undo step. */
+    nudgeSelection: (offset: Point) => {
+      const context = getContext();
+      const { activeCourseId, selection, handleIndex } = context.view;
+      const mergeKey = `nudge ${JSON.stringify([activeCourseId, selection, handleIndex])}`;
+      applyOutcome(resolveNudge(context, offset), mergeKey);
+    },
+  };
+}

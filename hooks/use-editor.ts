@@ -1,0 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useStores } from './use-app-context';
+import { useDocumentStore } from './use-document';
+import { useEditorKeys } from './use-editor-keys';
+
+/** The screen's parts subscribe for themselves, so an edit re-renders only what it changes. */
+export function useEditor() {
+  const { libraryStore } = useStores();
+  useEditorKeys();
+  useFocusEffect(useCallback(() => () => void libraryStore.getState().flushSave(), [libraryStore]));
+  return { mapId: useDocumentStore(({ history }) => history?.present.id ?? null) };
+}
