@@ -15,8 +15,8 @@ import { buildCentredCell, CELL_PADDING_MM, type TableColumn } from './table';
 
 const SYMBOL_CELL_MM = 6;
 const SYMBOL_STRIP_WIDTH_MM = SYMBOL_CELL_MM * DESCRIPTION_COLUMNS.length;
-/** With less room beside the symbols, the words go below them. */
-const MIN_WORDS_WIDTH_MM = 30;
+/** In a narrower cell, the words go below the symbols. */
+export const ONE_LINE_DESCRIPTION_WIDTH_MM = 73;
 const WORDS_GAP_MM = 3;
 const WORDS_FONT_SIZE = 3.5;
 const STACKED_WORDS_FONT_SIZE = 3;
@@ -77,7 +77,7 @@ function buildDescriptionCell(
   if (!symbols) return buildParagraph(words, area, WORDS_FONT_SIZE);
 
   const indent = SYMBOL_STRIP_WIDTH_MM + WORDS_GAP_MM;
-  if (area.width - indent >= MIN_WORDS_WIDTH_MM) {
+  if (cell.width >= ONE_LINE_DESCRIPTION_WIDTH_MM) {
     const origin = { x: area.x, y: area.y + (area.height - SYMBOL_CELL_MM) / 2 };
     const wordsBox = { ...area, x: area.x + indent, width: area.width - indent };
     return [

@@ -34,11 +34,22 @@ export function buildPunchBoxes(
   return [...contents, buildRules(boxes.map(formatRectPath), THICK_RULE_MM)];
 }
 
-function buildBoxContent(entry: CardEntry, area: Rect, { t }: Translator): Shape[] {
+/** The width at which no text of `entry` is reduced. */
+export function measurePunchBoxWidth(entry: CardEntry, translator: Translator): number {
+  const topWidth = measureText(entry.number + entry.code, NUMBER_FONT_SIZE, true);
+  const bottomWidth = measureText(formatPoints(entry, translator) + entry.answer, DETAIL_FONT_SIZE);
+  return Math.max(topWidth, bottomWidth) + 3 * PADDING_MM;
+}
+
+function formatPoints({ points }: CardEntry, { t }: Translator): string {
+  return points && t('card.shortPoints', { count: Number(points) });
+}
+
+function buildBoxContent(entry: CardEntry, area: Rect, translator: Translator): Shape[] {
   const topRow = { ...area, height: TEXT_ROW_HEIGHT_MM };
   const bottomRow = { ...topRow, y: area.y + area.height - TEXT_ROW_HEIGHT_MM };
   const [name, code] = entry.number === '' ? [entry.code, ''] : [entry.number, entry.code];
-  const points = entry.points && t('card.shortPoints', { count: Number(entry.points) });
+  const points = formatPoints(entry, translator);
   const hasBottomRow = points !== '' || entry.answer !== '';
   const patternBox = insetEdges(area, hasBottomRow ? ['top', 'bottom'] : ['top'], topRow.height);
   return [

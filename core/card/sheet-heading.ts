@@ -23,7 +23,7 @@ export interface PagePosition {
   pageCount: number;
 }
 
-interface Heading extends PagePosition {
+export interface SheetHeading {
   title: string;
   facts: readonly string[];
   /** Printed white on black, to keep a setter's page out of the participants' pile. */
@@ -53,7 +53,7 @@ export function removeTopOfRect(rect: Rect, height: number): Rect {
 
 /** Occupies the top `HEADING_HEIGHT_MM` of `area`. */
 export function buildSheetHeading(
-  { title, facts, badge, pageIndex, pageCount }: Heading,
+  { title, facts, badge, pageIndex, pageCount }: SheetHeading & PagePosition,
   area: Rect,
   { document, translator, date }: SheetOptions,
 ): Shape[] {

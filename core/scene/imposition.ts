@@ -77,7 +77,8 @@ function buildSheet(sheetSize: Size, placements: readonly ScenePlacement[]): Sce
       : []),
   ]);
   const [first] = placements;
-  if (first && !first.isRotated && cutLines.length === 0) return first.scene;
+  if (first && !first.isRotated && cutLines.length === 0)
+    return { ...first.scene, width: sheetSize.width, height: sheetSize.height };
   const sheet = composeScenes(sheetSize, placements);
   if (cutLines.length === 0) return sheet;
   const cutLayer: ShapeLayer = {

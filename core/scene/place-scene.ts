@@ -1,5 +1,6 @@
 import { composeMatrices, createTranslation, transformPoint } from '@/core/geometry/matrix';
 import { getBoundingRect, getRectCentre, getRectCorners } from '@/core/geometry/rect';
+import { intersectRects } from '@/core/geometry/rect-overlap';
 import type { Matrix, Rect, Size } from '@/types/geometry';
 import type { Scene, SceneLayer, Shape } from '@/types/scene';
 
@@ -49,12 +50,4 @@ function placeLayers({ scene, slot, isRotated }: ScenePlacement, index: number):
 
 function transformRect(matrix: Matrix, rect: Rect): Rect {
   return getBoundingRect(getRectCorners(rect).map((corner) => transformPoint(matrix, corner)));
-}
-
-function intersectRects(a: Rect, b: Rect): Rect {
-  const x = Math.max(a.x, b.x);
-  const y = Math.max(a.y, b.y);
-  const width = Math.max(0, Math.min(a.x + a.width, b.x + b.width) - x);
-  const height = Math.max(0, Math.min(a.y + a.height, b.y + b.height) - y);
-  return { x, y, width, height };
 }

@@ -60,13 +60,11 @@ function formatFontFace(weight: 'normal' | 'bold', woff2Base64: string): string 
   );
 }
 
+/** Bypasses `formatElement`: base64 has no markup characters, and scanning megabytes is slow. */
 function formatImageDefinition({ width, height, mimeType, base64 }: PrintImage): string {
-  const image = formatElement('image', {
-    id: MAP_IMAGE_ID,
-    width,
-    height,
-    preserveAspectRatio: 'none',
-    href: `data:${mimeType};base64,${base64}`,
-  });
-  return formatElement('defs', {}, image);
+  return (
+    `<defs><image id="${MAP_IMAGE_ID}" preserveAspectRatio="none" ` +
+    `width="${Math.round(width)}" height="${Math.round(height)}" ` +
+    `href="data:${mimeType};base64,${base64}"></image></defs>`
+  );
 }

@@ -1,1 +1,112 @@
-export const exporting = {};
+export const exporting = {
+  title: 'Export',
+  content: 'What to export',
+  contents: { map: 'Map', card: 'Answer card', both: 'Both' },
+  format: 'Format',
+  formats: { pdf: 'PDF', png: 'PNG' },
+  share: 'Share %{format}',
+  destinations: { print: 'Print', mail: 'E-mail', photos: 'Save to Photos' },
+  pageCount: { one: '%{count} page', other: '%{count} pages' },
+  trueScale: 'Print at 100%, not “fit to page”, to keep the scale.',
+  options: 'Options',
+  answerKeyHint: 'Fills in the punches and answers',
+  copierMode: 'Copier mode',
+  copierModeHint: 'A black course on a pale map',
+  solution: 'Solution page',
+  solutionHint: 'The whole map, for the coach',
+  descriptionSheets: 'Loose descriptions',
+  descriptionSheetsHint: 'A page of sheets to cut out',
+  more: 'Several courses',
+  lessonPackHint: 'Maps, cards and keys in one PDF',
+  lessonPackOfSet: 'All of “%{name}” in one PDF',
+  iofXml: 'IOF XML',
+  iofXmlHint: 'For timing software and other course setters',
+  iofWarningsTitle: 'Before you share',
+  shareAnyway: 'Share anyway',
+  andMore: '%{names} and %{count} more',
+  progress: {
+    title: 'Making your %{format}',
+    layout: 'Laying out the pages…',
+    image: 'Preparing the map image…',
+    render: 'Drawing the pages…',
+  },
+  savedToPhotos: 'Saved to your photos.',
+  cancelled: 'Cancelled. Nothing was sent.',
+  mailFallback: 'No e-mail account is set up, so choose an app to share with.',
+  photosRefused:
+    'Pinpunch is not allowed to add to your photos. Allow it in Settings, or use Share.',
+  errors: {
+    failed: 'The export failed. Your map is unchanged, so you can try again.',
+    deviceFull: 'There is not enough space on this device for the file. Free some and try again.',
+    imageMissing: 'The map image is missing. Replace it to export a map.',
+    tooManyPngPages: 'One picture holds up to %{max} pages, and this is %{total}. Use PDF instead.',
+    tooManyPdfPages:
+      'One PDF holds up to %{max} pages, and this is %{total}. Choose fewer courses or copies.',
+    tooLarge: 'This is too much for one PDF. Choose fewer courses or copies.',
+  },
+  replaceImage: 'Replace image',
+  fit: {
+    title: 'The map does not fit on the paper',
+    cutOffTitle: 'Part of the course does not fit on the paper',
+    cropped: 'On %{paper} at 1:%{scale}, the map is cropped. No control is cut off.',
+    cutOff: 'Cut off on %{paper}: %{names}.',
+    centreFrame: 'Centre on the course',
+    turnPaper: 'Turn the paper',
+    largerPaper: 'Use %{paper}',
+    smallerScale: 'Use 1:%{scale}',
+  },
+  help: {
+    title: 'Export tips',
+    tips: [
+      {
+        heading: 'PDF for paper',
+        body: 'A PDF keeps the true scale. In the print dialog, choose 100% or “actual size”, then check the scale bar with a ruler.',
+      },
+      {
+        heading: 'PNG for screens',
+        body: 'A PNG is a picture of the same pages, for a message or a slide. Save to Photos always makes a PNG, and Print always makes a PDF.',
+      },
+      {
+        heading: 'Nearby devices',
+        body: 'Share opens your phone’s share sheet, with AirDrop or Quick Share, Files and your other apps.',
+      },
+      {
+        heading: 'If the map does not fit',
+        body: 'A page is never shrunk without asking. Turn the paper, use a larger one or a smaller scale, or drag the print frame in the editor.',
+      },
+      {
+        heading: 'Photocopying',
+        body: 'Copier mode draws the course in black on a pale map, so that it survives a black-and-white copy.',
+      },
+    ],
+  },
+  reprint: {
+    title: 'Reprint',
+    hint: 'Only the courses that changed',
+    changedCount: { one: '%{count} changed', other: '%{count} changed' },
+    checking: 'Comparing with your last exports…',
+    changedCourses: 'Changed since their last export',
+    includeCards: 'Answer cards',
+    upToDate: {
+      title: 'Everything is up to date',
+      body: 'No course has changed since you last exported it.',
+    },
+    neverExported: {
+      title: 'Nothing exported yet',
+      body: 'Once you have exported a course, it appears here whenever its pages change.',
+    },
+    help: {
+      title: 'Reprint tips',
+      tips: [
+        {
+          heading: 'What counts as a change',
+          body: 'Anything that alters a course’s map or answer key: a moved post, a new punch, a new title or a new map edition. The date and the language do not count.',
+        },
+        {
+          heading: 'One step',
+          body: 'Share or print to get the ticked courses in one PDF. They then leave this list until they change again.',
+        },
+      ],
+    },
+  },
+};

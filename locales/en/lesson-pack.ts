@@ -1,1 +1,71 @@
-export const lessonPack = {};
+export const lessonPack = {
+  title: 'Lesson pack',
+  courses: 'Courses',
+  chosenCount: '%{chosen} of %{total}',
+  allCourses: 'All courses',
+  wholeSet: 'All of “%{name}”',
+  copies: 'Copies per course',
+  mapsPerSheet: 'Maps per sheet',
+  cards: 'Blank cards',
+  cardOptions: {
+    onMap: 'On the map',
+    table: 'Separate tables',
+    grid: 'Separate grids',
+    none: 'None',
+  },
+  cardHints: {
+    onMap: 'Punch boxes along the edge of each map',
+    table: 'A row for each control, with its description',
+    grid: 'Classic punch cards, several to a sheet',
+    none: 'Maps only',
+  },
+  teacherPages: 'For the teacher',
+  answerKey: 'Answer key',
+  answerKeyHint: 'All courses together, and exercise solutions',
+  flagList: 'Flag map and list',
+  flagListHint: 'Every control that these courses use',
+  teamGrid: 'Who is out',
+  teamGridHint: 'A grid of teams against courses',
+  teams: 'Teams',
+  markers: 'Control markers',
+  markersHint: 'With code, answer and pin pattern',
+  noneChosen: 'Choose at least one course.',
+  exceptions: {
+    cutOff:
+      'Partly cut off or covered on %{paper}: %{names}. Choose a larger paper, or a smaller scale in Layout.',
+    fewerPerSheet: 'Printed fewer to a sheet, to keep the whole course at true scale: %{names}.',
+    separateCard: 'No room for the card beside the map, so it is printed separately: %{names}.',
+  },
+  empty: {
+    title: 'No courses yet',
+    body: 'Add a course with controls, or a whole class set, with “+ Course”.',
+  },
+  teacherBadge: 'TEACHER',
+  flagListTitle: 'Flags to hang',
+  flagHung: 'Hung',
+  flagCollected: 'Collected',
+  team: 'Team',
+  teamGridLegend: 'Time out above the line, time back below it',
+  markerNotice: 'Orienteering control. Please leave it in place.',
+  help: {
+    title: 'Lesson pack tips',
+    tips: [
+      {
+        heading: 'One PDF for the lesson',
+        body: 'The pupils’ maps and cards come first, then your own pages. Pupils’ pages never show a punch pattern, an answer or a hidden code.',
+      },
+      {
+        heading: 'Saving paper',
+        body: 'With 2 or 4 maps per sheet, each map is framed on its course and keeps its true scale. Cut along the dashed lines. A course that needs more room gets it.',
+      },
+      {
+        heading: 'Who is out',
+        body: 'Write the time when a team leaves above the line, and the time when it returns below. A half-filled box is a team that is still out.',
+      },
+      {
+        heading: 'No flags or punches?',
+        body: 'Print the control markers and hang those. Pupils copy the pattern or the answer into the box with a pencil.',
+      },
+    ],
+  },
+};

@@ -3,10 +3,10 @@ import type { Catalogue } from '../en';
 export const card: Catalogue['card'] = {
   title: 'Carton de contrôle',
   keyBadge: 'CORRIGÉ',
-  timeLimit: 'Temps limite : %{minutes} min',
+  timeLimit: 'Temps limite : %{minutes} min',
   latePenalty: {
-    one: 'Pénalité : %{count} point par minute de retard',
-    other: 'Pénalité : %{count} points par minute de retard',
+    one: 'Pénalité : %{count} point par minute de retard',
+    other: 'Pénalité : %{count} points par minute de retard',
   },
   shortPoints: { one: '%{count} pt', other: '%{count} pts' },
   reserveBox: 'R%{number}',
@@ -34,10 +34,10 @@ export const card: Catalogue['card'] = {
   style: 'Style du carton',
   styles: { table: 'Tableau', grid: 'Grille' },
   exportCard: 'Exporter ce carton',
-  summary: 'Balises du carton : %{controls}',
+  summary: 'Balises du carton : %{controls}',
   empty: {
     title: 'Pas encore de balise',
-    body: 'Ajoutez des balises : le carton se remplit tout seul.',
+    body: 'Ajoutez des balises : le carton se remplit tout seul.',
     action: 'Retour à la carte',
   },
   help: {
@@ -45,7 +45,7 @@ export const card: Catalogue['card'] = {
     tips: [
       {
         heading: 'Vierge ou corrigé',
-        body: 'Distribuez le carton vierge. Le corrigé y ajoute les motifs des pinces, les réponses et les codes masqués : gardez-le pour la correction.',
+        body: 'Distribuez le carton vierge. Le corrigé y ajoute les motifs des pinces, les réponses et les codes masqués : gardez-le pour la correction.',
       },
       {
         heading: 'Tableau ou grille',

@@ -1,0 +1,74 @@
+import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
+import { composeScenes } from '@/core/scene/place-scene';
+import type { Translator } from '@/locales/translator';
+import type { Rect, Size } from '@/types/geometry';
+import type { Scene } from '@/types/scene';
+
+import type { CardContent } from './card-content';
+import { buildCardFields, measureCardFields } from './card-header';
+import {
+  ALL_EDGES,
+  getBoxCapacity,
+  getInteriorRect,
+  insetEdges,
+  layOutEdgeBoxes,
+  type Edge,
+} from './edge-boxes';
+import { buildPunchBoxes } from './punch-boxes';
+
+/** A card in the margin of its map: the boxes follow the sheet's edges. */
+interface MarginCardLayout {
+  size: Size;
+  edges: readonly Edge[];
+  fieldsArea: Rect;
+  mapArea: Rect;
+}
+
+const EDGE_SETS: readonly (readonly Edge[])[] = [
+  ['bottom'],
+  ['right'],
+  ['top', 'bottom'],
+  ['left', 'right'],
+  ALL_EDGES,
+];
+const GAP_MM = 2;
+const MIN_MAP_SIDE_MM = 50;
+
+/** Every layout of `size` that has a box for each entry, with the largest map area first. */
+export function listMarginCardLayouts(content: CardContent, size: Size): MarginCardLayout[] {
+  const getArea = ({ mapArea }: MarginCardLayout) => mapArea.width * mapArea.height;
+  return EDGE_SETS.filter((edges) => getBoxCapacity(size, edges) >= content.entries.length)
+    .map((edges) => layOutMarginCard(content, size, edges))
+    .filter(({ mapArea }) => Math.min(mapArea.width, mapArea.height) >= MIN_MAP_SIDE_MM)
+    .sort((a, b) => getArea(b) - getArea(a));
+}
+
+/** `mapScene` must have the size of `layout.mapArea`. */
+export function addMarginCard(
+  mapScene: Scene,
+  content: CardContent,
+  { size, edges, fieldsArea, mapArea }: MarginCardLayout,
+  translator: Translator,
+): Scene {
+  const { entries } = content;
+  const shapes = [
+    ...buildCardFields(content, fieldsArea, translator),
+    ...buildPunchBoxes(entries, layOutEdgeBoxes(size, edges, entries.length), translator),
+  ];
+  const scene = composeScenes(size, [{ scene: mapScene, slot: mapArea }]);
+  return { ...scene, layers: [...scene.layers, { kind: 'shapes', key: 'card', shapes }] };
+}
+
+function layOutMarginCard(
+  content: CardContent,
+  size: Size,
+  edges: readonly Edge[],
+): MarginCardLayout {
+  const interior = insetEdges(getInteriorRect(size, edges), edges, GAP_MM);
+  const freeEdges = ALL_EDGES.filter((edge) => !edges.includes(edge));
+  const printable = insetEdges(interior, freeEdges, UNPRINTABLE_MARGIN_MM);
+  const height = measureCardFields(content, printable.width);
+  const fieldsArea = { ...printable, y: printable.y + printable.height - height, height };
+  const mapArea = { ...interior, height: fieldsArea.y - interior.y };
+  return { size, edges, fieldsArea, mapArea };
+}

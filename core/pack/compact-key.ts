@@ -1,0 +1,74 @@
+import { FACT_SEPARATOR, getCardContent, type CardContent } from '@/core/card/card-content';
+import { buildPunchBoxes, measurePunchBoxWidth } from '@/core/card/punch-boxes';
+import type { SheetOptions } from '@/core/card/sheet-heading';
+import { splitIntoChunks } from '@/core/collections';
+import { clampNumber } from '@/core/numbers';
+import { INK_GREY } from '@/core/scene/colours';
+import { buildLabel } from '@/core/scene/form-shapes';
+import { measureText } from '@/core/scene/text-metrics';
+import type { Rect } from '@/types/geometry';
+import type { Scene, Shape } from '@/types/scene';
+
+import { buildSetterPages, getBodyRect } from './setter-pages';
+
+const MIN_BOX_WIDTH_MM = 15;
+const MAX_BOX_WIDTH_MM = 70;
+const BOX_HEIGHT_MM = 15;
+const BOX_HEIGHT_WITH_ANSWER_MM = 18;
+const ROW_GAP_MM = 2.5;
+const MIN_LABEL_WIDTH_MM = 30;
+const LABEL_GAP_MM = 3;
+const LABEL_LINE_HEIGHT_MM = 5;
+const NAME_FONT_SIZE = 4;
+const FACTS_FONT_SIZE = 2.8;
+
+/** A row of small boxes for each course, in visit order, for marking cards at a glance. */
+export function buildCompactKey(courseIds: readonly string[], options: SheetOptions): Scene[] {
+  const { document, translator } = options;
+  const cards = courseIds.map((courseId) => getCardContent(document, courseId, true, translator));
+  const body = getBodyRect(options);
+  const nameWidths = cards.map(({ title }) => measureText(title, NAME_FONT_SIZE, true));
+  const labelWidth = clampNumber(Math.max(...nameWidths), MIN_LABEL_WIDTH_MM, body.width / 3);
+  const indent = labelWidth + LABEL_GAP_MM;
+  const hasBottomLine = cards.some((card) => card.hasAnswers || card.isScore);
+  const height = hasBottomLine ? BOX_HEIGHT_WITH_ANSWER_MM : BOX_HEIGHT_MM;
+
+  const rows = cards.flatMap((card) => {
+    const contentWidths = card.entries.map((entry) => measurePunchBoxWidth(entry, translator));
+    const width = clampNumber(Math.max(...contentWidths), MIN_BOX_WIDTH_MM, MAX_BOX_WIDTH_MM);
+    return splitIntoChunks(card.entries, Math.floor((body.width - indent) / width)).map(
+      (entries, index) => ({ card, entries, width, isContinuation: index > 0 }),
+    );
+  });
+  const rowsPerPage = Math.floor((body.height + ROW_GAP_MM) / (height + ROW_GAP_MM));
+  const bodies = splitIntoChunks(rows, rowsPerPage).map((pageRows) =>
+    pageRows.flatMap(({ card, entries, width, isContinuation }, rowIndex) => {
+      const y = body.y + rowIndex * (height + ROW_GAP_MM);
+      const boxes = entries.map((_, index) => ({
+        x: body.x + indent + index * width,
+        y,
+        width,
+        height,
+      }));
+      const labelArea = { x: body.x, y, width: labelWidth, height: LABEL_LINE_HEIGHT_MM };
+      const label = isContinuation && rowIndex > 0 ? [] : buildCourseLabel(card, labelArea);
+      return [...label, ...buildPunchBoxes(entries, boxes, translator)];
+    }),
+  );
+  const { t } = translator;
+  const heading = {
+    title: t('lessonPack.answerKey'),
+    facts: [t('common.courseCount', { count: cards.length })],
+    badge: t('lessonPack.teacherBadge'),
+  };
+  return buildSetterPages(heading, bodies, options);
+}
+
+function buildCourseLabel({ title, facts }: CardContent, firstLine: Rect): Shape[] {
+  const secondLine = { ...firstLine, y: firstLine.y + firstLine.height };
+  const factsStyle = { fontSize: FACTS_FONT_SIZE, fill: INK_GREY };
+  return [
+    ...buildLabel(title, firstLine, { fontSize: NAME_FONT_SIZE, bold: true }),
+    ...buildLabel(facts.join(FACT_SEPARATOR), secondLine, factsStyle),
+  ];
+}

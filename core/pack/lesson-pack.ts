@@ -1,0 +1,160 @@
+import { buildGridCards } from '@/core/card/grid-card';
+import type { SheetOptions } from '@/core/card/sheet-heading';
+import { buildTableCard } from '@/core/card/table-card';
+import { resolveCourse } from '@/core/course/resolve-course';
+import type { PrintContext } from '@/core/export/export-pages';
+import {
+  areMostLandscape,
+  findCommonPaper,
+  getMapPageSize,
+  isLandscape,
+} from '@/core/export/sheet-paper';
+import { clampNumber } from '@/core/numbers';
+import { buildSolutionScene } from '@/core/page/course-scenes';
+import { getPaperSizeMm, splitPaper } from '@/core/page/paper';
+import { imposeScenes, repeatScenes, transposeSize } from '@/core/scene/imposition';
+import type { MapDocument } from '@/types/document';
+import type { PackSettings } from '@/types/export';
+import type { Scene } from '@/types/scene';
+
+import { buildCompactKey } from './compact-key';
+import { buildControlMarkers } from './control-markers';
+import { buildFlagList, buildFlagMap } from './flag-pages';
+import { buildHandout, getSlotSizes, type Handout } from './handout';
+import { buildTeamGrid } from './team-grid';
+
+const MIN_DEFAULT_TEAM_COUNT = 15;
+export const MAX_TEAM_COUNT = 60;
+
+export interface LessonPack {
+  pages: Scene[];
+  /** Names of the courses that could not be laid out as requested, by what happened instead. */
+  exceptions: Record<'cutOff' | 'fewerPerSheet' | 'separateCard', string[]>;
+}
+
+export function createPackSettings(
+  document: MapDocument,
+  courseIds: readonly string[],
+): PackSettings {
+  const pageSizes = (courseIds.length > 0 ? courseIds : [null]).map((courseId) =>
+    getMapPageSize(document, courseId),
+  );
+  return {
+    courseIds,
+    copyCount: 1,
+    paperFormat: splitPaper(findCommonPaper(pageSizes)).format,
+    mapsPerSheet: 1,
+    cards: 'onMap',
+    copierMode: false,
+    includeAnswerKey: true,
+    includeFlagList: true,
+    includeTeamGrid: true,
+    teamCount: clampNumber(courseIds.length, MIN_DEFAULT_TEAM_COUNT, MAX_TEAM_COUNT),
+    includeMarkers: false,
+  };
+}
+
+/** The participants' sheets, then the teacher's. Yields after each course and each section. */
+export function* buildLessonPack(
+  settings: PackSettings,
+  context: PrintContext,
+): Generator<void, LessonPack, undefined> {
+  const handouts: Handout[] = [];
+  const cards: Scene[] = [];
+  for (const courseId of settings.courseIds) {
+    const handout = buildHandout(courseId, settings, context);
+    handouts.push(handout);
+    cards.push(...repeatScenes(buildSeparateCard(handout, settings, context), settings.copyCount));
+    yield;
+  }
+  const exceptions = listExceptions(handouts, settings);
+  if (handouts.length === 0) return { pages: [], exceptions };
+
+  const pageSize = chooseSheetSize(handouts, settings);
+  const maps = handouts.flatMap(({ mapScenes }) => repeatScenes(mapScenes, settings.copyCount));
+  const teacherSections = yield* buildTeacherSections(handouts, settings, { ...context, pageSize });
+  const sections = [maps, cards, ...teacherSections];
+  return { pages: sections.flatMap((scenes) => imposeScenes(pageSize, scenes)), exceptions };
+}
+
+/** The orientation that leaves most maps upright. Halving a sheet swaps its orientation. */
+function chooseSheetSize(handouts: readonly Handout[], { paperFormat }: PackSettings) {
+  const sheetShapes = handouts.flatMap(({ mapScenes, mapsPerSheet }) =>
+    mapsPerSheet === 2 ? mapScenes.map(transposeSize) : mapScenes,
+  );
+  return getPaperSizeMm(`${paperFormat}${areMostLandscape(sheetShapes) ? 'L' : 'P'}`);
+}
+
+function buildSeparateCard(
+  { card, hasCardOnMap }: Handout,
+  { cards, paperFormat }: PackSettings,
+  context: PrintContext,
+): Scene[] {
+  if (cards === 'none' || hasCardOnMap) return [];
+  const wholeSheet = { ...context, pageSize: getPaperSizeMm(`${paperFormat}P`) };
+  if (cards !== 'table') return buildGridCards(card, wholeSheet);
+  const [halfSheetSize] = getSlotSizes(paperFormat, 2, false);
+  const halfSheets = buildTableCard(card, { ...context, pageSize: halfSheetSize });
+  return halfSheets.length === 1 ? halfSheets : buildTableCard(card, wholeSheet);
+}
+
+function* buildTeacherSections(
+  handouts: readonly Handout[],
+  settings: PackSettings,
+  options: SheetOptions,
+) {
+  const { courseIds, copierMode, paperFormat } = settings;
+  const { document, translator, date } = options;
+  const flagOptions = { ...options, document: keepUsedControls(document, courseIds) };
+  const sections: Scene[][] = [];
+  if (settings.includeAnswerKey) {
+    sections.push(buildCompactKey(courseIds, options));
+    for (const courseId of courseIds) {
+      const prefersLandscape = isLandscape(getMapPageSize(document, courseId));
+      const [pageSize] = getSlotSizes(paperFormat, 1, prefersLandscape);
+      const mapOptions = { translator, date, copierMode, pageSize };
+      const solution = buildSolutionScene(document, courseId, mapOptions);
+      if (solution) sections.push([solution]);
+      yield;
+    }
+  }
+  if (settings.includeFlagList) {
+    sections.push([buildFlagMap(settings, flagOptions)]);
+    yield;
+    sections.push(buildFlagList(flagOptions));
+    yield;
+  }
+  if (settings.includeTeamGrid) {
+    const courseNames = handouts.map(({ card }) => card.title);
+    sections.push(buildTeamGrid(courseNames, settings.teamCount, options));
+    yield;
+  }
+  if (settings.includeMarkers) {
+    const [markerSize] = getSlotSizes(paperFormat, paperFormat === 'A5' ? 2 : 4, false);
+    sections.push(buildControlMarkers(markerSize, copierMode, flagOptions));
+  }
+  return sections;
+}
+
+/** Only the flags that the pack's courses visit need to be hung. */
+function keepUsedControls(document: MapDocument, courseIds: readonly string[]): MapDocument {
+  const usedControls = new Set(courseIds.flatMap((id) => resolveCourse(document, id).route));
+  return {
+    ...document,
+    controls: document.controls.filter((control) => usedControls.has(control)),
+  };
+}
+
+function listExceptions(handouts: readonly Handout[], settings: PackSettings) {
+  const listNames = (predicate: (handout: Handout) => boolean) =>
+    handouts.filter(predicate).map(({ card }) => card.title);
+  return {
+    cutOff: listNames(({ isCutOff }) => isCutOff),
+    fewerPerSheet: listNames(
+      ({ isCutOff, mapsPerSheet }) => !isCutOff && mapsPerSheet < settings.mapsPerSheet,
+    ),
+    separateCard: listNames(
+      ({ isCutOff, hasCardOnMap }) => !isCutOff && settings.cards === 'onMap' && !hasCardOnMap,
+    ),
+  };
+}
