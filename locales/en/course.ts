@@ -108,7 +108,6 @@ export const course = {
     send: 'Send as file',
     lock: 'Lock map',
     unlock: 'Unlock map',
-    lockHint: 'A locked map prevents accidental moves',
     locked: 'Map locked.',
     unlocked: 'Map unlocked.',
   },

@@ -110,7 +110,6 @@ export const course: Catalogue['course'] = {
     send: 'Envoyer le fichier',
     lock: 'Verrouiller la carte',
     unlock: 'Déverrouiller la carte',
-    lockHint: 'Le verrou évite les déplacements accidentels',
     locked: 'Carte verrouillée.',
     unlocked: 'Carte déverrouillée.',
   },

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useServices, useStores } from './use-app-context';
+import { useDialogs } from './use-dialogs';
+import { useApplyEdit, useDocumentValue } from './use-document';
+import { useNotices } from './use-notices';
+import { useTranslator } from './use-translator';
+
+export function useOpenMapActions() {
+  const { t } = useTranslator();
+  const { navigate } = useNavigation();
+  const { documentPicker } = useServices();
+  const { libraryStore } = useStores();
+  const { promptName } = useDialogs();
+  const { showInfo, showFailure } = useNotices();
+  const applyEdit = useApplyEdit();
+  const mapId = useDocumentValue((document) => document.id);
+  const name = useDocumentValue((document) => document.name);
+  const isLocked = useDocumentValue((document) => document.locked);
+
+  const renameMap = async () => {
+    const newName = await promptName({ title: t('common.rename'), initialValue: name });
+    if (newName !== null) applyEdit((document) => ({ ...document, name: newName }));
+  };
+
+  const toggleLock = () => {
+    applyEdit((document) => ({ ...document, locked: !isLocked }));
+    showInfo(t(isLocked ? 'course.mapMenu.unlocked' : 'course.mapMenu.locked'));
+  };
+
+  const importCourses = async () => {
+    const file = await documentPicker.pickDocument().catch(showFailure);
+    if (file) navigate('CourseImport', { file, target: 'openMap' });
+  };
+
+  const sendMap = () => libraryStore.getState().shareMap(mapId).catch(showFailure);
+
+  return { name, isLocked, renameMap, toggleLock, importCourses, sendMap };
+}
