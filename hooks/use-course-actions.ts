@@ -19,7 +19,11 @@ export function useCourseActions() {
     const id = generateId();
     applyEdit((document) => {
       const number = document.courses.filter((course) => course.setId === null).length + 1;
-      return courseEdits.addCourse(document, { id, type, name: t('course.defaultName', { number }) });
+      return courseEdits.addCourse(document, {
+        id,
+        type,
+        name: t('course.defaultName', { number }),
+      });
     });
     showCourse(id);
     setAddingVisits(true);
@@ -27,7 +31,8 @@ export function useCourseActions() {
 
   const renameCourse = async (course: Course) => {
     const name = await promptName({ title: t('common.rename'), initialValue: course.name });
-    if (name !== null) applyEdit((document) => courseEdits.updateCourse(document, course.id, { name }));
+    if (name !== null)
+      applyEdit((document) => courseEdits.updateCourse(document, course.id, { name }));
   };
 
   const duplicateCourse = (course: Course) => {
@@ -37,11 +42,17 @@ export function useCourseActions() {
   };
 
   const reverseCourse = (course: Course) =>
-    applyUndoableEdit((document) => courseEdits.reverseCourse(document, course.id), t('course.menu.reversed'));
+    applyUndoableEdit(
+      (document) => courseEdits.reverseCourse(document, course.id),
+      t('course.menu.reversed'),
+    );
 
   const deleteCourses = (courseIds: string[], name: string) => {
     showCourse(null);
-    applyUndoableEdit((document) => courseEdits.deleteCourses(document, courseIds), t('course.menu.deleted', { name }));
+    applyUndoableEdit(
+      (document) => courseEdits.deleteCourses(document, courseIds),
+      t('course.menu.deleted', { name }),
+    );
   };
 
   return { createCourse, renameCourse, duplicateCourse, reverseCourse, deleteCourses };

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useServices, useStores } from './use-app-context';
+import { useServices } from './use-app-context';
 import { useDialogs } from './use-dialogs';
 import { useApplyEdit, useDocumentValue } from './use-document';
+import { useMapSharing } from './use-map-sharing';
 import { useNotices } from './use-notices';
 import { useTranslator } from './use-translator';
 
@@ -10,7 +11,7 @@ export function useOpenMapActions() {
   const { t } = useTranslator();
   const { navigate } = useNavigation();
   const { documentPicker } = useServices();
-  const { libraryStore } = useStores();
+  const { shareMap } = useMapSharing();
   const { promptName } = useDialogs();
   const { showInfo, showFailure } = useNotices();
   const applyEdit = useApplyEdit();
@@ -33,7 +34,7 @@ export function useOpenMapActions() {
     if (file) navigate('CourseImport', { file, target: 'openMap' });
   };
 
-  const sendMap = () => libraryStore.getState().shareMap(mapId).catch(showFailure);
+  const sendMap = () => shareMap(mapId);
 
   return { name, isLocked, renameMap, toggleLock, importCourses, sendMap };
 }

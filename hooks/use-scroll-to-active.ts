@@ -16,7 +16,9 @@ export function useScrollToActive(activeKey: string | null) {
         const isVisible = itemX >= viewportX && itemX + itemWidth <= viewportX + viewportWidth;
         if (isVisible) return;
         const margin = Math.min(REVEAL_MARGIN, Math.max(0, viewportWidth - itemWidth));
-        scrollViewRef.current?.scrollTo({ x: scrollOffsetRef.current + itemX - viewportX - margin });
+        scrollViewRef.current?.scrollTo({
+          x: scrollOffsetRef.current + itemX - viewportX - margin,
+        });
       });
     });
   }, [activeKey]);

@@ -55,6 +55,7 @@ export function useVisitList(course: Course) {
     toggleRow,
     removeRow,
     startAddingOnMap,
-    editControl: ({ control }: VisitRow) => setPanel({ kind: 'controlDetail', controlId: control.id }),
+    editControl: ({ control }: VisitRow) =>
+      setPanel({ kind: 'controlDetail', controlId: control.id }),
   };
 }

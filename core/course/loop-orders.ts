@@ -5,7 +5,7 @@ import { formatLetterIndex } from './letters';
 import type { Loop } from './loops';
 
 /** Four loops have 24 orders; six would have 720. */
-export const MAX_LOOP_ORDER_COUNT = 24;
+const MAX_LOOP_ORDER_COUNT = 24;
 
 export interface LoopOrder {
   /** For example "ACB". */

@@ -1,8 +1,7 @@
 import type { Course, CourseSet } from '@/types/course';
 
 export type StripEntry =
-  | { kind: 'course'; course: Course }
-  | { kind: 'set'; courseSet: CourseSet; courseIds: string[] };
+  { kind: 'course'; course: Course } | { kind: 'set'; courseSet: CourseSet; courseIds: string[] };
 
 /** Each set is one entry at its first course's index. Only the expanded set lists its courses. */
 export function buildStripEntries(

@@ -59,6 +59,18 @@ export function deleteControl(document: MapDocument, controlId: string): MapDocu
   };
 }
 
+/** Removes every visit to the control, and its use as start or finish, from one course. */
+export function removeControlFromCourse(
+  document: MapDocument,
+  courseId: string,
+  controlId: string,
+): MapDocument {
+  const courses = document.courses.map((course) =>
+    course.id === courseId ? removeControlReferences(course, controlId) : course,
+  );
+  return { ...document, courses };
+}
+
 function clampToImage(document: MapDocument, { x, y }: Point): Point {
   return { x: clampNumber(x, 0, document.imageWidth), y: clampNumber(y, 0, document.imageHeight) };
 }

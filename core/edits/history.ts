@@ -30,6 +30,13 @@ export function recordEdit(
   return { past, present, future: [], mergeKey };
 }
 
+/** Repeated steps of one numeric setting share a merge key; any other change has none. */
+export function getSettingMergeKey(ownerId: string, changes: object): string | undefined {
+  const [key, ...otherKeys] = Object.keys(changes);
+  const isNumericStep = otherKeys.length === 0 && typeof Object.values(changes)[0] === 'number';
+  return isNumericStep ? `${ownerId}/${key}` : undefined;
+}
+
 export function undoEdit(history: EditHistory): EditHistory {
   const { past, present, future } = history;
   const snapshot = past.at(-1);

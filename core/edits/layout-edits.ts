@@ -1,4 +1,5 @@
 import { findCourse } from '@/core/document/queries';
+import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { LayoutSettings } from '@/types/layout';
 
@@ -38,4 +39,14 @@ export function clearLayoutOverrides(document: MapDocument, courseId: string): M
     scaleDenominator: null,
     frameCentre: null,
   });
+}
+
+export function hasLayoutOverrides({
+  layout,
+  paper,
+  scaleDenominator,
+  frameCentre,
+}: Course): boolean {
+  const hasPageSetup = [paper, scaleDenominator, frameCentre].some((value) => value !== null);
+  return hasPageSetup || Object.keys(layout).length > 0;
 }

@@ -4,7 +4,6 @@ export const butterfly = {
   loop: 'Loop %{letter}',
   orders: 'Orders',
   sameLength: 'Every order has the same legs: %{summary}.',
-  limited: 'With this many loops, %{count} of the possible orders are made.',
   create: { one: 'Create %{count} course', other: 'Create %{count} courses' },
   created: { one: '%{count} course created.', other: '%{count} courses created.' },
   noLoops: {
@@ -22,7 +21,7 @@ export const butterfly = {
       },
       {
         heading: 'Making loops',
-        body: 'Add the central control again after each loop. The start can be the centre too.',
+        body: 'Add the central control again after each loop. The start can be the centre too. At most 24 orders are made.',
       },
       {
         heading: 'Later changes',

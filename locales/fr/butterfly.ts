@@ -6,7 +6,6 @@ export const butterfly: Catalogue['butterfly'] = {
   loop: 'Boucle %{letter}',
   orders: 'Ordres',
   sameLength: 'Tous les ordres ont les mêmes interpostes : %{summary}.',
-  limited: 'Avec autant de boucles, %{count} des ordres possibles sont créés.',
   create: { one: 'Créer %{count} parcours', other: 'Créer %{count} parcours' },
   created: { one: '%{count} parcours créé.', other: '%{count} parcours créés.' },
   noLoops: {
@@ -24,7 +23,7 @@ export const butterfly: Catalogue['butterfly'] = {
       },
       {
         heading: 'Créer des boucles',
-        body: 'Ajoutez de nouveau la balise centrale après chaque boucle. Le départ peut aussi servir de centre.',
+        body: 'Ajoutez de nouveau la balise centrale après chaque boucle. Le départ peut aussi servir de centre. Au plus 24 ordres sont créés.',
       },
       {
         heading: 'Modifier ensuite',

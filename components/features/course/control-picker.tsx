@@ -46,9 +46,13 @@ function ControlOption({ course, control }: { course: Course; control: Control }
   const document = useOpenDocument();
   const applyEdit = useApplyEdit();
   const name = getControlName(document, control, translator);
-  const visits = resolveCourse(document, course.id).visits.filter((visit) => visit.control.id === control.id);
+  const visits = resolveCourse(document, course.id).visits.filter(
+    (visit) => visit.control.id === control.id,
+  );
   const canAdd =
-    course.mode === 'line' ? control.id !== (course.controlIds.at(-1) ?? course.startId) : visits.length === 0;
+    course.mode === 'line'
+      ? control.id !== (course.controlIds.at(-1) ?? course.startId)
+      : visits.length === 0;
   const numbers = visits.map((visit) => visit.number).join('/');
 
   return (

@@ -14,16 +14,57 @@ export function CourseMenu(props: { isOpen: boolean; onClose: () => void }) {
 
   const params = { courseId: course.id };
   const pageItems: MenuItem[] = [
-    { label: t('course.menu.exercise'), description: t('course.menu.exerciseHint'), icon: 'school-outline', onPress: () => navigate('Exercise', params) },
-    { label: t('course.menu.butterflyOrders'), icon: 'infinite-outline', onPress: () => navigate('ButterflyOrders', params) },
-    { label: t('course.menu.layout'), icon: 'color-palette-outline', onPress: () => navigate('Layout', params) },
-    { label: t('course.menu.answerCard'), icon: 'grid-outline', onPress: () => navigate('AnswerCard', params) },
+    {
+      label: t('course.menu.exercise'),
+      description: t('course.menu.exerciseHint'),
+      icon: 'school-outline',
+      onPress: () => navigate('Exercise', params),
+    },
+    {
+      label: t('course.menu.butterflyOrders'),
+      icon: 'infinite-outline',
+      onPress: () => navigate('ButterflyOrders', params),
+    },
+    {
+      label: t('course.menu.layout'),
+      icon: 'color-palette-outline',
+      onPress: () => navigate('Layout', params),
+    },
+    {
+      label: t('course.menu.answerCard'),
+      icon: 'grid-outline',
+      onPress: () => navigate('AnswerCard', params),
+    },
   ];
   const editItems: MenuItem[] = [
-    { label: t('common.rename'), icon: 'pencil-outline', onPress: () => actions.renameCourse(course) },
-    { label: t('common.duplicate'), icon: 'copy-outline', onPress: () => actions.duplicateCourse(course) },
-    { label: t('course.menu.reverse'), icon: 'swap-horizontal-outline', disabled: course.controlIds.length < 2, onPress: () => actions.reverseCourse(course) },
-    { label: t('course.menu.delete'), icon: 'trash-outline', isDestructive: true, onPress: () => actions.deleteCourses([course.id], course.name) },
+    {
+      label: t('common.rename'),
+      icon: 'pencil-outline',
+      onPress: () => actions.renameCourse(course),
+    },
+    {
+      label: t('common.duplicate'),
+      icon: 'copy-outline',
+      onPress: () => actions.duplicateCourse(course),
+    },
+    {
+      label: t('course.menu.reverse'),
+      icon: 'swap-horizontal-outline',
+      disabled: course.controlIds.length < 2,
+      onPress: () => actions.reverseCourse(course),
+    },
+    {
+      label: t('course.menu.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => actions.deleteCourses([course.id], course.name),
+    },
   ];
-  return <MenuSheet {...props} title={course.name} sections={[{ items: pageItems }, { items: editItems }]} />;
+  return (
+    <MenuSheet
+      {...props}
+      title={course.name}
+      sections={[{ items: pageItems }, { items: editItems }]}
+    />
+  );
 }

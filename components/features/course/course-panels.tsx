@@ -14,7 +14,9 @@ export function CoursePanels() {
   const isListOpen = useEditorStore((state) => state.panel?.kind === 'courseControls');
   const areSettingsOpen = useEditorStore((state) => state.panel?.kind === 'courseSettings');
   // Closed panels select nothing, so they do not render on edits or course switches.
-  const courseId = useEditorStore((state) => (isListOpen || areSettingsOpen ? state.activeCourseId : null));
+  const courseId = useEditorStore((state) =>
+    isListOpen || areSettingsOpen ? state.activeCourseId : null,
+  );
   const course = useDocumentValue((document) => findCourse(document, courseId));
   const summary = useDocumentValue((document) =>
     courseId === null ? undefined : formatCourseSummary(document, courseId, translator),

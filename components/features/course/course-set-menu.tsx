@@ -29,11 +29,26 @@ export function CourseSetMenu({ courseSet, onClose }: CourseSetMenuProps) {
     if (name !== null) applyEdit((document) => renameCourseSet(document, courseSet.id, name));
   };
   const items: MenuItem[] = [
-    { label: t('course.set.lessonPack'), icon: 'documents-outline', onPress: () => navigate('LessonPack', { courseIds }) },
+    {
+      label: t('course.set.lessonPack'),
+      icon: 'documents-outline',
+      onPress: () => navigate('LessonPack', { courseIds }),
+    },
     { label: t('common.rename'), icon: 'pencil-outline', onPress: renameSet },
-    { label: t('course.set.delete'), icon: 'trash-outline', isDestructive: true, onPress: () => deleteCourses(courseIds, courseSet.name) },
+    {
+      label: t('course.set.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => deleteCourses(courseIds, courseSet.name),
+    },
   ];
   return (
-    <MenuSheet isOpen onClose={onClose} title={courseSet.name} subtitle={t('common.courseCount', { count: courseIds.length })} items={items} />
+    <MenuSheet
+      isOpen
+      onClose={onClose}
+      title={courseSet.name}
+      subtitle={t('common.courseCount', { count: courseIds.length })}
+      items={items}
+    />
   );
 }

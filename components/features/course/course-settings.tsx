@@ -1,7 +1,23 @@
-import { ChoiceRow, ColourSwatches, NavigationRow, PillGroup, PillRow, RowContent, RowGroup, StepperRow, SwitchRow } from '@/components/ui';
-import { COURSE_DIFFICULTIES, COURSE_LEVELS, COURSE_MODES, COURSE_TYPES } from '@/core/course/course-options';
+import {
+  ChoiceRow,
+  ColourSwatches,
+  NavigationRow,
+  PillGroup,
+  PillRow,
+  RowContent,
+  RowGroup,
+  StepperRow,
+  SwitchRow,
+} from '@/components/ui';
+import {
+  COURSE_DIFFICULTIES,
+  COURSE_LEVELS,
+  COURSE_MODES,
+  COURSE_TYPES,
+} from '@/core/course/course-options';
 import { getControlName } from '@/core/document/control-name';
 import { setCourseType, updateCourse } from '@/core/edits/course-edits';
+import { getSettingMergeKey } from '@/core/edits/history';
 import { useCourseActions } from '@/hooks/use-course-actions';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';
@@ -18,7 +34,10 @@ export function CourseSettings({ course }: { course: Course }) {
   const { renameCourse } = useCourseActions();
   const applyEdit = useApplyEdit();
   const changeCourse = (changes: Partial<Course>) =>
-    applyEdit((document) => updateCourse(document, course.id, changes), `${course.id}/${Object.keys(changes).join()}`);
+    applyEdit(
+      (document) => updateCourse(document, course.id, changes),
+      getSettingMergeKey(course.id, changes),
+    );
 
   return (
     <>
@@ -29,11 +48,19 @@ export function CourseSettings({ course }: { course: Course }) {
         onChange={(mode) => changeCourse({ mode })}
       />
       <RowGroup>
-        <NavigationRow label={t('common.name')} value={course.name} onPress={() => renameCourse(course)} />
+        <NavigationRow
+          label={t('common.name')}
+          value={course.name}
+          onPress={() => renameCourse(course)}
+        />
         <ChoiceRow
           label={t('course.settings.type')}
           value={course.type}
-          options={COURSE_TYPES.map((value) => ({ value, label: t(`course.types.${value}`), description: t(`course.typeHints.${value}`) }))}
+          options={COURSE_TYPES.map((value) => ({
+            value,
+            label: t(`course.types.${value}`),
+            description: t(`course.typeHints.${value}`),
+          }))}
           onChange={(type) => applyEdit((document) => setCourseType(document, course.id, type))}
         />
       </RowGroup>
@@ -47,7 +74,10 @@ export function CourseSettings({ course }: { course: Course }) {
         <PillRow
           label={t('course.settings.difficulty')}
           value={course.difficulty}
-          options={COURSE_DIFFICULTIES.map((value) => ({ value, label: t(`course.difficulties.${value}`) }))}
+          options={COURSE_DIFFICULTIES.map((value) => ({
+            value,
+            label: t(`course.difficulties.${value}`),
+          }))}
           onChange={(difficulty) => changeCourse({ difficulty })}
         />
       </RowGroup>
@@ -61,7 +91,11 @@ export function CourseSettings({ course }: { course: Course }) {
           onChange={(hideCodes) => changeCourse({ hideCodes })}
         />
         <RowContent>
-          <ColourSwatches label={t('course.settings.legColour')} value={course.colour} onChange={(colour) => changeCourse({ colour })} />
+          <ColourSwatches
+            label={t('course.settings.legColour')}
+            value={course.colour}
+            onChange={(colour) => changeCourse({ colour })}
+          />
         </RowContent>
       </RowGroup>
     </>
@@ -75,11 +109,17 @@ function RouteSettings({ course, onChange }: SettingsGroupProps) {
   const listOptions = (kind: ControlKind) => [
     ...controls
       .filter((control) => control.kind === kind)
-      .map((control) => ({ value: control.id, label: getControlName({ controls }, control, translator) })),
+      .map((control) => ({
+        value: control.id,
+        label: getControlName({ controls }, control, translator),
+      })),
     { value: null, label: t('course.settings.none') },
   ];
   const finishesAtStart = course.startId !== null && course.finishId === course.startId;
-  const startAsFinishOptions = course.startId === null ? [] : [{ value: course.startId, label: t('course.settings.finishAtStart') }];
+  const startAsFinishOptions =
+    course.startId === null
+      ? []
+      : [{ value: course.startId, label: t('course.settings.finishAtStart') }];
 
   return (
     <RowGroup title={t('course.settings.route')}>
@@ -87,7 +127,9 @@ function RouteSettings({ course, onChange }: SettingsGroupProps) {
         label={t('common.start')}
         value={course.startId}
         options={listOptions('start')}
-        onChange={(startId) => onChange({ startId, finishId: finishesAtStart ? startId : course.finishId })}
+        onChange={(startId) =>
+          onChange({ startId, finishId: finishesAtStart ? startId : course.finishId })
+        }
       />
       <PillRow
         label={t('common.finish')}
@@ -96,7 +138,12 @@ function RouteSettings({ course, onChange }: SettingsGroupProps) {
         onChange={(finishId) => onChange({ finishId })}
       />
       <StepperRow
-        label={t('course.settings.climb')} unit="m" min={0} max={5000} step={5} emptyLabel="–"
+        label={t('course.settings.climb')}
+        unit="m"
+        min={0}
+        max={5000}
+        step={5}
+        emptyLabel="–"
         value={course.climbMetres}
         onChange={(climbMetres) => onChange({ climbMetres })}
         onClear={() => onChange({ climbMetres: null })}
@@ -110,13 +157,21 @@ function ScoringSettings({ course, onChange }: SettingsGroupProps) {
   return (
     <RowGroup title={t('course.settings.scoring')}>
       <StepperRow
-        label={t('course.settings.timeLimit')} unit="min" min={5} max={1440} step={5} emptyLabel="–"
+        label={t('course.settings.timeLimit')}
+        unit="min"
+        min={5}
+        max={1440}
+        step={5}
+        emptyLabel="–"
         value={course.timeLimitMinutes}
         onChange={(timeLimitMinutes) => onChange({ timeLimitMinutes })}
         onClear={() => onChange({ timeLimitMinutes: null })}
       />
       <StepperRow
-        label={t('course.settings.penalty')} min={1} max={1000} emptyLabel="–"
+        label={t('course.settings.penalty')}
+        min={1}
+        max={1000}
+        emptyLabel="–"
         value={course.penaltyPointsPerMinute}
         onChange={(penaltyPointsPerMinute) => onChange({ penaltyPointsPerMinute })}
         onClear={() => onChange({ penaltyPointsPerMinute: null })}

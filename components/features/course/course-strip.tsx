@@ -16,7 +16,8 @@ export function CourseStrip() {
   const strip = useCourseStrip();
   const { activeCourseId, showCourse, setMenuSet, setNewCourseMenuOpen } = strip;
   const outdatedIds = useOutdatedCourseIds();
-  const { viewportRef, scrollViewRef, activeItemRef, recordScrollOffset } = useScrollToActive(activeCourseId);
+  const { viewportRef, scrollViewRef, activeItemRef, recordScrollOffset } =
+    useScrollToActive(activeCourseId);
 
   return (
     <View style={styles.strip}>
@@ -71,14 +72,23 @@ export function CourseStrip() {
         isSelected={false}
         onPress={() => setNewCourseMenuOpen(true)}
       />
-      <NewCourseMenu isOpen={strip.isNewCourseMenuOpen} onClose={() => setNewCourseMenuOpen(false)} />
+      <NewCourseMenu
+        isOpen={strip.isNewCourseMenuOpen}
+        onClose={() => setNewCourseMenuOpen(false)}
+      />
       <CourseSetMenu courseSet={strip.menuSet} onClose={() => setMenuSet(null)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingRight: SPACING.sm,
+  },
   viewport: { flex: 1 },
   pills: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.sm },
 });

@@ -24,12 +24,24 @@ export function CourseToolbar({ onShowTools }: { onShowTools: () => void }) {
         <ToolButton
           icon={isAddingVisits ? 'checkmark-circle' : 'add-circle-outline'}
           label={t(isAddingVisits ? 'common.done' : 'course.toolbar.add')}
-          aria-label={t(isAddingVisits ? 'course.toolbar.stopAdding' : 'course.toolbar.addControls')}
+          aria-label={t(
+            isAddingVisits ? 'course.toolbar.stopAdding' : 'course.toolbar.addControls',
+          )}
           isSelected={isAddingVisits}
           onPress={() => setAddingVisits(!isAddingVisits)}
         />
-        <ToolButton icon="swap-vertical-outline" label={t('course.toolbar.order')} aria-label={t('course.list.title')} onPress={() => setPanel({ kind: 'courseControls' })} />
-        <ToolButton icon="options-outline" label={t('course.toolbar.settings')} aria-label={t('course.settings.title')} onPress={() => setPanel({ kind: 'courseSettings' })} />
+        <ToolButton
+          icon="swap-vertical-outline"
+          label={t('course.toolbar.order')}
+          aria-label={t('course.list.title')}
+          onPress={() => setPanel({ kind: 'courseControls' })}
+        />
+        <ToolButton
+          icon="options-outline"
+          label={t('course.toolbar.settings')}
+          aria-label={t('course.settings.title')}
+          onPress={() => setPanel({ kind: 'courseSettings' })}
+        />
         <ToolButton icon="shapes-outline" label={t('course.toolbar.tools')} onPress={onShowTools} />
         <ActionButton
           label={t('course.toolbar.export')}
@@ -65,8 +77,30 @@ function CourseTotals() {
 
 const styles = StyleSheet.create({
   // The two halves share one line from a width of about 640.
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
-  totals: { flexGrow: 1, flexShrink: 1, flexBasis: 280, minHeight: 26, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+  totals: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    minHeight: 26,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+  },
   calibrateLink: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
-  buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 340, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  buttons: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 340,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
 });

@@ -7,7 +7,12 @@ import { useTranslator } from '@/hooks/use-translator';
 import type { CourseType } from '@/types/course';
 
 const TYPE_ICONS: Record<CourseType, IconName> = {
-  discovery: 'compass-outline', competition: 'trophy-outline', score: 'timer-outline', star: 'star-outline', butterfly: 'infinite-outline', exercise: 'school-outline',
+  discovery: 'compass-outline',
+  competition: 'trophy-outline',
+  score: 'timer-outline',
+  star: 'star-outline',
+  butterfly: 'infinite-outline',
+  exercise: 'school-outline',
 };
 
 export function NewCourseMenu(props: { isOpen: boolean; onClose: () => void }) {

@@ -17,7 +17,14 @@ interface CoursePillProps {
 }
 
 // React Compiler does not memoise list items, and switching course must render only two pills.
-export const CoursePill = memo(function CoursePill({ courseId, name, isActive, isOutdated, activeRef, onShow }: CoursePillProps) {
+export const CoursePill = memo(function CoursePill({
+  courseId,
+  name,
+  isActive,
+  isOutdated,
+  activeRef,
+  onShow,
+}: CoursePillProps) {
   const { t } = useTranslator();
   return (
     <View ref={isActive ? activeRef : null} collapsable={false}>
@@ -42,7 +49,14 @@ interface CourseSetPillProps {
   onOpenMenu: (courseSet: CourseSet) => void;
 }
 
-export function CourseSetPill({ courseSet, courseIds, isExpanded, isOutdated, onShow, onOpenMenu }: CourseSetPillProps) {
+export function CourseSetPill({
+  courseSet,
+  courseIds,
+  isExpanded,
+  isOutdated,
+  onShow,
+  onOpenMenu,
+}: CourseSetPillProps) {
   const { t } = useTranslator();
   const name = `${courseSet.name}, ${t('common.courseCount', { count: courseIds.length })}`;
   return (
@@ -54,7 +68,11 @@ export function CourseSetPill({ courseSet, courseIds, isExpanded, isOutdated, on
       isSelected={false}
       trailing={
         <>
-          {isExpanded ? <Icon name="ellipsis-horizontal" size={18} /> : <Tag label={String(courseIds.length)} />}
+          {isExpanded ? (
+            <Icon name="ellipsis-horizontal" size={18} />
+          ) : (
+            <Tag label={String(courseIds.length)} />
+          )}
           {isOutdated && <ReprintMark />}
         </>
       }

@@ -40,27 +40,65 @@ export function VisitListRow({ row, isSelected, onPress, onRemove }: VisitListRo
         onPress={() => onPress(row)}
         style={styles.details}
       >
-        {number !== null && <AppText variant="bodyStrong" tone="accent" style={styles.number}>{number}</AppText>}
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>{name}</AppText>
+        {number !== null && (
+          <AppText variant="bodyStrong" tone="accent" style={styles.number}>
+            {number}
+          </AppText>
+        )}
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
         <AppText variant="small" tone="secondary" numberOfLines={1} style={styles.description}>
           {describeControl(control, translator)}
         </AppText>
-        {legMetres !== null && <AppText variant="small" tone="secondary">{formatDistance(legMetres)}</AppText>}
+        {legMetres !== null && (
+          <AppText variant="small" tone="secondary">
+            {formatDistance(legMetres)}
+          </AppText>
+        )}
         {isSkipped && (
-          <Tag tone="warning" label={t(control.postState === 'outOfUse' ? 'course.list.outOfUse' : 'course.list.skipped')} />
+          <Tag
+            tone="warning"
+            label={t(
+              control.postState === 'outOfUse' ? 'course.list.outOfUse' : 'course.list.skipped',
+            )}
+          />
         )}
       </Tappable>
-      <IconButton icon="remove-circle-outline" tone="error" label={t('course.list.remove')} onPress={() => onRemove(row)} />
+      <IconButton
+        icon="remove-circle-outline"
+        tone="error"
+        label={t('course.list.remove')}
+        onPress={() => onRemove(row)}
+      />
     </View>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.md, borderWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderRadius: RADII.md,
+      borderWidth: 1,
+      borderColor: palette.hairline,
+      backgroundColor: palette.card,
+    },
     selected: { borderColor: palette.accentText },
-    handle: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-    details: { flex: 1, minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    handle: {
+      width: MIN_TOUCH_TARGET,
+      height: MIN_TOUCH_TARGET,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    details: {
+      flex: 1,
+      minHeight: MIN_TOUCH_TARGET,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+    },
     number: { minWidth: 22 },
     name: { flexShrink: 1 },
     description: { flex: 1 },

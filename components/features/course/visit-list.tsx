@@ -27,7 +27,11 @@ export function VisitList({ course }: { course: Course }) {
   return (
     <>
       <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        {rows.length === 0 && <AppText tone="secondary" isCentred>{t('course.list.empty')}</AppText>}
+        {rows.length === 0 && (
+          <AppText tone="secondary" isCentred>
+            {t('course.list.empty')}
+          </AppText>
+        )}
         <Sortable.Grid
           // The grid keeps its own order after a drop, so a refused move remounts it.
           key={list.refusedMoveCount}
@@ -41,7 +45,12 @@ export function VisitList({ course }: { course: Course }) {
           scrollableRef={scrollViewRef}
           onDragEnd={({ fromIndex, toIndex }) => list.moveRow(fromIndex, toIndex)}
           renderItem={({ item }) => (
-            <VisitListRow row={item} isSelected={item === selectedRow} onPress={list.toggleRow} onRemove={list.removeRow} />
+            <VisitListRow
+              row={item}
+              isSelected={item === selectedRow}
+              onPress={list.toggleRow}
+              onRemove={list.removeRow}
+            />
           )}
         />
         {finishLeg && finishLeg.lengthMetres !== null && rows.length > 0 && (
@@ -53,15 +62,39 @@ export function VisitList({ course }: { course: Course }) {
       <View style={styles.actions}>
         {selectedRow ? (
           <>
-            <ToolButton icon="arrow-up" label={t('course.list.moveUp')} onPress={() => moveSelectedRow(-1)} />
-            <ToolButton icon="arrow-down" label={t('course.list.moveDown')} onPress={() => moveSelectedRow(1)} />
-            <ToolButton icon="pencil-outline" label={t('course.list.editControl')} onPress={() => list.editControl(selectedRow)} />
-            <ToolButton icon="checkmark" label={t('common.done')} onPress={() => list.toggleRow(selectedRow)} />
+            <ToolButton
+              icon="arrow-up"
+              label={t('course.list.moveUp')}
+              onPress={() => moveSelectedRow(-1)}
+            />
+            <ToolButton
+              icon="arrow-down"
+              label={t('course.list.moveDown')}
+              onPress={() => moveSelectedRow(1)}
+            />
+            <ToolButton
+              icon="pencil-outline"
+              label={t('course.list.editControl')}
+              onPress={() => list.editControl(selectedRow)}
+            />
+            <ToolButton
+              icon="checkmark"
+              label={t('common.done')}
+              onPress={() => list.toggleRow(selectedRow)}
+            />
           </>
         ) : (
           <>
-            <ToolButton icon="list-outline" label={t('course.list.addFromList')} onPress={() => setPickerOpen(true)} />
-            <ToolButton icon="map-outline" label={t('course.list.addOnMap')} onPress={list.startAddingOnMap} />
+            <ToolButton
+              icon="list-outline"
+              label={t('course.list.addFromList')}
+              onPress={() => setPickerOpen(true)}
+            />
+            <ToolButton
+              icon="map-outline"
+              label={t('course.list.addOnMap')}
+              onPress={list.startAddingOnMap}
+            />
           </>
         )}
       </View>

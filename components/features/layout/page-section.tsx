@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { FitWarning } from '@/components/features/export/fit-warning';
+import { Banner, ListRow, RowGroup, TextField } from '@/components/ui';
+import { parseScale } from '@/core/input/number-input';
+import type { LayoutSettingsModel } from '@/hooks/use-layout-settings';
+import { useTranslator } from '@/hooks/use-translator';
+
+import { PaperRow } from './paper-rows';
+
+export function PageSection({ course, page, isFrameMoved, changePageSetup }: LayoutSettingsModel) {
+  const { t } = useTranslator();
+  const { navigate } = useNavigation();
+  const { paper, scaleDenominator } = page.frame;
+
+  return (
+    <>
+      {scaleDenominator === null ? (
+        <Banner
+          message={t('layout.notCalibrated')}
+          actions={[{ label: t('course.calibrateMap'), onPress: () => navigate('Calibration') }]}
+        />
+      ) : (
+        <ScaleField
+          value={scaleDenominator}
+          onChange={(value) => changePageSetup({ scaleDenominator: value })}
+        />
+      )}
+      <RowGroup>
+        <PaperRow value={paper} onChange={(value) => changePageSetup({ paper: value })} />
+        {isFrameMoved && (
+          <ListRow
+            icon="scan-outline"
+            label={t('layout.resetFrame')}
+            onPress={() => changePageSetup({ frameCentre: null })}
+          />
+        )}
+      </RowGroup>
+      <FitWarning courseId={course?.id ?? null} />
+    </>
+  );
+}
+
+function ScaleField({ value, onChange }: { value: number; onChange: (value: number) => void }) {
+  const { t } = useTranslator();
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? String(value);
+  const { errorKey } = parseScale(text);
+
+  const changeText = (newText: string) => {
+    setTypedText(newText);
+    const parsed = parseScale(newText);
+    if (parsed.value !== null) onChange(parsed.value);
+  };
+
+  return (
+    <TextField
+      label={t('layout.printScale')}
+      hint={t('layout.printScaleHint')}
+      prefix="1:"
+      keyboardType="number-pad"
+      value={text}
+      error={errorKey ? t(errorKey) : undefined}
+      onChangeText={changeText}
+      onBlur={() => setTypedText(null)}
+    />
+  );
+}
