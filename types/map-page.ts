@@ -62,7 +62,7 @@ export interface PageRegions {
 
 export interface MapPage {
   scene: Scene;
-  /** Further sheets of memory cards or puzzle pieces. */
+  /** Further sheets: memory cards, puzzle pieces, or a panel that found no room on the map. */
   extraScenes: readonly Scene[];
   frame: PrintFrame;
   regions: PageRegions;

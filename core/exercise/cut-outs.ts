@@ -21,11 +21,11 @@ import type { Rect, Size } from '@/types/geometry';
 import type { Leg } from '@/types/resolved-course';
 import type { Scene, SceneLayer, Shape } from '@/types/scene';
 
-export const CUT_OUT_GAP_MM = 2;
+const HEADER_GAP_MM = 2;
 const PADDING_MM = 2;
 const CAPTION = { fontSize: 4.5, height: 4.5, baseline: 5.1 };
 const NOTE = { fontSize: 2.6, height: 3 };
-const CUT_LINE = { stroke: INK_GREY, strokeWidth: 0.15, dash: [1.5, 1] };
+const CUT_LINE = { stroke: INK_GREY, strokeWidth: 0.1 };
 
 /** A captioned cut-out of the map: a memory cutOut or a lettered puzzle piece. */
 export interface CutOut {
@@ -59,13 +59,13 @@ export function getCutOutBorderSize(hasNote: boolean): Size {
 export function getCutOutArea(context: PageContext): Rect {
   const { printableArea: area } = context;
   const headerHeight = Math.max(...placeHeader(context).map(({ bounds }) => bounds.height));
-  const offset = headerHeight + CUT_OUT_GAP_MM;
+  const offset = headerHeight + HEADER_GAP_MM;
   return { ...area, y: area.y + offset, height: area.height - offset };
 }
 
-/** Fills sheets row by row, in order. Each of `cutOuts` must fit in `getCutOutArea`. */
+/** Fills sheets row by row, edge to edge so that one cut serves two. Each of `cutOuts` must fit in `getCutOutArea`. */
 export function buildCutOutSheets(context: PageContext, cutOuts: readonly CutOut[]): Scene[] {
-  const shapes = placeHeader(context).map(buildBlockShape);
+  const shapes = placeHeader(context).map((block) => buildBlockShape(block, false));
   return arrangeInRows(cutOuts, getCutOutArea(context)).map((placedCutOuts) => ({
     ...context.size,
     layers: [
@@ -112,7 +112,7 @@ function arrangeInRows(cutOuts: readonly CutOut[], area: Rect): PlacedCutOut[][]
   let rowHeight = 0;
   for (const cutOut of cutOuts) {
     if (x > 0 && x + cutOut.size.width > area.width) {
-      y += rowHeight + CUT_OUT_GAP_MM;
+      y += rowHeight;
       x = rowHeight = 0;
     }
     if (sheet.length > 0 && y > 0 && y + cutOut.size.height > area.height) {
@@ -121,7 +121,7 @@ function arrangeInRows(cutOuts: readonly CutOut[], area: Rect): PlacedCutOut[][]
       x = y = rowHeight = 0;
     }
     sheet.push({ cutOut, bounds: { x: area.x + x, y: area.y + y, ...cutOut.size } });
-    x += cutOut.size.width + CUT_OUT_GAP_MM;
+    x += cutOut.size.width;
     rowHeight = Math.max(rowHeight, cutOut.size.height);
   }
   return sheet.length > 0 ? [...sheets, sheet] : sheets;

@@ -1,20 +1,59 @@
+import { getDistance } from '@/core/geometry/point';
 import type { CourseGeometry } from '@/core/page/course-geometry';
 import type { PageContext } from '@/core/page/page-context';
+import type { Control } from '@/types/control';
 
+import { convertMetresToPixels } from './exercise-scale';
 import { getPuzzleLetters } from './puzzle';
+
+/** Further than this from its circle's centre, a number no longer reads as belonging to it. */
+const MAX_NUMBER_DISTANCE_MM = 16;
 
 /** The symbols and legs as the exercise draws them on the map. */
 export function applyExerciseToCourse(
   context: PageContext,
   course: CourseGeometry,
 ): CourseGeometry {
-  const { exercise, resolved, showSolution, isEditing } = context;
-  if (exercise?.kind === 'line' && !showSolution && !isEditing) return hideControls(course);
-  if (exercise?.kind !== 'puzzle' || !showSolution) return course;
-  const letters = getPuzzleLetters(resolved, exercise.seed);
+  const { exercise, resolved, frame, showSolution, isEditing } = context;
+  if (showSolution) {
+    return exercise?.kind === 'puzzle'
+      ? appendLetters(course, getPuzzleLetters(resolved, exercise.seed))
+      : course;
+  }
+  const getRadiusMm = (metres: number) =>
+    (convertMetresToPixels(context, metres) * frame.mmPerPixel) / 2;
+  switch (exercise?.kind) {
+    case 'line':
+      return isEditing ? course : hideControls(course);
+    case 'corridor':
+      return moveNumbersOutside(course, getRadiusMm(exercise.widthMetres));
+    case 'windows': {
+      const diagonalRatio = exercise.shape === 'square' ? Math.SQRT2 : 1;
+      return moveNumbersOutside(course, getRadiusMm(exercise.sizeMetres) * diagonalRatio);
+    }
+    default:
+      return course;
+  }
+}
+
+function appendLetters(course: CourseGeometry, letters: Map<Control, string>): CourseGeometry {
   const symbols = course.symbols.map((symbol) => {
     const letter = letters.get(symbol.control);
     return letter ? { ...symbol, label: `${symbol.label}=${letter}`, manualOffset: null } : symbol;
+  });
+  return { ...course, symbols };
+}
+
+/** Keeps numbers off the little map that shows, except where they could be taken for a neighbour's. */
+function moveNumbersOutside(course: CourseGeometry, windowRadius: number): CourseGeometry {
+  if (windowRadius > MAX_NUMBER_DISTANCE_MM) return course;
+  const symbols = course.symbols.map((symbol) => {
+    const hasNeighbour = course.symbols.some(
+      (other) => other !== symbol && getDistance(other.centre, symbol.centre) < 2 * windowRadius,
+    );
+    return hasNeighbour
+      ? symbol
+      : { ...symbol, numberMargin: Math.max(windowRadius - symbol.radius, 0) };
   });
   return { ...course, symbols };
 }

@@ -1,8 +1,9 @@
-import { getGeometryOutline } from '@/core/geometry/polygon';
+import { getPolarPoint } from '@/core/geometry/point';
 import { createCentredRect, getRectCorners } from '@/core/geometry/rect';
 import { memoizeByIdentity } from '@/core/memoize';
 import { getSymbolRadius } from '@/core/page/control-symbols';
 import type { Masks } from '@/core/page/masks';
+import { buildStrokeShapes } from '@/core/page/overprint-paint';
 import { convertToPaper, type PageContext } from '@/core/page/page-context';
 import {
   formatPolygonSetPath,
@@ -10,7 +11,7 @@ import {
   unitePolygonSets,
   type PolygonSet,
 } from '@/core/page/polygon-set';
-import { INK_BLACK, INK_GREY } from '@/core/scene/colours';
+import { INK_GREY } from '@/core/scene/colours';
 import type { Point } from '@/types/geometry';
 import type { Paint, Shape } from '@/types/scene';
 
@@ -20,9 +21,16 @@ import { convertMetresToPixels } from './exercise-scale';
 /** A corridor widens at each symbol, to show this much map outside it. */
 const SYMBOL_MARGIN_MM = 1;
 
+/** A 20 mm circle is then within 0.04 mm of round. Clipping time grows with the vertex count. */
+const CIRCLE_VERTEX_COUNT = 36;
+const CIRCLE_ANGLES = Array.from(
+  { length: CIRCLE_VERTEX_COUNT },
+  (_, index) => (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT,
+);
+
 /** White forest looks like a mask, so participants need an edge to see where the map is hidden. */
 const PARTICIPANT_OUTLINE: Paint = { stroke: INK_GREY, strokeWidth: 0.1 };
-const SOLUTION_OUTLINE: Paint = { stroke: INK_BLACK, strokeWidth: 0.2, dash: [1, 0.6] };
+const SOLUTION_OUTLINE = { colour: '#0A6FC0', dash: [1, 0.5] };
 
 /** In image pixels. Null when the exercise hides no part of the map. */
 export const getExerciseMasks = memoizeByIdentity((context: PageContext): Masks | null => {
@@ -53,19 +61,23 @@ export function buildExerciseOutline(context: PageContext): Shape[] {
   if (!masks) return [];
   const polygons = [...masks.windows, ...masks.covers].flat();
   const data = formatPolygonSetPath(polygons.map((polygon) => convertToPaper(context, polygon)));
-  const paint = context.showSolution ? SOLUTION_OUTLINE : PARTICIPANT_OUTLINE;
-  return [{ kind: 'path', key: 'exercise-outline', data, ...paint }];
+  const key = 'exercise-outline';
+  return context.showSolution
+    ? buildStrokeShapes(context, [{ key, data, ...SOLUTION_OUTLINE }])
+    : [{ kind: 'path', key, data, ...PARTICIPANT_OUTLINE }];
 }
 
 function buildCorridor(context: PageContext, widthMetres: number): PolygonSet {
   const { resolved, frame } = context;
   const polylines = getExerciseLegs(resolved).map((leg) => leg.points);
-  const symbolAreas = resolved.route.map((control) => {
-    const radiusMm = getSymbolRadius(control.kind, resolved.layout.circleMm) + SYMBOL_MARGIN_MM;
-    return buildArea(control, (2 * radiusMm) / frame.mmPerPixel, 'circle');
-  });
   const halfWidth = convertMetresToPixels(context, widthMetres) / 2;
-  return unitePolygonSets([inflatePolylines(polylines, halfWidth), ...symbolAreas]);
+  const strip = inflatePolylines(polylines, halfWidth);
+  const bulges = resolved.route.flatMap((control) => {
+    const radiusMm = getSymbolRadius(control.kind, resolved.layout.circleMm) + SYMBOL_MARGIN_MM;
+    const radius = radiusMm / frame.mmPerPixel;
+    return radius > halfWidth ? buildArea(control, 2 * radius, 'circle') : [];
+  });
+  return bulges.length > 0 ? unitePolygonSets([strip, bulges]) : strip;
 }
 
 function buildAreasAround(
@@ -77,6 +89,7 @@ function buildAreasAround(
 }
 
 function buildArea(centre: Point, size: number, shape: 'circle' | 'square'): PolygonSet {
-  const points = getRectCorners(createCentredRect(centre, { width: size, height: size }));
-  return [shape === 'square' ? points : getGeometryOutline({ shape: 'ellipse', points })];
+  return shape === 'square'
+    ? [getRectCorners(createCentredRect(centre, { width: size, height: size }))]
+    : [CIRCLE_ANGLES.map((angle) => getPolarPoint(centre, angle, size / 2))];
 }

@@ -12,13 +12,7 @@ import type { Control } from '@/types/control';
 import type { ExerciseOfKind } from '@/types/exercise';
 import type { ResolvedCourse } from '@/types/resolved-course';
 
-import {
-  CUT_OUT_GAP_MM,
-  getCutOutArea,
-  getCutOutBorderSize,
-  type CutOut,
-  type PlacedCutOut,
-} from './cut-outs';
+import { getCutOutArea, getCutOutBorderSize, type CutOut, type PlacedCutOut } from './cut-outs';
 import { convertMetresToPixels } from './exercise-scale';
 
 type Puzzle = ExerciseOfKind<'puzzle'>;
@@ -82,7 +76,6 @@ export function placeBesideCourse(
   const [firstCutOut] = cutOuts;
   if (!firstCutOut) return null;
   const { size } = firstCutOut;
-  const pitch = { x: size.width + CUT_OUT_GAP_MM, y: size.height + CUT_OUT_GAP_MM };
   const holeMm = convertMetresToPixels(context, puzzle.sizeMetres) * context.frame.mmPerPixel;
   const holes = content.controls.map((rect) => inflateRect(rect, (holeMm - rect.width) / 2));
   const contentWithHoles = { ...content, blocks: [...content.blocks, ...holes] };
@@ -91,8 +84,8 @@ export function placeBesideCourse(
   const [grid] = cutOuts
     .map((_, index) => ({
       columnCount: index + 1,
-      width: (index + 1) * pitch.x - CUT_OUT_GAP_MM,
-      height: Math.ceil(cutOuts.length / (index + 1)) * pitch.y - CUT_OUT_GAP_MM,
+      width: (index + 1) * size.width,
+      height: Math.ceil(cutOuts.length / (index + 1)) * size.height,
     }))
     .filter(({ width, height }) => width <= maxWidth && height <= maxHeight)
     .map((shape) => ({ ...shape, ...findPlacement(shape, CORNERS.bottomLeft, contentWithHoles) }))
@@ -100,8 +93,8 @@ export function placeBesideCourse(
   if (!grid || grid.cost >= PLACEMENT_COSTS.detail) return null;
 
   return cutOuts.map((cutOut, index) => {
-    const x = grid.bounds.x + (index % grid.columnCount) * pitch.x;
-    const y = grid.bounds.y + Math.floor(index / grid.columnCount) * pitch.y;
+    const x = grid.bounds.x + (index % grid.columnCount) * size.width;
+    const y = grid.bounds.y + Math.floor(index / grid.columnCount) * size.height;
     return { cutOut, bounds: { x, y, ...size } };
   });
 }

@@ -56,9 +56,15 @@ export interface Placement {
 
 /**
  * The cheapest of a fixed set of positions along the page's edge. Costs count what is covered and
- * ignore how far away the rest is, so a block moves only when the course reaches it.
+ * ignore how far away the rest is, so a block moves only when the course reaches it. When no
+ * position costs less than `costLimit`, the result has that cost and its bounds are arbitrary.
  */
-export function findPlacement(size: Size, preferredCorner: Point, content: PageContent): Placement {
+export function findPlacement(
+  size: Size,
+  preferredCorner: Point,
+  content: PageContent,
+  costLimit = Infinity,
+): Placement {
   const { printableArea: area } = content;
   const { width, height } = size;
   const candidates = ANCHORS.map((anchor) => {
@@ -72,7 +78,7 @@ export function findPlacement(size: Size, preferredCorner: Point, content: PageC
     return { bounds, cost };
   }).sort((a, b) => a.cost - b.cost);
 
-  let best: Placement = { bounds: { ...area, width, height }, cost: Infinity };
+  let best: Placement = { bounds: { ...area, width, height }, cost: costLimit };
   for (const { bounds, cost: baseCost } of candidates) {
     if (baseCost >= best.cost) break;
     const cost = baseCost + getOverlapCost(bounds, content, best.cost - baseCost);

@@ -6,14 +6,15 @@ import type { Point, Rect, Size } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
 export const BLOCK_PADDING_MM = 1.5;
+export const BACKGROUND_PAINT = { fill: PAPER_WHITE, stroke: INK_BLACK, strokeWidth: 0.15 };
 const LINE_HEIGHT_RATIO = 1.2;
 
-/** A box of page furniture, such as the title. Layout reads only `size`; drawing is deferred. */
+/** A box on the page, such as the title. Layout reads only `size`; drawing is deferred. */
 export interface Block {
   key: string;
   size: Size;
   /** The shapes have their origin at the block's top-left corner. */
-  buildShapes: () => readonly Shape[];
+  buildShapes: (isOverImage: boolean) => readonly Shape[];
 }
 
 export interface PlacedBlock {
@@ -28,10 +29,11 @@ export interface TextLine {
   bold: boolean;
 }
 
-/** Keeps a block legible over an aerial photo. */
-export function buildWhiteBackground(size: Size): Shape {
+/** A framed white box, which keeps a block legible over an aerial photo. */
+export function buildBackground(size: Size, isOverImage: boolean): Shape[] {
+  if (!isOverImage) return [];
   const data = formatRectPath({ x: 0, y: 0, ...size });
-  return { kind: 'path', key: 'background', data, fill: PAPER_WHITE };
+  return [{ kind: 'path', key: 'background', data, ...BACKGROUND_PAINT }];
 }
 
 /** `lines` must not be empty. */
@@ -42,8 +44,8 @@ export function createTextBlock(key: string, lines: readonly TextLine[]): Block 
     width: Math.max(...widths) + 2 * BLOCK_PADDING_MM,
     height: textHeight + BLOCK_PADDING_MM,
   };
-  const buildShapes = () => {
-    const shapes = [buildWhiteBackground(size)];
+  const buildShapes = (isOverImage: boolean) => {
+    const shapes = buildBackground(size, isOverImage);
     let lineTop = BLOCK_PADDING_MM / 2;
     for (const line of lines) {
       const y = lineTop + (line.fontSize * (LINE_HEIGHT_RATIO + CAP_HEIGHT_RATIO)) / 2;
@@ -70,12 +72,12 @@ export function placeBlockAt(block: Block, position: Point, area: Rect): PlacedB
   return { block, bounds: { x, y, ...size } };
 }
 
-export function buildBlockShape({ block, bounds }: PlacedBlock): Shape {
+export function buildBlockShape({ block, bounds }: PlacedBlock, isOverImage: boolean): Shape {
   const scale = bounds.width / block.size.width;
   return {
     kind: 'group',
     key: block.key,
     transform: [scale, 0, 0, scale, bounds.x, bounds.y],
-    shapes: block.buildShapes(),
+    shapes: block.buildShapes(isOverImage),
   };
 }

@@ -35,7 +35,7 @@ function appendColourNames(
   return new Map(
     [...labels].map(([control, label]) => {
       if (control.colour.toUpperCase() === DEFAULT_OVERPRINT_COLOUR) return [control, label];
-      const colourName = translator.t(`page.colours.${findColourName(control.colour)}`);
+      const colourName = translator.t(`common.colours.${findColourName(control.colour)}`);
       return [control, `${label} ${colourName}`];
     }),
   );

@@ -8,6 +8,7 @@ import type { Leg, ResolvedCourse } from '@/types/resolved-course';
 import { getControlLabels } from './control-labels';
 import { getSymbolRadius, UP_DIRECTION, type Circle } from './control-symbols';
 import type { PageContext } from './page-context';
+import { memoizePerOwner } from './structural-sharing';
 
 /** A control's symbol in paper millimetres. `radius` reaches the outer edge of the stroke. */
 export interface PlacedSymbol extends Circle {
@@ -18,6 +19,8 @@ export interface PlacedSymbol extends Circle {
   /** Empty for a symbol with no number. */
   label: string;
   manualOffset: NumberOffset | null;
+  /** Extra distance between the circle and its automatic number. */
+  numberMargin: number;
 }
 
 /** In paper millimetres, from centre to centre. */
@@ -31,13 +34,19 @@ export interface CourseGeometry {
   legs: PlacedLeg[];
 }
 
+/** An unchanged symbol keeps its identity, which makes later comparisons cheap. */
+const reuseEqualSymbol = memoizePerOwner((symbol: PlacedSymbol) => symbol);
+
 /** One symbol per control, however often the course visits it. */
 export function placeCourse(context: PageContext): CourseGeometry {
   const { resolved, frame } = context;
   const labels = getControlLabels(context);
   return {
     symbols: [...new Set(resolved.route)].map((control) =>
-      placeSymbol(resolved, control, frame.imageToPaper, labels.get(control) ?? ''),
+      reuseEqualSymbol(
+        control,
+        placeSymbol(resolved, control, frame.imageToPaper, labels.get(control) ?? ''),
+      ),
     ),
     legs: resolved.legs.map((leg) => placeLeg(leg, frame.imageToPaper)),
   };
@@ -64,6 +73,7 @@ export function placeSymbol(
     direction: target ? getDirection(centre, transformPoint(imageToPaper, target)) : UP_DIRECTION,
     label,
     manualOffset: layout.autoNumbers ? null : (course?.manualNumberPos[control.id] ?? null),
+    numberMargin: 0,
   };
 }
 

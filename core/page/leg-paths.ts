@@ -11,6 +11,7 @@ import { REFERENCE_CIRCLE_MM } from './control-symbols';
 import type { PlacedLeg, PlacedSymbol } from './course-geometry';
 import { subtractGaps, type Span } from './spans';
 import type { SpatialIndex } from './spatial-index';
+import { memoizePerOwner } from './structural-sharing';
 
 const CROSSING_GAP_MM = 3.5;
 
@@ -24,7 +25,13 @@ export interface Segment {
   bounds: Rect;
 }
 
-export function splitIntoSegments(points: readonly Point[]): Segment[] {
+const getCachedSegments = memoizePerOwner(splitIntoSegments);
+
+export function getLegSegments({ leg, points }: PlacedLeg): Segment[] {
+  return getCachedSegments(leg.to, points);
+}
+
+function splitIntoSegments(points: readonly Point[]): Segment[] {
   const segments: Segment[] = [];
   let offset = 0;
   for (const [from, to] of getConsecutivePairs(points)) {

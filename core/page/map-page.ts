@@ -3,6 +3,7 @@ import { applyExerciseToCourse } from '@/core/exercise/exercise-course';
 import { buildExerciseOutline, getExerciseMasks } from '@/core/exercise/exercise-masks';
 import { createMemoryCards } from '@/core/exercise/memory-cards';
 import { createPuzzleCutOuts, placeBesideCourse } from '@/core/exercise/puzzle';
+import { doRectsOverlap } from '@/core/geometry/rect';
 import type { MapDocument } from '@/types/document';
 import type { MapPage, MapPageOptions, PageRegions } from '@/types/map-page';
 import type { SceneLayer, Shape } from '@/types/scene';
@@ -18,6 +19,7 @@ import { buildImageLayer } from './overprint-paint';
 import type { PageContext } from './page-context';
 import { layOutPage, type PageLayout } from './page-layout';
 import { buildPageRegions } from './page-regions';
+import { buildOverflowPanelScenes } from './panel-placement';
 import { buildPieceLayers, repeatSymbolsOnPiece } from './pieces';
 import { getImageBounds } from './print-frame';
 import { reuseEqualParts } from './structural-sharing';
@@ -64,10 +66,9 @@ function drawExercisePages(layout: PageLayout): MapPage {
     const cutOuts = createPuzzleCutOuts(context, exercise);
     const placedCutOuts = placeBesideCourse(context, exercise, cutOuts, content);
     if (placedCutOuts) return drawPage(layout, buildCutOutLayers(context, placedCutOuts));
-    return {
-      ...drawPage(layout),
-      extraScenes: isEditing ? [] : buildCutOutSheets(context, cutOuts),
-    };
+    const page = drawPage(layout);
+    const pieceScenes = isEditing ? [] : buildCutOutSheets(context, cutOuts);
+    return { ...page, extraScenes: [...pieceScenes, ...page.extraScenes] };
   }
   return drawPage(layout);
 }
@@ -83,13 +84,16 @@ function drawPage(layout: PageLayout, cutOutLayers: readonly SceneLayer[] = []):
     context.printableArea,
     blocks.map((block) => block.bounds),
   );
+  const blockShapes = blocks.map((block) =>
+    buildBlockShape(block, doRectsOverlap(block.bounds, context.imageArea)),
+  );
   const otherSymbols = context.showOtherControls ? placeOtherControls(context) : [];
 
   const layers = [
     ...buildMapLayers(context),
     ...buildPieceLayers(context, 'pieces', pieces),
     ...cutOutLayers,
-    createShapeLayer('blocks', blocks.map(buildBlockShape)),
+    createShapeLayer('blocks', blockShapes),
     createShapeLayer('other-controls', buildOtherControlShapes(context, otherSymbols)),
     createShapeLayer('course', overprint.shapes),
   ].filter((layer) => layer.kind === 'image' || layer.shapes.length > 0);
@@ -97,7 +101,7 @@ function drawPage(layout: PageLayout, cutOutLayers: readonly SceneLayer[] = []):
   const selectable = { symbols: [...course.symbols, ...otherSymbols], legs: course.legs };
   return {
     scene: { ...context.size, layers },
-    extraScenes: [],
+    extraScenes: layout.descriptionPanel ? [] : buildOverflowPanelScenes(context),
     frame: context.frame,
     regions: buildPageRegions(layout, selectable, overprint.numbers),
   };

@@ -8,7 +8,6 @@ import {
 import { toRadians } from '@/core/geometry/point';
 import { getGeometryOutline } from '@/core/geometry/polygon';
 import { getRectCorners, isPointInRect } from '@/core/geometry/rect';
-import { memoizeByIdentity } from '@/core/memoize';
 import { formatPolygonPath, formatPolylinePath } from '@/core/scene/path-data';
 import type { Matrix, Point, Rect } from '@/types/geometry';
 import type { OverlayGeometry, SymbolOverlay } from '@/types/overlay';
@@ -20,9 +19,12 @@ import { getCircleBounds } from './overprint';
 import { buildStrokeShapes, getInkColour } from './overprint-paint';
 import type { PageContext } from './page-context';
 import { createPolygonSet, intersectPolygonSets } from './polygon-set';
+import { memoizePerOwner } from './structural-sharing';
 
-const HATCH_LINE_MM = 0.2;
-const HATCH_PITCH_MM = 1.2;
+const HATCH_LINE_MM = 0.25;
+const HATCH_PITCH_MM = 0.8;
+/** The standard pitch fills in to solid black on a photocopy. */
+const COPIER_HATCH_PITCH_MM = 1.6;
 const SYMBOL_RADIUS_MM = 2.5;
 
 /** Millimetres from the symbol's centre. With its stroke, the cross is 4 across with arms of 1.33. */
@@ -60,7 +62,11 @@ export function buildMapSymbolShapes(
   return context.overlays.flatMap((overlay): Shape[] => {
     const key = overlay.id;
     if (overlay.kind === 'outOfBounds') {
-      const data = getCrossHatchPath(overlay.geometry, imageToPaper, area);
+      const outline = getGeometryOutline(overlay.geometry).map((point) =>
+        transformPoint(imageToPaper, point),
+      );
+      const pitch = context.copierMode ? COPIER_HATCH_PITCH_MM : HATCH_PITCH_MM;
+      const data = formatCachedCrossHatch(overlay, { outline, area, pitch });
       return data ? [{ kind: 'path', key, data, stroke: colour, strokeWidth: HATCH_LINE_MM }] : [];
     }
     if (overlay.kind !== 'symbol') return [];
@@ -104,21 +110,9 @@ function formatOverlaySymbolPath(
   }
 }
 
-/** Holds only the latest path of each area, so dragging the frame does not grow the cache. */
-const getHatchCache = memoizeByIdentity((_geometry: OverlayGeometry) => ({ key: '', data: '' }));
-
-function getCrossHatchPath(geometry: OverlayGeometry, imageToPaper: Matrix, area: Rect): string {
-  const cache = getHatchCache(geometry);
-  const key = JSON.stringify([imageToPaper, area]);
-  if (cache.key !== key) {
-    const outline = getGeometryOutline(geometry).map((point) =>
-      transformPoint(imageToPaper, point),
-    );
+const formatCachedCrossHatch = memoizePerOwner(
+  ({ outline, area, pitch }: { outline: Point[]; area: Rect; pitch: number }) => {
     const polygons = intersectPolygonSets(createPolygonSet(outline), [getRectCorners(area)]);
-    cache.key = key;
-    cache.data =
-      formatHatchPath(polygons, 45, HATCH_PITCH_MM) +
-      formatHatchPath(polygons, -45, HATCH_PITCH_MM);
-  }
-  return cache.data;
-}
+    return formatHatchPath(polygons, 45, pitch) + formatHatchPath(polygons, -45, pitch);
+  },
+);

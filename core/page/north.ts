@@ -6,13 +6,13 @@ import {
 } from '@/core/geometry/matrix';
 import { getRectCorners } from '@/core/geometry/rect';
 import { intersectRects } from '@/core/geometry/rect-overlap';
-import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
+import { INK_BLACK } from '@/core/scene/colours';
 import { formatCirclePath, formatPolygonPath } from '@/core/scene/path-data';
 import { CAP_HEIGHT_RATIO } from '@/core/scene/text-metrics';
 import type { Point } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
-import type { Block } from './blocks';
+import { BACKGROUND_PAINT, type Block } from './blocks';
 import { formatHatchPath } from './hatching';
 import { getInkColour } from './overprint-paint';
 import type { PageContext } from './page-context';
@@ -59,7 +59,7 @@ export function createNorthArrowBlock({ document, translator }: PageContext): Bl
     const arrow = ARROW_OUTLINE.map((point) => transformPoint(transform, point));
     const letterCentre = transformPoint(transform, LETTER_CENTRE);
     return [
-      { kind: 'path', data: formatCirclePath(centre, DISC_RADIUS_MM), fill: PAPER_WHITE },
+      { kind: 'path', data: formatCirclePath(centre, DISC_RADIUS_MM), ...BACKGROUND_PAINT },
       { kind: 'path', data: formatPolygonPath(arrow), fill: INK_BLACK },
       {
         kind: 'text',

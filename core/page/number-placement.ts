@@ -1,32 +1,13 @@
-import { getDirection, toRadians, translatePoint } from '@/core/geometry/point';
-import { createCentredRect, getDistanceToRect, isPointInRect } from '@/core/geometry/rect';
-import { getRectClearance } from '@/core/geometry/rect-overlap';
+import { getDirection, translatePoint } from '@/core/geometry/point';
+import { createCentredRect } from '@/core/geometry/rect';
 import { CAP_HEIGHT_RATIO, measureText } from '@/core/scene/text-metrics';
-import type { Point, Rect, Size } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
 
 import type { CourseGeometry, PlacedSymbol } from './course-geometry';
 import { getSegmentClearance, type Segment } from './leg-paths';
+import { findNumberBounds, getSearchArea } from './number-search';
 import { createSpatialIndex, type SpatialIndex } from './spatial-index';
-
-const DIRECTION_COUNT = 24;
-const PREFERRED_DIRECTION_DEGREES = -30;
-
-/** Gaps as fractions of the font size. A number is nearer to its own circle than to any other. */
-const OWN_CIRCLE_GAP = 0.15;
-const OTHER_CIRCLE_GAP = 0.25;
-const LEG_GAP = 0.15;
-/** Wide enough that "1" beside "2" does not read as "12". */
-const NUMBER_GAP = 0.3;
-
-/** Touching an obstacle outweighs any number of narrow gaps. */
-const CONTACT_PENALTY = 10;
-
-/** Unit vectors, alternating to both sides of the preferred direction. */
-const DIRECTIONS: Point[] = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
-  const stepCount = Math.ceil(index / 2) * (index % 2 === 0 ? 1 : -1);
-  const angle = toRadians(PREFERRED_DIRECTION_DEGREES + (stepCount * 360) / DIRECTION_COUNT);
-  return { x: Math.cos(angle), y: Math.sin(angle) };
-});
+import { memoizePerOwner } from './structural-sharing';
 
 export interface PlacedNumber {
   symbol: PlacedSymbol;
@@ -44,12 +25,7 @@ interface NumberSurroundings {
   segmentIndex: SpatialIndex<Segment>;
 }
 
-interface Obstacles {
-  area: Rect | null;
-  symbols: PlacedSymbol[];
-  segments: Segment[];
-  rects: Rect[];
-}
+const findCachedNumberBounds = memoizePerOwner(findNumberBounds);
 
 /** Dragged numbers are placed first, so the automatic ones avoid them. */
 export function placeNumbers(
@@ -63,26 +39,23 @@ export function placeNumbers(
   const legAngles = getLegAngles(geometry);
 
   const findBounds = (symbol: PlacedSymbol): Rect => {
-    const { centre, manualOffset } = symbol;
-    const size = {
-      width: measureText(symbol.label, fontSize),
-      height: fontSize * CAP_HEIGHT_RATIO,
-    };
+    const { centre, label, manualOffset } = symbol;
+    const size = { width: measureText(label, fontSize), height: fontSize * CAP_HEIGHT_RATIO };
     if (manualOffset) {
       return createCentredRect(translatePoint(centre, manualOffset.dx, manualOffset.dy), size);
     }
-    const reach = symbol.radius + (OWN_CIRCLE_GAP + NUMBER_GAP) * fontSize;
-    const vicinity = createCentredRect(centre, {
-      width: 2 * (reach + size.width),
-      height: 2 * (reach + size.height),
-    });
-    return findBestBounds(symbol, size, fontSize, sortDirections(legAngles.get(symbol.key)), {
-      area: isPointInRect(centre, area) && getOverflow(vicinity, area) > 0 ? area : null,
-      symbols: symbolIndex.findItems(vicinity).filter((other) => other !== symbol),
+    const searchArea = getSearchArea(symbol, size, fontSize);
+    return findCachedNumberBounds(symbol, {
+      symbol,
+      size,
+      fontSize,
+      area,
+      legAngles: legAngles.get(symbol.key) ?? [],
+      symbols: symbolIndex.findItems(searchArea),
       segments: segmentIndex
-        .findItems(vicinity)
-        .filter((segment) => getSegmentClearance(segment, vicinity) < 0),
-      rects: rectIndex.findItems(vicinity),
+        .findItems(searchArea)
+        .filter((segment) => getSegmentClearance(segment, searchArea) < 0),
+      rects: rectIndex.findItems(searchArea),
     });
   };
 
@@ -106,98 +79,4 @@ function getLegAngles({ legs }: CourseGeometry): Map<string, number[]> {
     addAngle(leg.to.id, getDirection(leg.to, leg.points.at(-2) ?? leg.from));
   }
   return angles;
-}
-
-/** Furthest from any leg first. Ties keep the order of `DIRECTIONS`. */
-function sortDirections(legAngles: readonly number[] | undefined): Point[] {
-  if (!legAngles) return DIRECTIONS;
-  const ranked = DIRECTIONS.map((direction) => ({ direction, alignment: -1 }));
-  for (const angle of legAngles) {
-    const legX = Math.cos(angle);
-    const legY = Math.sin(angle);
-    ranked.forEach((entry) => {
-      const cosine = entry.direction.x * legX + entry.direction.y * legY;
-      if (cosine > entry.alignment) entry.alignment = cosine;
-    });
-  }
-  return ranked.sort((a, b) => a.alignment - b.alignment).map((entry) => entry.direction);
-}
-
-/** The first of `directions` that is free, or else the least obstructed. */
-function findBestBounds(
-  symbol: PlacedSymbol,
-  size: Size,
-  fontSize: number,
-  directions: readonly Point[],
-  obstacles: Obstacles,
-): Rect {
-  const clearRadius = symbol.radius + OWN_CIRCLE_GAP * fontSize;
-  let bestBounds = createCentredRect(symbol.centre, size);
-  let bestPenalty = Infinity;
-  for (const direction of directions) {
-    const bounds = getTangentRect(symbol.centre, clearRadius, direction, size);
-    const penalty = getPenalty(bounds, obstacles, fontSize, bestPenalty);
-    if (penalty === 0) return bounds;
-    if (penalty < bestPenalty) {
-      bestBounds = bounds;
-      bestPenalty = penalty;
-    }
-  }
-  return bestBounds;
-}
-
-/** The rectangle whose centre lies in `direction` from `centre` and whose edge is `radius` away. */
-function getTangentRect(centre: Point, radius: number, direction: Point, size: Size): Rect {
-  const { width, height } = size;
-  const halfWidth = width / 2;
-  const halfHeight = height / 2;
-  const unitX = Math.abs(direction.x);
-  const unitY = Math.abs(direction.y);
-  let distance: number;
-  if ((halfWidth + radius) * unitY <= halfHeight * unitX) {
-    distance = (halfWidth + radius) / unitX;
-  } else if ((halfHeight + radius) * unitX <= halfWidth * unitY) {
-    distance = (halfHeight + radius) / unitY;
-  } else {
-    // A corner touches the circle.
-    const across = halfWidth * unitY - halfHeight * unitX;
-    distance =
-      halfWidth * unitX + halfHeight * unitY + Math.sqrt(radius * radius - across * across);
-  }
-  const x = centre.x + direction.x * distance - halfWidth;
-  return { x, y: centre.y + direction.y * distance - halfHeight, width, height };
-}
-
-/** Stops adding once the sum reaches `limit`, since the caller then rejects `bounds`. */
-function getPenalty(bounds: Rect, obstacles: Obstacles, fontSize: number, limit: number): number {
-  let penalty = obstacles.area ? getGapPenalty(-getOverflow(bounds, obstacles.area), 0) : 0;
-  for (const rect of obstacles.rects) {
-    penalty += getGapPenalty(getRectClearance(rect, bounds), NUMBER_GAP * fontSize);
-    if (penalty >= limit) return penalty;
-  }
-  for (const { centre, radius } of obstacles.symbols) {
-    const gap = getDistanceToRect(centre, bounds) - radius;
-    penalty += getGapPenalty(gap, OTHER_CIRCLE_GAP * fontSize);
-    if (penalty >= limit) return penalty;
-  }
-  for (const segment of obstacles.segments) {
-    penalty += getGapPenalty(getSegmentClearance(segment, bounds), LEG_GAP * fontSize);
-    if (penalty >= limit) return penalty;
-  }
-  return penalty;
-}
-
-function getGapPenalty(gap: number, requiredGap: number): number {
-  if (gap >= requiredGap) return 0;
-  return requiredGap - gap + (gap < requiredGap / 4 ? CONTACT_PENALTY : 0);
-}
-
-/** How far `rect` extends past `area`; negative when it is inside. */
-function getOverflow(rect: Rect, area: Rect): number {
-  return Math.max(
-    area.x - rect.x,
-    area.y - rect.y,
-    rect.x + rect.width - area.x - area.width,
-    rect.y + rect.height - area.y - area.height,
-  );
 }

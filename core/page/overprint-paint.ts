@@ -5,12 +5,12 @@ import type { ImageLayer, PathShape } from '@/types/scene';
 
 import type { PageContext } from './page-context';
 
-/** Only the darkest map detail stays darker than mid grey, so a copier keeps it apart from the course. */
-const COPIER_IMAGE_OPACITY = 0.55;
+/** No map detail is then darker than mid grey, so a copier keeps it apart from the course. */
+const COPIER_IMAGE_OPACITY = 0.5;
 
-/** The visible width of the white edges. */
-const COPIER_EDGE_MM = 0.5;
-const NUMBER_EDGE_MM = 0.15;
+/** The visible width of the white edge that keeps the overprint legible on a dark photo. */
+const COPIER_EDGE_MM = 0.6;
+const EDGE_MM = 0.15;
 
 /** Thinner lines break up on a photocopy. */
 const MIN_COPIER_LINE_MM = 0.5;
@@ -34,8 +34,8 @@ export function getLineWidth({ copierMode, resolved }: PageContext): number {
   return copierMode ? Math.max(resolved.layout.lineMm, MIN_COPIER_LINE_MM) : resolved.layout.lineMm;
 }
 
-export function getNumberEdgeWidth({ copierMode }: PageContext): number {
-  return copierMode ? COPIER_EDGE_MM : NUMBER_EDGE_MM;
+export function getEdgeWidth({ copierMode }: PageContext): number {
+  return copierMode ? COPIER_EDGE_MM : EDGE_MM;
 }
 
 export interface Stroke {
@@ -46,7 +46,7 @@ export interface Stroke {
   dash?: readonly number[];
 }
 
-/** Skips empty strokes. In copier mode, one white casing lies under all of them. */
+/** Skips empty strokes. One white casing lies under all of them. */
 export function buildStrokeShapes(context: PageContext, strokes: readonly Stroke[]): PathShape[] {
   const strokeWidth = getLineWidth(context);
   const shapes = strokes
@@ -58,10 +58,10 @@ export function buildStrokeShapes(context: PageContext, strokes: readonly Stroke
       strokeWidth,
     }));
   const [firstShape] = shapes;
-  if (!context.copierMode || !firstShape) return shapes;
+  if (!firstShape) return shapes;
   const data = shapes.map((shape) => shape.data).join('');
   return [
-    buildCasing(`${firstShape.key}-casing`, data, strokeWidth + 2 * COPIER_EDGE_MM),
+    buildCasing(`${firstShape.key}-casing`, data, strokeWidth + 2 * getEdgeWidth(context)),
     ...shapes,
   ];
 }

@@ -5,17 +5,13 @@ import type { Shape, TextShape } from '@/types/scene';
 
 import { formatSymbolPath, getSymbolRadius, type Circle } from './control-symbols';
 import type { CourseGeometry, PlacedSymbol } from './course-geometry';
-import { formatLegPath, removeRepeatedLegs, splitIntoSegments, type Segment } from './leg-paths';
+import { formatLegPath, getLegSegments, removeRepeatedLegs, type Segment } from './leg-paths';
 import { placeNumbers, type PlacedNumber } from './number-placement';
-import {
-  buildStrokeShapes,
-  getInkColour,
-  getNumberEdgeWidth,
-  type Stroke,
-} from './overprint-paint';
+import { buildStrokeShapes, getInkColour, getEdgeWidth, type Stroke } from './overprint-paint';
 import type { PageContext } from './page-context';
 import { MM_PER_POINT } from './paper';
 import { createSpatialIndex, type SpatialIndex } from './spatial-index';
+import { memoizePerOwner } from './structural-sharing';
 
 const MARKED_LEG_DASH_MM = [2, 0.75];
 
@@ -60,9 +56,9 @@ function buildLegStrokes(
   geometry: CourseGeometry,
   symbolIndex: SpatialIndex<PlacedSymbol>,
 ) {
-  const legs = removeRepeatedLegs(geometry.legs).map(({ leg, points }) => ({
-    isMarked: leg.marked,
-    segments: splitIntoSegments(points),
+  const legs = removeRepeatedLegs(geometry.legs).map((placed) => ({
+    isMarked: placed.leg.marked,
+    segments: getLegSegments(placed),
   }));
   const lengths = legs.flatMap(({ segments }) => segments.map((segment) => segment.length));
   const meanLength = sumNumbers(lengths) / Math.max(lengths.length, 1);
@@ -93,29 +89,39 @@ function buildSymbolStrokes(
   const { layout, finish } = context.resolved;
   const dataByColour = new Map<string, string>();
   for (const symbol of symbols) {
-    const { control, centre, direction } = symbol;
-    const overlappingCircles = symbolIndex
-      .findItems(getCircleBounds(symbol))
-      .filter((other) => other !== symbol && isCircular(other))
-      .map((other) => ({
-        centre: other.centre,
-        radius: getSymbolRadius(other.control.kind, layout.circleMm),
-      }));
-    let data = formatSymbolPath(
-      control.kind,
-      centre,
-      layout.circleMm,
-      direction,
-      overlappingCircles,
-    );
-    if (control === finish && control.kind === 'start') {
-      data += formatSymbolPath('finish', centre, layout.circleMm);
-    }
+    const { control } = symbol;
+    const data = formatCachedSymbolPath(symbol, {
+      symbol,
+      neighbours: symbolIndex.findItems(getCircleBounds(symbol)),
+      circleMm: layout.circleMm,
+      isFinish: control === finish,
+    });
     const colour = getInkColour(context, control.colour);
     dataByColour.set(colour, (dataByColour.get(colour) ?? '') + data);
   }
   return [...dataByColour].map(([colour, data]) => ({ key: `symbols-${colour}`, data, colour }));
 }
+
+interface SymbolPathInput {
+  symbol: PlacedSymbol;
+  neighbours: PlacedSymbol[];
+  circleMm: number;
+  isFinish: boolean;
+}
+
+const formatCachedSymbolPath = memoizePerOwner((input: SymbolPathInput) => {
+  const { symbol, neighbours, circleMm, isFinish } = input;
+  const { control, centre, direction } = symbol;
+  const circles = neighbours
+    .filter((other) => other !== symbol && isCircular(other))
+    .map((other) => ({
+      centre: other.centre,
+      radius: getSymbolRadius(other.control.kind, circleMm),
+    }));
+  const data = formatSymbolPath(control.kind, centre, circleMm, direction, circles);
+  const isSharedStart = isFinish && control.kind === 'start';
+  return isSharedStart ? data + formatSymbolPath('finish', centre, circleMm) : data;
+});
 
 function isCircular({ control }: PlacedSymbol): boolean {
   return control.kind === 'control' || control.kind === 'finish';
@@ -135,6 +141,6 @@ function buildNumberShape(
     anchor: 'middle',
     fontSize,
     fill: getInkColour(context, symbol.control.colour),
-    haloWidth: getNumberEdgeWidth(context),
+    haloWidth: getEdgeWidth(context),
   };
 }

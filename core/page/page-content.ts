@@ -5,7 +5,8 @@ import type { Rect } from '@/types/geometry';
 
 import type { PageContent } from './block-placement';
 import { getSymbolRadius } from './control-symbols';
-import { splitIntoSegments } from './leg-paths';
+import { placeLeg } from './course-geometry';
+import { getLegSegments } from './leg-paths';
 import { getOverlaySymbolBounds } from './map-symbols';
 import { getCircleBounds } from './overprint';
 import { convertToPaper, type PageContext } from './page-context';
@@ -23,15 +24,15 @@ export function collectPageContent(context: PageContext, blocks: Rect[]): PageCo
         radius: getSymbolRadius(control.kind, resolved.layout.circleMm),
       }),
     ),
-    segments: resolved.legs.flatMap((leg) =>
-      splitIntoSegments(convertToPaper(context, leg.points)),
-    ),
+    segments: resolved.legs.flatMap((leg) => getLegSegments(placeLeg(leg, frame.imageToPaper))),
     details: collectDetails(context),
   };
 }
 
 function collectDetails(context: PageContext): Rect[] {
-  const exerciseWindows = getExerciseMasks(context)?.windows.flat() ?? [];
+  // A corridor's bounding box would span the whole course; avoiding its legs is enough.
+  const exerciseMasks = context.exercise?.kind === 'windows' ? getExerciseMasks(context) : null;
+  const exerciseWindows = exerciseMasks?.windows.flat() ?? [];
   const details = exerciseWindows.map((outline) =>
     getBoundingRect(convertToPaper(context, outline)),
   );

@@ -1,6 +1,7 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { getActiveExercise } from '@/core/exercise/active-exercise';
 import { transformPoint } from '@/core/geometry/matrix';
+import { inflateRect } from '@/core/geometry/rect';
 import type { MapDocument } from '@/types/document';
 import type { Exercise } from '@/types/exercise';
 import type { Point, Rect, Size } from '@/types/geometry';
@@ -10,6 +11,9 @@ import type { ResolvedCourse } from '@/types/resolved-course';
 
 import { getPaperSizeMm } from './paper';
 import { getPrintableArea, getPrintFrame } from './print-frame';
+
+/** The outer half of a block's frame stroke lies outside the block's bounds. */
+const FRAME_STROKE_ALLOWANCE_MM = 0.25;
 
 /** What every part of a map page is derived from. Rectangles and sizes are paper millimetres. */
 export interface PageContext extends MapPageOptions {
@@ -41,7 +45,7 @@ export function createPageContext(
     resolved,
     frame,
     size: { width, height },
-    printableArea: getPrintableArea({ width, height }),
+    printableArea: inflateRect(getPrintableArea({ width, height }), -FRAME_STROKE_ALLOWANCE_MM),
     imageArea: {
       ...transformPoint(frame.imageToPaper, { x: 0, y: 0 }),
       width: document.imageWidth * frame.mmPerPixel,

@@ -2,7 +2,9 @@ import {
   buildDescriptionSheet,
   measureDescriptionSheet,
 } from '@/core/descriptions/description-sheet';
+import { createShapeScene } from '@/core/scene/place-scene';
 import type { Size } from '@/types/geometry';
+import type { Scene } from '@/types/scene';
 
 import {
   CORNERS,
@@ -11,7 +13,7 @@ import {
   PLACEMENT_COSTS,
   type PageContent,
 } from './block-placement';
-import { placeBlockAt, scaleToFit, type Block, type PlacedBlock } from './blocks';
+import { buildBlockShape, placeBlockAt, type Block, type PlacedBlock } from './blocks';
 import type { PageContext } from './page-context';
 
 /** An automatic panel shrinks to these cell sizes rather than cover a control or a leg. */
@@ -20,7 +22,7 @@ const MIN_CELL_MM = 4;
 /** Of the printable height. A lower panel has more columns. */
 const HEIGHT_FRACTIONS = [1, 0.5, 0.25];
 
-/** Null when the panel is hidden, or when it is automatic and optional and there is no room. */
+/** Null when the panel is hidden, or when it is automatic and would cover a control. */
 export function placeDescriptionPanel(
   context: PageContext,
   content: PageContent,
@@ -28,15 +30,19 @@ export function placeDescriptionPanel(
   const { resolved, pageSize, printableArea } = context;
   const { descPanelPos, descCellMm } = resolved.layout;
   if (!isPanelEnabled(context)) return null;
-  if (descPanelPos && !pageSize) {
-    const block = createPanelBlock(context, descCellMm, printableArea);
-    return placeBlockAt(block, descPanelPos, printableArea);
-  }
+  if (!descPanelPos || pageSize) return findAutomaticPanel(context, content);
+  const block = createPanelBlock(context, descCellMm, printableArea);
+  return placeBlockAt(block, descPanelPos, printableArea);
+}
 
-  const panel = findAutomaticPanel(context, content);
-  // A course on full paper keeps its panel whatever it covers, and the course check reports that.
-  const isOptional = !resolved.course || pageSize !== undefined;
-  return panel && isOptional && panel.cost >= PLACEMENT_COSTS.control ? null : panel;
+/** For a course page with no panel: a sheet of its own for the panel, if there should be one. */
+export function buildOverflowPanelScenes(context: PageContext): Scene[] {
+  const { resolved, pageSize, printableArea, isEditing, showSolution } = context;
+  const isParticipantSheet = resolved.course !== null && !pageSize && !isEditing && !showSolution;
+  if (!isParticipantSheet || !isPanelEnabled(context) || resolved.visits.length === 0) return [];
+  const block = createPanelBlock(context, resolved.layout.descCellMm, printableArea);
+  const panel = placeBlockAt(block, printableArea, printableArea);
+  return [createShapeScene(context.size, [buildBlockShape(panel, false)])];
 }
 
 function isPanelEnabled({ resolved, exercise, showSolution }: PageContext): boolean {
@@ -44,37 +50,48 @@ function isPanelEnabled({ resolved, exercise, showSolution }: PageContext): bool
   return resolved.layout.showDescPanel && !revealsHiddenControls;
 }
 
-function findAutomaticPanel(context: PageContext, content: PageContent) {
-  const { resolved, printableArea } = context;
-  if (resolved.visits.length === 0) return null;
-  let best: (PlacedBlock & { cost: number }) | null = null;
-  for (const block of listPanelVariants(context)) {
-    const size = scaleToFit(block.size, 1, printableArea);
-    const { bounds, cost } = findPlacement(size, CORNERS.topRight, content);
-    // The setter needs all of the master map to place controls on.
-    if (!resolved.course && getImageCoverage(bounds, content) > 0) continue;
-    if (cost < PLACEMENT_COSTS.leg) return { block, bounds, cost };
-    if (!best || cost <= best.cost - PLACEMENT_COSTS.leg) best = { block, bounds, cost };
+function findAutomaticPanel(context: PageContext, content: PageContent): PlacedBlock | null {
+  const { course, visits } = context.resolved;
+  // The setter needs all of the master map to place controls on.
+  const needsBlankPaper = course === null;
+  if (visits.length === 0) return null;
+  let best: PlacedBlock | null = null;
+  let costLimit = PLACEMENT_COSTS.control;
+  for (const block of generatePanelVariants(context)) {
+    if (needsBlankPaper && !fitsBesideImage(context, block.size)) continue;
+    const { bounds, cost } = findPlacement(block.size, CORNERS.topRight, content, costLimit);
+    if (cost >= costLimit || (needsBlankPaper && getImageCoverage(bounds, content) > 0)) continue;
+    best = { block, bounds };
+    // A later, less preferred variant has to cover about one leg less.
+    costLimit = cost - PLACEMENT_COSTS.leg / 2;
+    if (cost < PLACEMENT_COSTS.leg) break;
   }
   return best;
 }
 
-/** Blocks of distinct sizes, the preferred one first. */
-function listPanelVariants(context: PageContext): Block[] {
+function fitsBesideImage({ imageArea: image, size: page }: PageContext, size: Size): boolean {
+  return (
+    size.width < Math.max(image.x, page.width - image.x - image.width) ||
+    size.height < Math.max(image.y, page.height - image.y - image.height)
+  );
+}
+
+/** Blocks of distinct sizes that fit on the page, the preferred one first. */
+function* generatePanelVariants(context: PageContext): Generator<Block> {
   const { resolved, pageSize, printableArea } = context;
   const cellLimits = pageSize ? [MIN_CELL_MM] : [Infinity, REDUCED_CELL_MM, MIN_CELL_MM];
-  const variants: Block[] = [];
+  const seenWidths = new Set<number>();
   for (const cellLimit of cellLimits) {
     for (const fraction of HEIGHT_FRACTIONS) {
       const cellMm = Math.min(resolved.layout.descCellMm, cellLimit);
       // An unlimited width prevents truncation; a variant that is too wide is skipped instead.
       const maxSize = { width: Infinity, height: printableArea.height * fraction };
       const block = createPanelBlock(context, cellMm, maxSize);
-      const isNew = variants.every(({ size }) => size.width !== block.size.width);
-      if (isNew && block.size.width <= printableArea.width) variants.push(block);
+      const { width } = block.size;
+      if (!seenWidths.has(width) && width <= printableArea.width) yield block;
+      seenWidths.add(width);
     }
   }
-  return variants;
 }
 
 function createPanelBlock(context: PageContext, cellMm: number, maxSize: Size): Block {

@@ -17,7 +17,7 @@ export type PolygonSet = Point[][];
 const DECIMAL_COUNT = 3;
 const MITER_LIMIT = 2;
 /** The largest error of a rounded corner, as a fraction of its radius. */
-const ARC_TOLERANCE_RATIO = 0.005;
+const ARC_TOLERANCE_RATIO = 0.01;
 
 /** `outline` may run in either direction and may cross itself. */
 export function createPolygonSet(outline: Point[]): PolygonSet {

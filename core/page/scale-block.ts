@@ -5,7 +5,7 @@ import type { Translator } from '@/locales/translator';
 import type { Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
-import { BLOCK_PADDING_MM, buildWhiteBackground, createTextBlock, type Block } from './blocks';
+import { BLOCK_PADDING_MM, buildBackground, createTextBlock, type Block } from './blocks';
 import type { PageContext } from './page-context';
 import { roundUpToSeries } from './round-scale';
 import { DETAIL_SEPARATOR } from './text-blocks';
@@ -50,8 +50,8 @@ export function createScaleBlock({ frame, date, translator }: PageContext): Bloc
   return {
     key: 'scale',
     size,
-    buildShapes: () => [
-      buildWhiteBackground(size),
+    buildShapes: (isOverImage) => [
+      ...buildBackground(size, isOverImage),
       { ...textStyle, key: 'caption', text: caption, x: BLOCK_PADDING_MM, y: CAPTION_BASELINE_MM },
       ...buildBarShapes(bar),
       { ...textStyle, key: 'bar-label', text: barLabel, x: barLabelX, y: BAR_LABEL_BASELINE_MM },

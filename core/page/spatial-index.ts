@@ -58,14 +58,18 @@ export function createSpatialIndex<Item>(
       const right = left + width;
       const bottom = top + height;
       queryId++;
-      const collectEntry = (entry: Entry<Item>) => {
-        if (entry.left > right || entry.right < left || entry.top > bottom || entry.bottom < top) {
-          return;
+      for (const cell of getCells(left, top, right, bottom)) {
+        for (const entry of cell) {
+          const overlaps =
+            entry.left <= right &&
+            entry.right >= left &&
+            entry.top <= bottom &&
+            entry.bottom >= top;
+          if (!overlaps || entry.lastQueryId === queryId) continue;
+          entry.lastQueryId = queryId;
+          items.push(entry.item);
         }
-        if (entry.lastQueryId !== queryId) items.push(entry.item);
-        entry.lastQueryId = queryId;
-      };
-      getCells(left, top, right, bottom).forEach((cell) => cell.forEach(collectEntry));
+      }
       return items;
     },
   };

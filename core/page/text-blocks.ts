@@ -1,4 +1,5 @@
 import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
+import { formatSheetDistance } from '@/core/descriptions/sheet-header';
 import { doRectsOverlap } from '@/core/geometry/rect';
 import { wrapText } from '@/core/scene/text-metrics';
 
@@ -53,13 +54,17 @@ export function placeTextOverlays(context: PageContext): PlacedBlock[] {
 function listCourseDetails(context: PageContext): string[] {
   const { document, resolved, translator, showSolution, exercise } = context;
   const { t } = translator;
-  if (!resolved.course) return [t('page.allControls')];
+  if (!resolved.course) return [t('descriptions.allControls')];
   const details = [resolved.course.name];
   const { lengthMetres, minutes, isApproximate } = getCourseTotals(document, resolved);
   const prefix = isApproximate ? '~' : '';
-  if (lengthMetres) details.push(prefix + translator.formatDistance(lengthMetres));
+  if (lengthMetres) details.push(prefix + formatSheetDistance(lengthMetres, translator));
   if (minutes && resolved.layout.showTime) {
     details.push(prefix + t('common.minutes', { value: roundMinutes(minutes) }));
+  }
+  const { timeLimitMinutes } = resolved.course;
+  if (resolved.mode === 'score' && timeLimitMinutes !== null) {
+    details.push(t('page.timeLimit', { value: timeLimitMinutes }));
   }
   if (showSolution && exercise) details.push(t('page.solution'));
   return details;

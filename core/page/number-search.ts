@@ -1,0 +1,145 @@
+import { toRadians } from '@/core/geometry/point';
+import { createCentredRect, getDistanceToRect, isPointInRect } from '@/core/geometry/rect';
+import { getRectClearance } from '@/core/geometry/rect-overlap';
+import type { Point, Rect, Size } from '@/types/geometry';
+
+import type { PlacedSymbol } from './course-geometry';
+import { getSegmentClearance, type Segment } from './leg-paths';
+
+const DIRECTION_COUNT = 24;
+const PREFERRED_DIRECTION_DEGREES = -30;
+
+/** Gaps as fractions of the font size. A number is nearer to its own circle than to any other. */
+const OWN_CIRCLE_GAP = 0.15;
+const OTHER_CIRCLE_GAP = 0.25;
+const LEG_GAP = 0.15;
+/** Wide enough that "1" beside "2" does not read as "12". */
+const NUMBER_GAP = 0.3;
+
+/** Touching an obstacle outweighs any number of narrow gaps. */
+const CONTACT_PENALTY = 10;
+
+/** Unit vectors, alternating to both sides of the preferred direction. */
+const DIRECTIONS: Point[] = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
+  const stepCount = Math.ceil(index / 2) * (index % 2 === 0 ? 1 : -1);
+  const angle = toRadians(PREFERRED_DIRECTION_DEGREES + (stepCount * 360) / DIRECTION_COUNT);
+  return { x: Math.cos(angle), y: Math.sin(angle) };
+});
+
+/** One number and what lies near it, in paper millimetres. */
+interface NumberSearch {
+  symbol: PlacedSymbol;
+  size: Size;
+  fontSize: number;
+  /** The directions in which legs leave `symbol`. */
+  legAngles: readonly number[];
+  /** The number stays inside this area when its control does. */
+  area: Rect;
+  symbols: readonly PlacedSymbol[];
+  segments: readonly Segment[];
+  rects: readonly Rect[];
+}
+
+/** Only obstacles that overlap this area can affect the number. */
+export function getSearchArea(symbol: PlacedSymbol, size: Size, fontSize: number): Rect {
+  const reach = symbol.radius + 2 * symbol.numberMargin + (OWN_CIRCLE_GAP + NUMBER_GAP) * fontSize;
+  return createCentredRect(symbol.centre, {
+    width: 2 * (reach + size.width),
+    height: 2 * (reach + size.height),
+  });
+}
+
+/** The free position furthest from the legs, or else the least obstructed one. */
+export function findNumberBounds(search: NumberSearch): Rect {
+  const { symbol, size, fontSize, area } = search;
+  const clearRadius = symbol.radius + symbol.numberMargin + OWN_CIRCLE_GAP * fontSize;
+  const canLeaveArea =
+    isPointInRect(symbol.centre, area) &&
+    getOverflow(getSearchArea(symbol, size, fontSize), area) > 0;
+  let bestBounds = createCentredRect(symbol.centre, size);
+  let bestPenalty = Infinity;
+  for (const direction of sortDirections(search.legAngles)) {
+    const bounds = getTangentRect(symbol.centre, clearRadius, direction, size);
+    const areaPenalty = canLeaveArea ? getGapPenalty(-getOverflow(bounds, area), 0) : 0;
+    const penalty = areaPenalty + getObstaclePenalty(bounds, search, bestPenalty - areaPenalty);
+    if (penalty === 0) return bounds;
+    if (penalty < bestPenalty) {
+      bestBounds = bounds;
+      bestPenalty = penalty;
+    }
+  }
+  return bestBounds;
+}
+
+/** Furthest from any leg first. Ties keep the order of `DIRECTIONS`. */
+function sortDirections(legAngles: readonly number[]): Point[] {
+  if (legAngles.length === 0) return DIRECTIONS;
+  const ranked = DIRECTIONS.map((direction) => ({ direction, alignment: -1 }));
+  for (const angle of legAngles) {
+    const legX = Math.cos(angle);
+    const legY = Math.sin(angle);
+    ranked.forEach((entry) => {
+      const cosine = entry.direction.x * legX + entry.direction.y * legY;
+      if (cosine > entry.alignment) entry.alignment = cosine;
+    });
+  }
+  return ranked.sort((a, b) => a.alignment - b.alignment).map((entry) => entry.direction);
+}
+
+/** The rectangle whose centre lies in `direction` from `centre` and whose edge is `radius` away. */
+function getTangentRect(centre: Point, radius: number, direction: Point, size: Size): Rect {
+  const { width, height } = size;
+  const halfWidth = width / 2;
+  const halfHeight = height / 2;
+  const unitX = Math.abs(direction.x);
+  const unitY = Math.abs(direction.y);
+  let distance: number;
+  if ((halfWidth + radius) * unitY <= halfHeight * unitX) {
+    distance = (halfWidth + radius) / unitX;
+  } else if ((halfHeight + radius) * unitX <= halfWidth * unitY) {
+    distance = (halfHeight + radius) / unitY;
+  } else {
+    // A corner touches the circle.
+    const across = halfWidth * unitY - halfHeight * unitX;
+    distance =
+      halfWidth * unitX + halfHeight * unitY + Math.sqrt(radius * radius - across * across);
+  }
+  const x = centre.x + direction.x * distance - halfWidth;
+  return { x, y: centre.y + direction.y * distance - halfHeight, width, height };
+}
+
+/** Stops adding once the sum reaches `limit`, since the caller then rejects `bounds`. */
+function getObstaclePenalty(bounds: Rect, search: NumberSearch, limit: number): number {
+  const { symbol, fontSize } = search;
+  let penalty = 0;
+  for (const other of search.symbols) {
+    if (other === symbol) continue;
+    const gap = getDistanceToRect(other.centre, bounds) - other.radius - symbol.numberMargin;
+    penalty += getGapPenalty(gap, OTHER_CIRCLE_GAP * fontSize);
+    if (penalty >= limit) return penalty;
+  }
+  for (const rect of search.rects) {
+    penalty += getGapPenalty(getRectClearance(rect, bounds), NUMBER_GAP * fontSize);
+    if (penalty >= limit) return penalty;
+  }
+  for (const segment of search.segments) {
+    penalty += getGapPenalty(getSegmentClearance(segment, bounds), LEG_GAP * fontSize);
+    if (penalty >= limit) return penalty;
+  }
+  return penalty;
+}
+
+function getGapPenalty(gap: number, requiredGap: number): number {
+  if (gap >= requiredGap) return 0;
+  return requiredGap - gap + (gap < requiredGap / 4 ? CONTACT_PENALTY : 0);
+}
+
+/** How far `rect` extends past `area`; negative when it is inside. */
+function getOverflow(rect: Rect, area: Rect): number {
+  return Math.max(
+    area.x - rect.x,
+    area.y - rect.y,
+    rect.x + rect.width - area.x - area.width,
+    rect.y + rect.height - area.y - area.height,
+  );
+}
