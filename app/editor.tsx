@@ -1,3 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CoursePanels } from '@/components/features/course/course-panels';
+import { EditorCanvas } from '@/components/features/editor/editor-canvas';
+import { EditorDock } from '@/components/features/editor/editor-dock';
+import { EditorTopBar } from '@/components/features/editor/editor-top-bar';
+import { OverlayPanels } from '@/components/features/overlay/overlay-panels';
+import { ScreenFrame } from '@/components/ui';
+import { useEditor } from '@/hooks/use-editor';
+
 export function EditorScreen() {
-  return null;
+  const { mapId } = useEditor();
+  // The map may be closed while this screen is still animating out.
+  if (mapId === null) return null;
+
+  return (
+    <ScreenFrame key={mapId} layout="fill" topBar={<EditorTopBar />}>
+      <View style={styles.workspace}>
+        <EditorCanvas />
+        <CoursePanels />
+        <OverlayPanels />
+      </View>
+      <EditorDock />
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({ workspace: { flex: 1, flexDirection: 'row' } });

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { ZoomableView } from '@/components/drawing/zoomable-view';
+import { Banner, IconButton } from '@/components/ui';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
+import type { Palette } from '@/constants/palette';
+import { getCanvasBounds } from '@/core/canvas/canvas-model';
+import { useActiveCourseId } from '@/hooks/use-active-course-id';
+import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
+import { useDocumentValue } from '@/hooks/use-document';
+import { useEditorActions } from '@/hooks/use-editor-actions';
+import { useEditorStore } from '@/hooks/use-editor-store';
+import { useStyles } from '@/hooks/use-styles';
+import { useTranslator } from '@/hooks/use-translator';
+import type { ViewportCommands } from '@/hooks/use-viewport';
+
+import { CanvasContent } from './canvas-content';
+import { CanvasFocus } from './canvas-focus';
+import { CanvasMarks } from './canvas-marks';
+import { SelectionCard } from './selection-card';
+import { ToolHint } from './tool-hint';
+
+export function EditorCanvas() {
+  const { t } = useTranslator();
+  const styles = useStyles(createStyles);
+  const viewRef = useRef<View>(null);
+  const commandsRef = useRef<ViewportCommands>(null);
+  const { canvasHandlers } = useEditorActions();
+  const { decodedImage, isMissing } = useDecodedMapImage();
+  const setPanel = useEditorStore((state) => state.setPanel);
+  const courseId = useActiveCourseId();
+  const imageUri = useDocumentValue((document) => document.imageUri);
+  const bounds = useDocumentValue(useShallow((document) => getCanvasBounds(document, courseId)));
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.canvas}>
+      {/* A new image has new pixel coordinates, so the key fits the view afresh. */}
+      <ZoomableView
+        key={imageUri}
+        ref={commandsRef}
+        label={t('editor.canvas')}
+        contentRect={bounds}
+        magnifierImage={decodedImage}
+        {...canvasHandlers}
+      >
+        {(frame) => (
+          <>
+            <CanvasContent frame={frame} image={decodedImage} isImageMissing={isMissing} />
+            <CanvasMarks frame={frame} />
+            <CanvasFocus viewWidth={frame.size.width} viewRef={viewRef} commandsRef={commandsRef} />
+          </>
+        )}
+      </ZoomableView>
+      <View style={styles.buttons}>
+        <IconButton
+          kind="floating"
+          icon="list"
+          label={t('editor.controlList')}
+          onPress={() => setPanel({ kind: 'controlList' })}
+        />
+      </View>
+      {isMissing && <MissingImageBanner />}
+      <View style={styles.footer}>
+        <ToolHint />
+        <SelectionCard />
+      </View>
+    </View>
+  );
+}
+
+function MissingImageBanner() {
+  const { t } = useTranslator();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const replaceAction = {
+    label: t('editor.missingImage.replace'),
+    onPress: () => navigation.navigate('NewEdition'),
+  };
+  return (
+    <View style={styles.banner}>
+      <Banner
+        tone="warning"
+        title={t('editor.missingImage.title')}
+        message={t('editor.missingImage.message')}
+        actions={[replaceAction]}
+      />
+    </View>
+  );
+}
+
+const BUTTON_CLEARANCE = MIN_TOUCH_TARGET + 2 * SPACING.sm;
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    canvas: { flex: 1, overflow: 'hidden', backgroundColor: palette.inset },
+    buttons: {
+      position: 'absolute',
+      top: SPACING.sm,
+      left: SPACING.sm,
+      flexDirection: 'row',
+      gap: SPACING.xs,
+    },
+    banner: {
+      position: 'absolute',
+      top: BUTTON_CLEARANCE,
+      left: SPACING.sm,
+      right: BUTTON_CLEARANCE,
+      maxWidth: 420,
+      borderRadius: RADII.lg,
+      backgroundColor: palette.card,
+    },
+    footer: {
+      position: 'absolute',
+      left: SPACING.sm,
+      right: SPACING.sm,
+      bottom: SPACING.sm,
+      gap: SPACING.xs,
+      pointerEvents: 'box-none',
+    },
+  });

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+
+import { CourseMenu } from '@/components/features/course/course-menu';
+import { MapMenu } from '@/components/features/map-menu/map-menu';
+import { HelpButton, IconButton, TopBar } from '@/components/ui';
+import { findCourse } from '@/core/document/queries';
+import { findOverlay } from '@/core/edits/overlay-edits';
+import { useDocumentStore, useDocumentValue } from '@/hooks/use-document';
+import { useEditorStore } from '@/hooks/use-editor-store';
+import { useTranslator } from '@/hooks/use-translator';
+
+export function EditorTopBar() {
+  const { t } = useTranslator();
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const courseId = useEditorStore((state) => state.activeCourseId);
+  const courseName = useDocumentValue((document) => findCourse(document, courseId)?.name);
+  const mapName = useDocumentValue((document) => document.name);
+  const isLocked = useDocumentValue((document) => document.locked);
+  const isCourse = courseName !== undefined;
+  const subtitle = isCourse ? mapName : t('common.masterMap');
+  const closeMenu = () => setMenuOpen(false);
+
+  return (
+    <>
+      <TopBar
+        title={courseName ?? mapName}
+        subtitle={isLocked ? t('editor.lockedSubtitle', { name: subtitle }) : subtitle}
+        titleHint={t(isCourse ? 'editor.courseMenuHint' : 'editor.mapMenuHint')}
+        onTitlePress={() => setMenuOpen(true)}
+        actions={
+          <>
+            <HistoryButtons />
+            <EditorHelpButton isCourse={isCourse} />
+          </>
+        }
+      />
+      <MapMenu isOpen={isMenuOpen && !isCourse} onClose={closeMenu} />
+      <CourseMenu isOpen={isMenuOpen && isCourse} onClose={closeMenu} />
+    </>
+  );
+}
+
+function HistoryButtons() {
+  const { t } = useTranslator();
+  const canUndo = useDocumentStore(({ history }) => !!history?.past.length);
+  const canRedo = useDocumentStore(({ history }) => !!history?.future.length);
+  const undo = useDocumentStore((state) => state.undo);
+  const redo = useDocumentStore((state) => state.redo);
+  return (
+    <>
+      <IconButton
+        icon="arrow-undo-outline"
+        label={t('common.undo')}
+        disabled={!canUndo}
+        onPress={undo}
+      />
+      <IconButton
+        icon="arrow-redo-outline"
+        label={t('common.redo')}
+        disabled={!canRedo}
+        onPress={redo}
+      />
+    </>
+  );
+}
+
+function EditorHelpButton({ isCourse }: { isCourse: boolean }) {
+  const hasMaskingTool = useEditorStore(({ tool }) => isMaskingKind(tool));
+  const overlayId = useEditorStore(({ selection }) =>
+    selection?.kind === 'overlay' ? selection.overlayId : null,
+  );
+  const hasMaskingSelection = useDocumentValue(
+    (document) => overlayId !== null && isMaskingKind(findOverlay(document, overlayId)?.kind),
+  );
+  if (hasMaskingTool || hasMaskingSelection) return <HelpButton helpKey="overlay.help" />;
+  return <HelpButton helpKey={isCourse ? 'editor.courseHelp' : 'editor.masterMapHelp'} />;
+}
+
+function isMaskingKind(kind: string | null | undefined): boolean {
+  return kind === 'mask' || kind === 'puzzle';
+}
