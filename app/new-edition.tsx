@@ -1,3 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EditionImageStep } from '@/components/features/edition/edition-image-step';
+import { EditionMatchStep } from '@/components/features/edition/edition-match-step';
+import { EditionResultStep } from '@/components/features/edition/edition-result-step';
+import { IconButton, ScreenFrame, StepIndicator, TopBar } from '@/components/ui';
+import { SPACING } from '@/constants/metrics';
+import { EDITION_STEPS, useNewEdition } from '@/hooks/use-new-edition';
+import { useTranslator } from '@/hooks/use-translator';
+
 export function NewEditionScreen() {
-  return null;
+  const { t } = useTranslator();
+  const wizard = useNewEdition();
+  const { step } = wizard;
+
+  return (
+    <ScreenFrame
+      layout="fill"
+      topBar={
+        <TopBar
+          title={t('edition.title')}
+          helpKey="edition.help"
+          onBack={wizard.goBack}
+          actions={
+            step === 'match' && (
+              <IconButton
+                icon="crop"
+                label={t('edition.cropImage')}
+                onPress={wizard.showImageStep}
+              />
+            )
+          }
+        />
+      }
+    >
+      <View style={styles.indicator}>
+        <StepIndicator
+          stepIndex={EDITION_STEPS.indexOf(step)}
+          stepCount={EDITION_STEPS.length}
+          title={t(`edition.steps.${step}`)}
+        />
+      </View>
+      {step === 'image' && <EditionImageStep wizard={wizard} />}
+      {step === 'match' && <EditionMatchStep wizard={wizard} />}
+      {step === 'review' && <EditionResultStep wizard={wizard} />}
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  indicator: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

@@ -12,12 +12,11 @@ import {
 import type { DisplayImage } from '@/types/canvas';
 import type { Point } from '@/types/geometry';
 
-export const MATCH_INDICES = [0, 1, 2] as const;
-export type MatchIndex = (typeof MATCH_INDICES)[number];
+import type { DecodedImage } from './use-decoded-image';
 
 interface AlignmentOptions {
   /** When null, the user matches `knownPoints` in place of landmarks on an image. */
-  sourceImage: DisplayImage | null;
+  sourceImage: DecodedImage | null;
   /** Source coordinates, in any unit, with y growing downward. */
   knownPoints: readonly NamedPoint[];
   /** A change of image clears the matches. */
@@ -27,7 +26,7 @@ interface AlignmentOptions {
 interface Progress {
   targetUri: string | undefined;
   matches: PointMatches;
-  activeIndex: MatchIndex;
+  activeIndex: number;
 }
 
 /** The state of an AlignmentEditor. `transform` maps source coordinates to target pixels. */
@@ -45,15 +44,24 @@ export function useAlignment(options: AlignmentOptions) {
         };
   const { matches, activeIndex } = progress;
 
-  const setPoint = (index: MatchIndex, side: keyof PointMatch, point: Point) => {
+  const activeSource = matches[activeIndex]?.source;
+
+  const setPoint = (index: number, side: keyof PointMatch, point: Point) => {
+    const match = matches[index];
     const snapsToKnownPoint = side === 'source' && !sourceImage;
     const position = snapsToKnownPoint ? knownPoints[findNearestIndex(knownPoints, point)] : point;
+    if (!match || !position) return;
+    const updatedMatch = { ...match, [side]: position };
     const updated: [...PointMatches] = [...matches];
-    updated[index] = { ...matches[index], [side]: position ?? null };
-    const completesMatch = !isMatchComplete(matches[index]) && isMatchComplete(updated[index]);
-    const incompleteIndex = ([0, 1] as const).find((other) => !isMatchComplete(updated[other]));
-    const nextIndex = completesMatch ? (incompleteIndex ?? index) : activeIndex;
-    setProgress({ targetUri, matches: updated, activeIndex: nextIndex });
+    updated[index] = updatedMatch;
+    // Completing a match activates the next required one, so matching needs no other tap.
+    const requiredIndex = updated.slice(0, 2).findIndex((other) => !isMatchComplete(other));
+    const advances = !isMatchComplete(match) && isMatchComplete(updatedMatch) && requiredIndex >= 0;
+    setProgress({
+      targetUri,
+      matches: updated,
+      activeIndex: advances ? requiredIndex : activeIndex,
+    });
   };
 
   return {
@@ -61,8 +69,11 @@ export function useAlignment(options: AlignmentOptions) {
     ...evaluateMatches(matches, targetImage ?? { width: 0, height: 0 }, sourceImage),
     matches,
     activeIndex,
+    /** Index in `knownPoints` of the active match's source, or -1. */
+    activeKnownIndex:
+      activeSource && !sourceImage ? findNearestIndex(knownPoints, activeSource) : -1,
     setPoint,
-    selectMatch: (index: MatchIndex) => setProgress({ ...progress, activeIndex: index }),
+    selectMatch: (index: number) => setProgress({ ...progress, activeIndex: index }),
   };
 }
 

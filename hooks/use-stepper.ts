@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { parseDecimal, parseInteger } from '@/core/input/number-input';
+import { checkRange } from '@/core/input/range-input';
 import { clampNumber, roundToDecimals } from '@/core/numbers';
 
 import { useNotices } from './use-notices';
@@ -28,10 +29,9 @@ interface Draft {
 
 /** Valid text is applied at each keystroke, because a tap on a button does not blur the input. */
 export function useStepper({ value, onChange, min, max, step = 1, onClear }: StepperOptions) {
-  const { t, formatNumber } = useTranslator();
+  const translator = useTranslator();
   const { showError } = useNotices();
   const [draft, setDraft] = useState<Draft | null>(null);
-  const formatValue = (number: number) => formatNumber(number, MAX_DECIMAL_COUNT);
 
   const applyValue = (nextValue: number | null) => {
     if (nextValue === value) return;
@@ -42,10 +42,7 @@ export function useStepper({ value, onChange, min, max, step = 1, onClear }: Ste
   const parseText = (text: string): { value: number | null; error: string | null } => {
     if (onClear && text.trim() === '') return { value: null, error: null };
     const parsed = Number.isInteger(step) ? parseInteger(text) : parseDecimal(text);
-    if (parsed.errorKey) return { value: null, error: t(parsed.errorKey) };
-    if (parsed.value >= min && parsed.value <= max) return { value: parsed.value, error: null };
-    const range = { min: formatValue(min), max: formatValue(max) };
-    return { value: null, error: t('common.input.outOfRange', range) };
+    return checkRange(parsed, { min, max }, translator);
   };
 
   const stepValue = (delta: number) => {
@@ -56,7 +53,7 @@ export function useStepper({ value, onChange, min, max, step = 1, onClear }: Ste
   };
 
   return {
-    text: draft?.text ?? (value === null ? '' : formatValue(value)),
+    text: draft?.text ?? (value === null ? '' : translator.formatNumber(value, MAX_DECIMAL_COUNT)),
     error: draft?.text ? draft.error : null,
     canDecrease: value !== null && (value > min || onClear !== undefined),
     canIncrease: value === null || value < max,

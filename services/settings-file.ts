@@ -4,8 +4,10 @@ import type { FileStore } from './ports';
 
 const SETTINGS_PATH = 'documents/settings.json';
 
+export const LANGUAGE_CHOICES = ['system', 'en', 'fr'] as const;
+
 const settingsSchema = v.object({
-  languageChoice: v.picklist(['system', 'en', 'fr']),
+  languageChoice: v.picklist(LANGUAGE_CHOICES),
   /** Most recent first. */
   recentSymbolIds: v.array(v.string()),
 });

@@ -10,7 +10,7 @@ export interface NamedPoint extends Point {
 }
 
 export interface PointMatch {
-  source: Point | NamedPoint | null;
+  source: Point | null;
   target: Point | null;
 }
 

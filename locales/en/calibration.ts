@@ -1,1 +1,51 @@
-export const calibration = {};
+export const calibration = {
+  title: 'Calibration',
+  canvas: 'Map to calibrate',
+  method: 'How to calibrate',
+  methods: { points: 'Two points', scale: 'Known scale' },
+  markFirst: 'Tap one end of a distance that you know, such as a scale bar or a pitch.',
+  markAgain: 'This map is calibrated. To measure again, tap one end of a known distance.',
+  markSecond: 'Now tap the other end.',
+  adjustPoints: 'To adjust a point, drag it, or zoom in and tap where it belongs.',
+  pointsClose: 'A and B are close together. Zoom in to place them exactly, or move them apart.',
+  pointsCoincide: 'A and B are on the same spot. Move one of them away.',
+  pointsMissing: 'Mark two points on the map first.',
+  distance: 'Real distance from A to B',
+  mapScale: 'Map scale',
+  mapScalePlaceholder: 'For example, 5000 for 1:5000',
+  printedWidth: 'Width of this picture on paper',
+  printedWidthHint: 'Filled in as if the whole image covered the sheet chosen below.',
+  groundSize: '%{width} × %{height} on the ground',
+  groundSizeUnknown: 'Ground size',
+  groundSizePending: 'Not known yet',
+  metresPerPixel: '%{value} m per pixel',
+  print: 'Print scale and paper',
+  printScale: 'Print scale',
+  printScaleHint: 'Changes the size on paper only, never the length of a course.',
+  skip: 'Skip',
+  help: {
+    title: 'Calibration tips',
+    tips: [
+      {
+        heading: 'Why calibrate',
+        body: 'It tells Pinpunch how large the map is on the ground. Course lengths, times and true-scale printing all depend on it.',
+      },
+      {
+        heading: 'Two points',
+        body: 'Tap both ends of something that you can measure: the map’s scale bar, a running straight, the side of a pitch. The longer it is, the better. Drag a point to adjust it under the magnifier.',
+      },
+      {
+        heading: 'Known scale',
+        body: 'For a scan or an exported map, enter the scale printed on it and choose the sheet that it was made for. If the picture did not fill that sheet, correct its width on paper.',
+      },
+      {
+        heading: 'Check the result',
+        body: 'Does the ground size look right? Slide the map under the scale bar to compare it with something that you know.',
+      },
+      {
+        heading: 'You can do it later',
+        body: 'After Skip, the map prints fitted to the page and marked “Not to scale”. You can calibrate from the map’s menu at any time.',
+      },
+    ],
+  },
+};

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Surface, Tag } from '@/components/ui';
+import { RADII, SPACING } from '@/constants/metrics';
+import { useTranslator } from '@/hooks/use-translator';
+import { version } from '@/package.json';
+
+export function AppIdentity() {
+  const { t } = useTranslator();
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.text}>
+        <AppText variant="title">{t('about.appName')}</AppText>
+        <AppText variant="small" tone="secondary">
+          {t('about.tagline')}
+        </AppText>
+        <Tag tone="accent" label={t('about.version', { version })} />
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  icon: { width: 72, height: 72, borderRadius: RADII.lg },
+  text: { flex: 1, gap: SPACING.xs },
+});

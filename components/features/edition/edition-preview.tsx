@@ -1,0 +1,47 @@
+import { PaperSheet } from '@/components/drawing/paper-sheet';
+import { ScenePainter } from '@/components/drawing/scene-painter';
+import { ZoomableView } from '@/components/drawing/zoomable-view';
+import { toViewRect } from '@/core/canvas/viewport';
+import { updateLayout } from '@/core/edits/layout-edits';
+import { buildMapPage } from '@/core/page/map-page';
+import { useDecodedImage } from '@/hooks/use-decoded-image';
+import { useTranslator } from '@/hooks/use-translator';
+import type { DisplayImage } from '@/types/canvas';
+import type { MapDocument } from '@/types/document';
+
+const MASK_OPACITY = 0.6;
+
+interface EditionPreviewProps {
+  /** The document after the edition, whose image has not been stored yet. */
+  document: MapDocument;
+  image: DisplayImage;
+}
+
+export function EditionPreview({ document, image }: EditionPreviewProps) {
+  const translator = useTranslator();
+  const { decodedImage } = useDecodedImage(image);
+  // The title and the panel would hide ground that the user is here to check.
+  const bareDocument = updateLayout(document, null, { showTitle: false, showDescPanel: false });
+  const { scene } = buildMapPage(bareDocument, null, {
+    translator,
+    date: null,
+    audience: 'setter',
+  });
+  const pageRect = { x: 0, y: 0, width: scene.width, height: scene.height };
+
+  return (
+    <ZoomableView label={translator.t('edition.review.preview')} contentRect={pageRect}>
+      {(frame) => (
+        <>
+          <PaperSheet rect={toViewRect(frame.viewport, pageRect)} />
+          <ScenePainter
+            layers={scene.layers}
+            image={decodedImage}
+            frame={frame}
+            maskOpacity={MASK_OPACITY}
+          />
+        </>
+      )}
+    </ZoomableView>
+  );
+}

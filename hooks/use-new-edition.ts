@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { applyNewEdition, hasSameProportions } from '@/core/alignment/new-edition';
+import { getControlName } from '@/core/document/control-name';
+import type { PickedFile } from '@/types/files';
+
+import { useAlignment } from './use-alignment';
+import { useAndroidBack } from './use-android-back';
+import { useStores } from './use-app-context';
+import { useDecodedMapImage } from './use-decoded-map-image';
+import { useDiscardGuard } from './use-discard-guard';
+import { useApplyEdit, useOpenDocument } from './use-document';
+import { useEditionImage } from './use-edition-image';
+import { useNotices } from './use-notices';
+import { useTranslator } from './use-translator';
+
+export const EDITION_STEPS = ['image', 'match', 'review'] as const;
+type EditionStep = (typeof EDITION_STEPS)[number];
+
+export function useNewEdition() {
+  const navigation = useNavigation();
+  const { libraryStore } = useStores();
+  const document = useOpenDocument();
+  const applyEdit = useApplyEdit();
+  const translator = useTranslator();
+  const { showSuccess, showFailure } = useNotices();
+  const { decodedImage: currentImage } = useDecodedMapImage();
+  const { image, selectFile, renderCrop, ...cropState } = useEditionImage();
+  const [requestedStep, setStep] = useState<EditionStep>('image');
+  const [keepsPositions, setKeepsPositions] = useState(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const step = image ? requestedStep : 'image';
+
+  const alignment = useAlignment({
+    sourceImage: currentImage,
+    targetImage: image && { uri: image.uri, ...image.size },
+    knownPoints: document.controls.map((control) => ({
+      x: control.x,
+      y: control.y,
+      name: getControlName(document, control, translator),
+    })),
+  });
+  const transform = keepsPositions ? null : alignment.transform;
+  const canMatch = currentImage !== null || document.controls.length >= 2;
+
+  const allowLeaving = useDiscardGuard(alignment.matches.some((match) => match.target !== null));
+  const showPreviousStep = () => setStep(step === 'review' && canMatch ? 'match' : 'image');
+  useAndroidBack(step !== 'image', showPreviousStep);
+
+  const runTask = (task: () => Promise<void>) => {
+    setIsBusy(true);
+    void task()
+      .catch((error) => showFailure(error, 'edition.replaceFailed'))
+      .finally(() => setIsBusy(false));
+  };
+
+  const showReview = (shouldKeepPositions: boolean) => {
+    setKeepsPositions(shouldKeepPositions);
+    setStep('review');
+  };
+
+  // With no current image and fewer than two controls, there is nothing to match.
+  const leaveImageStep = () => (canMatch ? setStep('match') : showReview(true));
+
+  const replaceImage = async () => {
+    if (!image) return;
+    const imageUri = await libraryStore.getState().storeImage(image.path);
+    applyEdit((current) => applyNewEdition(current, { ...image, imageUri, transform }));
+    showSuccess(translator.t('edition.replaced'));
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  return {
+    ...cropState,
+    document,
+    step,
+    image,
+    alignment,
+    transform,
+    isBusy,
+    canKeepPositions: image !== null && hasSameProportions(document, image.size),
+    /** The crop is optional, so a pick leads straight on. */
+    pickImage: (file: PickedFile) => {
+      selectFile(file);
+      leaveImageStep();
+    },
+    clearImage: () => selectFile(null),
+    showImageStep: () => setStep('image'),
+    confirmCrop: () => runTask(() => renderCrop().then(leaveImageStep)),
+    confirmMatch: () => showReview(false),
+    keepPositions: () => showReview(true),
+    applyEdition: () => runTask(replaceImage),
+    goBack: step === 'image' ? navigation.goBack : showPreviousStep,
+  };
+}
+
+export type EditionWizard = ReturnType<typeof useNewEdition>;
