@@ -1,3 +1,90 @@
-export function AnswerCardScreen() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+
+import { PagePreview } from '@/components/drawing/page-preview';
+import {
+  ActionButton,
+  AppText,
+  EmptyState,
+  PillGroup,
+  ScreenFrame,
+  SplitLayout,
+  TopBar,
+} from '@/components/ui';
+import { SPACING } from '@/constants/metrics';
+import { CARD_STYLES } from '@/core/card/answer-card';
+import { useAnswerCard } from '@/hooks/use-answer-card';
+import { useTranslator } from '@/hooks/use-translator';
+import type { ScreenProps } from '@/types/navigation';
+
+export function AnswerCardScreen({ navigation, route }: ScreenProps<'AnswerCard'>) {
+  const { t } = useTranslator();
+  const { courseId } = route.params;
+  const { courseName, controlCount, card, pages, summary, updateCard } = useAnswerCard(courseId);
+  const topBar = <TopBar title={t('card.title')} subtitle={courseName} helpKey="card.help" />;
+
+  if (controlCount === 0) {
+    return (
+      <ScreenFrame layout="fill" topBar={topBar}>
+        <EmptyState
+          icon="grid-outline"
+          title={t('card.empty.title')}
+          message={t('card.empty.body')}
+        >
+          <ActionButton
+            label={t('exporting.backToMap')}
+            onPress={() => navigation.popTo('Editor')}
+          />
+        </EmptyState>
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame layout="fill" topBar={topBar}>
+      <SplitLayout
+        preview={<PagePreview scenes={pages} />}
+        footer={
+          <ActionButton
+            icon="share-outline"
+            label={t('card.exportCard')}
+            onPress={() => navigation.navigate('Export', { courseId, card })}
+          />
+        }
+      >
+        <View style={styles.choices}>
+          <PillGroup
+            label={t('card.punches')}
+            value={card.isKey}
+            options={[
+              { value: false, label: t('card.blank') },
+              { value: true, label: t('card.key') },
+            ]}
+            onChange={(isKey) => updateCard({ isKey })}
+          />
+          <PillGroup
+            label={t('card.style')}
+            value={card.style}
+            options={CARD_STYLES.map((value) => ({ value, label: t(`card.styles.${value}`) }))}
+            onChange={(style) => updateCard({ style })}
+          />
+        </View>
+        <View accessible role="img" aria-label={summary}>
+          <AppText variant="small" tone="secondary">
+            {t('card.extent', {
+              controls: t('common.controlCount', { count: controlCount }),
+              count: pages.length,
+            })}
+          </AppText>
+        </View>
+      </SplitLayout>
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+});

@@ -1,3 +1,75 @@
-export function ExportScreen() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+
+import { PagePreview } from '@/components/drawing/page-preview';
+import { DestinationBar } from '@/components/features/export/destination-bar';
+import { MissingImageBanner, PageLimitBanner } from '@/components/features/export/export-blockers';
+import { ContentPills, ExportOptions } from '@/components/features/export/export-options';
+import { ExportProgressFrame } from '@/components/features/export/export-progress-frame';
+import { FitWarning } from '@/components/features/export/fit-warning';
+import { MoreExports } from '@/components/features/export/more-exports';
+import { PillGroup, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
+import { SPACING } from '@/constants/metrics';
+import { useExport } from '@/hooks/use-export';
+import { useTranslator } from '@/hooks/use-translator';
+import type { ExportFormat } from '@/types/export';
+import type { ScreenProps } from '@/types/navigation';
+
+const FORMATS: readonly ExportFormat[] = ['pdf', 'png'];
+
+export function ExportScreen({ route }: ScreenProps<'Export'>) {
+  const { t } = useTranslator();
+  const { courseId } = route.params;
+  const {
+    courseName,
+    pages,
+    format,
+    settings,
+    hasExercise,
+    progress,
+    setFormat,
+    updateSettings,
+    exportTo,
+    cancelExport,
+  } = useExport(route.params);
+  const hasMap = settings.content !== 'card';
+
+  return (
+    <ExportProgressFrame progress={progress} onCancel={cancelExport}>
+      <ScreenFrame
+        layout="fill"
+        topBar={
+          <TopBar title={t('exporting.title')} subtitle={courseName} helpKey="exporting.help" />
+        }
+      >
+        <SplitLayout
+          preview={<PagePreview scenes={pages} />}
+          footer={<DestinationBar canSaveToPhotos format={format} onExport={exportTo} />}
+        >
+          <View style={styles.choices}>
+            <ContentPills settings={settings} onChange={updateSettings} />
+            <PillGroup
+              label={t('exporting.format')}
+              value={format}
+              options={FORMATS.map((value) => ({ value, label: t(`exporting.formats.${value}`) }))}
+              onChange={setFormat}
+            />
+          </View>
+          {hasMap && <MissingImageBanner />}
+          <PageLimitBanner format={format} pageCount={pages.length} />
+          {hasMap && <FitWarning courseId={courseId} />}
+          <ExportOptions settings={settings} hasExercise={hasExercise} onChange={updateSettings} />
+          <MoreExports courseId={courseId} />
+        </SplitLayout>
+      </ScreenFrame>
+    </ExportProgressFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+});

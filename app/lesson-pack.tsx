@@ -1,3 +1,78 @@
-export function LessonPackScreen() {
-  return null;
+import { PagePreview } from '@/components/drawing/page-preview';
+import { DestinationBar } from '@/components/features/export/destination-bar';
+import { MissingImageBanner, PageLimitBanner } from '@/components/features/export/export-blockers';
+import { ExportProgressFrame } from '@/components/features/export/export-progress-frame';
+import { PackExceptions } from '@/components/features/lesson-pack/pack-exceptions';
+import { HandoutOptions, TeacherPageOptions } from '@/components/features/lesson-pack/pack-options';
+import {
+  ActionButton,
+  Banner,
+  EmptyState,
+  LoadingState,
+  ScreenFrame,
+  SplitLayout,
+  TopBar,
+} from '@/components/ui';
+import { useLessonPack } from '@/hooks/use-lesson-pack';
+import { useTranslator } from '@/hooks/use-translator';
+import type { ScreenProps } from '@/types/navigation';
+
+export function LessonPackScreen({ navigation, route }: ScreenProps<'LessonPack'>) {
+  const { t } = useTranslator();
+  const { courses, settings, pack, progress, updateSettings, exportTo, cancelExport } =
+    useLessonPack(route.params.courseIds);
+  const pageCount = pack?.pages.length ?? 0;
+
+  return (
+    <ExportProgressFrame progress={progress} onCancel={cancelExport}>
+      <ScreenFrame
+        layout="fill"
+        topBar={
+          <TopBar
+            title={t('lessonPack.title')}
+            subtitle={pageCount > 0 ? t('exporting.pageCount', { count: pageCount }) : undefined}
+            helpKey="lessonPack.help"
+          />
+        }
+      >
+        {courses.length === 0 ? (
+          <EmptyState
+            icon="school-outline"
+            title={t('lessonPack.empty.title')}
+            message={t('lessonPack.empty.body')}
+          >
+            <ActionButton
+              label={t('exporting.backToMap')}
+              onPress={() => navigation.popTo('Editor')}
+            />
+          </EmptyState>
+        ) : (
+          <SplitLayout
+            preview={
+              pack ? (
+                <PagePreview scenes={pack.pages} />
+              ) : (
+                <LoadingState label={t('exporting.progress.layout')} />
+              )
+            }
+            footer={
+              settings.courseIds.length > 0 ? (
+                <DestinationBar format="pdf" onExport={exportTo} />
+              ) : (
+                <Banner message={t('lessonPack.noneChosen')} />
+              )
+            }
+          >
+            <MissingImageBanner />
+            <PageLimitBanner format="pdf" pageCount={pageCount} />
+            {pack && (
+              <PackExceptions exceptions={pack.exceptions} paperFormat={settings.paperFormat} />
+            )}
+            <HandoutOptions courses={courses} settings={settings} onChange={updateSettings} />
+            <TeacherPageOptions settings={settings} onChange={updateSettings} />
+          </SplitLayout>
+        )}
+      </ScreenFrame>
+    </ExportProgressFrame>
+  );
 }

@@ -7,6 +7,8 @@ import { buildGridCards } from './grid-card';
 import type { SheetOptions } from './sheet-heading';
 import { buildTableCard } from './table-card';
 
+export const CARD_STYLES: readonly CardSettings['style'][] = ['table', 'grid'];
+
 /** Whole pages. A null `courseId` gives the card of all controls. */
 export function buildAnswerCardPages(
   courseId: string | null,

@@ -6,10 +6,10 @@ import type { Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
 import { FACT_SEPARATOR, type CardContent } from './card-content';
+import { insetEdges } from './rect-edges';
 import {
   buildSheetHeading,
   HEADING_HEIGHT_MM,
-  removeTopOfRect,
   type PagePosition,
   type SheetOptions,
 } from './sheet-heading';
@@ -56,7 +56,7 @@ export function buildCardHeader(
   const badge = isKey ? options.translator.t('card.keyBadge') : undefined;
   return [
     ...buildSheetHeading({ title, facts, badge, ...position }, area, options),
-    ...buildCardFields(content, removeTopOfRect(area, HEADING_HEIGHT_MM), options.translator),
+    ...buildCardFields(content, insetEdges(area, ['top'], HEADING_HEIGHT_MM), options.translator),
   ];
 }
 

@@ -1,11 +1,9 @@
-import { inflateRect } from '@/core/geometry/rect';
 import { clampNumber, sumNumbers } from '@/core/numbers';
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
+import { getPrintableArea } from '@/core/page/print-frame';
 import type { Rect, Size } from '@/types/geometry';
 
-export type Edge = 'top' | 'right' | 'bottom' | 'left';
-
-export const ALL_EDGES: readonly Edge[] = ['top', 'right', 'bottom', 'left'];
+import { ALL_EDGES, insetEdges, type Edge } from './rect-edges';
 
 /** The IOF's minimum for a pin punch. */
 export const MIN_PUNCH_BOX_MM = 18;
@@ -18,16 +16,6 @@ export const EDGE_STRIP_MM = UNPRINTABLE_MARGIN_MM + BOX_DEPTH_MM;
 /** The part of a card that boxes along `edges` leave free. It reaches the other edges. */
 export function getInteriorRect({ width, height }: Size, edges: readonly Edge[]): Rect {
   return insetEdges({ x: 0, y: 0, width, height }, edges, EDGE_STRIP_MM);
-}
-
-export function insetEdges(rect: Rect, edges: readonly Edge[], distance: number): Rect {
-  const getInset = (edge: Edge) => (edges.includes(edge) ? distance : 0);
-  return {
-    x: rect.x + getInset('left'),
-    y: rect.y + getInset('top'),
-    width: rect.width - getInset('left') - getInset('right'),
-    height: rect.height - getInset('top') - getInset('bottom'),
-  };
 }
 
 export function getBoxCapacity(cardSize: Size, edges: readonly Edge[]): number {
@@ -62,7 +50,7 @@ function isHorizontal(edge: Edge): boolean {
 
 /** The corners belong to the horizontal strips. */
 function getStrip({ width, height }: Size, edges: readonly Edge[], edge: Edge): Rect {
-  const printable = inflateRect({ x: 0, y: 0, width, height }, -UNPRINTABLE_MARGIN_MM);
+  const printable = getPrintableArea({ width, height });
   if (isHorizontal(edge)) {
     const y = edge === 'top' ? printable.y : height - EDGE_STRIP_MM;
     return { ...printable, y, height: BOX_DEPTH_MM };

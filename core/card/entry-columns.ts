@@ -10,13 +10,16 @@ import type { Point, Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
 import type { CardEntry } from './card-content';
-import { removeTopOfRect } from './sheet-heading';
+import { insetEdges } from './rect-edges';
 import { buildCentredCell, CELL_PADDING_MM, type TableColumn } from './table';
 
 const SYMBOL_CELL_MM = 6;
 const SYMBOL_STRIP_WIDTH_MM = SYMBOL_CELL_MM * DESCRIPTION_COLUMNS.length;
 /** In a narrower cell, the words go below the symbols. */
 export const ONE_LINE_DESCRIPTION_WIDTH_MM = 73;
+/** Keeps the patterns of adjacent rows apart. */
+const PATTERN_MARGIN_RATIO = 0.1;
+const VERTICAL_PADDING_MM = 0.6;
 const WORDS_GAP_MM = 3;
 const WORDS_FONT_SIZE = 3.5;
 const STACKED_WORDS_FONT_SIZE = 3;
@@ -54,18 +57,24 @@ export function createEntryColumns(
       header: t('card.columns.answer'),
       headerAnchor: 'start',
       width: 28,
-      buildCell: (entry, cell) =>
-        buildParagraph(entry.answer, inflateRect(cell, -CELL_PADDING_MM), WORDS_FONT_SIZE),
+      buildCell: (entry, cell) => buildParagraph(entry.answer, getTextArea(cell), WORDS_FONT_SIZE),
     },
     punch: {
       header: t('card.columns.punch'),
       width: 22,
       buildCell: ({ pins }, cell) => [
         buildRules([formatRectPath(cell)], THICK_RULE_MM),
-        ...(pins ? [buildPunchShape(pins, cell)] : []),
+        ...(pins
+          ? [buildPunchShape(pins, inflateRect(cell, -cell.height * PATTERN_MARGIN_RATIO))]
+          : []),
       ],
     },
   };
+}
+
+function getTextArea(cell: Rect): Rect {
+  const area = insetEdges(cell, ['left', 'right'], CELL_PADDING_MM);
+  return insetEdges(area, ['top', 'bottom'], VERTICAL_PADDING_MM);
 }
 
 function buildDescriptionCell(
@@ -73,22 +82,23 @@ function buildDescriptionCell(
   cell: Rect,
   translator: Translator,
 ): Shape[] {
-  const area = inflateRect(cell, -CELL_PADDING_MM);
+  const area = getTextArea(cell);
   if (!symbols) return buildParagraph(words, area, WORDS_FONT_SIZE);
 
   const indent = SYMBOL_STRIP_WIDTH_MM + WORDS_GAP_MM;
   if (cell.width >= ONE_LINE_DESCRIPTION_WIDTH_MM) {
     const origin = { x: area.x, y: area.y + (area.height - SYMBOL_CELL_MM) / 2 };
-    const wordsBox = { ...area, x: area.x + indent, width: area.width - indent };
+    const wordsBox = insetEdges(area, ['left'], indent);
     return [
       ...buildSymbolStrip(symbols, origin, SYMBOL_CELL_MM, translator),
       ...buildParagraph(words, wordsBox, WORDS_FONT_SIZE),
     ];
   }
   const cellMm = Math.min(SYMBOL_CELL_MM, area.width / DESCRIPTION_COLUMNS.length);
-  const wordsBox = { ...removeTopOfRect(area, cellMm), y: area.y + cellMm + CELL_PADDING_MM / 2 };
+  const origin = { x: area.x, y: cell.y + CELL_PADDING_MM };
+  const wordsBox = insetEdges(area, ['top'], CELL_PADDING_MM + cellMm);
   return [
-    ...buildSymbolStrip(symbols, area, cellMm, translator),
+    ...buildSymbolStrip(symbols, origin, cellMm, translator),
     ...buildParagraph(words, wordsBox, STACKED_WORDS_FONT_SIZE),
   ];
 }

@@ -7,15 +7,14 @@ import type { Scene } from '@/types/scene';
 import type { CardContent } from './card-content';
 import { buildCardHeader, measureCardHeader } from './card-header';
 import {
-  ALL_EDGES,
   EDGE_STRIP_MM,
   getBoxCapacity,
   getInteriorRect,
   layOutEdgeBoxes,
   MIN_PUNCH_BOX_MM,
-  type Edge,
 } from './edge-boxes';
 import { buildPunchBoxes } from './punch-boxes';
+import { ALL_EDGES, type Edge } from './rect-edges';
 import type { SheetOptions } from './sheet-heading';
 
 const ROW_EDGES: readonly Edge[] = ['top', 'bottom'];

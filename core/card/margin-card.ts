@@ -6,15 +6,9 @@ import type { Scene } from '@/types/scene';
 
 import type { CardContent } from './card-content';
 import { buildCardFields, measureCardFields } from './card-header';
-import {
-  ALL_EDGES,
-  getBoxCapacity,
-  getInteriorRect,
-  insetEdges,
-  layOutEdgeBoxes,
-  type Edge,
-} from './edge-boxes';
+import { getBoxCapacity, getInteriorRect, layOutEdgeBoxes } from './edge-boxes';
 import { buildPunchBoxes } from './punch-boxes';
+import { ALL_EDGES, insetEdges, type Edge } from './rect-edges';
 
 /** A card in the margin of its map: the boxes follow the sheet's edges. */
 interface MarginCardLayout {

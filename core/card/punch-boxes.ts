@@ -9,7 +9,7 @@ import type { Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
 import type { CardEntry } from './card-content';
-import { insetEdges } from './edge-boxes';
+import { insetEdges } from './rect-edges';
 
 const RESERVE_BOX_COUNT = 3;
 const PADDING_MM = 1;

@@ -47,10 +47,6 @@ export function getSheetContentRect({ width, height }: Size): Rect {
   return inflateRect({ x: 0, y: 0, width, height }, -SHEET_MARGIN_MM);
 }
 
-export function removeTopOfRect(rect: Rect, height: number): Rect {
-  return { ...rect, y: rect.y + height, height: rect.height - height };
-}
-
 /** Occupies the top `HEADING_HEIGHT_MM` of `area`. */
 export function buildSheetHeading(
   { title, facts, badge, pageIndex, pageCount }: SheetHeading & PagePosition,

@@ -7,7 +7,8 @@ import type { CardContent, CardEntry } from './card-content';
 import { buildCardHeader, measureCardHeader } from './card-header';
 import { MIN_PUNCH_BOX_MM } from './edge-boxes';
 import { createEntryColumns } from './entry-columns';
-import { getSheetContentRect, removeTopOfRect, type SheetOptions } from './sheet-heading';
+import { insetEdges } from './rect-edges';
+import { getSheetContentRect, type SheetOptions } from './sheet-heading';
 import { buildTable, sumFixedWidths, TABLE_HEADER_HEIGHT_MM, type TableColumn } from './table';
 
 const MAX_ROW_HEIGHT_MM = 22;
@@ -22,7 +23,7 @@ const MIN_DESCRIPTION_WIDTH_MM = 34;
 export function buildTableCard(content: CardContent, options: SheetOptions): Scene[] {
   const { entries } = content;
   const area = getSheetContentRect(options.pageSize);
-  const body = removeTopOfRect(area, measureCardHeader(content, area.width) + HEADER_GAP_MM);
+  const body = insetEdges(area, ['top'], measureCardHeader(content, area.width) + HEADER_GAP_MM);
   const rowsHeight = body.height - TABLE_HEADER_HEIGHT_MM;
   const rowCapacity = Math.max(1, Math.floor(rowsHeight / MIN_PUNCH_BOX_MM));
 

@@ -7,12 +7,16 @@ import { buildCourseScenes, buildSolutionScene } from '@/core/page/course-scenes
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
 import { fillSheetWithCopies } from '@/core/scene/imposition';
 import { createShapeScene } from '@/core/scene/place-scene';
+import type { MapDocument } from '@/types/document';
 import type { ExportSettings } from '@/types/export';
 import type { Scene } from '@/types/scene';
 
 import { getCardPageSize, getMapPageSize } from './sheet-paper';
 
 export type PrintContext = Omit<SheetOptions, 'pageSize'>;
+
+/** Leaves room for the course's name in a file name, which is truncated at its end. */
+const MAX_MAP_TITLE_LENGTH = 32;
 
 export const DEFAULT_EXPORT_SETTINGS: ExportSettings = {
   content: 'both',
@@ -50,8 +54,10 @@ export function doPagesShowImage(pages: readonly Scene[]): boolean {
 }
 
 /** The file name and the e-mail subject: the map's title, then the non-empty `parts`. */
-export function formatExportTitle({ document }: PrintContext, ...parts: string[]): string {
-  return [document.titleText.trim() || document.name, ...parts].filter(Boolean).join(' - ');
+export function formatExportTitle(document: MapDocument, ...parts: string[]): string {
+  const mapTitle = Array.from(document.titleText.trim() || document.name);
+  const shortTitle = mapTitle.slice(0, MAX_MAP_TITLE_LENGTH).join('').trim();
+  return [shortTitle, ...parts].filter(Boolean).join(' - ').replace(/\s+/g, ' ');
 }
 
 function buildLooseDescriptions(courseId: string | null, options: SheetOptions): Scene[] {

@@ -1,4 +1,9 @@
-import { FACT_SEPARATOR, getCardContent, type CardContent } from '@/core/card/card-content';
+import {
+  FACT_SEPARATOR,
+  getCardContent,
+  type CardContent,
+  type CardEntry,
+} from '@/core/card/card-content';
 import { buildPunchBoxes, measurePunchBoxWidth } from '@/core/card/punch-boxes';
 import type { SheetOptions } from '@/core/card/sheet-heading';
 import { splitIntoChunks } from '@/core/collections';
@@ -6,6 +11,7 @@ import { clampNumber } from '@/core/numbers';
 import { INK_GREY } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
 import { measureText } from '@/core/scene/text-metrics';
+import type { Translator } from '@/locales/translator';
 import type { Rect } from '@/types/geometry';
 import type { Scene, Shape } from '@/types/scene';
 
@@ -33,23 +39,19 @@ export function buildCompactKey(courseIds: readonly string[], options: SheetOpti
   const hasBottomLine = cards.some((card) => card.hasAnswers || card.isScore);
   const height = hasBottomLine ? BOX_HEIGHT_WITH_ANSWER_MM : BOX_HEIGHT_MM;
 
-  const rows = cards.flatMap((card) => {
-    const contentWidths = card.entries.map((entry) => measurePunchBoxWidth(entry, translator));
-    const width = clampNumber(Math.max(...contentWidths), MIN_BOX_WIDTH_MM, MAX_BOX_WIDTH_MM);
-    return splitIntoChunks(card.entries, Math.floor((body.width - indent) / width)).map(
-      (entries, index) => ({ card, entries, width, isContinuation: index > 0 }),
-    );
-  });
+  const rows = cards.flatMap((card) =>
+    wrapEntries(card.entries, body.width - indent, translator).map((cells, index) => ({
+      card,
+      cells,
+      isContinuation: index > 0,
+    })),
+  );
   const rowsPerPage = Math.floor((body.height + ROW_GAP_MM) / (height + ROW_GAP_MM));
   const bodies = splitIntoChunks(rows, rowsPerPage).map((pageRows) =>
-    pageRows.flatMap(({ card, entries, width, isContinuation }, rowIndex) => {
+    pageRows.flatMap(({ card, cells, isContinuation }, rowIndex) => {
       const y = body.y + rowIndex * (height + ROW_GAP_MM);
-      const boxes = entries.map((_, index) => ({
-        x: body.x + indent + index * width,
-        y,
-        width,
-        height,
-      }));
+      const entries = cells.map(({ entry }) => entry);
+      const boxes = cells.map(({ x, width }) => ({ x: body.x + indent + x, y, width, height }));
       const labelArea = { x: body.x, y, width: labelWidth, height: LABEL_LINE_HEIGHT_MM };
       const label = isContinuation && rowIndex > 0 ? [] : buildCourseLabel(card, labelArea);
       return [...label, ...buildPunchBoxes(entries, boxes, translator)];
@@ -62,6 +64,23 @@ export function buildCompactKey(courseIds: readonly string[], options: SheetOpti
     badge: t('lessonPack.teacherBadge'),
   };
   return buildSetterPages(heading, bodies, options);
+}
+
+/** Fills rows of `maxWidth`. A box is wider than the minimum only when its answer needs that. */
+function wrapEntries(entries: readonly CardEntry[], maxWidth: number, translator: Translator) {
+  const rows: { entry: CardEntry; x: number; width: number }[][] = [];
+  let x = Infinity;
+  for (const entry of entries) {
+    const contentWidth = measurePunchBoxWidth(entry, translator);
+    const width = clampNumber(contentWidth, MIN_BOX_WIDTH_MM, MAX_BOX_WIDTH_MM);
+    if (x + width > maxWidth) {
+      rows.push([]);
+      x = 0;
+    }
+    rows.at(-1)?.push({ entry, x, width });
+    x += width;
+  }
+  return rows;
 }
 
 function buildCourseLabel({ title, facts }: CardContent, firstLine: Rect): Shape[] {

@@ -1,5 +1,6 @@
 import { getCardContent, type CardEntry } from '@/core/card/card-content';
-import { getSheetContentRect, removeTopOfRect } from '@/core/card/sheet-heading';
+import { insetEdges } from '@/core/card/rect-edges';
+import { getSheetContentRect } from '@/core/card/sheet-heading';
 import type { PrintContext } from '@/core/export/export-pages';
 import {
   createCentredRect,
@@ -28,7 +29,7 @@ export function buildControlMarkers(
   const area = getSheetContentRect(size);
   const unit = area.width / 100;
   const flag = { ...area, height: Math.min(area.width, area.height * 0.68) };
-  const notice = removeTopOfRect(area, area.height - 5 * unit);
+  const notice = insetEdges(area, ['top'], area.height - 5 * unit);
   const detailsTop = flag.y + flag.height + 4 * unit;
   const details = { ...area, y: detailsTop, height: notice.y - 3 * unit - detailsTop };
   const noticeStyle = { fontSize: 3.6 * unit, anchor: 'middle', fill: INK_GREY } as const;
@@ -68,7 +69,7 @@ function buildDetails({ pins, answer }: CardEntry, area: Rect, { t }: Translator
   const indent = pins ? side * 1.15 : 0;
   const textArea = { ...area, x: area.x + indent, width: area.width - indent };
   const captionBox = { ...textArea, height: side * 0.18 };
-  const answerBox = removeTopOfRect(textArea, captionBox.height);
+  const answerBox = insetEdges(textArea, ['top'], captionBox.height);
   const oneLineSize = Math.min(side * 0.7, answerBox.width / measureText(answer, 1, true));
   const paragraphSize = side * 0.16;
   return [

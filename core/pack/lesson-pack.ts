@@ -3,15 +3,9 @@ import type { SheetOptions } from '@/core/card/sheet-heading';
 import { buildTableCard } from '@/core/card/table-card';
 import { resolveCourse } from '@/core/course/resolve-course';
 import type { PrintContext } from '@/core/export/export-pages';
-import {
-  areMostLandscape,
-  findCommonPaper,
-  getMapPageSize,
-  isLandscape,
-} from '@/core/export/sheet-paper';
-import { clampNumber } from '@/core/numbers';
+import { areMostLandscape, getMapPageSize, isLandscape } from '@/core/export/sheet-paper';
 import { buildSolutionScene } from '@/core/page/course-scenes';
-import { getPaperSizeMm, splitPaper } from '@/core/page/paper';
+import { getPaperSizeMm } from '@/core/page/paper';
 import { imposeScenes, repeatScenes, transposeSize } from '@/core/scene/imposition';
 import type { MapDocument } from '@/types/document';
 import type { PackSettings } from '@/types/export';
@@ -23,35 +17,10 @@ import { buildFlagList, buildFlagMap } from './flag-pages';
 import { buildHandout, getSlotSizes, type Handout } from './handout';
 import { buildTeamGrid } from './team-grid';
 
-const MIN_DEFAULT_TEAM_COUNT = 15;
-export const MAX_TEAM_COUNT = 60;
-
 export interface LessonPack {
   pages: Scene[];
   /** Names of the courses that could not be laid out as requested, by what happened instead. */
   exceptions: Record<'cutOff' | 'fewerPerSheet' | 'separateCard', string[]>;
-}
-
-export function createPackSettings(
-  document: MapDocument,
-  courseIds: readonly string[],
-): PackSettings {
-  const pageSizes = (courseIds.length > 0 ? courseIds : [null]).map((courseId) =>
-    getMapPageSize(document, courseId),
-  );
-  return {
-    courseIds,
-    copyCount: 1,
-    paperFormat: splitPaper(findCommonPaper(pageSizes)).format,
-    mapsPerSheet: 1,
-    cards: 'onMap',
-    copierMode: false,
-    includeAnswerKey: true,
-    includeFlagList: true,
-    includeTeamGrid: true,
-    teamCount: clampNumber(courseIds.length, MIN_DEFAULT_TEAM_COUNT, MAX_TEAM_COUNT),
-    includeMarkers: false,
-  };
 }
 
 /** The participants' sheets, then the teacher's. Yields after each course and each section. */

@@ -1,9 +1,9 @@
 import { splitIntoChunks } from '@/core/collections';
+import { insetEdges } from '@/core/card/rect-edges';
 import {
   buildSheetHeading,
   getSheetContentRect,
   HEADING_HEIGHT_MM,
-  removeTopOfRect,
   type SheetHeading,
   type SheetOptions,
 } from '@/core/card/sheet-heading';
@@ -15,7 +15,7 @@ import type { Scene, Shape } from '@/types/scene';
 const HEADING_GAP_MM = 2;
 
 export function getBodyRect({ pageSize }: SheetOptions): Rect {
-  return removeTopOfRect(getSheetContentRect(pageSize), HEADING_HEIGHT_MM + HEADING_GAP_MM);
+  return insetEdges(getSheetContentRect(pageSize), ['top'], HEADING_HEIGHT_MM + HEADING_GAP_MM);
 }
 
 /** One page per element of `bodies`, each under `heading`. */

@@ -32,11 +32,11 @@ export const card = {
   style: 'Card style',
   styles: { table: 'Table', grid: 'Grid' },
   exportCard: 'Export this card',
+  extent: { one: '%{controls} on %{count} page', other: '%{controls} on %{count} pages' },
   summary: 'Controls on the card: %{controls}',
   empty: {
     title: 'No controls yet',
     body: 'Add controls, and the card fills itself in.',
-    action: 'Back to the map',
   },
   help: {
     title: 'Answer card tips',

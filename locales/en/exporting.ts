@@ -1,11 +1,14 @@
 export const exporting = {
   title: 'Export',
   content: 'What to export',
-  contents: { map: 'Map', card: 'Answer card', both: 'Both' },
+  contents: { map: 'Map', card: 'Card', both: 'Both' },
+  mapAndCard: 'Map and card',
   format: 'Format',
   formats: { pdf: 'PDF', png: 'PNG' },
   share: 'Share %{format}',
-  destinations: { print: 'Print', mail: 'E-mail', photos: 'Save to Photos' },
+  destinations: { print: 'Print', mail: 'E-mail', photos: 'Photos' },
+  saveToPhotos: 'Save to Photos',
+  backToMap: 'Back to the map',
   pageCount: { one: '%{count} page', other: '%{count} pages' },
   trueScale: 'Print at 100%, not “fit to page”, to keep the scale.',
   options: 'Options',
@@ -64,7 +67,7 @@ export const exporting = {
       },
       {
         heading: 'PNG for screens',
-        body: 'A PNG is a picture of the same pages, for a message or a slide. Save to Photos always makes a PNG, and Print always makes a PDF.',
+        body: 'A PNG is a picture of the same pages, for a message or a slide. Photos always makes a PNG, and Print always makes a PDF.',
       },
       {
         heading: 'Nearby devices',
@@ -86,7 +89,8 @@ export const exporting = {
     changedCount: { one: '%{count} changed', other: '%{count} changed' },
     checking: 'Comparing with your last exports…',
     changedCourses: 'Changed since their last export',
-    includeCards: 'Answer cards',
+    cutOff: 'Off the page',
+    fileTitle: 'Reprint',
     upToDate: {
       title: 'Everything is up to date',
       body: 'No course has changed since you last exported it.',

@@ -34,11 +34,11 @@ export const card: Catalogue['card'] = {
   style: 'Style du carton',
   styles: { table: 'Tableau', grid: 'Grille' },
   exportCard: 'Exporter ce carton',
+  extent: { one: '%{controls} sur %{count} page', other: '%{controls} sur %{count} pages' },
   summary: 'Balises du carton : %{controls}',
   empty: {
     title: 'Pas encore de balise',
     body: 'Ajoutez des balises : le carton se remplit tout seul.',
-    action: 'Retour à la carte',
   },
   help: {
     title: 'Conseils pour le carton',

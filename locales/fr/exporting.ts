@@ -4,10 +4,13 @@ export const exporting: Catalogue['exporting'] = {
   title: 'Exporter',
   content: 'Contenu à exporter',
   contents: { map: 'Carte', card: 'Carton', both: 'Les deux' },
+  mapAndCard: 'Carte et carton',
   format: 'Format',
   formats: { pdf: 'PDF', png: 'PNG' },
   share: 'Partager le %{format}',
-  destinations: { print: 'Imprimer', mail: 'E-mail', photos: 'Vers Photos' },
+  destinations: { print: 'Imprimer', mail: 'E-mail', photos: 'Photos' },
+  saveToPhotos: 'Enregistrer dans Photos',
+  backToMap: 'Retour à la carte',
   pageCount: { one: '%{count} page', other: '%{count} pages' },
   trueScale: 'Imprimez à 100 %, sans « ajuster à la page », pour garder l’échelle.',
   options: 'Options',
@@ -67,7 +70,7 @@ export const exporting: Catalogue['exporting'] = {
       },
       {
         heading: 'Le PNG pour les écrans',
-        body: 'Un PNG est une image des mêmes pages, pour un message ou un diaporama. Vers Photos crée toujours un PNG, et Imprimer toujours un PDF.',
+        body: 'Un PNG est une image des mêmes pages, pour un message ou un diaporama. Photos crée toujours un PNG, et Imprimer toujours un PDF.',
       },
       {
         heading: 'Appareils à proximité',
@@ -89,7 +92,8 @@ export const exporting: Catalogue['exporting'] = {
     changedCount: { one: '%{count} modifié', other: '%{count} modifiés' },
     checking: 'Comparaison avec vos derniers exports…',
     changedCourses: 'Modifiés depuis leur dernier export',
-    includeCards: 'Cartons de contrôle',
+    cutOff: 'Hors de la page',
+    fileTitle: 'Réimpression',
     upToDate: {
       title: 'Tout est à jour',
       body: 'Aucun parcours n’a changé depuis son dernier export.',

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ListRow, NavigationRow, RowGroup, Tag } from '@/components/ui';
+import { findCourse } from '@/core/document/queries';
+import { useOpenDocument } from '@/hooks/use-document';
+import { useIofExport } from '@/hooks/use-iof-export';
+import { useOutdatedCourseIds } from '@/hooks/use-outdated-course-ids';
+import { useTranslator } from '@/hooks/use-translator';
+
+/** The exports of several courses. A course in a set preselects that set for the lesson pack. */
+export function MoreExports({ courseId }: { courseId: string | null }) {
+  const navigation = useNavigation();
+  const document = useOpenDocument();
+  const { t } = useTranslator();
+  const outdatedCount = useOutdatedCourseIds().size;
+  const shareIofXml = useIofExport();
+
+  const setId = findCourse(document, courseId)?.setId;
+  const set = document.courseSets.find(({ id }) => id === setId);
+  const courseIds = set
+    ? document.courses.filter((course) => course.setId === set.id).map(({ id }) => id)
+    : null;
+
+  return (
+    <RowGroup title={t('exporting.more')}>
+      <NavigationRow
+        icon="school-outline"
+        label={t('lessonPack.title')}
+        description={
+          set ? t('exporting.lessonPackOfSet', { name: set.name }) : t('exporting.lessonPackHint')
+        }
+        onPress={() => navigation.navigate('LessonPack', { courseIds })}
+      />
+      <NavigationRow
+        icon="refresh-outline"
+        label={t('exporting.reprint.title')}
+        description={t('exporting.reprint.hint')}
+        trailing={
+          outdatedCount > 0 && (
+            <Tag
+              tone="warning"
+              label={t('exporting.reprint.changedCount', { count: outdatedCount })}
+            />
+          )
+        }
+        onPress={() => navigation.navigate('Reprint')}
+      />
+      <ListRow
+        icon="code-slash-outline"
+        label={t('exporting.iofXml')}
+        description={t('exporting.iofXmlHint')}
+        onPress={shareIofXml}
+      />
+    </RowGroup>
+  );
+}

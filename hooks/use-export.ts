@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { resolveCourse } from '@/core/course/resolve-course';
+import { getActiveExercise } from '@/core/exercise/active-exercise';
+import {
+  buildExportPages,
+  DEFAULT_EXPORT_SETTINGS,
+  formatExportTitle,
+} from '@/core/export/export-pages';
+import type { ExportDestination, ExportFormat, ExportSettings } from '@/types/export';
+import type { RouteParams } from '@/types/navigation';
+
+import { useExportRunner } from './use-export-runner';
+import { usePrintContext } from './use-print-context';
+
+/** These destinations accept only one format. */
+const REQUIRED_FORMATS: Partial<Record<ExportDestination, ExportFormat>> = {
+  print: 'pdf',
+  photos: 'png',
+};
+
+export function useExport({ courseId, card }: RouteParams['Export']) {
+  const context = usePrintContext();
+  const { document, translator } = context;
+  const resolved = resolveCourse(document, courseId);
+  const { course, visits } = resolved;
+  const { progress, startExport, cancelExport } = useExportRunner();
+  const [format, setFormat] = useState<ExportFormat>('pdf');
+  const [settings, setSettings] = useState<ExportSettings>(() => {
+    if (card) return { ...DEFAULT_EXPORT_SETTINGS, content: 'card', card };
+    return { ...DEFAULT_EXPORT_SETTINGS, content: course && visits.length > 0 ? 'both' : 'map' };
+  });
+
+  const courseName = course?.name ?? translator.t('page.allControls');
+  const pages = buildExportPages(courseId, settings, context);
+
+  const exportTo = (destination: ExportDestination) => {
+    const { content } = settings;
+    const isKey = content !== 'map' && settings.card.isKey;
+    const cardName = translator.t(isKey ? 'card.key' : 'card.title');
+    return startExport({
+      document,
+      pages,
+      destination,
+      format: REQUIRED_FORMATS[destination] ?? format,
+      title: formatExportTitle(document, courseName, isKey || content === 'card' ? cardName : ''),
+      courseIds: course && content !== 'card' ? [course.id] : [],
+    });
+  };
+
+  return {
+    courseName,
+    pages,
+    format,
+    settings,
+    hasExercise: getActiveExercise(resolved) !== null,
+    progress,
+    setFormat,
+    updateSettings: (changes: Partial<ExportSettings>) =>
+      setSettings((current) => ({ ...current, ...changes })),
+    exportTo,
+    cancelExport,
+  };
+}

@@ -1,0 +1,39 @@
+import { formatExportTitle } from '@/core/export/export-pages';
+import { getIofExportWarnings } from '@/core/formats/iof-export';
+import { explainExportError } from '@/services/export/export-errors';
+import { writeIofFile } from '@/services/export/export-files';
+
+import { useServices } from './use-app-context';
+import { useDialogs } from './use-dialogs';
+import { useOpenDocument } from './use-document';
+import { useNotices } from './use-notices';
+import { useTranslator } from './use-translator';
+
+/** Returns a function that shares all courses of the open map as IOF XML. */
+export function useIofExport(): () => Promise<void> {
+  const services = useServices();
+  const document = useOpenDocument();
+  const translator = useTranslator();
+  const { confirm } = useDialogs();
+  const { showFailure } = useNotices();
+
+  const confirmWarnings = async () => {
+    const warnings = getIofExportWarnings(document, translator);
+    if (warnings.length === 0) return true;
+    return confirm({
+      title: translator.t('exporting.iofWarningsTitle'),
+      message: warnings.join('\n\n'),
+      confirmLabel: translator.t('exporting.shareAnyway'),
+    });
+  };
+
+  return async () => {
+    if (!(await confirmWarnings())) return;
+    try {
+      const file = await writeIofFile(services, document, formatExportTitle(document));
+      await services.shareSheet.shareFile(file);
+    } catch (error) {
+      showFailure(await explainExportError(services.files, error));
+    }
+  };
+}

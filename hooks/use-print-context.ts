@@ -1,0 +1,16 @@
+import { useMemo, useState } from 'react';
+
+import type { PrintContext } from '@/core/export/export-pages';
+
+import { useServices } from './use-app-context';
+import { useOpenDocument } from './use-document';
+import { useTranslator } from './use-translator';
+
+export function usePrintContext(): PrintContext {
+  const services = useServices();
+  const document = useOpenDocument();
+  const translator = useTranslator();
+  const [date] = useState(() => services.getCurrentDate());
+  // Effects depend on this object's identity.
+  return useMemo(() => ({ document, translator, date }), [document, translator, date]);
+}
