@@ -25,7 +25,6 @@ type NumberFormatter = Translator['formatNumber'];
 const HALF_CELL = CELL_UNITS / 2;
 const SIZE_FONT_SIZE = 0.5 * CELL_UNITS;
 const PAIRED_SIZE_FONT_SIZE = 0.38 * CELL_UNITS;
-const WORDS_PADDING = 1.5 * TEXT_PADDING;
 const WORDS_FONT_SIZES = {
   oneLine: 0.48 * CELL_UNITS,
   twoLines: 0.4 * CELL_UNITS,
@@ -102,11 +101,11 @@ function drawFeatureSize(
 
 /** Left-aligned text on up to three lines, in the `cellCount` cells that start at `origin`. */
 export function drawWords(drawing: RowDrawing, text: string, origin: Point, cellCount: number) {
-  const maxWidth = cellCount * CELL_UNITS - 2 * WORDS_PADDING;
-  const { lines, fontSize } = wrapWords(text.replace(/\s+/g, ' '), maxWidth);
+  const maxWidth = cellCount * CELL_UNITS - 2 * TEXT_PADDING;
+  const { lines, fontSize } = wrapWords(text.replace(/[\r\n]+/g, ' '), maxWidth);
   lines.forEach((line, index) => {
     const offset = (index - (lines.length - 1) / 2) * fontSize * WORDS_LINE_HEIGHT;
-    const position = translatePoint(origin, WORDS_PADDING, HALF_CELL + offset);
+    const position = translatePoint(origin, TEXT_PADDING, HALF_CELL + offset);
     drawLabel(drawing, line, position, { maxWidth, fontSize, anchor: 'start' });
   });
 }
@@ -115,8 +114,10 @@ function wrapWords(text: string, maxWidth: number): { lines: string[]; fontSize:
   const { oneLine, twoLines, threeLines } = WORDS_FONT_SIZES;
   // `drawLabel` reduces a single line as far as the two-line size.
   if (measureText(text, twoLines) <= maxWidth) return { lines: [text], fontSize: oneLine };
-  const lines = wrapText(text, maxWidth, twoLines);
-  if (lines.length <= 2) return { lines, fontSize: twoLines };
+  for (const fontSize of [twoLines, (twoLines + threeLines) / 2]) {
+    const lines = wrapText(text, maxWidth, fontSize);
+    if (lines.length <= 2) return { lines, fontSize };
+  }
   const [first = '', second = '', ...rest] = wrapText(text, maxWidth, threeLines);
   return { lines: [first, second, rest.join(' ')].filter(Boolean), fontSize: threeLines };
 }

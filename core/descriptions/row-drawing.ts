@@ -19,7 +19,7 @@ import {
 } from './sheet-drawing';
 import { formatSheetDistance, getHeaderTexts } from './sheet-header';
 import { ROW_CELL_COUNTS } from './sheet-layout';
-import type { SheetRow } from './sheet-rows';
+import { INSTRUCTION_SYMBOL_IDS, type SheetRow } from './sheet-rows';
 import { findSymbol, hasSymbols } from './symbols';
 
 export interface SheetContext {
@@ -63,15 +63,31 @@ export function drawSheetRow(row: SheetRow, origin: Point, context: SheetContext
       drawCellLabel(drawing, text, origin, cellCount);
       break;
     }
-    case 'instruction': {
-      const centre = translatePoint(origin, (cellCount * CELL_UNITS) / 2, CELL_UNITS / 2);
-      drawGlyph(drawing, findSymbol(row.symbolId), centre);
-      if (row.distanceMetres === null) break;
-      const distance = formatSheetDistance(row.distanceMetres, translator);
-      drawLabel(drawing, distance, centre, { maxWidth: DISTANCE_WIDTH });
-    }
+    case 'instruction':
+      drawInstruction(drawing, row, origin, context);
   }
   return drawing;
+}
+
+function drawInstruction(
+  drawing: RowDrawing,
+  { instruction, distanceMetres }: Extract<SheetRow, { kind: 'instruction' }>,
+  origin: Point,
+  { style, translator }: SheetContext,
+) {
+  const distance = distanceMetres === null ? '' : formatSheetDistance(distanceMetres, translator);
+  const wordsIndex = style === 'words' ? 0 : SYMBOL_CELL_COUNT;
+  if (style !== 'words') {
+    const centre = translatePoint(origin, (SYMBOL_CELL_COUNT * CELL_UNITS) / 2, CELL_UNITS / 2);
+    drawGlyph(drawing, findSymbol(INSTRUCTION_SYMBOL_IDS[instruction]), centre);
+    drawLabel(drawing, distance, centre, { maxWidth: DISTANCE_WIDTH });
+  }
+  if (style !== 'symbols') {
+    const corner = getCellCorner(origin, wordsIndex);
+    const words = [translator.t(`descriptions.instructions.${instruction}`), distance];
+    drawRule(drawing, corner, 0, CELL_UNITS, true);
+    drawWords(drawing, words.filter(Boolean).join(', '), corner, ROW_CELL_COUNTS[style] - wordsIndex);
+  }
 }
 
 /** The texts of columns A and B. */
@@ -147,7 +163,8 @@ function drawDescription(
   if (wordsCellCount > 0) {
     const corner = getCellCorner(origin, wordsIndex);
     if (showsSymbols) drawRule(drawing, corner, 0, CELL_UNITS, true);
-    drawWords(drawing, describeControl(control, translator), corner, wordsCellCount);
+    const fallback = control.kind === 'start' ? translator.t('common.start') : '';
+    drawWords(drawing, describeControl(control, translator) || fallback, corner, wordsCellCount);
   }
 }
 

@@ -10,7 +10,7 @@ export const CELL_UNITS = 200;
 const THIN_RULE_WIDTH = 0.025 * CELL_UNITS;
 export const THICK_RULE_WIDTH = 0.05 * CELL_UNITS;
 const CELL_FONT_SIZE = 0.63 * CELL_UNITS;
-export const TEXT_PADDING = 0.1 * CELL_UNITS;
+export const TEXT_PADDING = 0.18 * CELL_UNITS;
 const MIN_FONT_SIZE = 0.3 * CELL_UNITS;
 
 /** Collects the positioned strokes and text of one row. */
@@ -81,7 +81,8 @@ export function drawCellLabel(
 ) {
   const width = cellCount * CELL_UNITS;
   const centre = { x: origin.x + width / 2, y: origin.y + CELL_UNITS / 2 };
-  drawLabel(drawing, text, centre, { maxWidth: width - 2 * TEXT_PADDING, bold });
+  const padding = cellCount === 1 ? TEXT_PADDING / 2 : TEXT_PADDING;
+  drawLabel(drawing, text, centre, { maxWidth: width - 2 * padding, bold });
 }
 
 /** Gives one path per paint for all `drawings`, followed by their text. */

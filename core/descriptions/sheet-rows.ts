@@ -7,10 +7,10 @@ export type SheetRow =
   | { kind: 'header' }
   | { kind: 'start'; control: Control }
   | { kind: 'visit'; visit: Visit; visitIndex: number }
-  | { kind: 'instruction'; symbolId: string; distanceMetres: number | null }
+  | { kind: 'instruction'; instruction: Instruction; distanceMetres: number | null }
   | { kind: 'omitted'; controlCount: number };
 
-const INSTRUCTION_IDS = {
+export const INSTRUCTION_SYMBOL_IDS = {
   markedRoute: '13.2',
   mandatoryCrossing: '13.3',
   mapExchange: '13.5',
@@ -18,6 +18,8 @@ const INSTRUCTION_IDS = {
   funnelFinish: '14.2',
   unmarkedFinish: '14.3',
 };
+
+type Instruction = keyof typeof INSTRUCTION_SYMBOL_IDS;
 
 /** The rows of the sheet from top to bottom. */
 export const listSheetRows = memoizeByIdentity((resolved: ResolvedCourse): SheetRow[] => [
@@ -32,7 +34,7 @@ function listUnorderedRows({ mode, route, start, visits, finish }: ResolvedCours
   const rows: SheetRow[] = [];
   for (const control of starts) if (control) rows.push({ kind: 'start', control });
   visits.forEach((visit, visitIndex) => rows.push({ kind: 'visit', visit, visitIndex }));
-  if (finish) rows.push(createInstructionRow(INSTRUCTION_IDS.unmarkedFinish, null));
+  if (finish) rows.push(createInstructionRow('unmarkedFinish', null));
   return rows;
 }
 
@@ -46,16 +48,16 @@ function listLineRows({ route, legs, visits, start, finish }: ResolvedCourse): S
     const leg = routeIndex > 0 ? legs[routeIndex - 1] : undefined;
     if (leg) approachLegs.push(leg);
     if (routeIndex > 0 && routeIndex === route.length - 1 && control === finish) {
-      rows.push(createInstructionRow(getFinishSymbolId(approachLegs), sumLengths(approachLegs)));
+      rows.push(createInstructionRow(getFinishInstruction(approachLegs), sumLengths(approachLegs)));
       return;
     }
     if (leg && control.kind === 'start' && control !== start) {
-      rows.push(createInstructionRow(INSTRUCTION_IDS.mapExchange, sumLengths(approachLegs)));
+      rows.push(createInstructionRow('mapExchange', sumLengths(approachLegs)));
     } else if (leg?.marked) {
-      rows.push(createInstructionRow(INSTRUCTION_IDS.markedRoute, leg.lengthMetres));
+      rows.push(createInstructionRow('markedRoute', leg.lengthMetres));
     }
     if (control.kind === 'crossing') {
-      rows.push(createInstructionRow(INSTRUCTION_IDS.mandatoryCrossing, null));
+      rows.push(createInstructionRow('mandatoryCrossing', null));
       return;
     }
     const visit = visits[visitIndex];
@@ -66,11 +68,11 @@ function listLineRows({ route, legs, visits, start, finish }: ResolvedCourse): S
   return rows;
 }
 
-function getFinishSymbolId(approachLegs: Leg[]): string {
-  if (approachLegs.every((leg) => leg.marked)) return INSTRUCTION_IDS.markedFinish;
+function getFinishInstruction(approachLegs: Leg[]): Instruction {
+  if (approachLegs.every((leg) => leg.marked)) return 'markedFinish';
   return approachLegs.at(-1)?.marked
-    ? INSTRUCTION_IDS.funnelFinish
-    : INSTRUCTION_IDS.unmarkedFinish;
+    ? 'funnelFinish'
+    : 'unmarkedFinish';
 }
 
 function sumLengths(legs: Leg[]): number | null {
@@ -82,6 +84,6 @@ function sumLengths(legs: Leg[]): number | null {
   return totalMetres;
 }
 
-function createInstructionRow(symbolId: string, distanceMetres: number | null): SheetRow {
-  return { kind: 'instruction', symbolId, distanceMetres };
+function createInstructionRow(instruction: Instruction, distanceMetres: number | null): SheetRow {
+  return { kind: 'instruction', instruction, distanceMetres };
 }

@@ -6,6 +6,7 @@ export const descriptions: Catalogue['descriptions'] = {
   allControls: 'Toutes les balises',
   pointTotal: { one: '%{count} pt', other: '%{count} pts' },
   omittedControls: { one: 'et %{count} autre balise', other: 'et %{count} autres balises' },
+  instructions: {markedRoute: 'Suivre le jalonnement', mandatoryCrossing: 'Point de passage obligatoire', mapExchange: 'Rejoindre le changement de carte', markedFinish: 'Suivre le jalonnement jusqu’à l’arrivée', funnelFinish: 'Rejoindre le couloir jalonné, puis l’arrivée', unmarkedFinish: 'Rejoindre l’arrivée'},
   features,
   appearances: {
     '8_1': '%{feature} bas',
@@ -62,10 +63,10 @@ export const descriptions: Catalogue['descriptions'] = {
   bend: '%{feature}, coude',
   featurePair: '%{feature} et %{secondFeature}',
   sizes: {
-    height: '%{first} m',
-    area: '%{first} × %{second} m',
-    slope: '%{first} à %{second} m',
-    twoHeights: '%{first} m et %{second} m',
+    height: '%{first}\u00a0m',
+    area: '%{first}\u00a0×\u00a0%{second}\u00a0m',
+    slope: '%{first} à %{second}\u00a0m',
+    twoHeights: '%{first}\u00a0m et %{second}\u00a0m',
     high: '%{size} de haut',
     deep: '%{size} de profondeur',
   },
