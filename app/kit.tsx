@@ -1,3 +1,105 @@
-export function KitScreen() {
-  return null;
+import { FlagStrip } from '@/components/features/kit/flag-strip';
+import {
+  EmptyState,
+  ListRow,
+  NavigationRow,
+  RowGroup,
+  ScreenFrame,
+  Section,
+  StepperRow,
+  TopBar,
+} from '@/components/ui';
+import { formatLetterIndex } from '@/core/course/letters';
+import { MIN_CONTROL_CODE } from '@/core/document/codes';
+import { useKit } from '@/hooks/use-kit';
+import { useTranslator } from '@/hooks/use-translator';
+import type { ScreenProps } from '@/types/navigation';
+
+export function KitScreen({ navigation }: ScreenProps<'Kit'>) {
+  const { t } = useTranslator();
+  const kit = useKit();
+  const { controls, codeRange, applyLabels } = kit;
+  const count = controls.length;
+  const topBar = <TopBar title={t('kit.title')} helpKey="kit.help" />;
+
+  if (count === 0) {
+    return (
+      <ScreenFrame layout="fill" topBar={topBar}>
+        <EmptyState
+          icon="flag-outline"
+          title={t('control.list.emptyTitle')}
+          message={t('kit.emptyMessage')}
+        />
+      </ScreenFrame>
+    );
+  }
+
+  return (
+    <ScreenFrame topBar={topBar}>
+      <Section title={t('common.controlCount', { count })}>
+        <FlagStrip controls={controls} />
+      </Section>
+      <RowGroup>
+        <NavigationRow
+          icon="copy-outline"
+          label={t('kit.copy')}
+          description={t(kit.hasSourceMaps ? 'kit.copyHint' : 'kit.noSourceMaps')}
+          disabled={!kit.hasSourceMaps}
+          onPress={kit.copyFromMap}
+        />
+      </RowGroup>
+      <RowGroup title={t('kit.punches')}>
+        <ListRow
+          icon="sparkles-outline"
+          label={t('kit.assignPunches')}
+          description={t('kit.assignPunchesHint')}
+          onPress={kit.assignPunches}
+        />
+        <NavigationRow
+          icon="grid-outline"
+          label={t('punch.library.title')}
+          onPress={() => navigation.navigate('PunchLibrary', { controlId: null })}
+        />
+      </RowGroup>
+      <RowGroup title={t('kit.labels')} note={t('kit.labelsNote')}>
+        <ListRow
+          icon="keypad-outline"
+          label={t('kit.label', { first: 1, last: count })}
+          onPress={() => applyLabels('numbers')}
+        />
+        <ListRow
+          icon="text-outline"
+          label={t('kit.label', {
+            first: formatLetterIndex(0),
+            last: formatLetterIndex(count - 1),
+          })}
+          onPress={() => applyLabels('letters')}
+        />
+        {controls.some(({ label }) => label !== null) && (
+          <ListRow
+            icon="close"
+            tone="neutral"
+            label={t('kit.removeLabels')}
+            onPress={() => applyLabels('none')}
+          />
+        )}
+      </RowGroup>
+      {kit.maxFirstCode >= MIN_CONTROL_CODE && (
+        <RowGroup title={t('kit.codes')}>
+          <StepperRow
+            label={t('kit.firstCode')}
+            value={codeRange.first}
+            min={MIN_CONTROL_CODE}
+            max={kit.maxFirstCode}
+            onChange={kit.setFirstCode}
+          />
+          <ListRow
+            icon="list-outline"
+            label={t('kit.renumber', codeRange)}
+            onPress={kit.applyCodes}
+          />
+        </RowGroup>
+      )}
+    </ScreenFrame>
+  );
 }

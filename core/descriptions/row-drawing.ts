@@ -86,7 +86,12 @@ function drawInstruction(
     const corner = getCellCorner(origin, wordsIndex);
     const words = [translator.t(`descriptions.instructions.${instruction}`), distance];
     drawRule(drawing, corner, 0, CELL_UNITS, true);
-    drawWords(drawing, words.filter(Boolean).join(', '), corner, ROW_CELL_COUNTS[style] - wordsIndex);
+    drawWords(
+      drawing,
+      words.filter(Boolean).join(', '),
+      corner,
+      ROW_CELL_COUNTS[style] - wordsIndex,
+    );
   }
 }
 

@@ -70,9 +70,7 @@ function listLineRows({ route, legs, visits, start, finish }: ResolvedCourse): S
 
 function getFinishInstruction(approachLegs: Leg[]): Instruction {
   if (approachLegs.every((leg) => leg.marked)) return 'markedFinish';
-  return approachLegs.at(-1)?.marked
-    ? 'funnelFinish'
-    : 'unmarkedFinish';
+  return approachLegs.at(-1)?.marked ? 'funnelFinish' : 'unmarkedFinish';
 }
 
 function sumLengths(legs: Leg[]): number | null {

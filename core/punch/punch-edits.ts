@@ -2,8 +2,9 @@ import { applyChanges, mapPreservingIdentity, updateEntity } from '@/core/edits/
 import type { Punch } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 
+/** The user's own punches come before the presets. */
 export function addPunch(document: MapDocument, fields: Omit<Punch, 'mapId'>): MapDocument {
-  return { ...document, punches: [...document.punches, { ...fields, mapId: document.id }] };
+  return { ...document, punches: [{ ...fields, mapId: document.id }, ...document.punches] };
 }
 
 export function updatePunch(

@@ -17,4 +17,66 @@ export const punch = {
     line: 'Line',
     block: 'Block',
   },
+  draw: 'Draw punch',
+  edit: 'Edit',
+  editNamed: 'Edit punch %{name}',
+  usedBy: {
+    one: 'Used by %{count} control: %{controls}',
+    other: 'Used by %{count} controls: %{controls}',
+  },
+  unused: 'Not used',
+  library: {
+    title: 'Punch library',
+    pickFor: 'Pick one for control %{name}',
+    emptyTitle: 'No punches yet',
+    emptyMessage: 'Start from the standard patterns, or draw the punches that you own.',
+    addPresets: 'Add the standard punches',
+  },
+  editor: {
+    newTitle: 'New punch',
+    editTitle: 'Edit punch',
+    defaultName: 'My punch',
+    pins: 'Pins',
+    pin: 'Row %{row}, column %{column}',
+    pinCount: { one: '%{count} pin', other: '%{count} pins' },
+    noPins: 'Tap the grid to place at least one pin.',
+    clear: 'Clear',
+    lookAlike: {
+      one: 'On a card, this could pass for the punch of control %{controls}.',
+      other: 'On a card, this could pass for the punches of controls %{controls}.',
+    },
+    shared: {
+      one: 'Control %{controls} uses this punch. A change reaches every course.',
+      other: 'Controls %{controls} use this punch. A change reaches every course.',
+    },
+    delete: 'Delete punch',
+    deleteTitle: 'Delete the punch “%{name}”?',
+    deleteUsed: {
+      one: 'Control %{controls} will be left without a punch.',
+      other: 'Controls %{controls} will be left without a punch.',
+    },
+    deleteUnused: 'No control uses it.',
+    deleted: 'Punch deleted',
+  },
+  help: {
+    title: 'Punch tips',
+    tips: [
+      {
+        heading: 'Match your real punches',
+        body: 'Punch a scrap of paper, then pick the same pattern from the library or draw it. The answer key then shows what a correct card looks like.',
+      },
+      {
+        heading: 'Edit once',
+        body: 'Punches belong to the master map. A change reaches every control and course that uses the punch.',
+      },
+      {
+        heading: 'Avoid look-alikes',
+        body: 'A card can be punched sideways or from the back, so patterns that match when turned or mirrored cannot be told apart. The standard punches all differ.',
+      },
+      {
+        heading: 'All controls at once',
+        body: 'My kit, in the map menu, gives every control a different punch in one tap.',
+      },
+    ],
+  },
 };

@@ -1,3 +1,72 @@
 import type { Catalogue } from '../en';
 
-export const control: Catalogue['control'] = { noCode: 'Sans code' };
+export const control: Catalogue['control'] = {
+  title: 'Balise %{name}',
+  noCode: 'Sans code',
+  noCodeHint: 'Pas encore de code. Les codes vont de 31 à 999 ; un libellé convient aussi.',
+  code: 'Code',
+  label: 'Libellé',
+  labelPlaceholder: 'Facultatif',
+  text: 'Définition',
+  textPlaceholder: 'Où la balise est posée',
+  points: 'Points',
+  answer: 'Réponse',
+  answerPlaceholder: 'Secrète',
+  colour: 'Couleur',
+  punch: 'Pince',
+  pickPunch: 'Choisir dans la bibliothèque',
+  removePunch: 'Retirer la pince',
+  postState: 'Sur le terrain',
+  postStates: { inPlace: 'En place', needsRepair: 'À réparer', outOfUse: 'Hors service' },
+  outOfUseNote: 'Tous les parcours l’ignorent jusqu’à sa remise en place.',
+  postNote: 'Note d’entretien',
+  courses: 'Parcours',
+  usedIn: { one: 'Figure dans %{count} parcours', other: 'Figure dans %{count} parcours' },
+  unused: 'Ne figure dans aucun parcours',
+  removeFromCourse: 'Retirer du parcours',
+  removed: '%{name} ne figure plus dans %{course}',
+  deleteFromMap: 'Supprimer de la carte',
+  deleteTitle: 'Supprimer %{name} de la carte ?',
+  deleteUsed: {
+    one: 'Ce point sera aussi retiré de %{count} parcours : %{courses}.',
+    other: 'Ce point sera aussi retiré de %{count} parcours : %{courses}.',
+  },
+  deleteUnused: 'Aucun parcours ne l’utilise.',
+  deleted: '%{name} ne figure plus sur la carte',
+  saved: 'Modifications enregistrées',
+  errors: {
+    outOfRange: 'Saisissez un nombre entier de %{min} à %{max}.',
+    codeTaken: 'Le code %{code} est déjà utilisé sur cette carte.',
+    labelTaken: 'Une autre balise porte déjà le nom %{label}.',
+  },
+  symbols: {
+    title: 'Symboles IOF',
+    columns: {
+      c: 'C : Lequel',
+      d: 'D : Élément',
+      e: 'E : Aspect',
+      f: 'F : Taille ou combinaison',
+      g: 'G : Position de la balise',
+      h: 'H : Autres informations',
+    },
+    search: 'Rechercher un symbole',
+    recent: 'Récents',
+    noMatch:
+      'Aucun symbole de cette colonne ne correspond. Essayez un autre mot ou rédigez une définition.',
+    clear: 'Effacer',
+    size: 'Taille en mètres',
+    sizeHint:
+      'Hauteur ou profondeur 2,5 · surface 8x4 · hauteur dans la pente 0,5/3 · deux hauteurs 2|3',
+    sizeError: 'Écrivez la taille sous la forme 2,5 ou 8x4 ou 0,5/3 ou 2|3.',
+    useSize: 'Utiliser cette taille',
+  },
+  list: {
+    title: 'Toutes les balises',
+    emptyTitle: 'Aucune balise',
+    emptyMessage: 'Sur la carte mère, choisissez Balise et touchez l’emplacement de chacune.',
+  },
+  nameList: {
+    complete: '%{first} et %{last}',
+    truncated: { one: '%{first} et %{count} autre', other: '%{first} et %{count} autres' },
+  },
+};

@@ -6,7 +6,14 @@ export const descriptions: Catalogue['descriptions'] = {
   allControls: 'Toutes les balises',
   pointTotal: { one: '%{count} pt', other: '%{count} pts' },
   omittedControls: { one: 'et %{count} autre balise', other: 'et %{count} autres balises' },
-  instructions: {markedRoute: 'Suivre le jalonnement', mandatoryCrossing: 'Point de passage obligatoire', mapExchange: 'Rejoindre le changement de carte', markedFinish: 'Suivre le jalonnement jusqu’à l’arrivée', funnelFinish: 'Rejoindre le couloir jalonné, puis l’arrivée', unmarkedFinish: 'Rejoindre l’arrivée'},
+  instructions: {
+    markedRoute: 'Suivre le jalonnement',
+    mandatoryCrossing: 'Point de passage obligatoire',
+    mapExchange: 'Rejoindre le changement de carte',
+    markedFinish: 'Suivre le jalonnement jusqu’à l’arrivée',
+    funnelFinish: 'Rejoindre le couloir jalonné, puis l’arrivée',
+    unmarkedFinish: 'Rejoindre l’arrivée',
+  },
   features,
   appearances: {
     '8_1': '%{feature} bas',

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui';
+import { SPACING } from '@/constants/metrics';
+import type { Palette } from '@/constants/palette';
+import type { VisitTableRow } from '@/core/check/visit-table';
+import { useStyles } from '@/hooks/use-styles';
+import { useTranslator } from '@/hooks/use-translator';
+import type { Control } from '@/types/control';
+import type { Course } from '@/types/course';
+
+import { PinnedCells } from './pinned-cells';
+import { useTableMetrics } from './table-metrics';
+import { VisitRow } from './visit-row';
+
+interface VisitTableProps {
+  courses: readonly Course[];
+  rows: VisitTableRow[];
+  onOpenControl: (control: Control) => void;
+}
+
+/** Scrolls both ways, with the course names and the control column always in view. */
+export function VisitTable({ courses, rows, onOpenControl }: VisitTableProps) {
+  const { t } = useTranslator();
+  const styles = useStyles(createStyles);
+  const { pinnedWidth, columnWidth } = useTableMetrics();
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollX.set(contentOffset.x),
+  );
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      onScroll={handleScroll}
+      contentContainerStyle={styles.content}
+    >
+      <View style={[styles.content, { width: pinnedWidth + courses.length * columnWidth }]}>
+        <View style={styles.header}>
+          <PinnedCells scrollX={scrollX}>
+            <AppText variant="captionStrong" tone="secondary">
+              {t('check.table.control')}
+            </AppText>
+            <AppText variant="captionStrong" tone="secondary">
+              {t('check.table.visits')}
+            </AppText>
+          </PinnedCells>
+          {courses.map(({ id, name }) => (
+            <AppText
+              key={id}
+              variant="captionStrong"
+              isCentred
+              numberOfLines={3}
+              style={[styles.courseName, { width: columnWidth }]}
+            >
+              {name}
+            </AppText>
+          ))}
+        </View>
+        <FlashList
+          data={rows}
+          keyExtractor={({ control }) => control.id}
+          renderItem={({ item }) => (
+            <VisitRow row={item} courses={courses} scrollX={scrollX} onPress={onOpenControl} />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    content: { flexGrow: 1 },
+    header: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: palette.outline },
+    courseName: { alignSelf: 'center', paddingHorizontal: 2, paddingVertical: SPACING.sm },
+  });

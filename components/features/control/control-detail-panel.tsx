@@ -1,0 +1,64 @@
+import { ActionButton, ColourSwatches, EditorPanel } from '@/components/ui';
+import { getControlName } from '@/core/document/control-name';
+import { getDisplayCode } from '@/core/document/queries';
+import { updateControl } from '@/core/edits/control-edits';
+import { useControlForm } from '@/hooks/use-control-form';
+import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
+import { useTranslator } from '@/hooks/use-translator';
+import type { Control } from '@/types/control';
+
+import { ControlCourses } from './control-courses';
+import { ControlTextFields, PostFields } from './control-fields';
+import { ControlPunch } from './control-punch';
+import { SymbolColumns } from './symbol-columns';
+
+/** Choices apply at once, so the map shows them. Typed fields apply when they are saved. */
+export function ControlDetailPanel() {
+  const translator = useTranslator();
+  const { t } = translator;
+  const applyEdit = useApplyEdit();
+  const { control, formControl, hasErrors, saveAndClose, closePanel } = useControlForm();
+  const name = useDocumentValue((document) =>
+    control ? getControlName(document, control, translator) : '',
+  );
+  const changeControl = (changes: Partial<Control>) => {
+    if (control) applyEdit((document) => updateControl(document, control.id, changes));
+  };
+
+  return (
+    <EditorPanel
+      isOpen={control !== null}
+      onClose={closePanel}
+      title={control && getDisplayCode(control) !== '' ? t('control.title', { name }) : name}
+      headerAction={
+        <ActionButton label={t('common.save')} disabled={hasErrors} onPress={saveAndClose} />
+      }
+    >
+      {control && (
+        <>
+          <ControlTextFields control={control} formControl={formControl} />
+          {(control.kind === 'control' || control.kind === 'start') && (
+            <SymbolColumns
+              description={control.description}
+              onChange={(description) => changeControl({ description })}
+            />
+          )}
+          <ColourSwatches
+            label={t('control.colour')}
+            value={control.colour}
+            onChange={(colour) => changeControl({ colour })}
+          />
+          {control.kind === 'control' && (
+            <ControlPunch control={control} onRemove={() => changeControl({ punchId: null })} />
+          )}
+          <PostFields
+            control={control}
+            formControl={formControl}
+            onChange={(postState) => changeControl({ postState })}
+          />
+          <ControlCourses control={control} />
+        </>
+      )}
+    </EditorPanel>
+  );
+}

@@ -1,0 +1,98 @@
+import { resolveCourse } from '@/core/course/resolve-course';
+import { doesCourseUseControl, findCourse } from '@/core/document/queries';
+import { memoizeByIdentity } from '@/core/memoize';
+import type { Translator } from '@/locales/translator';
+import type { MapDocument } from '@/types/document';
+import type { Finding, FindingKind } from '@/types/finding';
+
+import { checkCompetition } from './competition-checks';
+import {
+  checkCodes,
+  checkMissingDetails,
+  checkMissingPoints,
+  checkPunches,
+  checkUnusedControls,
+} from './control-checks';
+import { checkPage } from './page-checks';
+import { checkRoute } from './route-checks';
+
+/** In the order in which findings are listed. */
+export const FINDING_SEVERITIES: Record<FindingKind, 'error' | 'warning' | 'info'> = {
+  noStart: 'error',
+  offPage: 'error',
+  underPanel: 'error',
+  underTitle: 'error',
+  underPiece: 'error',
+  duplicateCode: 'error',
+  samePunch: 'warning',
+  lookAlikePunch: 'warning',
+  outOfBounds: 'warning',
+  upsideDownCode: 'warning',
+  tooClose: 'warning',
+  tooCloseOnSameFeature: 'warning',
+  opposingLegs: 'warning',
+  missingPunch: 'info',
+  missingPoints: 'info',
+  missingDescription: 'info',
+  coarseImage: 'info',
+  unusedControl: 'info',
+  dogLeg: 'info',
+};
+
+const getFindingsCache = memoizeByIdentity((translator: Translator) =>
+  memoizeByIdentity((document: MapDocument) => mergeFindings(runChecks(document, translator))),
+);
+
+/** Most severe first. `translator` only sizes the title; `describeFinding` words a finding. */
+export function checkMap(document: MapDocument, translator: Translator): Finding[] {
+  return getFindingsCache(translator)(document);
+}
+
+/** The findings that affect one course, or all of them for a null or unknown `courseId`. */
+export function checkCourse(
+  document: MapDocument,
+  courseId: string | null,
+  translator: Translator,
+): Finding[] {
+  const findings = checkMap(document, translator);
+  const course = findCourse(document, courseId);
+  if (!course) return findings;
+  return findings.filter(({ courseIds, controlIds }) =>
+    courseIds.length > 0
+      ? courseIds.includes(course.id)
+      : controlIds.some((controlId) => doesCourseUseControl(course, controlId)),
+  );
+}
+
+function runChecks(document: MapDocument, translator: Translator): Finding[] {
+  const { visits } = resolveCourse(document, null);
+  const courses = document.courses.map(({ id }) => resolveCourse(document, id));
+  const pageIds = [...document.courses.map(({ id }) => id), null];
+  return [
+    ...checkCodes(visits),
+    ...checkMissingDetails(visits),
+    ...checkUnusedControls(visits, courses),
+    ...checkCompetition(document, courses),
+    ...courses.flatMap(checkPunches),
+    ...courses.flatMap(checkMissingPoints),
+    ...courses.flatMap((resolved) => checkRoute(document, resolved)),
+    ...pageIds.flatMap((courseId) => checkPage(document, courseId, translator)),
+  ];
+}
+
+/** The same problem with the same controls is one finding that lists all of its courses. */
+function mergeFindings(findings: Finding[]): Finding[] {
+  const findingsByKind = new Map(
+    Object.keys(FINDING_SEVERITIES).map((kind) => [kind, new Map<string, Finding>()]),
+  );
+  for (const finding of findings) {
+    const findingsByKey = findingsByKind.get(finding.kind);
+    const key = `${[...finding.controlIds].sort().join()}/${finding.measurement?.value}`;
+    const earlier = findingsByKey?.get(key);
+    const courseIds = [
+      ...new Set(earlier ? [...earlier.courseIds, ...finding.courseIds] : finding.courseIds),
+    ];
+    findingsByKey?.set(key, { ...(earlier ?? finding), courseIds });
+  }
+  return [...findingsByKind.values()].flatMap((findingsByKey) => [...findingsByKey.values()]);
+}

@@ -1,0 +1,58 @@
+import { findDogLegControls } from '@/core/course/dog-leg';
+import { getDistance } from '@/core/geometry/point';
+import {
+  doesPolylineEnterPolygon,
+  getGeometryOutline,
+  isPointInPolygon,
+} from '@/core/geometry/polygon';
+import { getDistanceToSegment } from '@/core/geometry/polyline';
+import { getBoundingRect, getRectCentre } from '@/core/geometry/rect';
+import { memoizeByIdentity } from '@/core/memoize';
+import type { MapDocument } from '@/types/document';
+import type { Finding } from '@/types/finding';
+import type { OverlayGeometry } from '@/types/overlay';
+import type { Leg, ResolvedCourse } from '@/types/resolved-course';
+
+export function checkRoute(document: MapDocument, resolved: ResolvedCourse): Finding[] {
+  const courseId = resolved.course?.id ?? null;
+  const findings: Finding[] = [];
+  if (!resolved.start) findings.push({ kind: 'noStart', controlIds: [], courseIds: [courseId] });
+
+  for (const control of findDogLegControls(resolved)) {
+    findings.push({ kind: 'dogLeg', controlIds: [control.id], courseIds: [courseId] });
+  }
+
+  for (const overlay of document.overlays) {
+    if (overlay.kind !== 'outOfBounds') continue;
+    if (overlay.courseId !== null && overlay.courseId !== courseId) continue;
+    const area = getArea(overlay.geometry);
+    for (const { from, to } of resolved.legs.filter((leg) => doesLegViolateArea(leg, area))) {
+      findings.push({ kind: 'outOfBounds', controlIds: [from.id, to.id], courseIds: [courseId] });
+    }
+  }
+  return findings;
+}
+
+/** The outline with a bounding circle, which rejects most legs without testing every edge. */
+const getArea = memoizeByIdentity((geometry: OverlayGeometry) => {
+  const outline = getGeometryOutline(geometry);
+  const centre = getRectCentre(getBoundingRect(outline));
+  return {
+    outline,
+    centre,
+    radius: Math.max(...outline.map((point) => getDistance(centre, point))),
+  };
+});
+
+/** A marked route, or a crossing point inside the area, is a permitted way through it. */
+function doesLegViolateArea(
+  { from, to, points, marked }: Leg,
+  { outline, centre, radius }: ReturnType<typeof getArea>,
+): boolean {
+  const isNear = points.some(
+    (point, index) =>
+      index > 0 && getDistanceToSegment(centre, points[index - 1] ?? point, point) < radius,
+  );
+  if (!isNear || marked || !doesPolylineEnterPolygon(points, outline)) return false;
+  return ![from, to].some((end) => end.kind === 'crossing' && isPointInPolygon(end, outline));
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+
+import { MIN_CONTROL_CODE } from '@/core/document/codes';
+import { copyKit } from '@/core/kit/copy-kit';
+import { assignDistinctPunches } from '@/core/kit/distinct-punches';
+import {
+  getMaxFirstCode,
+  getPunchedControls,
+  labelControls,
+  renumberCodes,
+  type LabelScheme,
+} from '@/core/kit/numbering';
+import type { DocumentEdit } from '@/types/document';
+
+import { useServices } from './use-app-context';
+import { useDialogs } from './use-dialogs';
+import { useOpenDocument } from './use-document';
+import { useLibraryStore } from './use-library-store';
+import { useNotices } from './use-notices';
+import { useTranslator } from './use-translator';
+import { useUndoableEdit } from './use-undoable-edit';
+
+export function useKit() {
+  const { generateId } = useServices();
+  const translator = useTranslator();
+  const { t } = translator;
+  const { choose } = useDialogs();
+  const { showInfo, showFailure } = useNotices();
+  const applyUndoableEdit = useUndoableEdit();
+  const document = useOpenDocument();
+  const controls = getPunchedControls(document.controls);
+  const readMap = useLibraryStore((state) => state.readMap);
+  const sourceMaps = useLibraryStore((state) => state.summaries).filter(
+    ({ id, status, controlCount }) => id !== document.id && status === 'ready' && controlCount > 0,
+  );
+  const [firstCode, setFirstCode] = useState(MIN_CONTROL_CODE);
+  const codeRange = { first: firstCode, last: firstCode + controls.length - 1 };
+
+  const applyAction = (edit: DocumentEdit, message: string) => {
+    if (edit(document) === document) showInfo(t('kit.unchanged'));
+    else applyUndoableEdit(edit, message);
+  };
+
+  const copyFromMap = async () => {
+    const summary = await choose({
+      title: t('kit.copy'),
+      options: sourceMaps.map((value) => ({
+        value,
+        label: value.name,
+        description: t('common.controlCount', { count: value.controlCount }),
+      })),
+    });
+    if (!summary) return;
+    try {
+      const source = await readMap(summary.id);
+      const count = Math.min(controls.length, getPunchedControls(source.controls).length);
+      const message = t(count < controls.length ? 'kit.copiedInPart' : 'kit.copied', {
+        name: source.name,
+        count,
+        total: controls.length,
+      });
+      applyAction((current) => copyKit(current, source, generateId), message);
+    } catch (error) {
+      showFailure(error);
+    }
+  };
+
+  return {
+    controls,
+    hasSourceMaps: sourceMaps.length > 0,
+    codeRange,
+    maxFirstCode: getMaxFirstCode(controls.length),
+    setFirstCode,
+    copyFromMap,
+    assignPunches: () =>
+      applyAction(
+        (current) => assignDistinctPunches(current, generateId, translator),
+        t('kit.punchesAssigned'),
+      ),
+    applyCodes: () =>
+      applyAction((current) => renumberCodes(current, firstCode), t('kit.renumbered', codeRange)),
+    applyLabels: (scheme: LabelScheme) =>
+      applyAction(
+        (current) => labelControls(current, scheme),
+        t(scheme === 'none' ? 'kit.labelsRemoved' : 'kit.labelled'),
+      ),
+  };
+}

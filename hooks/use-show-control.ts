@@ -1,0 +1,14 @@
+import type { Control } from '@/types/control';
+
+import { useStores } from './use-app-context';
+
+/** Selects a control in the editor and centres the canvas on it. */
+export function useShowControl() {
+  const { editorStore } = useStores();
+  return (control: Control, { opensDetail }: { opensDetail: boolean }) => {
+    const { selectItem, setPanel, focusOnPoint } = editorStore.getState();
+    selectItem({ kind: 'control', controlId: control.id });
+    setPanel(opensDetail ? { kind: 'controlDetail', controlId: control.id } : null);
+    focusOnPoint(control);
+  };
+}
