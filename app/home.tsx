@@ -1,3 +1,60 @@
+import { HomeHeader } from '@/components/features/home/home-header';
+import { HomeMenu } from '@/components/features/home/home-menu';
+import { MapGrid } from '@/components/features/home/map-grid';
+import { NoMapsState } from '@/components/features/home/no-maps-state';
+import { ActionButton, EmptyState, HelpButton, LoadingState, ScreenFrame } from '@/components/ui';
+import { useHome } from '@/hooks/use-home';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { useTranslator } from '@/hooks/use-translator';
+
 export function HomeScreen() {
-  return null;
+  const { t } = useTranslator();
+  const isWide = useIsWideLayout();
+  const home = useHome();
+  const mapCount = home.summaries.length;
+  const isEmpty = home.listStatus === 'ready' && mapCount === 0;
+
+  const newMapButton = (
+    <ActionButton
+      kind={isEmpty ? 'secondary' : 'primary'}
+      icon="add"
+      label={t('home.newMap')}
+      onPress={home.createMap}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      layout="fill"
+      footer={!isWide && newMapButton}
+      topBar={
+        <HomeHeader mapCount={mapCount}>
+          {isWide && newMapButton}
+          <HelpButton helpKey="home.help" />
+          <HomeMenu
+            mapCount={mapCount}
+            deletedMapCount={home.deletedMapCount}
+            onOpenFile={home.openFile}
+            onBackUp={home.backUpAllMaps}
+          />
+        </HomeHeader>
+      }
+    >
+      {home.listStatus === 'loading' && <LoadingState />}
+      {home.listStatus === 'failed' && (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('home.listFailed')}
+          message={t('storage.errors.storageFailed')}
+        >
+          <ActionButton label={t('common.retry')} onPress={home.retryListing} />
+        </EmptyState>
+      )}
+      {isEmpty && <NoMapsState onImport={home.createMap} onOpenFile={home.openFile} />}
+      {home.listStatus === 'ready' && mapCount > 0 && (
+        <MapGrid summaries={home.summaries} onAction={home.runMapAction} />
+      )}
+    </ScreenFrame>
+  );
 }

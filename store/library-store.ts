@@ -4,8 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createUniqueName } from '@/core/document/names';
 import { UserFacingError } from '@/core/errors';
 import { writeBackupArchive, writeMapArchive } from '@/services/library/archive-export';
+import { importMapsFromFile } from '@/services/library/archive-import';
 import { deleteTemporaryFiles } from '@/services/library/cache-cleanup';
 import { findImagePath } from '@/services/library/map-images';
+import { createMapImporter } from '@/services/library/map-importer';
 import { createMapLibrary, type LibraryListing } from '@/services/library/map-library';
 import type { ImageReference } from '@/services/library/paths';
 import { ignoreError } from '@/services/library/storage-errors';
@@ -13,7 +15,7 @@ import { createThumbnailLoader } from '@/services/library/thumbnails';
 import type { DeliveryOutcome, PlatformServices } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
 import type { FilePath, PickedFile } from '@/types/files';
-import type { MapWarning, TransferProgress } from '@/types/library';
+import type { ConflictResolver, ImportResult, MapWarning, TransferProgress } from '@/types/library';
 
 import type { DocumentState } from './document-store';
 import type { EditorState } from './editor-store';
@@ -44,7 +46,9 @@ export interface LibraryState extends LibraryListing, MapSessionState {
   purgeMaps: (mapIds: string[]) => Promise<void>;
   shareMap: (mapId: string) => Promise<DeliveryOutcome>;
   backUpAllMaps: () => Promise<DeliveryOutcome>;
-  getThumbnailUri: (image: ImageReference) => Promise<string | null>;
+  /** `file` is a `.pinpunch` archive or a bare map file. */
+  importFile: (file: PickedFile, resolveConflict: ConflictResolver) => Promise<ImportResult>;
+  getThumbnailUri: (image: ImageReference, signal: AbortSignal) => Promise<string | null>;
 }
 
 export function createLibraryStore(
@@ -102,7 +106,11 @@ export function createLibraryStore(
       },
 
       async openMap(mapId) {
-        const storedMap = await session.readMapForEditing(mapId);
+        const storedMap = await session.readMapForEditing(mapId).catch(async (error: unknown) => {
+          // The listing now shows the map as unreadable.
+          await refreshListing();
+          throw error;
+        });
         editorStore.setState(editorStore.getInitialState());
         await session.openStoredMap(storedMap);
         return storedMap.warning;
@@ -152,6 +160,14 @@ export function createLibraryStore(
         // The freed space may be what a failed save needs.
         await session.flushSaves();
       },
+
+      importFile: (file, resolveConflict) =>
+        runTransfer('import', async (onProgress) => {
+          await session.flushSaves();
+          const onStored = session.adoptSavedDocument;
+          const importMap = await createMapImporter(files, library, resolveConflict, onStored);
+          return importMapsFromFile(files, file, importMap, onProgress).finally(refreshListing);
+        }),
 
       async shareMap(mapId) {
         const file = await runTransfer('export', async (onProgress) =>

@@ -28,3 +28,26 @@ export interface TransferProgress {
   /** From 0 to 1. */
   fraction: number;
 }
+
+/** A map in an opened file has the id of a map on the device. */
+export interface MapConflict {
+  existing: MapSummary;
+  incoming: MapSummary;
+  /** The file holds several maps, and the choice applies to all of their conflicts. */
+  isBackup: boolean;
+}
+
+export type ConflictChoice = 'keepBoth' | 'replace' | 'skip';
+export type ConflictResolver = (conflict: MapConflict) => Promise<ConflictChoice>;
+
+export interface ImportedMap {
+  name: string;
+  isImageMissing: boolean;
+  hadDanglingReferences: boolean;
+}
+
+export interface ImportResult {
+  importedMaps: ImportedMap[];
+  /** One for each map that could not be imported. */
+  errors: unknown[];
+}

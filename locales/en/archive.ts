@@ -20,10 +20,9 @@ export const archive = {
   },
   result: {
     openedMap: '“%{name}” is in your maps.',
-    openedMaps: { one: '%{count} map brought in.', other: '%{count} maps brought in.' },
+    openedMaps: { one: '%{count} map added', other: '%{count} maps added' },
     nothingNew: 'Nothing was changed.',
     failureTitle: 'This file cannot be opened',
-    partialTitle: 'Check these maps',
     failedMaps: {
       one: '%{count} map could not be opened.',
       other: '%{count} maps could not be opened.',
@@ -36,6 +35,7 @@ export const archive = {
     unsupportedZip: 'This zip file has a password or a compression that Pinpunch cannot read.',
     noMaps: 'This zip file holds no Pinpunch map.',
     notAnImage: 'The image of “%{name}” is not a JPEG or PNG file.',
+    tooManyPixels: 'The image of “%{name}” is too large. The limit is %{limit} megapixels.',
     tooLarge: 'One file can hold up to %{limit} GB of maps. Send the maps one by one instead.',
     imageTooLarge: 'An image in this file is too large. The limit is %{limit} MB.',
     tooManyEntries: 'This zip holds too many files. The limit is %{limit}.',

@@ -22,10 +22,9 @@ export const archive: Catalogue['archive'] = {
   },
   result: {
     openedMap: '« %{name} » est dans vos cartes.',
-    openedMaps: { one: '%{count} carte importée.', other: '%{count} cartes importées.' },
+    openedMaps: { one: '%{count} carte ajoutée', other: '%{count} cartes ajoutées' },
     nothingNew: 'Rien n’a été modifié.',
     failureTitle: 'Impossible d’ouvrir ce fichier',
-    partialTitle: 'Cartes à vérifier',
     failedMaps: {
       one: '%{count} carte n’a pas pu être ouverte.',
       other: '%{count} cartes n’ont pas pu être ouvertes.',
@@ -41,6 +40,7 @@ export const archive: Catalogue['archive'] = {
       'Ce fichier zip a un mot de passe ou une compression que Pinpunch ne sait pas lire.',
     noMaps: 'Ce fichier zip ne contient aucune carte Pinpunch.',
     notAnImage: 'L’image de « %{name} » n’est pas un fichier JPEG ou PNG.',
+    tooManyPixels: 'L’image de « %{name} » est trop grande. La limite est de %{limit} mégapixels.',
     tooLarge:
       'Un fichier peut contenir jusqu’à %{limit} Go de cartes. Envoyez plutôt les cartes une par une.',
     imageTooLarge: 'Une image de ce fichier est trop volumineuse. La limite est de %{limit} Mo.',

@@ -10,7 +10,7 @@ import type { FileStore, OutgoingFile, PlatformServices } from '@/services/ports
 import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
 
-import { createFileSource } from './file-source';
+import { assertFileSize, createFileSource } from './file-access';
 import { getMapDirectory, MAP_FILE_NAME } from './paths';
 import { createStorageError, ignoreError } from './storage-errors';
 
@@ -92,9 +92,7 @@ async function writeArchive(
       writtenByteCount += chunk.length;
       onProgress(Math.min(1, writtenByteCount / inputByteCount));
     });
-    if ((await files.getFileSize(path)) !== writtenByteCount) {
-      throw new Error(`Size of ${path} differs from the ${writtenByteCount} bytes written`);
-    }
+    await assertFileSize(files, path, writtenByteCount);
     return { path, mimeType: ARCHIVE_MIME_TYPE };
   } catch (cause) {
     // The free space is read first, because deleting the partial archive would hide a full disk.

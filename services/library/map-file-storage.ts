@@ -12,6 +12,7 @@ import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
 import type { MapWarning } from '@/types/library';
 
+import { readPossiblyInvalidText } from './file-access';
 import { getMapDirectory, getMapFilePath } from './paths';
 
 export const DAMAGED_FILE_PREFIX = 'map.damaged-';
@@ -96,14 +97,5 @@ async function readContent(
   } catch (error) {
     if (error instanceof UserFacingError) return error;
     throw error;
-  }
-}
-
-/** iOS rejects `readText` for invalid UTF-8, as in a file truncated inside a character. */
-async function readPossiblyInvalidText(files: FileStore, path: FilePath): Promise<string> {
-  try {
-    return await files.readText(path);
-  } catch {
-    return new TextDecoder().decode(await files.readBytes(path));
   }
 }

@@ -2,6 +2,7 @@ import type { FileStore, PlatformServices } from '@/services/ports';
 import type { FilePath } from '@/types/files';
 import type { MapImage } from '@/types/library';
 
+import { copyFileCompletely, haveSameContent } from './file-access';
 import { DAMAGED_FILE_PREFIX } from './map-file-storage';
 import { getImagePath, getMapDirectory, type ImageReference } from './paths';
 
@@ -34,23 +35,6 @@ export async function storeImageFile(
   await copyFileCompletely(files, sourcePath, pendingPath);
   await files.renameFile(pendingPath, getImagePath({ id: mapId, imageUri }));
   return imageUri;
-}
-
-/** Deletes a partial copy and rejects, even when the device reported no error. */
-export async function copyFileCompletely(
-  files: FileStore,
-  source: FilePath,
-  destination: FilePath,
-): Promise<void> {
-  try {
-    await files.copyFile(source, destination);
-    if ((await files.getFileSize(destination)) !== (await files.getFileSize(source))) {
-      throw new Error(`Size of ${destination} differs from the size of ${source}`);
-    }
-  } catch (error) {
-    await files.deletePath(destination);
-    throw error;
-  }
 }
 
 /** Null when the image file is missing. */
@@ -87,10 +71,4 @@ export async function deleteUnreferencedImages(files: FileStore, mapId: string):
     const isReferenced = mapFileTexts.some((text) => text.includes(imageName));
     if (!isReferenced) await files.deletePath(`${directory}/${imageName}`);
   }
-}
-
-/** Compares base64 strings, because comparing bytes in JavaScript is slow without a JIT. */
-async function haveSameContent(files: FileStore, a: FilePath, b: FilePath): Promise<boolean> {
-  if ((await files.getFileSize(a)) !== (await files.getFileSize(b))) return false;
-  return (await files.readBase64(a)) === (await files.readBase64(b));
 }

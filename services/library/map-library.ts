@@ -6,13 +6,14 @@ import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
 import type { DeletedMap, MapSummary } from '@/types/library';
 
+import { copyFileCompletely } from './file-access';
 import {
   loadMapFile,
   quarantineDamagedFile,
   saveMapFile,
   type StoredMap,
 } from './map-file-storage';
-import { copyFileCompletely, deleteUnreferencedImages, storeImageFile } from './map-images';
+import { deleteUnreferencedImages, storeImageFile } from './map-images';
 import { sortSummaries } from './map-summary';
 import { getMapDirectory, MAPS_DIRECTORY } from './paths';
 import { createStorageError, ignoreError } from './storage-errors';

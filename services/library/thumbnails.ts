@@ -16,7 +16,9 @@ export function createThumbnailLoader({
   const enqueueRender = createTaskQueue();
   const doesFileExist = async (path: FilePath) => (await files.getFileSize(path)) !== null;
 
-  async function renderThumbnail(image: ImageReference, path: FilePath) {
+  async function renderThumbnail(image: ImageReference, path: FilePath, signal: AbortSignal) {
+    // Fast scrolling would otherwise queue a render for every map that it passes.
+    if (signal.aborted) throw new Error(`Request for ${path} was aborted`);
     // An earlier task in the queue may have rendered it.
     if (await doesFileExist(path)) return;
     const outputPath: FilePath = `${getThumbnailDirectory(image.id)}/pending-${image.imageUri}`;
@@ -33,10 +35,11 @@ export function createThumbnailLoader({
     await files.renameFile(outputPath, path);
   }
 
-  return async (image: ImageReference): Promise<string | null> => {
+  return async (image: ImageReference, signal: AbortSignal): Promise<string | null> => {
     const path: FilePath = `${getThumbnailDirectory(image.id)}/${image.imageUri}`;
     try {
-      if (!(await doesFileExist(path))) await enqueueRender(() => renderThumbnail(image, path));
+      if (!(await doesFileExist(path)))
+        await enqueueRender(() => renderThumbnail(image, path, signal));
       return await files.getDisplayUri(path);
     } catch {
       return null;

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/ui';
+import { DISABLED_OPACITY } from '@/constants/metrics';
+import { CANVAS_COLOURS } from '@/constants/palette';
+import { usePalette } from '@/hooks/use-palette';
+import { useThumbnail } from '@/hooks/use-thumbnail';
+import type { MapSummary } from '@/types/library';
+
+interface MapThumbnailProps {
+  summary: MapSummary;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Decorative: the card or row that contains it names the map. */
+export function MapThumbnail({ summary, style }: MapThumbnailProps) {
+  const palette = usePalette();
+  const thumbnail = useThumbnail(summary);
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: palette.inset }, style]}>
+      {thumbnail.status === 'ready' && (
+        <Image
+          source={thumbnail.uri}
+          recyclingKey={thumbnail.uri}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={[styles.image, summary.status !== 'ready' && styles.unreadable]}
+        />
+      )}
+      {thumbnail.status === 'missing' && (
+        <Icon name="image-outline" size={32} colour={palette.outline} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  image: { ...StyleSheet.absoluteFill, backgroundColor: CANVAS_COLOURS.paper },
+  unreadable: { opacity: DISABLED_OPACITY },
+});

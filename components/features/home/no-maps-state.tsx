@@ -1,0 +1,17 @@
+import { ActionButton, EmptyState } from '@/components/ui';
+import { useTranslator } from '@/hooks/use-translator';
+
+interface NoMapsStateProps {
+  onImport: () => void;
+  onOpenFile: () => void;
+}
+
+export function NoMapsState({ onImport, onOpenFile }: NoMapsStateProps) {
+  const { t } = useTranslator();
+  return (
+    <EmptyState icon="map-outline" title={t('home.empty.title')} message={t('home.empty.message')}>
+      <ActionButton icon="image-outline" label={t('home.empty.import')} onPress={onImport} />
+      <ActionButton kind="text" label={t('home.openFile')} onPress={onOpenFile} />
+    </EmptyState>
+  );
+}

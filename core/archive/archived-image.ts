@@ -1,0 +1,29 @@
+import { imageMeta } from 'image-meta';
+
+import { UserFacingError } from '@/core/errors';
+
+/** Above what the app stores, and below the largest bitmap that Android draws. */
+const MAX_MEGAPIXELS = 25;
+
+/** Takes the image's type from its first bytes, since its name in the archive proves nothing. */
+export function parseArchivedImageType(header: Uint8Array, mapName: string): 'jpg' | 'png' {
+  const { type, width = 0, height = 0 } = readMetadata(header) ?? {};
+  if (type !== 'jpg' && type !== 'png') {
+    throw new UserFacingError('archive.errors.notAnImage', { name: mapName });
+  }
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new UserFacingError('archive.errors.tooManyPixels', {
+      name: mapName,
+      limit: MAX_MEGAPIXELS,
+    });
+  }
+  return type;
+}
+
+function readMetadata(header: Uint8Array) {
+  try {
+    return imageMeta(header);
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,54 @@
+import { findShortTour } from '@/core/course/short-tour';
+import { updateControl } from '@/core/edits/control-edits';
+import type { Translator } from '@/locales/translator';
+import type { Control, ControlKind, PostState } from '@/types/control';
+import type { MapDocument } from '@/types/document';
+
+export type PostListKind = 'walkingOrder' | 'byCode' | 'problems';
+
+const KIND_ORDER: ControlKind[] = ['start', 'control', 'finish'];
+
+/** A crossing point is part of a route, but has no post on the ground. */
+export function listPosts(controls: readonly Control[]): Control[] {
+  return controls.filter(({ kind }) => kind !== 'crossing');
+}
+
+/** A short round from the first start and back. Posts that are out of use need checking too. */
+export function sortPostsForWalking(posts: readonly Control[]): Control[] {
+  const start = posts.find(({ kind }) => kind === 'start') ?? null;
+  const otherPosts = posts.filter((post) => post !== start);
+  // The tour consists of the objects passed in, with the start at both ends.
+  return [...new Set(findShortTour(start, otherPosts, start) as Control[])];
+}
+
+export function sortPostsByCode(posts: readonly Control[]): Control[] {
+  const getCode = ({ code }: Control) => code ?? Number.MAX_SAFE_INTEGER;
+  return [...posts].sort(
+    (a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || getCode(a) - getCode(b),
+  );
+}
+
+/** Compares calendar days in the device's time zone. */
+export function wasCheckedOn({ lastCheckedAt }: Control, date: Date): boolean {
+  return lastCheckedAt !== null && new Date(lastCheckedAt).toDateString() === date.toDateString();
+}
+
+export function describeLastCheck(
+  post: Control,
+  today: Date,
+  { t, formatDate }: Translator,
+): string {
+  if (post.lastCheckedAt === null) return t('register.neverChecked');
+  if (wasCheckedOn(post, today)) return t('register.checkedToday');
+  return t('register.checkedOn', { date: formatDate(new Date(post.lastCheckedAt)) });
+}
+
+/** Reporting a post's state counts as checking it. */
+export function setPostState(
+  document: MapDocument,
+  controlId: string,
+  postState: PostState,
+  date: Date,
+): MapDocument {
+  return updateControl(document, controlId, { postState, lastCheckedAt: date.toISOString() });
+}

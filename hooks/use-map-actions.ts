@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getMapName } from '@/core/document/summary-text';
+import { isNewerVersionError } from '@/core/document/map-file';
+import { describeError } from '@/core/errors';
+import type { MapSummary, MapWarning } from '@/types/library';
+
+import { useStores } from './use-app-context';
+import { useDialogs } from './use-dialogs';
+import { useMapSharing } from './use-map-sharing';
+import { useNotices } from './use-notices';
+import { useTranslator } from './use-translator';
+
+export type MapActionName = keyof ReturnType<typeof useMapActions>;
+
+/** What Home can do with one map, including the questions and confirmations. */
+export function useMapActions() {
+  const navigation = useNavigation();
+  const library = useStores().libraryStore.getState();
+  const sharing = useMapSharing();
+  const dialogs = useDialogs();
+  const notices = useNotices();
+  const translator = useTranslator();
+  const { t } = translator;
+
+  async function reportWarning(warning: MapWarning | null, name: string) {
+    if (warning === 'recovered') {
+      const message = t('storage.recovered.message', { name });
+      await dialogs.inform({ title: t('storage.recovered.title'), message });
+    } else if (warning === 'danglingReferences') {
+      await dialogs.inform({ title: name, message: t('storage.danglingReferences') });
+    }
+  }
+
+  function reportOpenFailure(error: unknown) {
+    const cause = describeError(error, translator);
+    const message = isNewerVersionError(error) ? cause : `${cause}\n\n${t('home.damagedAdvice')}`;
+    return dialogs.inform({ title: t('home.openFailed'), message });
+  }
+
+  function openMap(summary: MapSummary) {
+    return library.openMap(summary.id).then((warning) => {
+      navigation.navigate('Editor');
+      return reportWarning(warning, getMapName(summary, translator));
+    }, reportOpenFailure);
+  }
+
+  async function renameMap(summary: MapSummary) {
+    const name = await dialogs.promptName({
+      title: t('home.renameTitle'),
+      initialValue: summary.name,
+    });
+    if (name === null || name === summary.name) return;
+    await reportWarning(await library.renameMap(summary.id, name), name);
+  }
+
+  async function duplicateMap(summary: MapSummary) {
+    const { name } = await library.duplicateMap(summary.id);
+    notices.showSuccess(t('home.duplicated', { name }));
+  }
+
+  async function deleteMap(summary: MapSummary) {
+    const name = getMapName(summary, translator);
+    const count = summary.courseCount;
+    const courses = t(count > 0 ? 'home.delete.courses' : 'home.delete.noCourses', { count });
+    const retention = t('home.delete.retention');
+    const isConfirmed = await dialogs.confirm({
+      title: t('home.delete.title', { name }),
+      message: summary.status === 'ready' ? `${courses} ${retention}` : retention,
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await library.deleteMap(summary.id);
+    notices.showInfo(t('home.delete.done', { name }), {
+      label: t('common.undo'),
+      onPress: () => library.restoreMap(summary.id).catch(notices.showFailure),
+    });
+  }
+
+  const shareMap = (summary: MapSummary) => sharing.shareMap(summary.id);
+
+  return { openMap, renameMap, duplicateMap, shareMap, deleteMap };
+}

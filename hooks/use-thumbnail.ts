@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+
+import type { MapImage, MapSummary } from '@/types/library';
+
+import { useStores } from './use-app-context';
+
+export function useThumbnail({ id, imageUri }: MapSummary): MapImage {
+  const { libraryStore } = useStores();
+  const [result, setResult] = useState<{ imageKey: string; uri: string | null } | null>(null);
+  const imageKey = `${id}/${imageUri}`;
+
+  useEffect(() => {
+    if (imageUri === null) return;
+    const request = new AbortController();
+    void libraryStore
+      .getState()
+      .getThumbnailUri({ id, imageUri }, request.signal)
+      .then((uri) => {
+        if (!request.signal.aborted) setResult({ imageKey, uri });
+      });
+    return () => request.abort();
+  }, [libraryStore, id, imageUri, imageKey]);
+
+  if (imageUri === null) return { status: 'missing', uri: null };
+  // A recycled list cell still holds the result of its previous map.
+  if (result?.imageKey !== imageKey) return { status: 'loading', uri: null };
+  return result.uri ? { status: 'ready', uri: result.uri } : { status: 'missing', uri: null };
+}

@@ -1,0 +1,95 @@
+import { parseArchivedImageType } from '@/core/archive/archived-image';
+import type { ByteSource } from '@/core/archive/byte-source';
+import { openMapArchive } from '@/core/archive/map-archive';
+import { extractZipEntry, type ZipEntry } from '@/core/archive/zip-reader';
+import { assertMapFileSize, readMapFile, type MapFileContent } from '@/core/document/map-file';
+import { detectFileKind, FILE_HEADER_BYTE_COUNT, type FileKind } from '@/core/file-kind';
+import type { FileStore } from '@/services/ports';
+import type { FilePath, PickedFile } from '@/types/files';
+import type { ImportedMap, ImportResult } from '@/types/library';
+
+import { assertFileSize, createFileSource, readPossiblyInvalidText } from './file-access';
+import { createStorageError, ignoreError } from './storage-errors';
+
+const EXTRACTION_DIRECTORY: FilePath = 'cache/extracted';
+const IMAGE_HEADER_BYTE_COUNT = 1024 * 1024;
+
+interface IncomingMap extends MapFileContent {
+  imagePath: FilePath | null;
+  /** The file holds other maps too. */
+  isBackup: boolean;
+}
+
+/** Resolves to null when the user skips the map. */
+export type MapImporter = (incomingMap: IncomingMap) => Promise<ImportedMap | null>;
+
+export async function readFileKind(files: FileStore, file: PickedFile): Promise<FileKind | null> {
+  const headerLength = Math.min(file.byteCount, FILE_HEADER_BYTE_COUNT);
+  return detectFileKind(await files.readByteRange(file.path, 0, headerLength));
+}
+
+/** Imports an archive or a bare map file. One bad map in an archive does not stop the others. */
+export async function importMapsFromFile(
+  files: FileStore,
+  file: PickedFile,
+  importMap: MapImporter,
+  onProgress: (fraction: number) => void,
+): Promise<ImportResult> {
+  if ((await readFileKind(files, file)) === 'archive') {
+    const source = createFileSource(files, file.path, file.byteCount);
+    return importArchive(files, trackReadProgress(source, onProgress), importMap);
+  }
+  assertMapFileSize(file.byteCount);
+  const content = readMapFile(await readPossiblyInvalidText(files, file.path));
+  const importedMap = await importMap({ ...content, imagePath: null, isBackup: false });
+  return { importedMaps: importedMap ? [importedMap] : [], errors: [] };
+}
+
+async function importArchive(files: FileStore, source: ByteSource, importMap: MapImporter) {
+  const archive = await openMapArchive(source);
+  const isBackup = archive.mapEntries.length > 1;
+  const result: ImportResult = { importedMaps: [], errors: [] };
+  for (const mapEntry of archive.mapEntries) {
+    try {
+      const { imageEntry, ...content } = await archive.readMap(mapEntry);
+      const imagePath =
+        imageEntry && (await extractImage(files, source, imageEntry, content.document.name));
+      const importedMap = await importMap({ ...content, imagePath, isBackup });
+      if (importedMap) result.importedMaps.push(importedMap);
+    } catch (error) {
+      result.errors.push(await createStorageError(files, error));
+    }
+  }
+  await files.deletePath(EXTRACTION_DIRECTORY).catch(ignoreError);
+  return result;
+}
+
+/** The output path is fixed: no name in the archive decides where a file is written. */
+async function extractImage(
+  files: FileStore,
+  source: ByteSource,
+  entry: ZipEntry,
+  mapName: string,
+): Promise<FilePath> {
+  const path: FilePath = `${EXTRACTION_DIRECTORY}/image`;
+  await files.deletePath(EXTRACTION_DIRECTORY);
+  await files.writeText(path, '');
+  await extractZipEntry(source, entry, (chunk) => files.appendBytes(path, chunk));
+  await assertFileSize(files, path, entry.byteCount);
+  const headerLength = Math.min(entry.byteCount, IMAGE_HEADER_BYTE_COUNT);
+  const type = parseArchivedImageType(await files.readByteRange(path, 0, headerLength), mapName);
+  await files.renameFile(path, `${path}.${type}`);
+  return `${path}.${type}`;
+}
+
+function trackReadProgress(source: ByteSource, onProgress: (fraction: number) => void): ByteSource {
+  let readByteCount = 0;
+  return {
+    byteCount: source.byteCount,
+    readRange(offset, length) {
+      readByteCount += length;
+      onProgress(Math.min(1, readByteCount / source.byteCount));
+      return source.readRange(offset, length);
+    },
+  };
+}
