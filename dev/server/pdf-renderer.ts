@@ -1,6 +1,7 @@
 import { chromium, type Page } from '@playwright/test';
 
 import type { PrintJob } from '@/services/ports';
+import { createTaskQueue } from '@/services/task-queue';
 
 import { findChromiumPath } from './chromium';
 
@@ -23,7 +24,8 @@ export type PdfRenderer = (job: PrintJob) => Promise<Buffer>;
 export function createPdfRenderer(): PdfRenderer {
   let page: Page | undefined;
   const getPage = async () => (page ??= await launchPrintPage());
-  let queue: Promise<unknown> = getPage().catch((error: Error) => console.warn(error.message));
+  const enqueueTask = createTaskQueue();
+  enqueueTask(getPage).catch((error: Error) => console.warn(error.message));
 
   async function renderPdf({ html, pageSizePt }: PrintJob): Promise<Buffer> {
     const printPage = await getPage();
@@ -41,9 +43,5 @@ export function createPdfRenderer(): PdfRenderer {
     }
   }
 
-  return (job) => {
-    const pdf = queue.then(() => renderPdf(job));
-    queue = Promise.allSettled([pdf]);
-    return pdf;
-  };
+  return (job) => enqueueTask(() => renderPdf(job));
 }
