@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ControlPanels } from '@/components/features/control/control-panels';
 import { CoursePanels } from '@/components/features/course/course-panels';
 import { EditorCanvas } from '@/components/features/editor/editor-canvas';
 import { EditorDock } from '@/components/features/editor/editor-dock';
@@ -17,6 +18,7 @@ export function EditorScreen() {
     <ScreenFrame key={mapId} layout="fill" topBar={<EditorTopBar />}>
       <View style={styles.workspace}>
         <EditorCanvas />
+        <ControlPanels />
         <CoursePanels />
         <OverlayPanels />
       </View>

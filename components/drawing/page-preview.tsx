@@ -5,6 +5,7 @@ import { AppText, IconButton } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { toViewRect } from '@/core/canvas/viewport';
+import type { CanvasHandlers } from '@/hooks/use-canvas-gesture';
 import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
 import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
@@ -15,8 +16,12 @@ import { PaperSheet, PaperSurround } from './paper-sheet';
 import { ScenePainter } from './scene-painter';
 import { ZoomableView } from './zoomable-view';
 
+interface PagePreviewProps extends Pick<CanvasHandlers, 'findDrag'> {
+  scenes: readonly Scene[];
+}
+
 /** Fills its parent with zoomable pages of the open map, one at a time. */
-export function PagePreview({ scenes }: { scenes: readonly Scene[] }) {
+export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
   const { t } = useTranslator();
   const palette = usePalette();
   const styles = useStyles(createStyles);
@@ -34,6 +39,7 @@ export function PagePreview({ scenes }: { scenes: readonly Scene[] }) {
         key={`${scene.width}x${scene.height}`}
         label={t('editor.preview.label')}
         contentRect={pageRect}
+        findDrag={findDrag}
       >
         {(frame) => {
           const paperRect = toViewRect(frame.viewport, pageRect);

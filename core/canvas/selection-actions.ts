@@ -56,9 +56,9 @@ export function resolveBlockTool(
   if (page.regions[kind]) return { view };
   if (kind === 'title')
     return { view, document: updateLayout(document, courseId, { showTitle: true }) };
-  // The master map omits an automatic panel that finds no blank paper, but never a placed one.
+  // A page omits an automatic panel that finds no free space, but never a placed one.
   const topRightCorner = { x: page.scene.width, y: UNPRINTABLE_MARGIN_MM };
-  const needsPosition = courseId === null && resolved.visits.length > 0;
+  const needsPosition = resolved.visits.length > 0;
   const descPanelPos = resolved.layout.descPanelPos ?? (needsPosition ? topRightCorner : null);
   return {
     view,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ZoomableView } from '@/components/drawing/zoomable-view';
+import { CheckButton } from '@/components/features/check/check-button';
 import { Banner, IconButton } from '@/components/ui';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
@@ -61,6 +62,7 @@ export function EditorCanvas() {
           label={t('editor.controlList')}
           onPress={() => setPanel({ kind: 'controlList' })}
         />
+        <CheckButton kind="floating" courseId={courseId} />
       </View>
       {isMissing && <MissingImageBanner />}
       <View style={styles.footer}>
