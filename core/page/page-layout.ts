@@ -8,20 +8,39 @@ import { placeBlockAt, scaleToFit, type Block, type PlacedBlock } from './blocks
 import { createNorthArrowBlock } from './north';
 import { collectPageContent } from './page-content';
 import { createPageContext, type PageContext } from './page-context';
-import { placeDescriptionPanel } from './panel-placement';
+import { findAutomaticPanel, placePanelAt } from './panel-placement';
 import { placeOverlayPieces, type Piece } from './pieces';
 import { createScaleBlock } from './scale-block';
 import { createTitleBlock, placeTextOverlays } from './text-blocks';
 
-export interface PageLayout {
-  context: PageContext;
+interface PageItems {
   pieces: Piece[];
-  texts: PlacedBlock[];
   title: PlacedBlock | null;
   descriptionPanel: PlacedBlock | null;
+}
+
+export interface PageLayout extends PageItems {
+  context: PageContext;
+  texts: PlacedBlock[];
   /** All blocks, from bottom to top. */
   blocks: PlacedBlock[];
   content: PageContent;
+}
+
+/** What the user positioned. The title and the panel are null when hidden or automatic. */
+export function placeFixedItems(context: PageContext): PageItems {
+  const { showTitle, titlePos, descPanelPos } = context.resolved.layout;
+  const pieces = placeOverlayPieces(context);
+  // Stored positions refer to the full paper, so a slot ignores them.
+  if (context.pageSize) return { pieces, title: null, descriptionPanel: null };
+  return {
+    pieces,
+    title:
+      showTitle && titlePos
+        ? placeBlockAt(createTitleBlock(context), titlePos, context.printableArea)
+        : null,
+    descriptionPanel: descPanelPos && placePanelAt(context, descPanelPos),
+  };
 }
 
 /**
@@ -34,10 +53,8 @@ export function layOutPage(
   options: MapPageOptions,
 ): PageLayout {
   const context = createPageContext(document, courseId, options);
-  const { printableArea, pageSize, resolved } = context;
-  const { showTitle, titlePos } = resolved.layout;
-  const pieces = placeOverlayPieces(context);
-  const pieceBounds = pieces.map((piece) => getBoundingRect(piece.outline));
+  const fixed = placeFixedItems(context);
+  const pieceBounds = fixed.pieces.map((piece) => getBoundingRect(piece.outline));
   const content = collectPageContent(context, pieceBounds);
 
   const blocks: PlacedBlock[] = [];
@@ -47,22 +64,20 @@ export function layOutPage(
     return placed;
   };
   const addAutomaticBlock = (block: Block, preferredCorner: Point) => {
-    const size = scaleToFit(block.size, 1, printableArea);
+    const size = scaleToFit(block.size, 1, context.printableArea);
     return addBlock({ block, bounds: findPlacement(size, preferredCorner, content).bounds });
   };
 
   const texts = placeTextOverlays(context).map(addBlock);
-  // Stored positions refer to the full paper, so a slot ignores them.
-  let title =
-    showTitle && titlePos && !pageSize
-      ? addBlock(placeBlockAt(createTitleBlock(context), titlePos, printableArea))
-      : null;
-  const descriptionPanel = placeDescriptionPanel(context, content);
+  let title = fixed.title && addBlock(fixed.title);
+  const descriptionPanel = fixed.descriptionPanel ?? findAutomaticPanel(context, content);
   if (descriptionPanel) addBlock(descriptionPanel);
-  if (showTitle) title ??= addAutomaticBlock(createTitleBlock(context), CORNERS.topLeft);
+  if (context.resolved.layout.showTitle) {
+    title ??= addAutomaticBlock(createTitleBlock(context), CORNERS.topLeft);
+  }
   addAutomaticBlock(createScaleBlock(context), CORNERS.bottomLeft);
   const northArrow = createNorthArrowBlock(context);
   if (northArrow) addAutomaticBlock(northArrow, CORNERS.topRight);
 
-  return { context, pieces, texts, title, descriptionPanel, blocks, content };
+  return { context, pieces: fixed.pieces, texts, title, descriptionPanel, blocks, content };
 }

@@ -3,7 +3,7 @@ import {
   measureDescriptionSheet,
 } from '@/core/descriptions/description-sheet';
 import { createShapeScene } from '@/core/scene/place-scene';
-import type { Size } from '@/types/geometry';
+import type { Point, Size } from '@/types/geometry';
 import type { Scene } from '@/types/scene';
 
 import {
@@ -22,27 +22,21 @@ const MIN_CELL_MM = 4;
 /** Of the printable height. A lower panel has more columns. */
 const HEIGHT_FRACTIONS = [1, 0.5, 0.25];
 
-/** Null when the panel is hidden, or when it is automatic and would cover a control. */
-export function placeDescriptionPanel(
-  context: PageContext,
-  content: PageContent,
-): PlacedBlock | null {
-  const { resolved, pageSize, printableArea } = context;
-  const { descPanelPos, descCellMm } = resolved.layout;
+/** Null when the panel is hidden. */
+export function placePanelAt(context: PageContext, position: Point): PlacedBlock | null {
+  const { resolved, printableArea } = context;
   if (!isPanelEnabled(context)) return null;
-  if (!descPanelPos || pageSize) return findAutomaticPanel(context, content);
-  const block = createPanelBlock(context, descCellMm, printableArea);
-  return placeBlockAt(block, descPanelPos, printableArea);
+  const block = createPanelBlock(context, resolved.layout.descCellMm, printableArea);
+  return placeBlockAt(block, position, printableArea);
 }
 
 /** For a course page with no panel: a sheet of its own for the panel, if there should be one. */
 export function buildOverflowPanelScenes(context: PageContext): Scene[] {
   const { resolved, pageSize, printableArea, isEditing, showSolution } = context;
   const isParticipantSheet = resolved.course !== null && !pageSize && !isEditing && !showSolution;
-  if (!isParticipantSheet || !isPanelEnabled(context) || resolved.visits.length === 0) return [];
-  const block = createPanelBlock(context, resolved.layout.descCellMm, printableArea);
-  const panel = placeBlockAt(block, printableArea, printableArea);
-  return [createShapeScene(context.size, [buildBlockShape(panel, false)])];
+  if (!isParticipantSheet || resolved.visits.length === 0) return [];
+  const panel = placePanelAt(context, printableArea);
+  return panel ? [createShapeScene(context.size, [buildBlockShape(panel, false)])] : [];
 }
 
 function isPanelEnabled({ resolved, exercise, showSolution }: PageContext): boolean {
@@ -50,11 +44,12 @@ function isPanelEnabled({ resolved, exercise, showSolution }: PageContext): bool
   return resolved.layout.showDescPanel && !revealsHiddenControls;
 }
 
-function findAutomaticPanel(context: PageContext, content: PageContent): PlacedBlock | null {
+/** Null when the panel is hidden or would cover a control. */
+export function findAutomaticPanel(context: PageContext, content: PageContent): PlacedBlock | null {
   const { course, visits } = context.resolved;
   // The setter needs all of the master map to place controls on.
   const needsBlankPaper = course === null;
-  if (visits.length === 0) return null;
+  if (!isPanelEnabled(context) || visits.length === 0) return null;
   let best: PlacedBlock | null = null;
   let costLimit = PLACEMENT_COSTS.control;
   for (const block of generatePanelVariants(context)) {

@@ -54,7 +54,7 @@ export function placeTextOverlays(context: PageContext): PlacedBlock[] {
 function listCourseDetails(context: PageContext): string[] {
   const { document, resolved, translator, showSolution, exercise } = context;
   const { t } = translator;
-  if (!resolved.course) return [t('descriptions.allControls')];
+  if (!resolved.course) return [t('page.allControls')];
   const details = [resolved.course.name];
   const { lengthMetres, minutes, isApproximate } = getCourseTotals(document, resolved);
   const prefix = isApproximate ? '~' : '';

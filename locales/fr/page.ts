@@ -3,6 +3,7 @@ import type { Catalogue } from '../en';
 export const page: Catalogue['page'] = {
   notToScale: 'Sans échelle',
   timeLimit: 'Temps limite %{value} min',
+  allControls: 'Toutes les balises',
   solution: 'Corrigé',
   north: 'N',
 };
