@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { SIDE_PANEL_SIZE, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
@@ -12,7 +11,7 @@ import { useTranslator } from '@/hooks/use-translator';
 import { IconButton } from './icon-button';
 import { PanelBody, PanelHeader, type PanelProps } from './panel-parts';
 import { Sheet } from './sheet';
-import { useSheetHostStore } from './sheet-host';
+import { useHasOpenSheet } from './sheet-host';
 import { useHalfSheetHeight } from './sheet-surface';
 
 /**
@@ -27,7 +26,7 @@ export function EditorPanel(props: PanelProps) {
 
 /** The height that an open EditorPanel of this screen covers, from the window's bottom edge. */
 export function useCoveredHeight(): number {
-  const isCovered = useStore(useSheetHostStore(), (state) => state.panelSheetCount > 0);
+  const isCovered = useHasOpenSheet('panel');
   const halfHeight = useHalfSheetHeight();
   return isCovered ? halfHeight : 0;
 }

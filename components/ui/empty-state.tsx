@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Tone } from '@/constants/palette';
@@ -9,6 +9,9 @@ import type { IconName } from '@/types/ui';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
+
+/** In a lower window the disc would push the buttons out of view. */
+const MIN_WINDOW_HEIGHT_FOR_DISC = 600;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,15 +24,18 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone = 'accent', title, message, children }: EmptyStateProps) {
   const { foreground, background } = usePalette().tones[tone];
+  const showsDisc = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_DISC;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <View style={[styles.disc, { backgroundColor: background }]}>
-        <Icon name={icon} size={64} colour={foreground} />
-      </View>
+      {showsDisc && (
+        <View style={[styles.disc, { backgroundColor: background }]}>
+          <Icon name={icon} size={64} colour={foreground} />
+        </View>
+      )}
       <View style={styles.column}>
         <AppText role="heading" variant="title" isCentred>
           {title}

@@ -1,18 +1,39 @@
-import { PortalProvider } from '@gorhom/portal';
-import { createContext, use, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  Fragment,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-function createSheetHostStore() {
-  return createStore(() => ({ modalSheetCount: 0, panelSheetCount: 0 }));
+import { omitKeys } from '@/core/edits/entity-list';
+
+interface HostedSheet {
+  /** `modal` covers the whole screen, and `panel` its lower half. */
+  coverage: 'modal' | 'panel' | 'none';
+  children: ReactNode;
 }
 
-const SheetHostContext = createContext<ReturnType<typeof createSheetHostStore> | null>(null);
+function createSheetStore() {
+  return createStore<{ sheetsById: Record<string, HostedSheet> }>(() => ({ sheetsById: {} }));
+}
 
-export function useSheetHostStore() {
-  const store = use(SheetHostContext);
-  if (!store) throw new Error('SheetHostContext has no provider above this component');
+const SheetStoreContext = createContext<ReturnType<typeof createSheetStore> | null>(null);
+
+function useSheetStore() {
+  const store = use(SheetStoreContext);
+  if (!store) throw new Error('SheetStoreContext has no provider above this component');
   return store;
+}
+
+export function useHasOpenSheet(coverage: HostedSheet['coverage']): boolean {
+  return useStore(useSheetStore(), ({ sheetsById }) =>
+    Object.values(sheetsById).some((sheet) => sheet.coverage === coverage),
+  );
 }
 
 /**
@@ -20,17 +41,46 @@ export function useSheetHostStore() {
  * beneath a screen that is pushed later.
  */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const [store] = useState(createSheetHostStore);
-  const isCovered = useStore(store, (state) => state.modalSheetCount > 0);
+  const [store] = useState(createSheetStore);
   return (
-    <SheetHostContext value={store}>
-      <View style={styles.fill}>
-        <PortalProvider>
-          <ModalBackground isCovered={isCovered}>{children}</ModalBackground>
-        </PortalProvider>
-      </View>
-    </SheetHostContext>
+    <SheetStoreContext value={store}>
+      <HostLayers>{children}</HostLayers>
+    </SheetStoreContext>
   );
+}
+
+function HostLayers({ children }: { children: ReactNode }) {
+  const sheetsById = useStore(useSheetStore(), (state) => state.sheetsById);
+  const isCovered = useHasOpenSheet('modal');
+  return (
+    <View style={styles.fill}>
+      <ModalBackground isCovered={isCovered}>{children}</ModalBackground>
+      {Object.entries(sheetsById).map(([id, sheet]) => (
+        <Fragment key={id}>{sheet.children}</Fragment>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * Renders `children` in the nearest SheetHost before the next paint. BottomSheetModal's own portal
+ * updates after the paint, which makes a controlled text input drop keystrokes.
+ */
+export function SheetPortal({ coverage, children }: HostedSheet) {
+  const store = useSheetStore();
+  const id = useId();
+
+  useLayoutEffect(() => {
+    store.setState(({ sheetsById }) => ({
+      sheetsById: { ...sheetsById, [id]: { coverage, children } },
+    }));
+  }, [store, id, coverage, children]);
+
+  useLayoutEffect(
+    () => () => store.setState(({ sheetsById }) => ({ sheetsById: omitKeys(sheetsById, [id]) })),
+    [store, id],
+  );
+  return null;
 }
 
 interface ModalBackgroundProps {

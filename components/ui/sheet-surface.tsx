@@ -104,6 +104,8 @@ export function SheetSurface({
           // Only the header drags the sheet, so lists and grids in the body keep their gestures.
           enableContentPanningGesture={false}
           enableDynamicSizing={size === 'content'}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose
           keyboardBlurBehavior="restore"
           onClose={onSwipeDown}

@@ -1,10 +1,9 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAndroidBack } from '@/hooks/use-android-back';
 
-import { useSheetHostStore } from './sheet-host';
+import { SheetPortal } from './sheet-host';
 import { SheetSurface, type SheetProps } from './sheet-surface';
 
 const CLOSE_DURATION_MS = 160;
@@ -18,8 +17,7 @@ export function Sheet(props: SheetProps) {
 
 function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => void }) {
   const { isOpen, onClose, isModal = true } = props;
-  const portalKey = useId();
-  const hostStore = useSheetHostStore();
+  const openCoverage = isModal ? 'modal' : 'panel';
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
   const handleClosed = useEffectEvent(onClosed);
@@ -36,13 +34,6 @@ function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => voi
     return () => clearTimeout(timer);
   }, [isOpen, swipeCount]);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    const counter = isModal ? 'modalSheetCount' : 'panelSheetCount';
-    hostStore.setState((state) => ({ [counter]: state[counter] + 1 }));
-    return () => hostStore.setState((state) => ({ [counter]: state[counter] - 1 }));
-  }, [hostStore, isOpen, isModal]);
-
   const handleSwipeDown = () => {
     if (!isOpen) return;
     onClose();
@@ -50,8 +41,8 @@ function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => voi
   };
 
   return (
-    <Portal>
-      <SheetSurface key={portalKey} {...props} sheetRef={sheetRef} onSwipeDown={handleSwipeDown} />
-    </Portal>
+    <SheetPortal coverage={isOpen ? openCoverage : 'none'}>
+      <SheetSurface {...props} sheetRef={sheetRef} onSwipeDown={handleSwipeDown} />
+    </SheetPortal>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, use, type ComponentType } from 'react';
+import { createContext, use, useState, type ComponentType } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { Palette } from '@/constants/palette';
@@ -15,10 +15,16 @@ export const SheetInputContext = createContext<{ Input: TextInputComponent }>({ 
 export const InputContext = createContext<{ Input: TextInputComponent }>({ Input: TextInput });
 
 /** The bare input of a field or stepper, whose container draws the outline and the focus state. */
-export function AppTextInput({ style, ...inputProps }: TextInputProps) {
+export function AppTextInput({ style, value, onChangeText, ...inputProps }: TextInputProps) {
   const { Input } = use(InputContext);
   const palette = usePalette();
   const styles = useStyles(createStyles);
+
+  // A `value` from outside a sheet arrives one render after the keystroke. Without this copy, the
+  // native input would be reset to the old text in between, and lose its cursor position.
+  const [displayed, setDisplayed] = useState({ value, text: value });
+  if (displayed.value !== value) setDisplayed({ value, text: value });
+
   return (
     <Input
       disableFullscreenUI
@@ -26,6 +32,11 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps) {
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.accentText}
       {...inputProps}
+      value={displayed.text}
+      onChangeText={(text) => {
+        setDisplayed({ value, text });
+        onChangeText?.(text);
+      }}
       style={[styles.input, style]}
     />
   );
