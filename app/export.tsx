@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PagePreview } from '@/components/drawing/page-preview';
+import { CheckButton } from '@/components/features/check/check-button';
 import { DestinationBar } from '@/components/features/export/destination-bar';
 import { MissingImageBanner, PageLimitBanner } from '@/components/features/export/export-blockers';
 import { ContentPills, ExportOptions } from '@/components/features/export/export-options';
@@ -38,7 +39,12 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
       <ScreenFrame
         layout="fill"
         topBar={
-          <TopBar title={t('exporting.title')} subtitle={courseName} helpKey="exporting.help" />
+          <TopBar
+            title={t('exporting.title')}
+            subtitle={courseName}
+            helpKey="exporting.help"
+            actions={<CheckButton courseId={courseId} />}
+          />
         }
       >
         <SplitLayout

@@ -31,7 +31,7 @@ export function useExport({ courseId, card }: RouteParams['Export']) {
     return { ...DEFAULT_EXPORT_SETTINGS, content: course && visits.length > 0 ? 'both' : 'map' };
   });
 
-  const courseName = course?.name ?? translator.t('page.allControls');
+  const courseName = course?.name ?? translator.t('descriptions.allControls');
   const pages = buildExportPages(courseId, settings, context);
 
   const exportTo = (destination: ExportDestination) => {

@@ -26,7 +26,6 @@ export const exporting = {
   iofXmlHint: 'For timing software and other course setters',
   iofWarningsTitle: 'Before you share',
   shareAnyway: 'Share anyway',
-  andMore: '%{names} and %{count} more',
   progress: {
     title: 'Making your %{format}',
     layout: 'Laying out the pages…',

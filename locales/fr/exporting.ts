@@ -28,7 +28,6 @@ export const exporting: Catalogue['exporting'] = {
   iofXmlHint: 'Pour le chronométrage et les autres logiciels de traçage',
   iofWarningsTitle: 'Avant de partager',
   shareAnyway: 'Partager quand même',
-  andMore: '%{names} et %{count} de plus',
   progress: {
     title: 'Création du %{format}',
     layout: 'Mise en page…',

@@ -1,7 +1,7 @@
 import { Banner } from '@/components/ui';
 import { getControlName } from '@/core/document/control-name';
 import { updatePageSetup } from '@/core/edits/layout-edits';
-import { formatNameList } from '@/core/export/name-list';
+import { formatNameList } from '@/core/name-list';
 import { getPageFit } from '@/core/page/page-fit';
 import { formatPaperName } from '@/core/page/paper';
 import { getPrintFrame } from '@/core/page/print-frame';

@@ -1,5 +1,5 @@
 import { Banner } from '@/components/ui';
-import { formatNameList } from '@/core/export/name-list';
+import { formatNameList } from '@/core/name-list';
 import type { LessonPack } from '@/core/pack/lesson-pack';
 import { useTranslator } from '@/hooks/use-translator';
 import type { PaperFormat } from '@/types/export';

@@ -1,0 +1,135 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { getImagePath } from '@/services/library/paths';
+import { buildLessonDocument } from '@/test/fixtures/lessons';
+import { renderApp } from '@/test/support/render-app';
+
+const renderExport = (document = buildLessonDocument(), courseId = 'course-1') =>
+  renderApp({ document, route: 'Export', params: { courseId } });
+const pressByRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const waitForCall = (mock) => waitFor(() => expect(mock).toHaveBeenCalled());
+
+test('one tap shares map and card as a PDF and records the export', async () => {
+  const { services, getDocument } = await renderExport();
+  await pressByRole('button', 'Share PDF');
+  await waitFor(() => expect(Object.keys(getDocument().exportedPageHashes)).toEqual(['course-1']));
+
+  const [job, path] = services.printer.printToPdf.mock.calls[0];
+  expect(job.pageSizePt).toEqual({ width: 842, height: 595 });
+  expect(job.html.match(/<svg/g)).toHaveLength(2);
+  expect(path).toMatch(/\/Park - Course 1\.pdf$/);
+  expect(services.shareSheet.shareFile).toHaveBeenCalledWith({ path, mimeType: 'application/pdf' });
+});
+
+test('the master map prints as the all-controls map', async () => {
+  const { services } = await renderExport(buildLessonDocument(), null);
+  await pressByRole('button', 'Print');
+  await waitForCall(services.printer.printPdf);
+  expect(services.printer.printPdf.mock.calls[0][0]).toMatch(/Park - All controls\.pdf$/);
+});
+
+test('the photo library gets a PNG', async () => {
+  const { services } = await renderExport();
+  await pressByRole('button', 'Save to Photos');
+  expect(await screen.findByText('Saved to your photos.')).toBeOnTheScreen();
+  expect(services.photoLibrary.savePng).toHaveBeenCalledWith(expect.stringMatching(/\.png$/));
+});
+
+test('a refused photo permission offers the settings', async () => {
+  const { services } = await renderExport();
+  services.photoLibrary.requestAddPermission.mockResolvedValue(false);
+  await pressByRole('button', 'Save to Photos');
+  await pressByRole('button', 'Open Settings');
+  expect(services.system.openSettings).toHaveBeenCalled();
+  expect(services.photoLibrary.savePng).not.toHaveBeenCalled();
+});
+
+test('e-mail falls back to the share sheet without a mail account', async () => {
+  const { services } = await renderExport();
+  services.mail.isAvailable.mockResolvedValue(false);
+  await pressByRole('button', 'E-mail');
+  await waitForCall(services.shareSheet.shareFile);
+  expect(services.mail.composeMail).not.toHaveBeenCalled();
+});
+
+test('a cancelled e-mail is reported and does not count as an export', async () => {
+  const { services, getDocument } = await renderExport();
+  services.mail.composeMail.mockResolvedValue('cancelled');
+  await pressByRole('button', 'E-mail');
+  expect(await screen.findByText('Cancelled. Nothing was sent.')).toBeOnTheScreen();
+  expect(getDocument().exportedPageHashes).toEqual({});
+});
+
+test('a failed export shows an error and can be repeated', async () => {
+  const { services } = await renderExport();
+  services.printer.printToPdf.mockRejectedValueOnce(new Error('timeout'));
+  await pressByRole('button', 'Share PDF');
+  expect(await screen.findByText(/The export failed/)).toBeOnTheScreen();
+  await pressByRole('button', 'Share PDF');
+  await waitForCall(services.shareSheet.shareFile);
+});
+
+test('cancelling on the progress screen delivers nothing', async () => {
+  const { services } = await renderExport();
+  let finishPrinting;
+  services.printer.printToPdf.mockReturnValue(new Promise((resolve) => (finishPrinting = resolve)));
+  await pressByRole('button', 'Share PDF');
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+  await pressByRole('button', 'Cancel');
+  await act(async () => finishPrinting());
+  expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+});
+
+test('a missing image is named, and nothing is printed', async () => {
+  const { services, getDocument } = await renderExport();
+  await services.files.deletePath(getImagePath(getDocument()));
+  await pressByRole('button', 'Share PDF');
+  expect(await screen.findByText(/The map image is missing/)).toBeOnTheScreen();
+  expect(services.printer.printToPdf).not.toHaveBeenCalled();
+});
+
+test('too many pages for one PNG are refused with the limit', async () => {
+  await renderExport(buildLessonDocument({ controlCount: 60, controlsPerCourse: 60 }));
+  await pressByRole('radio', 'PNG');
+  expect(screen.getByText(/One picture holds up to 3 pages/)).toBeOnTheScreen();
+});
+
+test('the fit warning names the cut-off controls, and a remedy brings them back', async () => {
+  const documentFields = { scaleDenominator: 3000 };
+  await renderExport(
+    buildLessonDocument({ controlsPerCourse: 12, radiusMetres: 320, documentFields }),
+  );
+  expect(screen.getByText('Cut off on A4 landscape: 34, 40.')).toBeOnTheScreen();
+  await pressByRole('button', 'Use A3 landscape');
+  expect(screen.queryByText(/Cut off/)).not.toBeOnTheScreen();
+});
+
+test('IOF XML warns of codes above 511 before it is shared', async () => {
+  const getControlFields = (index) => ({ code: 501 + index });
+  const { services } = await renderExport(buildLessonDocument({ getControlFields }));
+  await pressByRole('button', /^IOF XML/);
+  expect(await screen.findByText(/511/)).toHaveTextContent(/512/);
+  await pressByRole('button', 'Share anyway');
+  await waitForCall(services.shareSheet.shareFile);
+  const [{ path }] = services.shareSheet.shareFile.mock.calls[0];
+  expect(await services.files.readText(path)).toContain('<CourseData');
+});
+
+test('the answer card screen exports the card that it shows', async () => {
+  const params = { courseId: 'course-1' };
+  const { services } = await renderApp({
+    document: buildLessonDocument(),
+    route: 'AnswerCard',
+    params,
+  });
+  expect(
+    screen.getByLabelText('Controls on the card: 1, 31; 2, 32; 3, 33; 4, 34'),
+  ).toBeOnTheScreen();
+  await pressByRole('radio', 'Answer key');
+  await pressByRole('button', 'Export this card');
+  await pressByRole('button', 'Share PDF');
+  await waitForCall(services.shareSheet.shareFile);
+  const [{ html }, path] = services.printer.printToPdf.mock.calls[0];
+  expect(html).toContain('ANSWER KEY');
+  expect(path).toMatch(/Course 1 - Answer key\.pdf$/);
+});

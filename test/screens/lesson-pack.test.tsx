@@ -1,0 +1,53 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { moveControl } from '@/core/edits/control-edits';
+import { buildLessonDocument } from '@/test/fixtures/lessons';
+import { renderApp } from '@/test/support/render-app';
+
+const renderLessonPack = (document = buildLessonDocument()) =>
+  renderApp({ document, route: 'LessonPack', params: { courseIds: null } });
+const pressByRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const listPrintedCourses = ({ printer }) => [
+  ...new Set(printer.printToPdf.mock.lastCall[0].html.match(/Course \d/g)),
+];
+
+test('the pack holds the chosen courses', async () => {
+  const { services, getDocument } = await renderLessonPack();
+  await pressByRole('button', /^Courses/);
+  await pressByRole('checkbox', 'Course 2');
+  await pressByRole('button', 'Done');
+  await pressByRole('button', 'Share PDF');
+  await waitFor(() => expect(Object.keys(getDocument().exportedPageHashes)).toHaveLength(3));
+  expect(listPrintedCourses(services)).toEqual(['Course 1', 'Course 3', 'Course 4']);
+});
+
+test('the page count follows the settings', async () => {
+  await renderLessonPack();
+  expect(await screen.findByText('8 pages')).toBeOnTheScreen();
+  await pressByRole('radio', '4');
+  expect(await screen.findByText('5 pages')).toBeOnTheScreen();
+});
+
+test('a map without courses says what to do', async () => {
+  await renderLessonPack(buildLessonDocument({ courseCount: 0 }));
+  expect(await screen.findByText('No courses yet')).toBeOnTheScreen();
+});
+
+test('Reprint is empty before any export', async () => {
+  await renderApp({ document: buildLessonDocument(), route: 'Reprint' });
+  expect(await screen.findByText('Nothing exported yet')).toBeOnTheScreen();
+});
+
+test('Reprint exports the courses that changed since the pack, and is then up to date', async () => {
+  const { services, stores, navigate, getDocument } = await renderLessonPack();
+  await pressByRole('button', 'Share PDF');
+  await waitFor(() => expect(Object.keys(getDocument().exportedPageHashes)).toHaveLength(4));
+  const { applyEdit } = stores.documentStore.getState();
+  await act(async () => applyEdit((document) => moveControl(document, 'C1', { x: 640, y: 470 })));
+
+  await navigate('Reprint');
+  await screen.findByRole('checkbox', { name: /^Course 2/ });
+  await pressByRole('button', 'Share PDF');
+  expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
+  expect(listPrintedCourses(services)).toEqual(['Course 1', 'Course 2']);
+});

@@ -1,0 +1,176 @@
+import { buildExportPages, DEFAULT_EXPORT_SETTINGS } from '@/core/export/export-pages';
+import { buildLessonPack } from '@/core/pack/lesson-pack';
+import { createPackSettings } from '@/core/pack/pack-settings';
+import { PAPER_FORMATS } from '@/core/page/paper';
+import { paintScene } from '@/core/scene/svg-painter';
+import { buildLessonDocument, createPrintContext } from '@/test/fixtures/lessons';
+import { listPrintedLabels, listPrintedTexts, runToCompletion } from '@/test/support/printed-pages';
+
+const NO_TEACHER_PAGES = {
+  includeAnswerKey: false,
+  includeFlagList: false,
+  includeTeamGrid: false,
+};
+
+function buildPack(document, changes = {}) {
+  const settings = { ...createPackSettings(document, null), ...changes };
+  return runToCompletion(buildLessonPack(settings, createPrintContext(document)));
+}
+
+/** The pages that one teacher's option adds. */
+function buildTeacherPages(document, changes) {
+  const { pages } = buildPack(document, { ...NO_TEACHER_PAGES, ...changes });
+  return pages.slice(buildPack(document, NO_TEACHER_PAGES).pages.length);
+}
+
+test('the default pack has a sheet per course and four pages for the teacher', () => {
+  const { pages, exceptions } = buildPack(buildLessonDocument({ courseCount: 10 }));
+  expect(pages).toHaveLength(14);
+  expect(Object.values(exceptions).flat()).toEqual([]);
+});
+
+test('map and blank card share a sheet', () => {
+  const [page] = buildPack(buildLessonDocument()).pages;
+  expect(page.layers.map(({ kind }) => kind)).toContain('image');
+  expect(listPrintedTexts([page])).toEqual(expect.arrayContaining(['Name', 'R1']));
+});
+
+test.each([
+  [1, 12],
+  [2, 6],
+  [4, 3],
+])('three copies of four courses at %i per sheet take %i sheets', (mapsPerSheet, expected) => {
+  const settings = { ...NO_TEACHER_PAGES, mapsPerSheet, copyCount: 3 };
+  expect(buildPack(buildLessonDocument(), settings).pages).toHaveLength(expected);
+});
+
+test('a course that is too large for its slot gets a larger one', () => {
+  const document = buildLessonDocument({
+    courseCount: 1,
+    controlsPerCourse: 12,
+    radiusMetres: 300,
+  });
+  const { exceptions } = buildPack(document, { mapsPerSheet: 4, cards: 'none' });
+  expect(exceptions).toEqual({ cutOff: [], fewerPerSheet: ['Course 1'], separateCard: [] });
+});
+
+test('a course that fills its sheet gets a separate card', () => {
+  const document = buildLessonDocument({
+    courseCount: 1,
+    controlCount: 24,
+    controlsPerCourse: 24,
+    radiusMetres: 380,
+    documentFields: { scaleDenominator: 6000 },
+    courseFields: { layout: { showDescPanel: false } },
+  });
+  const { exceptions, pages } = buildPack(document, { ...NO_TEACHER_PAGES, paperFormat: 'A5' });
+  expect(exceptions.separateCard).toEqual(['Course 1']);
+  expect(listPrintedTexts(pages.slice(1))).toContain('Name');
+});
+
+test('a course that is larger than the paper is reported and keeps its scale', () => {
+  const document = buildLessonDocument({
+    courseCount: 1,
+    controlsPerCourse: 12,
+    radiusMetres: 390,
+  });
+  const { exceptions, pages } = buildPack(document, { paperFormat: 'A5' });
+  const [a, b] = pages[0].layers.find(({ kind }) => kind === 'image').transform;
+  expect(exceptions.cutOff).toEqual(['Course 1']);
+  expect(Math.hypot(a, b)).toBeCloseTo(0.2, 8);
+});
+
+test.each(PAPER_FORMATS)('every label of a full pack on %s lies on its page', (paperFormat) => {
+  const document = buildLessonDocument({
+    courseCount: 30,
+    controlCount: 40,
+    controlsPerCourse: 12,
+  });
+  const { pages } = buildPack(document, { paperFormat, includeMarkers: true, cards: 'table' });
+  const strayLabels = pages.flatMap((page) =>
+    listPrintedLabels(page).filter(
+      ({ x, y }) => !(Math.min(x, y, page.width - x, page.height - y) > 4.5),
+    ),
+  );
+  expect(strayLabels).toEqual([]);
+});
+
+test('all pages have one size when the courses have different papers', () => {
+  const document = buildLessonDocument();
+  document.courses[1].paper = 'A5P';
+  const { pages } = buildPack(document, { includeMarkers: true, cards: 'grid' });
+  expect(new Set(pages.map(({ width, height }) => `${width} ${height}`)).size).toBe(1);
+});
+
+test('the answer key holds every course on one page', () => {
+  const pages = buildTeacherPages(buildLessonDocument(), { includeAnswerKey: true });
+  expect(pages).toHaveLength(1);
+  expect(listPrintedTexts(pages)).toEqual(expect.arrayContaining(['Course 1', 'Course 4', '37']));
+});
+
+test('the answer key is followed by the solution of each exercise', () => {
+  const courseFields = { exercise: { kind: 'corridor', widthMetres: 20 } };
+  const pages = buildTeacherPages(buildLessonDocument({ courseFields }), {
+    includeAnswerKey: true,
+  });
+  expect(listPrintedTexts(pages).filter((text) => text.includes('Solution'))).toHaveLength(4);
+});
+
+test('the flag list has only the controls that the courses use', () => {
+  const [, list] = buildTeacherPages(buildLessonDocument(), { includeFlagList: true });
+  const codes = listPrintedTexts([list]).filter((text) => /^\d+$/.test(text));
+  expect(codes).toEqual(['31', '32', '33', '34', '35', '36', '37']);
+});
+
+test('the team grid has a row per team and a column per course', () => {
+  const pages = buildTeacherPages(buildLessonDocument(), { includeTeamGrid: true, teamCount: 9 });
+  const texts = listPrintedTexts(pages);
+  expect(texts.filter((text) => /^\d+$/.test(text))).toHaveLength(9);
+  expect(texts.filter((text) => text.startsWith('Course '))).toHaveLength(4);
+});
+
+test('a marker shows the label and the answer of its control', () => {
+  const getControlFields = (index) => ({ label: `K${index}`, answer: `Oak ${index}` });
+  const pages = buildTeacherPages(buildLessonDocument({ getControlFields }), {
+    includeMarkers: true,
+  });
+  expect(listPrintedTexts(pages)).toEqual(expect.arrayContaining(['K0', 'Oak 0', 'K6', 'Oak 6']));
+});
+
+describe.each(['line', 'score', 'star'])('a %s course with hidden codes', (mode) => {
+  // Pages that are identical for different secrets cannot reveal one.
+  const documents = [0, 12].map((offset) =>
+    buildLessonDocument({
+      courseFields: { mode, hideCodes: true },
+      getControlFields: (index) => ({
+        code: 200 + offset + index,
+        answer: `Secret ${offset + index}`,
+        punchId: `P${offset + index}`,
+      }),
+    }),
+  );
+  const paintBoth = (buildPages) =>
+    documents.map((document) => buildPages(document).map((page) => paintScene(page, 'page')));
+
+  test.each(['onMap', 'table', 'grid'])('reveals no secret in a pack with %s cards', (cards) => {
+    const [first, second] = paintBoth(
+      (document) => buildPack(document, { ...NO_TEACHER_PAGES, cards }).pages,
+    );
+    expect(first).toEqual(second);
+  });
+
+  test('reveals no secret in a single export', () => {
+    const settings = { ...DEFAULT_EXPORT_SETTINGS, includeDescriptionSheets: true };
+    const [first, second] = paintBoth((document) =>
+      buildExportPages('course-1', settings, createPrintContext(document)),
+    );
+    expect(first).toEqual(second);
+  });
+
+  test('reveals its secrets on the answer key', () => {
+    const [first, second] = paintBoth((document) =>
+      buildTeacherPages(document, { includeAnswerKey: true }),
+    );
+    expect(first).not.toEqual(second);
+  });
+});
