@@ -1,1 +1,4 @@
-export const sample = {};
+export const sample = {
+  name: 'Willow Park',
+  courses: { short: 'Short', long: 'Long', score: 'Score', star: 'Star', butterfly: 'Butterfly' },
+};

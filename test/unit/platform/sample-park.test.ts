@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+
+import { checkMap } from '@/core/check/check-map';
+import { describeControl } from '@/core/descriptions/description-words';
+import { parseMapFile, serialiseMapFile } from '@/core/document/map-file';
+import { parseImageHeader } from '@/core/image/image-header';
+import { createTranslator } from '@/locales/translator';
+import { createSamplePark } from '@/services/sample-park';
+import { createTestServices } from '@/test/support/test-services';
+
+const english = createTranslator('en');
+
+async function createSampleDocument(translator = english) {
+  return (await createSamplePark(createTestServices(), translator)).document;
+}
+
+test.each(['en', 'fr'])('raises no course-check finding in %s', async (language) => {
+  const translator = createTranslator(language);
+  expect(checkMap(await createSampleDocument(translator), translator)).toEqual([]);
+});
+
+test('is a valid map file', async () => {
+  const document = await createSampleDocument();
+  expect(parseMapFile(serialiseMapFile(document))).toEqual(document);
+});
+
+test('has the size of the bundled image', async () => {
+  const { imageWidth, imageHeight } = await createSampleDocument();
+  const { size } = parseImageHeader(new Uint8Array(readFileSync('assets/sample-park.png')));
+  expect(size).toEqual({ width: imageWidth, height: imageHeight });
+});
+
+test('gives each of its 20 controls a different description', async () => {
+  const { controls } = await createSampleDocument();
+  const descriptions = controls
+    .filter(({ kind }) => kind === 'control')
+    .map((control) => describeControl(control, english));
+  expect(new Set(descriptions).size).toBe(20);
+});
