@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useForm, useFormState, type Resolver } from 'react-hook-form';
+import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 
 import { findControl } from '@/core/document/queries';
 import { updateControl } from '@/core/edits/control-edits';
@@ -36,54 +37,57 @@ export function useControlForm() {
   );
   const [shownId, setShownId] = useState(requestedId);
   const control = useDocumentValue((document) => findControl(document, shownId));
+  const allControls = useDocumentValue((document) => control && document.controls);
 
-  const getErrorEntries = (input: ControlInput) => {
-    const allControls = documentStore.getState().history?.present.controls ?? [];
-    return Object.entries(
-      control ? validateControlInput(input, control, allControls, translator) : {},
-    );
-  };
+  const getErrorEntries = (values: ControlInput) =>
+    control && allControls
+      ? Object.entries(validateControlInput(values, control, allControls, translator))
+      : [];
   const resolver: Resolver<ControlInput> = (values) => {
     const entries = getErrorEntries(values).map(([field, message]) => [
       field,
       { type: 'validate', message },
     ]);
-    return entries.length === 0
-      ? { values, errors: {} }
-      : { values: {}, errors: Object.fromEntries(entries) };
+    return { values, errors: Object.fromEntries(entries) };
   };
+  const storedInput = formatControlInput(control);
   const form = useForm({
     mode: 'onChange',
     resolver,
-    values: formatControlInput(control),
-    // An undo can change the control while a field is being edited.
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    values: storedInput,
+    // Unsaved input survives an undo that changes the control, but not the control's deletion.
+    resetOptions: { keepDirtyValues: control !== null, keepErrors: control !== null },
   });
-  const { dirtyFields, errors } = useFormState({ control: form.control });
-  const isDirty = Object.keys(dirtyFields).length > 0;
-  const hasErrors = Object.keys(errors).length > 0;
+  // The form follows `storedInput` in an effect, so for one render it can hold the previous control.
+  const hasChanges = (values: ControlInput) =>
+    values.id === storedInput.id && !shallow(values, storedInput);
+  const input = useWatch({
+    control: form.control,
+    compute: (values: ControlInput) => ({ ...values }),
+  });
+  const hasErrors = hasChanges(input) && getErrorEntries(input).length > 0;
   const isLeaving = requestedId !== shownId;
-  if (isLeaving && !isDirty) setShownId(requestedId);
+  if (isLeaving && !hasChanges(input)) setShownId(requestedId);
 
-  const resetInput = (input: ControlInput) =>
-    form.reset(input, { keepDirtyValues: false, keepErrors: false, keepFieldsRef: true });
+  const resetInput = (values: ControlInput) =>
+    form.reset(values, { keepDirtyValues: false, keepErrors: false, keepFieldsRef: true });
 
   /** Returns false, and changes nothing, when the input is invalid. */
   const saveInput = (noticeMessage?: string): boolean => {
-    const input = form.getValues();
-    if (getErrorEntries(input).length > 0) return false;
-    if (!isDirty) return true;
-    const changes = parseControlInput(input);
-    const edit: DocumentEdit = (document) => updateControl(document, input.id, changes);
+    const values = form.getValues();
+    if (!control || !hasChanges(values)) return true;
+    if (getErrorEntries(values).length > 0) return false;
+    const changes = parseControlInput(values);
+    const edit: DocumentEdit = (document) => updateControl(document, control.id, changes);
     if (noticeMessage) applyUndoableEdit(edit, noticeMessage);
     else documentStore.getState().applyEdit(edit);
-    resetInput(formatControlInput(control && { ...control, ...changes }));
+    resetInput(formatControlInput({ ...control, ...changes }));
     return true;
   };
 
   const handleLeave = useEffectEvent(async () => {
-    if (saveInput(translator.t('control.saved')) || !control) return;
-    if (await confirmDiscard()) return resetInput(formatControlInput(control));
+    if (!control || saveInput(translator.t('control.saved'))) return;
+    if (await confirmDiscard()) return resetInput(storedInput);
     const { selectItem, setPanel } = editorStore.getState();
     selectItem({ kind: 'control', controlId: control.id });
     setPanel({ kind: 'controlDetail', controlId: control.id });
@@ -91,6 +95,12 @@ export function useControlForm() {
   useEffect(() => {
     if (isLeaving) void handleLeave();
   }, [isLeaving]);
+
+  // An undo can remove the control while the panel is open.
+  const isControlMissing = shownId !== null && !isLeaving && control === null;
+  useEffect(() => {
+    if (isControlMissing) editorStore.getState().setPanel(null);
+  }, [editorStore, isControlMissing]);
 
   const handleNavigation = useEffectEvent(() => saveInput());
   useEffect(() => navigation.addListener('blur', () => handleNavigation()), [navigation]);

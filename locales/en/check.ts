@@ -146,7 +146,7 @@ export const check = {
     ],
   },
   table: {
-    title: 'Control table',
+    title: 'Controls by course',
     control: 'Control',
     visits: 'Visits',
     rowLabel: { one: '%{name}: %{count} visit.', other: '%{name}: %{count} visits.' },
@@ -155,7 +155,7 @@ export const check = {
     emptyTitle: 'Nothing to count yet',
     emptyMessage: 'Place controls and build a course to see which courses visit each control.',
     help: {
-      title: 'Control table tips',
+      title: 'Table tips',
       tips: [
         {
           heading: 'Who goes where',

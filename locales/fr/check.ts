@@ -150,7 +150,7 @@ export const check: Catalogue['check'] = {
     ],
   },
   table: {
-    title: 'Tableau des balises',
+    title: 'Balises par parcours',
     control: 'Balise',
     visits: 'Passages',
     rowLabel: { one: '%{name} : %{count} passage.', other: '%{name} : %{count} passages.' },

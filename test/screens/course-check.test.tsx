@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { withControlFields } from '@/test/fixtures/control-details';
+import { buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/user-actions';
+
+const openCourseCheck = (document) =>
+  renderApp({ document, route: 'CourseCheck', params: { courseId: null } });
+
+test('a fix clears its finding', async () => {
+  const { getDocument } = await openCourseCheck(buildDocumentWithCourse({ startId: null }));
+  await pressButton('Use the map’s start');
+
+  expect(getDocument().courses[0].startId).toBe('S');
+  expect(screen.getByText('Nothing to fix')).toBeOnTheScreen();
+});
+
+test('tapping a finding shows its control on its course', async () => {
+  const { stores, getRoute } = await openCourseCheck(
+    withControlFields(buildDocumentWithCourse(), { C: { x: 380, y: 400 } }),
+  );
+  await pressButton(/Dog-leg at 32 on Blue/);
+
+  expect(getRoute().name).toBe('Editor');
+  expect(stores.editorStore.getState()).toMatchObject({
+    activeCourseId: 'Blue',
+    selection: { controlId: 'B' },
+    focusPoint: { x: 400, y: 600 },
+  });
+});
+
+test('a finding with several controls opens the chosen one', async () => {
+  await openCourseCheck(withControlFields(buildDocumentWithCourse(), { A: { text: 'Gate' } }));
+  await pressButton(/32 and 33 have no description/);
+  await pressButton('33');
+
+  expect(await screen.findByLabelText('Code')).toHaveDisplayValue('33');
+});
+
+test('a row of the control table counts visits and opens its control', async () => {
+  await renderApp({
+    document: buildDocumentWithCourse({ controlIds: ['A', 'B', 'A'] }),
+    route: 'ControlTable',
+  });
+  await pressButton('31: 2 visits. Blue');
+
+  expect(await screen.findByLabelText('Code')).toHaveDisplayValue('31');
+});
