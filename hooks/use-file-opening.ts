@@ -54,11 +54,7 @@ export function useFileOpening() {
   }
 
   async function importMaps(file: PickedFile) {
-    const result = await libraryStore
-      .getState()
-      .importFile(file, resolveConflict)
-      .catch((error: unknown) => ({ importedMaps: [], errors: [error] }));
-    reportResult(result);
+    reportResult(await libraryStore.getState().importFile(file, resolveConflict));
     await deleteCachedFiles(services, [file.path]);
   }
 

@@ -4,7 +4,7 @@ import type { MapImage, MapSummary } from '@/types/library';
 
 import { useStores } from './use-app-context';
 
-export function useThumbnail({ id, imageUri }: MapSummary): MapImage {
+export function useThumbnail({ id, imageUri }: Pick<MapSummary, 'id' | 'imageUri'>): MapImage {
   const { libraryStore } = useStores();
   const [result, setResult] = useState<{ imageKey: string; uri: string | null } | null>(null);
   const imageKey = `${id}/${imageUri}`;

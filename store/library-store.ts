@@ -10,7 +10,7 @@ import { findImagePath } from '@/services/library/map-images';
 import { createMapImporter } from '@/services/library/map-importer';
 import { createMapLibrary, type LibraryListing } from '@/services/library/map-library';
 import type { ImageReference } from '@/services/library/paths';
-import { ignoreError } from '@/services/library/storage-errors';
+import { createStorageError, ignoreError } from '@/services/library/storage-errors';
 import { createThumbnailLoader } from '@/services/library/thumbnails';
 import type { DeliveryOutcome, PlatformServices } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
@@ -46,7 +46,7 @@ export interface LibraryState extends LibraryListing, MapSessionState {
   purgeMaps: (mapIds: string[]) => Promise<void>;
   shareMap: (mapId: string) => Promise<DeliveryOutcome>;
   backUpAllMaps: () => Promise<DeliveryOutcome>;
-  /** `file` is a `.pinpunch` archive or a bare map file. */
+  /** `file` is a `.pinpunch` archive or a bare map file. Never rejects; see `errors`. */
   importFile: (file: PickedFile, resolveConflict: ConflictResolver) => Promise<ImportResult>;
   getThumbnailUri: (image: ImageReference, signal: AbortSignal) => Promise<string | null>;
 }
@@ -164,9 +164,15 @@ export function createLibraryStore(
       importFile: (file, resolveConflict) =>
         runTransfer('import', async (onProgress) => {
           await session.flushSaves();
-          const onStored = session.adoptSavedDocument;
-          const importMap = await createMapImporter(files, library, resolveConflict, onStored);
-          return importMapsFromFile(files, file, importMap, onProgress).finally(refreshListing);
+          try {
+            const onStored = session.adoptSavedDocument;
+            const importMap = await createMapImporter(files, library, resolveConflict, onStored);
+            return await importMapsFromFile(files, file, importMap, onProgress);
+          } catch (error) {
+            return { importedMaps: [], errors: [await createStorageError(files, error)] };
+          } finally {
+            await refreshListing();
+          }
         }),
 
       async shareMap(mapId) {

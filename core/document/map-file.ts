@@ -13,6 +13,9 @@ const MAX_MAP_FILE_MEGABYTES = 20;
 const MAX_NESTING_DEPTH = 64;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
+/** Many other formats have a `schemaVersion`, so it does not identify a map file. */
+const IDENTIFYING_FIELDS = ['imageUri', 'controls', 'courses'];
+
 /** Documents are immutable, so a save validates only the entities that an edit created. */
 const validatedEntities = new WeakSet<object>();
 
@@ -26,16 +29,13 @@ export interface MapFileContent {
 export function readMapFile(text: string): MapFileContent {
   assertMapFileSize(text.length);
   const file = parseJson(text);
-  if (!isJsonObject(file) || !('schemaVersion' in file || 'imageUri' in file)) {
+  if (!isJsonObject(file) || !IDENTIFYING_FIELDS.some((field) => field in file)) {
     throw new UserFacingError('storage.errors.notMapFile');
   }
-  const schemaVersion = parseSchemaVersion(file.schemaVersion);
   if (exceedsDepth(file, MAX_NESTING_DEPTH)) {
     throw new UserFacingError('storage.errors.nestedTooDeeply', { limit: MAX_NESTING_DEPTH });
   }
-  const migrated: unknown = migrateMapFile(file, schemaVersion);
-  assertMatchesSchema(migrated);
-  assertUniqueIds(migrated);
+  const migrated = parseDocument(migrateMapFile(file, parseSchemaVersion(file.schemaVersion)));
   const document = removeDanglingReferences(migrated);
   return { document, hadDanglingReferences: document !== migrated };
 }
@@ -47,14 +47,22 @@ export function parseMapFile(text: string): MapDocument {
 /** Throws for a document that `parseMapFile` would refuse, so it never replaces a readable file. */
 export function serialiseMapFile(document: MapDocument): string {
   const isUnvalidated = (entity: object) => !validatedEntities.has(entity);
-  assertMatchesSchema({
+  const issue = findSchemaIssue({
     ...document,
     controls: document.controls.filter(isUnvalidated),
     punches: document.punches.filter(isUnvalidated),
     courses: document.courses.filter(isUnvalidated),
     overlays: document.overlays.filter(isUnvalidated),
   });
-  assertUniqueIds(document);
+  if (issue) {
+    // Indexes in the path refer to the filtered lists, so only the field's name is reported.
+    const field = String(issue.path?.at(-1)?.key);
+    throw new UserFacingError('storage.errors.unsavable', {
+      field,
+      value: quoteValue(issue.input),
+    });
+  }
+  acceptEntities(document);
   const text = JSON.stringify(document);
   assertMapFileSize(text.length);
   return text;
@@ -101,36 +109,42 @@ function exceedsDepth(container: object, maxDepth: number): boolean {
   );
 }
 
-/** Callers keep `value` instead of valibot's copy, which reorders keys and omits some unknown ones. */
-function assertMatchesSchema(value: unknown): asserts value is MapDocument {
-  const [issue] = v.safeParse(mapDocumentSchema, value, { abortEarly: true }).issues ?? [];
+/** Returns `file` itself, because valibot's copy reorders keys and omits some unknown ones. */
+function parseDocument(file: unknown): MapDocument {
+  const issue = findSchemaIssue(file);
   if (issue) throw createFieldError(v.getDotPath(issue) ?? '', issue.input);
-  for (const entities of getEntityLists(value as MapDocument)) {
-    for (const entity of entities) validatedEntities.add(entity);
-  }
+  const document = file as MapDocument;
+  acceptEntities(document);
+  return document;
 }
 
-function assertUniqueIds(document: MapDocument): void {
-  for (const entities of getEntityLists(document)) {
+function findSchemaIssue(value: unknown) {
+  return v.safeParse(mapDocumentSchema, value, { abortEarly: true }).issues?.[0];
+}
+
+/** Checks that ids are unique, and records that the entities passed the schema. */
+function acceptEntities({ controls, punches, courses, courseSets, overlays }: MapDocument): void {
+  for (const entities of [controls, punches, courses, courseSets, overlays]) {
     const seenIds = new Set<string>();
-    for (const { id } of entities) {
+    for (const entity of entities) {
+      const { id } = entity;
       if (seenIds.has(id)) throw new UserFacingError('storage.errors.duplicateId', { id });
       seenIds.add(id);
+      validatedEntities.add(entity);
     }
   }
-}
-
-function getEntityLists(document: MapDocument): { id: string }[][] {
-  const { controls, punches, courses, courseSets, overlays } = document;
-  return [controls, punches, courses, courseSets, overlays];
 }
 
 function createFieldError(path: string, input: unknown): UserFacingError {
   const field = truncateText(path, 2 * MAX_QUOTED_VALUE_LENGTH);
   if (input === undefined) return new UserFacingError('storage.errors.missingField', { field });
-  const text = typeof input === 'number' ? String(input) : JSON.stringify(input);
-  const value = truncateText(text, MAX_QUOTED_VALUE_LENGTH);
-  return new UserFacingError('storage.errors.invalidField', { field, value });
+  return new UserFacingError('storage.errors.invalidField', { field, value: quoteValue(input) });
+}
+
+function quoteValue(value: unknown): string {
+  // JSON has no notation for NaN, Infinity or undefined.
+  const isJson = typeof value === 'string' || typeof value === 'object';
+  return truncateText(isJson ? JSON.stringify(value) : String(value), MAX_QUOTED_VALUE_LENGTH);
 }
 
 function truncateText(text: string, maxLength: number): string {

@@ -1,4 +1,12 @@
+import * as v from 'valibot';
+
+import { getBoxPoints } from '@/core/edits/overlay-edits';
+import { getBoundingRect } from '@/core/geometry/rect';
+
 import { DEFAULT_LAYOUT, DEFAULT_OVERPRINT_COLOUR } from './defaults';
+import { pointSchema } from './schema-values';
+
+const fourCornersSchema = v.pipe(v.array(pointSchema), v.length(4));
 
 export type JsonObject = Record<string, unknown>;
 
@@ -70,17 +78,19 @@ function migrateVersion1Course(course: JsonObject): JsonObject {
 function migrateVersion1Overlay(overlay: JsonObject): JsonObject {
   const { kind, puzzle } = overlay;
   const geometry = isJsonObject(overlay.geometry) ? overlay.geometry : {};
-  const maskShape = geometry.shape === 'rect' ? 'rectangle' : geometry.shape;
-  const migrated = {
-    ...overlay,
-    geometry: {
-      ...geometry,
-      shape: kind === 'mask' ? maskShape : 'point',
-      points: geometry.points ?? [],
-    },
-  };
+  if (kind === 'mask') return { ...overlay, geometry: migrateMaskGeometry(geometry) };
+  const points = geometry.points ?? [];
+  const migrated = { ...overlay, geometry: { ...geometry, shape: 'point', points } };
   if (kind !== 'puzzle' || !isJsonObject(puzzle)) return migrated;
   return { ...migrated, puzzle: { hideSource: false, ...puzzle, src: migrateRect(puzzle.src) } };
+}
+
+/** Version 1 allows "rect", and all four corners of a box where version 2 has two. */
+function migrateMaskGeometry(geometry: JsonObject): JsonObject {
+  const { points } = geometry;
+  const shape = geometry.shape === 'rect' ? 'rectangle' : geometry.shape;
+  if (shape === 'polygon' || !v.is(fourCornersSchema, points)) return { ...geometry, shape };
+  return { ...geometry, shape, points: getBoxPoints(getBoundingRect(points)) };
 }
 
 /** Version 1 does not name a rectangle's fields, so `w` and `h` are read too. */

@@ -92,7 +92,9 @@ export function createSummaryCache({
     async getSummaries(mapIds: string[]): Promise<MapSummary[]> {
       await loadOnce();
       const existingIds = new Set(mapIds);
-      const removedIds = [...summariesById.keys()].filter((id) => !existingIds.has(id));
+      const removedIds = [...summariesById.keys(), ...upToDateIds].filter(
+        (id) => !existingIds.has(id),
+      );
       const staleIds = mapIds.filter((id) => !upToDateIds.has(id) || !summariesById.has(id));
       for (const mapId of removedIds) {
         summariesById.delete(mapId);
