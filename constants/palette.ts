@@ -7,6 +7,7 @@ export interface Palette {
   inset: string;
   text: string;
   textSecondary: string;
+  placeholder: string;
   accent: string;
   accentEdge: string;
   onAccent: string;
@@ -32,6 +33,7 @@ export const LIGHT_PALETTE: Palette = {
   inset: '#F0F0F0',
   text: '#2C2C2C',
   textSecondary: '#505050',
+  placeholder: '#757575',
   accentText: '#BD4800',
   accentSelected: '#FFE0CC',
   hairline: '#E0E0E0',
@@ -56,6 +58,7 @@ export const DARK_PALETTE: Palette = {
   inset: '#2A2826',
   text: '#F5F5F5',
   textSecondary: '#B3B3B3',
+  placeholder: '#8F8A86',
   accentText: '#FF8133',
   accentSelected: '#563520',
   hairline: 'rgba(255, 255, 255, 0.08)',

@@ -25,8 +25,9 @@ const JPEG_QUALITY = 0.9;
 export interface PreparedImage {
   path: FilePath;
   size: Size;
-  /** Upright size of the picked file. It exceeds `size` when the image was reduced. */
+  /** Upright size of the picked file. */
   originalSize: Size;
+  wasReduced: boolean;
   renderSettings: RenderSettings;
 }
 
@@ -59,7 +60,8 @@ export async function prepareImage(
   const { path, size } = await renderToCache(services, renderSettings);
   const wasRotated = size.width > size.height !== header.size.width > header.size.height;
   const originalSize = getRotatedSize(header.size, wasRotated ? 1 : 0);
-  return { path, size, originalSize, renderSettings };
+  const wasReduced = longSide < Math.max(originalSize.width, originalSize.height);
+  return { path, size, originalSize, wasReduced, renderSettings };
 }
 
 /**

@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
 import { useStyles } from '@/hooks/use-styles';
 
 export const CONTENT_COLUMN = {
@@ -10,6 +19,9 @@ export const CONTENT_COLUMN = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/** With less height above the keyboard, as in landscape, the focused field needs all of it. */
+const MIN_HEIGHT_FOR_FOOTER = 260;
 
 interface ScrollBodyProps {
   children: ReactNode;
@@ -19,15 +31,21 @@ interface ScrollBodyProps {
 /** The padded, scrolling column of a screen, panel or sheet. */
 export function ScrollBody({ children, contentStyle }: ScrollBodyProps) {
   const styles = useStyles(createStyles);
+  const { scrollRef, contentRef, handleLayout } = useScrollToFocusedInput();
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={handleLayout}
+
       // Lets a hardware keyboard scroll a body that contains no control.
       tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentStyle]}
+      contentContainerStyle={styles.container}
     >
-      {children}
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -35,7 +53,8 @@ export function ScrollBody({ children, contentStyle }: ScrollBodyProps) {
 /** Stays in view below a ScrollBody. Renders nothing without children. */
 export function StickyFooter({ children }: { children: ReactNode }) {
   const styles = useStyles(createStyles);
-  if (!children) return null;
+  const availableHeight = useWindowDimensions().height - useKeyboardHeight();
+  if (!children || availableHeight < MIN_HEIGHT_FOR_FOOTER) return null;
   return (
     <View style={styles.footer}>
       <View style={styles.footerContent}>{children}</View>
@@ -45,6 +64,7 @@ export function StickyFooter({ children }: { children: ReactNode }) {
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    container: { flexGrow: 1 },
     content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
     footer: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.hairline },
     footerContent: {

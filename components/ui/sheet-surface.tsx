@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, use, type ReactNode, type Ref } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -58,7 +58,8 @@ export function SheetSurface({
 
   const topInset = insets.top + SPACING.md;
   const sideMargin = Math.max((window.width - MAX_SHEET_WIDTH) / 2, insets.left, insets.right);
-  const paddingBottom = keyboardHeight > 0 ? 0 : insets.bottom;
+  // Android reports the keyboard's height without the navigation bar below it.
+  const paddingBottom = keyboardHeight > 0 && Platform.OS === 'ios' ? 0 : insets.bottom;
   const maxHeight = window.height - topInset - keyboardHeight - (headerSize?.height ?? 0);
   const snapPoints = { content: undefined, half: [halfHeight], full: ['100%'] }[size];
 
@@ -88,8 +89,12 @@ export function SheetSurface({
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
     >
-      {isModal && <Animated.View style={[styles.scrim, scrimMotion]} />}
-      {isModal && isOpen && <DismissArea onPress={onClose} />}
+      {/* On Android only a view with a background stops a touch from reaching gestures below. */}
+      {isModal && (
+        <Animated.View style={[styles.scrim, scrimMotion]}>
+          {isOpen && <DismissArea onPress={onClose} />}
+        </Animated.View>
+      )}
       <HeaderContext value={header}>
         <BottomSheet
           ref={sheetRef}
@@ -145,7 +150,7 @@ const createStyles = (palette: Palette) =>
     open: { pointerEvents: 'box-none' },
     closing: { pointerEvents: 'none' },
     fill: { flex: 1 },
-    scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim, pointerEvents: 'none' },
+    scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
     background: {
       borderTopLeftRadius: RADII.xl,
       borderTopRightRadius: RADII.xl,
@@ -155,7 +160,6 @@ const createStyles = (palette: Palette) =>
       marginHorizontal: -1,
       backgroundColor: palette.page,
       boxShadow: '0 -4px 12px rgba(0, 0, 0, 0.08)',
-      pointerEvents: 'none',
     },
     grip: {
       alignSelf: 'center',

@@ -29,7 +29,7 @@ export function AppTextInput({ style, value, onChangeText, ...inputProps }: Text
     <Input
       disableFullscreenUI
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={palette.textSecondary}
+      placeholderTextColor={palette.placeholder}
       cursorColor={palette.accentText}
       {...inputProps}
       value={displayed.text}

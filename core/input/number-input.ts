@@ -7,7 +7,7 @@ export type ParsedNumber =
 const INTEGER_PATTERN = /^[+-]?(?:\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\1\d{3})*)$/;
 /** "1,500" is 1500 in English and 1.5 in French; "1.500" is the reverse. */
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
-const DECIMAL_PATTERN = /^([+-]?)(.*)([.,])(\d*)$/;
+const DECIMAL_PATTERN = /^([+-]?)([^+-]*)([.,])(\d*)$/;
 const SCALE_PREFIX_PATTERN = /^1 ?[:/] ?/;
 /** French writes scales as ordinals: "1/5000e". */
 const ORDINAL_SUFFIX_PATTERN = / ?(?:i?[eè]me|[eè])$/;

@@ -1,5 +1,7 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import appIcon from '@/assets/icons/icon.png';
 import { AppText, Surface, Tag } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import { useTranslator } from '@/hooks/use-translator';
@@ -9,6 +11,7 @@ export function AppIdentity() {
   const { t } = useTranslator();
   return (
     <Surface style={styles.card}>
+      <Image source={appIcon} accessibilityLabel="" style={styles.icon} />
       <View style={styles.text}>
         <AppText variant="title">{t('about.appName')}</AppText>
         <AppText variant="small" tone="secondary">

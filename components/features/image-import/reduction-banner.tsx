@@ -10,8 +10,8 @@ function formatSize({ width, height }: Size): string {
 /** Renders nothing for an image that kept every pixel. */
 export function ReductionBanner({ image }: { image: PreparedImage }) {
   const { t } = useTranslator();
-  const { size, originalSize } = image;
-  if (size.width >= originalSize.width) return null;
+  const { size, originalSize, wasReduced } = image;
+  if (!wasReduced) return null;
   const sizes = { size: formatSize(size), originalSize: formatSize(originalSize) };
   return <Banner message={t('imageImport.reduced', sizes)} />;
 }
