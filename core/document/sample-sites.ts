@@ -42,6 +42,6 @@ export const SAMPLE_SITES = {
   46: { x: 121, y: 66, points: 30, description: { d: '1.13' } },
   47: { x: 154, y: 162.5, points: 20, description: { d: '3.7', g: '11.2N' } },
   48: { x: 93.5, y: 208.4, points: 10, description: { d: '5.11', g: '11.5NE' } },
-  49: { x: 32.4, y: 208.7, points: 20, description: { d: '5.11', g: '11.4NW' } },
+  49: { x: 53.2, y: 233.3, points: 20, description: { d: '5.11', g: '11.5SE' } },
   50: { x: 149, y: 198.5, points: 20, description: { d: '5.8', g: '11.8E' } },
 } satisfies Record<number, SampleSite>;

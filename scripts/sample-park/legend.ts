@@ -82,7 +82,7 @@ export function drawLegend(): void {
     withOrigin(translatePoint(FIRST_ENTRY, dx, (index % ROW_COUNT) * ROW_HEIGHT), 0, () => {
       drawSample();
       fillText(english, { x: 4.4, y: -0.25 }, FONT_SIZE, INKS.black);
-      fillText(french, { x: 4.4, y: 1.75 }, FONT_SIZE, INKS.building);
+      fillText(french, { x: 4.4, y: 1.75 }, FONT_SIZE, INKS.grey);
     });
   });
   const interval = `${CONTOUR_INTERVAL_METRES} m`;
@@ -96,6 +96,6 @@ export function drawLegend(): void {
     `Terrain imaginaire. Équidistance ${interval}.`,
     { x: 109, y: 284.6 },
     FONT_SIZE,
-    INKS.building,
+    INKS.grey,
   );
 }

@@ -9,10 +9,11 @@ import { fillPath, strokePath, withClip, withOrigin } from './painter';
 
 export const INKS = {
   black: '#1A1A1A',
+  grey: '#666666',
   white: '#FFFFFF',
   brown: '#C8651B',
   paving: '#EBCDB0',
-  open: '#FFC65C',
+  open: '#FFCE70',
   roughOpen: '#FFE2A6',
   lightGreen: '#CBEBC3',
   mediumGreen: '#8BD48A',
@@ -21,7 +22,7 @@ export const INKS = {
   olive: '#A6B12E',
   blue: '#009FDB',
   water: '#6CCDF2',
-  building: '#777777',
+  building: '#8C8C8C',
   canopy: '#CFCFCF',
 };
 
