@@ -51,7 +51,14 @@ export function HomeScreen() {
           <ActionButton label={t('common.retry')} onPress={home.retryListing} />
         </EmptyState>
       )}
-      {isEmpty && <NoMapsState onImport={home.createMap} onOpenFile={home.openFile} />}
+      {isEmpty && (
+        <NoMapsState
+          isCreatingSample={home.isCreatingSample}
+          onImport={home.createMap}
+          onOpenSample={home.openSample}
+          onOpenFile={home.openFile}
+        />
+      )}
       {home.listStatus === 'ready' && mapCount > 0 && (
         <MapGrid summaries={home.summaries} onAction={home.runMapAction} />
       )}

@@ -1,20 +1,24 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import { ignoreError } from '@/services/library/storage-errors';
+import { createSamplePark } from '@/services/sample-park';
 import type { MapSummary } from '@/types/library';
 
-import { useStores } from './use-app-context';
+import { useServices, useStores } from './use-app-context';
 import { useExclusiveAction } from './use-exclusive-action';
 import { useFileOpening } from './use-file-opening';
 import { useImageSource } from './use-image-source';
 import { useLibraryStore } from './use-library-store';
 import { useMapActions, type MapActionName } from './use-map-actions';
 import { useMapSharing } from './use-map-sharing';
+import { useTranslator } from './use-translator';
 
 export function useHome() {
   const navigation = useNavigation();
+  const services = useServices();
   const { libraryStore } = useStores();
+  const translator = useTranslator();
   const summaries = useLibraryStore((state) => state.summaries);
   const listStatus = useLibraryStore((state) => state.listStatus);
   const deletedMapCount = useLibraryStore((state) => state.deletedMaps.length);
@@ -23,6 +27,7 @@ export function useHome() {
   const mapActions = useMapActions();
   const openFile = useFileOpening();
   const runAction = useExclusiveAction();
+  const [isCreatingSample, setIsCreatingSample] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -39,12 +44,21 @@ export function useHome() {
     if (file) navigation.navigate('ImageImport', { file });
   }
 
+  async function openSample() {
+    setIsCreatingSample(true);
+    const { document, imagePath } = await createSamplePark(services, translator);
+    await libraryStore.getState().createMap(document, imagePath);
+    navigation.navigate('Editor');
+  }
+
   return {
     summaries,
     listStatus,
     deletedMapCount,
+    isCreatingSample,
     retryListing: () => runAction(libraryStore.getState().refreshListing),
     createMap: () => runAction(pickMapImage),
+    openSample: () => runAction(() => openSample().finally(() => setIsCreatingSample(false))),
     openFile: () => runAction(openFile),
     backUpAllMaps: () => runAction(backUpAllMaps),
     runMapAction: (actionName: MapActionName, summary: MapSummary) =>

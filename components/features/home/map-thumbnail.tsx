@@ -3,8 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui';
 import { DISABLED_OPACITY } from '@/constants/metrics';
-import { CANVAS_COLOURS } from '@/constants/palette';
+import { CANVAS_COLOURS, type Palette } from '@/constants/palette';
 import { usePalette } from '@/hooks/use-palette';
+import { useStyles } from '@/hooks/use-styles';
 import { useThumbnail } from '@/hooks/use-thumbnail';
 import type { MapSummary } from '@/types/library';
 
@@ -16,9 +17,10 @@ interface MapThumbnailProps {
 /** Decorative: the card or row that contains it names the map. */
 export function MapThumbnail({ summary, style }: MapThumbnailProps) {
   const palette = usePalette();
+  const styles = useStyles(createStyles);
   const thumbnail = useThumbnail(summary);
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: palette.inset }, style]}>
+    <View aria-hidden style={[styles.frame, style]}>
       {thumbnail.status === 'ready' && (
         <Image
           source={thumbnail.uri}
@@ -35,8 +37,16 @@ export function MapThumbnail({ summary, style }: MapThumbnailProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  image: { ...StyleSheet.absoluteFill, backgroundColor: CANVAS_COLOURS.paper },
-  unreadable: { opacity: DISABLED_OPACITY },
-});
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    frame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.hairline,
+      backgroundColor: palette.inset,
+    },
+    image: { ...StyleSheet.absoluteFill, backgroundColor: CANVAS_COLOURS.paper },
+    unreadable: { opacity: DISABLED_OPACITY },
+  });
