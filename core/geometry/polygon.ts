@@ -1,4 +1,5 @@
 import { getConsecutivePairs } from '@/core/collections';
+import { memoizeByIdentity } from '@/core/memoize';
 import type { Point } from '@/types/geometry';
 import type { OverlayGeometry } from '@/types/overlay';
 
@@ -22,13 +23,17 @@ export function getGeometryOutline({ shape, points }: OverlayGeometry): Point[] 
   });
 }
 
-export function getPolygonEdges(polygon: readonly Point[]): [Point, Point][] {
-  return getConsecutivePairs([...polygon, ...polygon.slice(0, 1)]);
-}
+export const getPolygonEdges = memoizeByIdentity((polygon: readonly Point[]) =>
+  getConsecutivePairs([...polygon, ...polygon.slice(0, 1)]),
+);
+
+// The edge callbacks below index their tuples, because array destructuring is slow without a JIT.
 
 /** Even-odd rule. */
 export function isPointInPolygon(point: Point, polygon: readonly Point[]): boolean {
-  const edgesToTheRight = getPolygonEdges(polygon).filter(([from, to]) => {
+  const edgesToTheRight = getPolygonEdges(polygon).filter((edge) => {
+    const from = edge[0];
+    const to = edge[1];
     const spansPointY = from.y > point.y !== to.y > point.y;
     return (
       spansPointY && point.x < from.x + ((point.y - from.y) * (to.x - from.x)) / (to.y - from.y)
@@ -44,8 +49,6 @@ export function doesPolylineEnterPolygon(
   if (polyline.some((point) => isPointInPolygon(point, polygon))) return true;
   const edges = getPolygonEdges(polygon);
   return getConsecutivePairs(polyline).some(([from, to]) =>
-    edges.some(
-      ([edgeStart, edgeEnd]) => findCrossingFraction(from, to, edgeStart, edgeEnd) !== null,
-    ),
+    edges.some((edge) => findCrossingFraction(from, to, edge[0], edge[1]) !== null),
   );
 }

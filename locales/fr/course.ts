@@ -10,7 +10,7 @@ export const course: Catalogue['course'] = {
   classSetHint: 'Des parcours équitables, tracés pour vous',
   legCount: { one: '%{count} interposte', other: '%{count} interpostes' },
   pointCount: { one: '%{count} point', other: '%{count} points' },
-  calibrateMap: 'Calibrer la carte',
+  calibrateMap: 'Étalonner la carte',
   needsReprint: '%{name}, à réimprimer',
   types: {
     discovery: 'Découverte',
@@ -103,7 +103,7 @@ export const course: Catalogue['course'] = {
     controlTable: 'Balises par parcours',
     courseCheck: 'Vérification',
     map: 'Carte',
-    calibrate: 'Calibrer',
+    calibrate: 'Étalonner',
     replaceImage: 'Remplacer l’image',
     importCourses: 'Importer des parcours',
     importCoursesHint: 'Purple Pen ou IOF XML',

@@ -48,7 +48,7 @@ export const layout: Catalogue['layout'] = {
   paperNames: { P: '%{format} portrait', L: '%{format} paysage' },
   printScale: 'Échelle d’impression',
   printScaleHint: 'Change la taille sur le papier, jamais la longueur des parcours.',
-  notCalibrated: 'Cette carte n’est pas calibrée : elle est ajustée à la page.',
+  notCalibrated: 'Cette carte n’est pas étalonnée : elle est ajustée à la page.',
   resetFrame: 'Centrer le cadre d’impression',
   help: {
     title: 'Conseils de mise en page',

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { FitWarning } from '@/components/features/export/fit-warning';
 import { Banner, ListRow, RowGroup, TextField } from '@/components/ui';
-import { parseScale } from '@/core/input/number-input';
+import { checkScale } from '@/core/input/range-input';
 import type { LayoutSettingsModel } from '@/hooks/use-layout-settings';
 import { useTranslator } from '@/hooks/use-translator';
 
@@ -43,14 +43,15 @@ export function PageSection({ course, page, isFrameMoved, changePageSetup }: Lay
 }
 
 function ScaleField({ value, onChange }: { value: number; onChange: (value: number) => void }) {
-  const { t } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? String(value);
-  const { errorKey } = parseScale(text);
+  const { error } = checkScale(text, translator);
 
   const changeText = (newText: string) => {
     setTypedText(newText);
-    const parsed = parseScale(newText);
+    const parsed = checkScale(newText, translator);
     if (parsed.value !== null) onChange(parsed.value);
   };
 
@@ -61,7 +62,7 @@ function ScaleField({ value, onChange }: { value: number; onChange: (value: numb
       prefix="1:"
       keyboardType="number-pad"
       value={text}
-      error={errorKey ? t(errorKey) : undefined}
+      error={error ?? undefined}
       onChangeText={changeText}
       onBlur={() => setTypedText(null)}
     />

@@ -1,0 +1,38 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { renderApp } from '@/test/support/render-app';
+
+function renderLayout(courseId, courseFields = {}) {
+  return renderApp({
+    document: buildDocumentWithCourse(courseFields),
+    route: 'Layout',
+    params: { courseId },
+  });
+}
+
+test("the master map's layout changes the map defaults", async () => {
+  const { getDocument } = await renderLayout(null);
+  await userEvent.press(await screen.findByRole('radio', { name: 'ISOM 1:15000' }));
+  expect(getDocument().layout.circleMm).toBe(5);
+});
+
+test("a course's layout stores only the changed value", async () => {
+  const { getDocument } = await renderLayout('Blue');
+  await userEvent.press(await screen.findByRole('button', { name: 'Increase Circle size' }));
+  expect(getDocument().courses[0].layout).toEqual({ circleMm: 6.5 });
+});
+
+test("a course returns to the map's layout", async () => {
+  const { getDocument } = await renderLayout('Blue', { layout: { circleMm: 9 }, paper: 'A3P' });
+  await userEvent.press(await screen.findByRole('button', { name: 'Use the map’s layout' }));
+  const { layout, paper } = getDocument().courses[0];
+  expect({ layout, paper }).toEqual({ layout: {}, paper: null });
+});
+
+test('a new print scale leaves the ground size unchanged', async () => {
+  const { getDocument } = await renderLayout(null);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Page' }));
+  await userEvent.paste(screen.getByLabelText('Print scale'), '7 500');
+  expect(getDocument()).toMatchObject({ scaleDenominator: 7500, metresPerPixel: 1 });
+});
