@@ -3,11 +3,21 @@ import type { Control } from '@/types/control';
 import type { Point } from '@/types/geometry';
 import type { ResolvedCourse } from '@/types/resolved-course';
 
-/** cos²(30°). Comparing squares avoids trigonometry, whose rounding differs between engines. */
-const SQUARED_COSINE_LIMIT = 0.75;
+/** cos²(30°). */
+const DOG_LEG_SQUARED_COSINE = 0.75;
 
 /** True when the segments `previous`–`corner` and `corner`–`next` meet at under 30°. */
 export function isDogLeg(previous: Point, corner: Point, next: Point): boolean {
+  return isTurnSharperThan(DOG_LEG_SQUARED_COSINE, previous, corner, next);
+}
+
+/** Takes cos² of an acute angle, to avoid trigonometry, whose rounding differs between engines. */
+export function isTurnSharperThan(
+  squaredCosine: number,
+  previous: Point,
+  corner: Point,
+  next: Point,
+): boolean {
   const backX = previous.x - corner.x;
   const backY = previous.y - corner.y;
   const forwardX = next.x - corner.x;
@@ -15,7 +25,7 @@ export function isDogLeg(previous: Point, corner: Point, next: Point): boolean {
   const dotProduct = backX * forwardX + backY * forwardY;
   const squaredLengthProduct =
     (backX * backX + backY * backY) * (forwardX * forwardX + forwardY * forwardY);
-  return dotProduct > 0 && dotProduct * dotProduct > SQUARED_COSINE_LIMIT * squaredLengthProduct;
+  return dotProduct > 0 && dotProduct * dotProduct > squaredCosine * squaredLengthProduct;
 }
 
 /** The controls at which a line course doubles back, in course order. Bends count. */

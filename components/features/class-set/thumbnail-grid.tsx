@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/metrics';
+import { fitViewport } from '@/core/canvas/viewport';
+import type { SetPreview } from '@/core/class-set/set-preview';
+import { clampNumber } from '@/core/numbers';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useThumbnail } from '@/hooks/use-thumbnail';
+
+import { CoursePageSheet } from './course-page-sheet';
+import { CourseThumbnail } from './course-thumbnail';
+import { SetVerdict } from './set-verdict';
+
+const GRID_PADDING = SPACING.md;
+const CELL_PADDING = SPACING.xs;
+const THREE_COLUMN_MIN_WIDTH = 360;
+const WIDE_CELL_MIN_WIDTH = 150;
+const MIN_ASPECT_RATIO = 0.8;
+const MAX_ASPECT_RATIO = 1.8;
+
+export function ThumbnailGrid({ preview }: { preview: SetPreview }) {
+  const { document, courses, bounds } = preview;
+  const { uri: imageUri } = useThumbnail(document);
+  const [gridSize, onLayout] = useLayoutSize();
+  const [openCourseId, setOpenCourseId] = useState<string | null>(null);
+
+  const gridWidth = gridSize?.width ?? 0;
+  const columnCount = Math.max(
+    gridWidth < THREE_COLUMN_MIN_WIDTH ? 2 : 3,
+    Math.floor(gridWidth / WIDE_CELL_MIN_WIDTH),
+  );
+  const width = (gridWidth - 2 * GRID_PADDING) / columnCount - 2 * CELL_PADDING;
+  const aspectRatio = clampNumber(bounds.width / bounds.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
+  const size = { width, height: width / aspectRatio };
+  const frame = { size, viewport: fitViewport(bounds, size) };
+
+  return (
+    <View style={styles.grid} onLayout={onLayout}>
+      {gridWidth > 0 && (
+        <FlashList
+          data={courses}
+          numColumns={columnCount}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={<SetVerdict preview={preview} />}
+          renderItem={({ item }) => (
+            <View style={styles.cell}>
+              <CourseThumbnail
+                document={document}
+                course={item}
+                imageUri={imageUri}
+                frame={frame}
+                onPress={() => setOpenCourseId(item.id)}
+              />
+            </View>
+          )}
+        />
+      )}
+      <CoursePageSheet
+        document={document}
+        courseId={openCourseId}
+        onClose={() => setOpenCourseId(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { padding: GRID_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+});

@@ -1,0 +1,36 @@
+/**
+ * What the search minimises. The large costs stand for requirements and the small ones for taste.
+ * Costs and lengths are integers, which an interpreter adds without allocating.
+ */
+export const COSTS = {
+  outOfBounds: 30_000,
+  dogLeg: 4000,
+  sharedFirstControl: 9000,
+  crossing: 2000,
+  /** Each use of a leg beyond `MAX_COURSES_PER_LEG`. */
+  overusedLeg: 600,
+  /** Each visit that takes a control's load outside the allowed range. */
+  unevenLoad: 500,
+  /** A leg passes close to another control of its course. */
+  nearMiss: 70,
+  sharpTurn: 70,
+  sharedLeg: 50,
+  /** Multiplied by the control's current visit count. */
+  visit: 30,
+  /** For a leg across the whole site. It falls with the square, which favours even legs. */
+  longLeg: 300,
+  /** Each percent of length outside `LENGTH_DEAD_BAND`. */
+  lengthPercent: 1500,
+};
+
+export const MAX_COURSES_PER_LEG = 2;
+/** Between the visit counts of the busiest and the quietest control. */
+export const MAX_LOAD_DIFFERENCE = 3;
+/** A fraction of the mean length of the tier. */
+export const MAX_LENGTH_DEVIATION = 0.01;
+/** Narrower than `MAX_LENGTH_DEVIATION`, because the mean may lie to one side of the target. */
+export const LENGTH_DEAD_BAND = 0.005;
+/** A fraction of the requested length. */
+export const MAX_TARGET_DEVIATION = 0.02;
+/** A first control at the edge of the site can force a crossing, so a few courses may have one. */
+export const MAX_CROSSING_FRACTION = 0.1;

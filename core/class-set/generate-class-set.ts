@@ -1,0 +1,60 @@
+import { createRandomSource } from '@/core/random';
+import type { ClassSetRequest, GeneratedSet } from '@/types/class-set';
+import type { MapDocument } from '@/types/document';
+
+import { getDraftControls } from './draft-course';
+import { buildLegGraph } from './leg-graph';
+import { planLineCourses } from './line-courses';
+import { planCourses } from './request';
+import {
+  findDuplicateShortfalls,
+  findLineShortfalls,
+  findStarShortfalls,
+  findTargetShortfalls,
+} from './shortfalls';
+import { selectSite } from './site';
+import { planStarRotation } from './star-rotation';
+
+/**
+ * A resumable computation: each `next()` does a few milliseconds of work and yields the progress
+ * from 0 to 1. The result depends only on the arguments, on every JavaScript engine.
+ */
+export function* generateClassSetInSteps(
+  document: MapDocument,
+  request: ClassSetRequest,
+): Generator<number, GeneratedSet> {
+  const random = createRandomSource(request.seed);
+  const site = selectSite(document, request, random);
+  const graph = yield* buildLegGraph(document, site);
+  const plans = planCourses(request, site.controls.length);
+  const targetLength = site.targetPixels && site.targetPixels * graph.unitsPerPixel;
+
+  const isStar = request.kind === 'starRotation';
+  const planSet = isStar ? planStarRotation : planLineCourses;
+  const courses = yield* planSet(graph, plans, targetLength, random);
+  const shortfalls = [
+    ...findTargetShortfalls(courses, targetLength),
+    ...(isStar ? findStarShortfalls(graph, courses) : findLineShortfalls(graph, courses)),
+    ...findDuplicateShortfalls(courses),
+  ];
+  if (site.controls.length < request.controlsPerCourse) {
+    shortfalls.unshift({ kind: 'fewerControls', count: site.controls.length });
+  }
+  return {
+    kind: request.kind,
+    startId: site.start?.id ?? null,
+    finishId: site.finish?.id ?? null,
+    courses: courses.map((course) => ({
+      tier: course.tier,
+      controlIds: getDraftControls(course).flatMap(({ control }) => control?.id ?? []),
+    })),
+    shortfalls,
+  };
+}
+
+export function generateClassSet(document: MapDocument, request: ClassSetRequest): GeneratedSet {
+  const steps = generateClassSetInSteps(document, request);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}

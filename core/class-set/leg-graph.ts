@@ -1,0 +1,136 @@
+import { getConsecutivePairs } from '@/core/collections';
+import { getDistance } from '@/core/geometry/point';
+import { getPolylineLength } from '@/core/geometry/polyline';
+import { getBoundingRect, getRectCorners, inflateRect } from '@/core/geometry/rect';
+import { sumNumbers } from '@/core/numbers';
+import type { Control } from '@/types/control';
+import type { MapDocument } from '@/types/document';
+import type { Point, Rect } from '@/types/geometry';
+
+import { COSTS } from './costs';
+import { getLegPoints, isOutOfBounds, type Site } from './site';
+
+/** The search mutates `useCount` and `cost`. `cost` is what one more use would add. */
+interface Resource {
+  useCount: number;
+  cost: number;
+}
+
+export interface GraphNode extends Resource {
+  index: number;
+  /** Null for a start or finish that the map lacks. Its legs have no points and no length. */
+  control: Control | null;
+  /** By the index of the other node. */
+  legs: GraphLeg[];
+}
+
+/** One object serves both directions. */
+export interface GraphLeg extends Resource {
+  kind: 'first' | 'inner' | 'last';
+  segments: [Point, Point][];
+  /** Each end's control, with the neighbouring bend or else the other end. */
+  ends: { point: Point; nextPoint: Point }[];
+  /** Includes the clearance. */
+  bounds: Rect;
+  /** Graph units. */
+  length: number;
+  isOutOfBounds: boolean;
+  /** The part of `cost` that does not depend on other courses. */
+  baseCost: number;
+  /** Cache of `getPairCost`. */
+  pairCosts: Map<GraphLeg, number> | null;
+}
+
+export interface LegGraph {
+  start: GraphNode;
+  /** A separate node even when courses finish at their start. */
+  finish: GraphNode;
+  controls: GraphNode[];
+  unitsPerPixel: number;
+  /** How far a leg should stay from the other controls of its course. */
+  clearancePixels: number;
+}
+
+const UNITS_PER_SITE_DIAGONAL = 100_000;
+const CLEARANCE_FRACTION = 0.03;
+
+/** Yields after each node, because testing every leg against out-of-bounds areas can take long. */
+export function* buildLegGraph(document: MapDocument, site: Site): Generator<number, LegGraph> {
+  const controls = site.controls.map(createNode);
+  const start = createNode(site.start, controls.length);
+  const finish = createNode(site.finish, controls.length + 1);
+  const nodes = [...controls, start, finish];
+  const [topLeft, , bottomRight] = getRectCorners(
+    getBoundingRect(nodes.flatMap(({ control }) => control ?? [])),
+  );
+  const diagonal = Math.max(1, getDistance(topLeft, bottomRight));
+  const graph = {
+    start,
+    finish,
+    controls,
+    unitsPerPixel: UNITS_PER_SITE_DIAGONAL / diagonal,
+    clearancePixels: diagonal * CLEARANCE_FRACTION,
+  };
+  for (const from of controls) {
+    for (const to of nodes.slice(from.index)) {
+      from.legs[to.index] = to.legs[from.index] = createLeg(document, graph, from, to);
+    }
+    yield 0;
+  }
+  return graph;
+}
+
+export function getLeg(from: GraphNode, to: GraphNode): GraphLeg {
+  return from.legs[to.index]!;
+}
+
+export function getRouteLegs(route: GraphNode[]): GraphLeg[] {
+  return getConsecutivePairs(route).map(([from, to]) => getLeg(from, to));
+}
+
+export function getRouteLength(route: GraphNode[]): number {
+  return sumNumbers(getRouteLegs(route).map(({ length }) => length));
+}
+
+function createNode(control: Control | null, index: number): GraphNode {
+  return { index, control, legs: [], useCount: 0, cost: 0 };
+}
+
+function createLeg(
+  document: MapDocument,
+  graph: LegGraph,
+  from: GraphNode,
+  to: GraphNode,
+): GraphLeg {
+  const points = getLegPoints(document, from.control, to.control);
+  const length = Math.round(getPolylineLength(points) * graph.unitsPerPixel);
+  const siteFraction = length / UNITS_PER_SITE_DIAGONAL;
+  const isBlocked = isOutOfBounds(document, points);
+  const baseCost =
+    Math.round(COSTS.longLeg * siteFraction * siteFraction) + (isBlocked ? COSTS.outOfBounds : 0);
+  return {
+    kind: getLegKind(graph, to),
+    segments: getConsecutivePairs(points),
+    ends: getEnds(points),
+    bounds: inflateRect(getBoundingRect(points), graph.clearancePixels / 2),
+    length,
+    isOutOfBounds: isBlocked,
+    baseCost,
+    cost: baseCost,
+    useCount: 0,
+    pairCosts: null,
+  };
+}
+
+function getLegKind({ start, finish }: LegGraph, endNode: GraphNode): GraphLeg['kind'] {
+  if (endNode === start) return 'first';
+  return endNode === finish ? 'last' : 'inner';
+}
+
+function getEnds(points: Point[]): GraphLeg['ends'] {
+  if (points.length === 0) return [];
+  return [
+    { point: points[0]!, nextPoint: points[1]! },
+    { point: points.at(-1)!, nextPoint: points.at(-2)! },
+  ];
+}

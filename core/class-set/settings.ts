@@ -1,0 +1,42 @@
+import { getMinutesPerKm } from '@/core/course/course-totals';
+import { clampNumber } from '@/core/numbers';
+import type { ClassSetRequest } from '@/types/class-set';
+import type { CourseLevel } from '@/types/course';
+
+export interface Target {
+  unit: 'metres' | 'minutes';
+  value: number;
+}
+
+/** A request as the user states it. */
+export interface ClassSetSettings extends Omit<ClassSetRequest, 'targetLengthMetres'> {
+  target: Target | null;
+  level: CourseLevel;
+}
+
+export const TARGET_RANGES = {
+  metres: { min: 50, max: 20_000, step: 50 },
+  minutes: { min: 1, max: 180, step: 1 },
+};
+
+export function createRequest({ target, level, ...request }: ClassSetSettings): ClassSetRequest {
+  const metresPerUnit = target?.unit === 'minutes' ? 1000 / getMinutesPerKm(level, 'easy') : 1;
+  return { ...request, targetLengthMetres: target && target.value * metresPerUnit };
+}
+
+/** Rounds `value` to a step of the unit's range. */
+export function createTarget(unit: Target['unit'], value: number): Target {
+  const { min, max, step } = TARGET_RANGES[unit];
+  return { unit, value: clampNumber(Math.round(value / step) * step, min, max) };
+}
+
+/** Keeps the easier and harder courses within the course count. */
+export function applySettingChanges(
+  settings: ClassSetSettings,
+  changes: Partial<ClassSetSettings>,
+): ClassSetSettings {
+  const changed = { ...settings, ...changes };
+  const easierCount = Math.min(changed.easierCount, changed.courseCount);
+  const harderCount = Math.min(changed.harderCount, changed.courseCount - easierCount);
+  return { ...changed, easierCount, harderCount };
+}

@@ -1,0 +1,131 @@
+import { resolveCourse } from '@/core/course/resolve-course';
+import { findLegStyle } from '@/core/document/queries';
+import { UserFacingError } from '@/core/errors';
+import { doesPolylineEnterPolygon, getGeometryOutline } from '@/core/geometry/polygon';
+import { getPolylineLength } from '@/core/geometry/polyline';
+import { doRectsOverlap, getBoundingRect } from '@/core/geometry/rect';
+import { memoizeByIdentity } from '@/core/memoize';
+import { clampNumber } from '@/core/numbers';
+import { shuffleItems, type RandomSource } from '@/core/random';
+import type { ClassSetRequest } from '@/types/class-set';
+import type { Control } from '@/types/control';
+import type { MapDocument } from '@/types/document';
+import type { Point } from '@/types/geometry';
+import type { Overlay } from '@/types/overlay';
+
+import { MIN_CONTROLS_PER_COURSE, TIER_FACTORS } from './request';
+
+/** The part of a map that one class set uses. */
+export interface Site {
+  start: Control | null;
+  finish: Control | null;
+  controls: Control[];
+  targetPixels: number | null;
+}
+
+/** The leg table grows with the square of the control count, so a big map is sampled. */
+const MIN_SAMPLE_SIZE = 60;
+const MAX_SAMPLE_SIZE = 300;
+/** A control is in reach when going there and back leaves some of the length for other controls. */
+const REACH_FRACTION = 0.85;
+
+/** The controls that a class set may use, in code order. */
+export function listUsableControls(document: MapDocument): Control[] {
+  return resolveCourse(document, null)
+    .visits.map(({ control }) => control)
+    .filter((control) => !isOutOfBounds(document, [control]));
+}
+
+export function listUsableStarts(document: MapDocument): Control[] {
+  return resolveCourse(document, null).route.filter(({ kind }) => kind === 'start');
+}
+
+export function selectSite(
+  document: MapDocument,
+  request: ClassSetRequest,
+  random: RandomSource,
+): Site {
+  const starts = listUsableStarts(document);
+  const start = starts.find(({ id }) => id === request.startId) ?? starts[0] ?? null;
+  if (!start && request.kind !== 'class') throw new UserFacingError('classSet.errors.noStart');
+  const mapFinish = resolveCourse(document, null).route.find(({ kind }) => kind === 'finish');
+  // With no finish on the map, teams still have to come back, so that leg counts in the length.
+  const finish = request.kind === 'class' ? (mapFinish ?? start) : start;
+
+  const excludedIds = new Set(request.excludedControlIds);
+  const hasBlockedSpoke = (control: Control) =>
+    request.kind === 'starRotation' &&
+    isOutOfBounds(document, getLegPoints(document, start, control));
+  const candidates = listUsableControls(document).filter(
+    (control) => !excludedIds.has(control.id) && !hasBlockedSpoke(control),
+  );
+  if (candidates.length < MIN_CONTROLS_PER_COURSE) {
+    throw new UserFacingError('classSet.errors.tooFewControls', { count: MIN_CONTROLS_PER_COURSE });
+  }
+
+  const { metresPerPixel } = document;
+  const { targetLengthMetres } = request;
+  const targetPixels =
+    targetLengthMetres && metresPerPixel ? targetLengthMetres / metresPerPixel : null;
+  const site = { start, finish, targetPixels, controls: shuffleItems(candidates, random) };
+  return { ...site, controls: sampleControls(document, request, site) };
+}
+
+/** Short loops and short targets use the nearer controls only. */
+function sampleControls(document: MapDocument, request: ClassSetRequest, site: Site): Control[] {
+  const { courseCount, controlsPerCourse } = request;
+  const entries = site.controls.map((control, index) => ({
+    control,
+    index,
+    roundTrip:
+      getPolylineLength(getLegPoints(document, site.start, control)) +
+      getPolylineLength(getLegPoints(document, control, site.finish)),
+  }));
+  const reach = getReach(request, site.targetPixels);
+  const reachableCount = entries.filter(({ roundTrip }) => roundTrip <= reach).length;
+  const minCount = Math.max(courseCount, 2 * controlsPerCourse + 2);
+  const maxCount = clampNumber(courseCount * controlsPerCourse, MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE);
+  const getExcess = ({ roundTrip }: { roundTrip: number }) => Math.max(0, roundTrip - reach);
+  return entries
+    .sort((a, b) => getExcess(a) - getExcess(b) || a.index - b.index)
+    .slice(0, clampNumber(reachableCount, minCount, maxCount))
+    .sort((a, b) => a.index - b.index)
+    .map(({ control }) => control);
+}
+
+/** The longest round trip to one control that suits the request, in pixels. */
+function getReach(request: ClassSetRequest, targetPixels: number | null): number {
+  if (targetPixels === null) return request.kind === 'loops' ? 0 : Infinity;
+  // Spokes spread evenly over a disc average two thirds of its radius.
+  if (request.kind === 'starRotation') return (1.5 * targetPixels) / request.controlsPerCourse;
+  return targetPixels * REACH_FRACTION * (request.harderCount > 0 ? TIER_FACTORS.harder : 1);
+}
+
+/** Empty when the map has no start or finish for this leg. */
+export function getLegPoints(
+  document: MapDocument,
+  from: Control | null,
+  to: Control | null,
+): Point[] {
+  return from && to ? [from, ...(findLegStyle(document, from.id, to.id)?.bends ?? []), to] : [];
+}
+
+export function isOutOfBounds(document: MapDocument, points: Point[]): boolean {
+  return getOutOfBoundsAreas(document.overlays).some(
+    ({ outline, bounds }) =>
+      doRectsOverlap(bounds, getBoundingRect(points)) && doesPolylineEnterPolygon(points, outline),
+  );
+}
+
+const getOutOfBoundsAreas = memoizeByIdentity((overlays: Overlay[]) =>
+  overlays
+    .filter(({ kind, courseId }) => kind === 'outOfBounds' && courseId === null)
+    .map(({ geometry }) => {
+      // Single precision drops the last digits of an ellipse's sines, which differ between engines.
+      const outline = getGeometryOutline(geometry).map(({ x, y }) => ({
+        x: Math.fround(x),
+        y: Math.fround(y),
+      }));
+      return { outline, bounds: getBoundingRect(outline) };
+    }),
+);

@@ -1,0 +1,102 @@
+import { sumNumbers } from '@/core/numbers';
+import type { RandomSource } from '@/core/random';
+
+import { getDraftControls, getStandardLength, type DraftCourse } from './draft-course';
+import { getLeg, type GraphNode, type LegGraph } from './leg-graph';
+import { TIER_FACTORS, type CoursePlan } from './request';
+
+const PASS_COUNT = 40;
+const STEPS_PER_VISIT = 12;
+/** Costs here are in squared percent of length. */
+const INITIAL_TEMPERATURE = 40;
+const COOLING_FACTOR = 0.85;
+const LOAD_WEIGHT = 0.5;
+
+/**
+ * Gives each team one control per round. The start is a Latin rectangle, in which no two teams share
+ * a control in a round, and every move keeps that true while it evens out the lengths.
+ */
+export function* planStarRotation(
+  graph: LegGraph,
+  plans: CoursePlan[],
+  requestedLength: number | null,
+  random: RandomSource,
+): Generator<number, DraftCourse[]> {
+  const courses = plans.map((plan, index) =>
+    createRotatedCourse(graph, plan, Math.floor((index * graph.controls.length) / plans.length)),
+  );
+  for (const node of courses.flatMap(getDraftControls)) node.useCount++;
+  const stepCount = STEPS_PER_VISIT * sumNumbers(plans.map(({ controlCount }) => controlCount));
+  const pickItem = <Item>(items: Item[]) => items[Math.floor(random() * items.length)]!;
+
+  let temperature = INITIAL_TEMPERATURE;
+  for (let pass = 0; pass < PASS_COUNT; pass++) {
+    // The later passes only equalise, in case the target is out of reach.
+    const standardLength =
+      requestedLength && pass < PASS_COUNT / 3 ? requestedLength : getStandardLength(courses);
+    for (let step = 0; step < stepCount; step++) {
+      const course = pickItem(courses);
+      const round = 1 + Math.floor(random() * (course.route.length - 2));
+      const node = pickItem(graph.controls);
+      const holder = courses.find((other) => other.route[round] === node);
+      tryAssignment(graph, { course, round, node, holder }, standardLength, temperature * random());
+    }
+    temperature *= COOLING_FACTOR;
+    yield (pass + 1) / PASS_COUNT;
+  }
+  return courses;
+}
+
+function createRotatedCourse(graph: LegGraph, plan: CoursePlan, offset: number): DraftCourse {
+  const nodes = [...graph.controls, ...graph.controls].slice(offset, offset + plan.controlCount);
+  return {
+    tier: plan.tier,
+    route: [graph.start, ...nodes, graph.finish],
+    length: sumNumbers(nodes.map((node) => getOutAndBackLength(graph, node))),
+  };
+}
+
+function getOutAndBackLength(graph: LegGraph, node: GraphNode): number {
+  return 2 * getLeg(graph.start, node).length;
+}
+
+/** `course` goes to `node` in `round`. A `holder` that was going there takes its control instead. */
+interface Assignment {
+  course: DraftCourse;
+  round: number;
+  node: GraphNode;
+  holder: DraftCourse | undefined;
+}
+
+function tryAssignment(
+  graph: LegGraph,
+  { course, round, node, holder }: Assignment,
+  standardLength: number,
+  maxCostIncrease: number,
+): void {
+  const released = course.route[round]!;
+  if (course.route.includes(node) || holder?.route.includes(released)) return;
+  const lengthChange = getOutAndBackLength(graph, node) - getOutAndBackLength(graph, released);
+  const sideEffectCost = holder
+    ? getLengthCostChange(holder, -lengthChange, standardLength)
+    : LOAD_WEIGHT * (node.useCount + 1 - released.useCount);
+  const costChange = getLengthCostChange(course, lengthChange, standardLength) + sideEffectCost;
+  if (costChange > maxCostIncrease) return;
+
+  course.route[round] = node;
+  course.length += lengthChange;
+  if (holder) {
+    holder.route[round] = released;
+    holder.length -= lengthChange;
+  } else {
+    node.useCount++;
+    released.useCount--;
+  }
+}
+
+function getLengthCostChange(course: DraftCourse, change: number, standardLength: number): number {
+  const target = Math.max(1, standardLength * TIER_FACTORS[course.tier]);
+  const percentBefore = (100 * (course.length - target)) / target;
+  const percentAfter = percentBefore + (100 * change) / target;
+  return percentAfter * percentAfter - percentBefore * percentBefore;
+}
