@@ -3,6 +3,119 @@ const exportAgain = 'Export or copy it again from the program that made it.';
 const splitEvent = 'Split the event into smaller files in the program that made it.';
 
 export const courseFile = {
+  title: 'Import courses',
+  reading: 'Reading the file…',
+  cannotImport: 'This file cannot be imported',
+  otherFile: 'Choose another file',
+  imported: 'Imported %{fileName}',
+  steps: {
+    summary: 'What is in the file',
+    image: 'Map image',
+    match: 'Match two controls',
+    clashes: 'Codes already in use',
+    review: 'Check the result',
+  },
+  included: 'Comes in',
+  omitted: 'Does not come in',
+  nothingOmitted: 'Nothing is left behind.',
+  details: 'Details',
+  formats: {
+    iof2: 'IOF XML 2.0.3, which holds no descriptions or punches.',
+    iof3: 'IOF XML 3.0, which holds no descriptions or punches.',
+    purplePen: 'From Purple Pen.',
+  },
+  contents: {
+    starts: { one: '%{count} start', other: '%{count} starts' },
+    finishes: { one: '%{count} finish', other: '%{count} finishes' },
+    crossings: { one: '%{count} crossing point', other: '%{count} crossing points' },
+    descriptions: { one: '%{count} description', other: '%{count} descriptions' },
+    punches: { one: '%{count} punch', other: '%{count} punches' },
+    scores: { one: 'points for %{count} control', other: 'points for %{count} controls' },
+    shapedLegs: { one: '%{count} bent or taped leg', other: '%{count} bent or taped legs' },
+    placedNumbers: { one: '%{count} dragged number', other: '%{count} dragged numbers' },
+    overlays: { one: '%{count} text, symbol or area', other: '%{count} texts, symbols or areas' },
+  },
+  image: {
+    title: 'Choose the map image',
+    unnamedMap:
+      'A course file holds no map. Choose an image of the map that the courses were set on.',
+    namedMap: 'The courses were set on “%{name}”. Choose an image of that map.',
+  },
+  missingImage: {
+    title: 'The map image is missing',
+    message: 'The controls have to be matched on the image. Replace it, then carry on here.',
+    action: 'Replace image',
+  },
+  clashes: {
+    intro: {
+      one: 'One code in the file is already on your map. Choose which control it should mean.',
+      other:
+        '%{count} codes in the file are already on your map. Choose which control each should mean.',
+    },
+    chooseForAll: 'Choose for all',
+    sameSite: 'Same place',
+    otherSite: 'Another place',
+    distance: '%{distance} apart',
+    keepExisting: {
+      label: 'Keep mine',
+      description: 'The file’s courses use your control as it is.',
+    },
+    replace: {
+      label: 'Use the file’s',
+      description: 'Your control takes the file’s position and details, in your own courses too.',
+    },
+    keepBoth: { label: 'Keep both', description: 'The file’s control comes in with a free code.' },
+  },
+  review: {
+    preview: 'The controls on the map image',
+    misplaced: 'Circles not on their features?',
+    placements: {
+      sharedControls: 'Placed by the codes you share. Match two controls instead.',
+      extent: 'Placed by the file’s map size. Match two controls instead.',
+      resolution: 'Placed by the file’s resolution. Match two controls instead.',
+      matchedControls: 'Adjust the two controls that you matched.',
+    },
+    outside: {
+      one: '%{count} control lies outside the image. Check the match, or use an image of the whole map.',
+      other:
+        '%{count} controls lie outside the image. Check the match, or use an image of the whole map.',
+    },
+    mapScale: 'Map scale',
+    groundWidth: 'Width of the image on the ground',
+    scaleHint: 'Files can be wrong: check the scale bar against the map.',
+    recalibrates: 'This also changes the lengths of the courses already on the map.',
+    fileDiffers:
+      'The file gives %{value}. Your map’s calibration is kept, so lengths will differ from the file’s.',
+    useFileScale: 'Use the file’s value',
+    mapName: 'Map name',
+    createMap: 'Create map',
+    addToMap: 'Add to map',
+  },
+  help: {
+    title: 'Course import tips',
+    tips: [
+      {
+        heading: 'Which file',
+        body: 'A Purple Pen file (.ppen) brings the most: descriptions, punches and bends too. From OCAD, Condes or Mapper, export the courses as IOF XML.',
+      },
+      {
+        heading: 'The map image',
+        body: 'Course files hold no map. An uncropped export of the whole map is usually placed for you.',
+      },
+      {
+        heading: 'Matching',
+        body: 'Otherwise tap where two controls are on the image. Zoom in first, and choose two that are far apart.',
+      },
+      {
+        heading: 'Check the scale',
+        body: 'Compare the scale bar with the one on the map, or with a distance you know. Every length depends on it.',
+      },
+      {
+        heading: 'Nothing changes until the end',
+        body: 'On an existing map, one Undo takes the whole import back.',
+      },
+    ],
+  },
   punchName: 'Punch %{code}',
   unnamedCourse: 'Course',
   foreign: {
@@ -15,6 +128,7 @@ export const courseFile = {
     image: `This is an image, not a course file. ${chooseCourseFile} The map image comes next.`,
     archive:
       'This is an archive, not a course file. Open a Pinpunch file from the home screen, or unpack the archive and choose the .ppen or .xml file in it.',
+    json: `This is a JSON file, not a course file. A Pinpunch map opens from the home screen. ${chooseCourseFile}`,
     resultList:
       'This is an IOF result list, which holds no control positions. Export the course data from the course-setting program instead.',
     startList:
@@ -51,7 +165,6 @@ export const courseFile = {
     overlays: `This file has more than %{limit} texts, symbols and areas. ${splitEvent}`,
     forkDepth: 'This file has forks nested more than %{limit} deep. Simplify them in Purple Pen.',
   },
-  omissionWithSubjects: '%{omission}: %{subjects}',
   omissions: {
     controlWithoutPosition: 'Controls that have no position',
     unknownVisit: 'Visits to controls that the file does not place',

@@ -6,6 +6,129 @@ const exportAgain = 'Exportez-le ou copiez-le à nouveau depuis le logiciel qui 
 const splitEvent = 'Scindez la course en plusieurs fichiers dans le logiciel qui l’a créée.';
 
 export const courseFile: Catalogue['courseFile'] = {
+  title: 'Importer des parcours',
+  reading: 'Lecture du fichier…',
+  cannotImport: 'Import impossible',
+  otherFile: 'Choisir un autre fichier',
+  imported: '%{fileName} importé',
+  steps: {
+    summary: 'Contenu du fichier',
+    image: 'Image de la carte',
+    match: 'Caler deux balises',
+    clashes: 'Codes déjà utilisés',
+    review: 'Vérifier le résultat',
+  },
+  included: 'Importé',
+  omitted: 'Non importé',
+  nothingOmitted: 'Rien n’est laissé de côté.',
+  details: 'Détails',
+  formats: {
+    iof2: 'IOF XML 2.0.3, qui ne contient ni définitions ni pinces.',
+    iof3: 'IOF XML 3.0, qui ne contient ni définitions ni pinces.',
+    purplePen: 'Fichier Purple Pen.',
+  },
+  contents: {
+    starts: { one: '%{count} départ', other: '%{count} départs' },
+    finishes: { one: '%{count} arrivée', other: '%{count} arrivées' },
+    crossings: { one: '%{count} point de passage', other: '%{count} points de passage' },
+    descriptions: { one: '%{count} définition', other: '%{count} définitions' },
+    punches: { one: '%{count} pince', other: '%{count} pinces' },
+    scores: { one: 'points de %{count} balise', other: 'points de %{count} balises' },
+    shapedLegs: {
+      one: '%{count} interposte coudé ou jalonné',
+      other: '%{count} interpostes coudés ou jalonnés',
+    },
+    placedNumbers: { one: '%{count} numéro déplacé', other: '%{count} numéros déplacés' },
+    overlays: {
+      one: '%{count} texte, symbole ou zone',
+      other: '%{count} textes, symboles ou zones',
+    },
+  },
+  image: {
+    title: 'Choisissez l’image de la carte',
+    unnamedMap:
+      'Un fichier de parcours ne contient pas la carte. Choisissez une image de celle qui a servi au traçage.',
+    namedMap: 'Les parcours ont été tracés sur « %{name} ». Choisissez une image de cette carte.',
+  },
+  missingImage: {
+    title: 'L’image de la carte manque',
+    message: 'Les balises doivent être calées sur l’image. Remplacez-la, puis reprenez ici.',
+    action: 'Remplacer l’image',
+  },
+  clashes: {
+    intro: {
+      one: 'Un code du fichier existe déjà sur votre carte. Choisissez la balise qu’il désigne.',
+      other:
+        '%{count} codes du fichier existent déjà sur votre carte. Choisissez la balise que chacun désigne.',
+    },
+    chooseForAll: 'Choisir pour tous',
+    sameSite: 'Même endroit',
+    otherSite: 'Autre endroit',
+    distance: 'À %{distance}',
+    keepExisting: {
+      label: 'La mienne',
+      description: 'Les parcours du fichier utilisent votre balise telle quelle.',
+    },
+    replace: {
+      label: 'Celle du fichier',
+      description:
+        'Votre balise prend la position et les détails du fichier, dans vos parcours aussi.',
+    },
+    keepBoth: {
+      label: 'Les deux',
+      description: 'La balise du fichier est ajoutée avec un code libre.',
+    },
+  },
+  review: {
+    preview: 'Les balises sur l’image de la carte',
+    misplaced: 'Cercles mal placés ?',
+    placements: {
+      sharedControls: 'Placés d’après les codes communs. Calez plutôt deux balises.',
+      extent: 'Placés d’après la taille de la carte. Calez plutôt deux balises.',
+      resolution: 'Placés d’après la résolution. Calez plutôt deux balises.',
+      matchedControls: 'Ajustez les deux balises que vous avez calées.',
+    },
+    outside: {
+      one: '%{count} balise est hors de l’image. Vérifiez le calage ou prenez une image de toute la carte.',
+      other:
+        '%{count} balises sont hors de l’image. Vérifiez le calage ou prenez une image de toute la carte.',
+    },
+    mapScale: 'Échelle de la carte',
+    groundWidth: 'Largeur de l’image sur le terrain',
+    scaleHint: 'Un fichier peut se tromper : comparez la barre d’échelle à la carte.',
+    recalibrates: 'Cela change aussi la longueur des parcours déjà sur la carte.',
+    fileDiffers:
+      'Le fichier indique %{value}. L’étalonnage de votre carte est conservé : les longueurs différeront de celles du fichier.',
+    useFileScale: 'Prendre la valeur du fichier',
+    mapName: 'Nom de la carte',
+    createMap: 'Créer la carte',
+    addToMap: 'Ajouter à la carte',
+  },
+  help: {
+    title: 'Conseils pour l’import',
+    tips: [
+      {
+        heading: 'Quel fichier',
+        body: 'Un fichier Purple Pen (.ppen) apporte le plus : définitions, pinces et coudes compris. Depuis OCAD, Condes ou Mapper, exportez les parcours en IOF XML.',
+      },
+      {
+        heading: 'L’image de la carte',
+        body: 'Un fichier de parcours ne contient pas la carte. Un export non recadré de toute la carte est en général placé pour vous.',
+      },
+      {
+        heading: 'Calage',
+        body: 'Sinon, touchez l’emplacement de deux balises sur l’image. Zoomez d’abord, et choisissez-les éloignées.',
+      },
+      {
+        heading: 'Vérifiez l’échelle',
+        body: 'Comparez la barre d’échelle à celle de la carte ou à une distance connue. Toutes les longueurs en dépendent.',
+      },
+      {
+        heading: 'Rien ne change avant la fin',
+        body: 'Sur une carte existante, une seule annulation retire tout l’import.',
+      },
+    ],
+  },
   punchName: 'Pince %{code}',
   unnamedCourse: 'Parcours',
   foreign: {
@@ -18,6 +141,7 @@ export const courseFile: Catalogue['courseFile'] = {
     image: `Ceci est une image, pas un fichier de parcours. ${chooseCourseFile} L’image de la carte vient ensuite.`,
     archive:
       'Ceci est une archive, pas un fichier de parcours. Ouvrez un fichier Pinpunch depuis l’accueil, ou décompressez l’archive et choisissez son fichier .ppen ou .xml.',
+    json: `Ceci est un fichier JSON, pas un fichier de parcours. Une carte Pinpunch s’ouvre depuis l’accueil. ${chooseCourseFile}`,
     resultList:
       'Ceci est une liste de résultats IOF, sans la position des balises. Exportez plutôt les parcours depuis le logiciel de traçage.',
     startList:
@@ -56,7 +180,6 @@ export const courseFile: Catalogue['courseFile'] = {
     forkDepth:
       'Ce fichier imbrique des fourches sur plus de %{limit} niveaux. Simplifiez-les dans Purple Pen.',
   },
-  omissionWithSubjects: '%{omission} : %{subjects}',
   omissions: {
     controlWithoutPosition: 'Balises sans position',
     unknownVisit: 'Passages à des balises que le fichier ne situe pas',

@@ -1,0 +1,91 @@
+import { ReductionBanner } from '@/components/features/image-import/reduction-banner';
+import {
+  ActionButton,
+  Banner,
+  NavigationRow,
+  RowGroup,
+  SplitLayout,
+  TextField,
+} from '@/components/ui';
+import { countControlsOutside } from '@/core/formats/placement';
+import type { CourseImport, ImportDraft } from '@/hooks/use-course-import';
+import { useTranslator } from '@/hooks/use-translator';
+
+import { PlacementPreview } from './placement-preview';
+
+export function ImportCheck({ wizard, draft }: { wizard: CourseImport; draft: ImportDraft }) {
+  const { t } = useTranslator();
+  const { event, isNewMap, preparation } = wizard;
+  const { document, placement, scale } = draft;
+  const outsideCount = countControlsOutside(event, document, placement.eventToImage);
+  const keepsCalibration = scale.metresPerPixel === document.metresPerPixel;
+  const isRecalibrating = document.metresPerPixel !== null && !keepsCalibration;
+
+  return (
+    <SplitLayout
+      preview={
+        <PlacementPreview
+          event={event}
+          document={document}
+          image={draft.image}
+          eventToImage={placement.eventToImage}
+          resolutions={wizard.resolutions}
+          metresPerPixel={scale.metresPerPixel}
+        />
+      }
+      footer={
+        <ActionButton
+          label={t(isNewMap ? 'courseFile.review.createMap' : 'courseFile.review.addToMap')}
+          disabled={Boolean(scale.error ?? wizard.nameError)}
+          isLoading={wizard.isSaving}
+          onPress={wizard.importEvent}
+        />
+      }
+    >
+      {outsideCount > 0 && (
+        <Banner tone="warning" message={t('courseFile.review.outside', { count: outsideCount })} />
+      )}
+      {placement.basis !== 'singlePoint' && (
+        <RowGroup>
+          <NavigationRow
+            icon="locate-outline"
+            label={t('courseFile.review.misplaced')}
+            description={t(`courseFile.review.placements.${placement.basis}`)}
+            onPress={wizard.matchControls}
+          />
+        </RowGroup>
+      )}
+      <TextField
+        label={t(`courseFile.review.${scale.field}`)}
+        value={scale.text}
+        onChangeText={wizard.setScaleText}
+        error={scale.error ?? undefined}
+        hint={t(isRecalibrating ? 'courseFile.review.recalibrates' : 'courseFile.review.scaleHint')}
+        suffix={scale.field === 'groundWidth' ? 'm' : undefined}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+      {keepsCalibration && scale.differingFileText !== null && (
+        <Banner
+          tone="warning"
+          message={t('courseFile.review.fileDiffers', { value: scale.differingFileText })}
+          actions={[
+            {
+              label: t('courseFile.review.useFileScale'),
+              onPress: () => wizard.setScaleText(scale.differingFileText),
+            },
+          ]}
+        />
+      )}
+      {isNewMap && (
+        <TextField
+          label={t('courseFile.review.mapName')}
+          value={wizard.name}
+          onChangeText={wizard.setName}
+          error={wizard.nameError}
+        />
+      )}
+      {preparation.status === 'ready' && <ReductionBanner image={preparation.image} />}
+    </SplitLayout>
+  );
+}

@@ -1,0 +1,54 @@
+import { ImageLayerView } from '@/components/drawing/image-layer-view';
+import { ScreenShapes } from '@/components/drawing/screen-shapes';
+import { ZoomableView } from '@/components/drawing/zoomable-view';
+import { ScaleBar } from '@/components/features/calibration/scale-bar';
+import { getViewportMatrix } from '@/core/canvas/viewport';
+import { buildControlSketch } from '@/core/course/course-sketch';
+import { resolveCourse } from '@/core/course/resolve-course';
+import { mergeControls, type MergeOptions } from '@/core/formats/merge-controls';
+import { getImageBounds } from '@/core/page/print-frame';
+import { useServices } from '@/hooks/use-app-context';
+import { useDecodedImage } from '@/hooks/use-decoded-image';
+import { useTranslator } from '@/hooks/use-translator';
+import type { DisplayImage } from '@/types/canvas';
+import type { CourseEvent } from '@/types/course-event';
+import type { MapDocument } from '@/types/document';
+
+interface PlacementPreviewProps extends Pick<MergeOptions, 'eventToImage' | 'resolutions'> {
+  event: CourseEvent;
+  document: MapDocument;
+  image: DisplayImage | null;
+  metresPerPixel: number | null;
+}
+
+/** All controls as they will be after the import, with a scale bar to check against the image. */
+export function PlacementPreview(props: PlacementPreviewProps) {
+  const { event, document, image, eventToImage, resolutions, metresPerPixel } = props;
+  const translator = useTranslator();
+  const { generateId } = useServices();
+  const { decodedImage } = useDecodedImage(image);
+  const merged = mergeControls(document, event, {
+    eventToImage,
+    resolutions,
+    generateId,
+    translator,
+  });
+  const allControls = resolveCourse(merged.document, null);
+  return (
+    <ZoomableView
+      label={translator.t('courseFile.review.preview')}
+      contentRect={getImageBounds(document)}
+    >
+      {({ viewport, size }) => (
+        <>
+          {decodedImage && <ImageLayerView image={decodedImage} viewport={viewport} />}
+          <ScreenShapes
+            size={size}
+            shapes={buildControlSketch(allControls, getViewportMatrix(viewport))}
+          />
+          {metresPerPixel !== null && <ScaleBar metresPerPoint={metresPerPixel / viewport.scale} />}
+        </>
+      )}
+    </ZoomableView>
+  );
+}

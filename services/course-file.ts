@@ -1,0 +1,16 @@
+import { FILE_HEADER_BYTE_COUNT } from '@/core/file-kind';
+import { rejectForeignSignature } from '@/core/formats/foreign-file';
+import { enforceFileSizeLimit } from '@/core/formats/limits';
+import { readCourseFile } from '@/core/formats/read-course-file';
+import type { CourseEvent } from '@/types/course-event';
+import type { PickedFile } from '@/types/files';
+
+import type { FileStore } from './ports';
+
+/** A foreign or oversize file is refused before it is loaded into memory. */
+export async function loadCourseFile(files: FileStore, file: PickedFile): Promise<CourseEvent> {
+  const headerLength = Math.min(file.byteCount, FILE_HEADER_BYTE_COUNT);
+  rejectForeignSignature(await files.readByteRange(file.path, 0, headerLength));
+  enforceFileSizeLimit(file.byteCount);
+  return readCourseFile(await files.readBytes(file.path));
+}
