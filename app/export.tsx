@@ -25,6 +25,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
     pages,
     format,
     settings,
+    isInSet,
     hasExercise,
     progress,
     setFormat,
@@ -63,8 +64,10 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
           {hasMap && <MissingImageBanner />}
           <PageLimitBanner format={format} pageCount={pages.length} />
           {hasMap && <FitWarning courseId={courseId} />}
+          {/* A set is usually printed as a pack, so that row comes first. */}
+          {isInSet && <MoreExports courseId={courseId} />}
           <ExportOptions settings={settings} hasExercise={hasExercise} onChange={updateSettings} />
-          <MoreExports courseId={courseId} />
+          {!isInSet && <MoreExports courseId={courseId} />}
         </SplitLayout>
       </ScreenFrame>
     </ExportProgressFrame>

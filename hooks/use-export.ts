@@ -53,6 +53,7 @@ export function useExport({ courseId, card }: RouteParams['Export']) {
     pages,
     format,
     settings,
+    isInSet: Boolean(course?.setId),
     hasExercise: getActiveExercise(resolved) !== null,
     progress,
     setFormat,
