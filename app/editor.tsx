@@ -3,26 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { ControlPanels } from '@/components/features/control/control-panels';
 import { CoursePanels } from '@/components/features/course/course-panels';
 import { EditorCanvas } from '@/components/features/editor/editor-canvas';
-import { EditorDock } from '@/components/features/editor/editor-dock';
+import { BottomDock, SideDock } from '@/components/features/editor/editor-dock';
 import { EditorTopBar } from '@/components/features/editor/editor-top-bar';
 import { OverlayPanels } from '@/components/features/overlay/overlay-panels';
 import { ScreenFrame } from '@/components/ui';
 import { useEditor } from '@/hooks/use-editor';
 
 export function EditorScreen() {
-  const { mapId } = useEditor();
+  const { mapId, isDockBeside } = useEditor();
   // The map may be closed while this screen is still animating out.
   if (mapId === null) return null;
 
   return (
     <ScreenFrame key={mapId} layout="fill" topBar={<EditorTopBar />}>
       <View style={styles.workspace}>
-        <EditorCanvas />
+        <EditorCanvas hasPrompts={!isDockBeside} />
         <ControlPanels />
         <CoursePanels />
         <OverlayPanels />
+        {isDockBeside && <SideDock />}
       </View>
-      <EditorDock />
+      {!isDockBeside && <BottomDock />}
     </ScreenFrame>
   );
 }

@@ -47,13 +47,15 @@ export function useEditorActions() {
     onTap: (point, scale) => applyOutcome(resolveTap(getContext(), { point, scale })),
     onPanStart: (point, scale) => applyOutcome(resolvePanStart(getContext(), { point, scale })),
     findDrag: (point, scale) => {
-      const drag = findEditorDrag(getContext(), { point, scale });
-      return (
-        drag && {
-          preview: drag.preview,
-          onDrop: (offset) => applyOutcome(drag.resolveDrop(offset)),
-        }
-      );
+      const context = getContext();
+      const drag = findEditorDrag(context, { point, scale });
+      if (!drag) return null;
+      const onDrop = (offset: Point) => {
+        // The outcome derives from the document at touch-down, so it would revert a later undo.
+        const isCurrent = documentStore.getState().history?.present === context.model.document;
+        if (isCurrent) applyOutcome(drag.resolveDrop(offset));
+      };
+      return { preview: drag.preview, onDrop };
     },
   };
 

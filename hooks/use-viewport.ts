@@ -16,10 +16,12 @@ import type { Point, Rect, Size } from '@/types/geometry';
 
 import { useServices } from './use-app-context';
 
+/** `coveredHeight` is the part of the view, from its bottom edge, that something else hides. */
 export interface ViewportCommands {
   zoomBy: (zoomFactor: number) => void;
-  fitContent: () => void;
-  /** `coveredHeight` is the part of the view, from its bottom edge, that something else hides. */
+  fitContent: (coveredHeight?: number) => void;
+  /** Like `fitContent`, but does nothing once the user has panned or zoomed. */
+  refitContent: (coveredHeight: number) => void;
   centreOnPoint: (point: Point, coveredHeight?: number) => void;
   /** Pans as little as brings `rect` into the uncovered area. */
   revealRect: (rect: Rect, coveredHeight?: number) => void;
@@ -84,6 +86,12 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
     moveContent(toViewPoint(frame.viewport, point), centre, 1);
   };
 
+  const fitContent = (coveredHeight = 0) => {
+    if (!size) return;
+    animateViewport(fitViewport(contentRect, getUncoveredRect(size, coveredHeight)));
+    isFitted.current = true;
+  };
+
   const commands: ViewportCommands = {
     centreOnPoint,
     revealRect: (rect, coveredHeight = 0) => {
@@ -97,10 +105,9 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
       const centre = getRectCentre(getUncoveredRect(size, 0));
       moveContent(centre, centre, zoomFactor);
     },
-    fitContent: () => {
-      if (!size) return;
-      animateViewport(fitViewport(contentRect, size));
-      isFitted.current = true;
+    fitContent,
+    refitContent: (coveredHeight) => {
+      if (isFitted.current) fitContent(coveredHeight);
     },
   };
 

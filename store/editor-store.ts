@@ -4,8 +4,6 @@ import type { EditorPanel, EditorTool, EditorViewState } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { PageItem } from '@/types/map-page';
 
-export type { EditorPanel };
-
 export interface EditorState extends EditorViewState {
   showCourse: (courseId: string | null) => void;
   selectItem: (selection: PageItem | null) => void;

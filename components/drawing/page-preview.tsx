@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '@/components/ui';
@@ -10,15 +10,20 @@ import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
 import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
+import type { ViewportCommands } from '@/hooks/use-viewport';
 import type { Scene } from '@/types/scene';
 
 import { PaperSheet, PaperSurround } from './paper-sheet';
 import { ScenePainter } from './scene-painter';
+import { ZoomButtons } from './zoom-buttons';
 import { ZoomableView } from './zoomable-view';
 
 interface PagePreviewProps extends Pick<CanvasHandlers, 'findDrag'> {
   scenes: readonly Scene[];
 }
+
+/** At true width, a course on a page that fits a phone is under half a point and disappears. */
+const MIN_STROKE_WIDTHS = { course: 1, 'cut-out-contents': 1 };
 
 /** Fills its parent with zoomable pages of the open map, one at a time. */
 export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
@@ -26,6 +31,7 @@ export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
   const palette = usePalette();
   const styles = useStyles(createStyles);
   const { decodedImage } = useDecodedMapImage();
+  const commandsRef = useRef<ViewportCommands>(null);
   const [requestedIndex, setPageIndex] = useState(0);
   const pageIndex = Math.min(requestedIndex, scenes.length - 1);
   const scene = scenes[pageIndex];
@@ -39,6 +45,8 @@ export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
         key={`${scene.width}x${scene.height}`}
         label={t('editor.preview.label')}
         contentRect={pageRect}
+        ref={commandsRef}
+        hasZoomButtons={false}
         findDrag={findDrag}
       >
         {(frame) => {
@@ -46,31 +54,39 @@ export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
           return (
             <>
               <PaperSheet rect={paperRect} />
-              <ScenePainter layers={scene.layers} image={decodedImage} frame={frame} />
+              <ScenePainter
+                layers={scene.layers}
+                image={decodedImage}
+                frame={frame}
+                minStrokeWidths={MIN_STROKE_WIDTHS}
+              />
               <PaperSurround rect={paperRect} viewSize={frame.size} colour={palette.inset} />
             </>
           );
         }}
       </ZoomableView>
-      {scenes.length > 1 && (
-        <View style={styles.pager}>
-          <IconButton
-            icon="chevron-back"
-            label={t('editor.preview.previousPage')}
-            disabled={pageIndex === 0}
-            onPress={() => setPageIndex(pageIndex - 1)}
-          />
-          <AppText variant="labelStrong" aria-live="polite">
-            {t('editor.preview.pageNumber', { number: pageIndex + 1, total: scenes.length })}
-          </AppText>
-          <IconButton
-            icon="chevron-forward"
-            label={t('editor.preview.nextPage')}
-            disabled={pageIndex === scenes.length - 1}
-            onPress={() => setPageIndex(pageIndex + 1)}
-          />
-        </View>
-      )}
+      <View style={styles.toolbar}>
+        {scenes.length > 1 && (
+          <View style={styles.pager}>
+            <IconButton
+              icon="chevron-back"
+              label={t('editor.preview.previousPage')}
+              disabled={pageIndex === 0}
+              onPress={() => setPageIndex(pageIndex - 1)}
+            />
+            <AppText variant="labelStrong" aria-live="polite" style={styles.pageNumber}>
+              {t('editor.preview.pageNumber', { number: pageIndex + 1, total: scenes.length })}
+            </AppText>
+            <IconButton
+              icon="chevron-forward"
+              label={t('editor.preview.nextPage')}
+              disabled={pageIndex === scenes.length - 1}
+              onPress={() => setPageIndex(pageIndex + 1)}
+            />
+          </View>
+        )}
+        <ZoomButtons kind="plain" commandsRef={commandsRef} />
+      </View>
     </View>
   );
 }
@@ -78,10 +94,7 @@ export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     preview: { flex: 1, backgroundColor: palette.inset },
-    pager: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: SPACING.sm,
-    },
+    toolbar: { flexDirection: 'row', justifyContent: 'flex-end', paddingHorizontal: SPACING.xs },
+    pager: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+    pageNumber: { flexShrink: 1 },
   });

@@ -15,7 +15,7 @@ interface ScenePainterProps {
   /** Its viewport maps paper millimetres to view points. */
   frame: ViewFrame;
   maskOpacity?: number;
-  /** The thinnest stroke in view points, by layer key. */
+  /** The thinnest stroke in view points, by the last `/`-separated segment of a layer's key. */
   minStrokeWidths?: Readonly<Record<string, number>>;
   onImageDisplay?: (layerKey: string) => void;
 }
@@ -30,7 +30,7 @@ export function ScenePainter(props: ScenePainterProps) {
           <ShapeList
             key={layer.key}
             shapes={layer.shapes}
-            minStrokeWidth={(minStrokeWidths?.[layer.key] ?? 0) / frame.viewport.scale}
+            minStrokeWidth={(minStrokeWidths?.[getLayerName(layer)] ?? 0) / frame.viewport.scale}
             fillOpacity={layer.isMask ? maskOpacity : undefined}
           />
         ))}
@@ -65,6 +65,10 @@ export function ViewportSvg({ frame, children }: { frame: ViewFrame; children: R
       {children}
     </Svg>
   );
+}
+
+function getLayerName({ key }: ShapeLayer): string {
+  return key.slice(key.lastIndexOf('/') + 1);
 }
 
 /** Each Svg is a view-sized bitmap, so adjacent shape layers share one and empty ones get none. */

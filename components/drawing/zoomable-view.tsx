@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { SPACING } from '@/constants/metrics';
 import { getViewportMatrix } from '@/core/canvas/viewport';
 import { invertMatrix } from '@/core/geometry/matrix';
 import { useCanvasGesture, type CanvasHandlers } from '@/hooks/use-canvas-gesture';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import { useViewport, type ViewportCommands } from '@/hooks/use-viewport';
 import type { ViewFrame, Viewport } from '@/types/canvas';
-import type { Rect } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
 
 import { DragLayer } from './drag-layer';
 import { getTransformStyle, layerStyles } from './view-styles';
@@ -22,13 +23,23 @@ interface ZoomableViewProps extends CanvasHandlers {
   contentRect: Rect;
   /** Shown in the magnifier. Requires the content coordinates to be this image's pixels. */
   magnifierImage?: DecodedImage | null;
+  /** False when the parent places ZoomButtons itself. */
+  hasZoomButtons?: boolean;
   /** Draws the content in view points, typically with ImageLayerView and ViewportSvg. */
   children: (frame: ViewFrame) => ReactNode;
 }
 
 /** Fills its parent with a surface that pans, pinches, wheel-zooms, taps and drags. */
 export function ZoomableView(props: ZoomableViewProps) {
-  const { ref, label, contentRect, magnifierImage = null, children, ...handlers } = props;
+  const {
+    ref,
+    label,
+    contentRect,
+    magnifierImage = null,
+    hasZoomButtons = true,
+    children,
+    ...handlers
+  } = props;
   const viewRef = useRef<View>(null);
   const { frame, liveViewport, limits, commands, commitViewport, resizeView } = useViewport(
     contentRect,
@@ -75,9 +86,18 @@ export function ZoomableView(props: ZoomableViewProps) {
           <View collapsable={false} style={StyleSheet.absoluteFill} />
         </GestureDetector>
       </View>
-      <ZoomButtons commandsRef={commandsRef} />
+      {frame && hasZoomButtons && (
+        <View style={[styles.buttons, hasBandAbove(contentRect, frame.size) && styles.buttonRow]}>
+          <ZoomButtons kind="floating" commandsRef={commandsRef} />
+        </View>
+      )}
     </View>
   );
+}
+
+/** Whether the fitted content leaves its free space above and below, rather than at the sides. */
+function hasBandAbove(content: Size, view: Size): boolean {
+  return content.width / content.height > view.width / view.height;
 }
 
 interface LiveTransformProps {
@@ -106,4 +126,6 @@ function LiveTransform({ frame, liveViewport, children }: LiveTransformProps) {
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
   content: { width: '100%', height: '100%', pointerEvents: 'none' },
+  buttons: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, gap: SPACING.xs },
+  buttonRow: { flexDirection: 'row' },
 });

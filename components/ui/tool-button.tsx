@@ -20,6 +20,8 @@ interface ToolButtonProps {
   /** A custom drawing in place of `icon`. */
   glyph?: ReactNode;
   isSelected?: boolean;
+  disabled?: boolean;
+  role?: 'button' | 'radio';
   'aria-label'?: string;
 }
 
@@ -29,6 +31,8 @@ export function ToolButton({
   icon,
   glyph,
   isSelected,
+  disabled,
+  role = 'button',
   'aria-label': accessibleName,
 }: ToolButtonProps) {
   const styles = useStyles(createStyles);
@@ -36,7 +40,10 @@ export function ToolButton({
     <Tappable
       aria-label={accessibleName ?? label}
       accessibilityState={{ selected: isSelected }}
-      aria-pressed={isSelected}
+      role={role}
+      aria-pressed={role === 'button' ? isSelected : undefined}
+      aria-checked={role === 'radio' ? isSelected : undefined}
+      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, isSelected && styles.selected]}
     >

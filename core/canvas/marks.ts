@@ -1,7 +1,7 @@
 import { getDisplayCode } from '@/core/document/queries';
 import { findOverlay } from '@/core/edits/overlay-edits';
 import { translatePoint } from '@/core/geometry/point';
-import { getRectCentre, getRectCorners } from '@/core/geometry/rect';
+import { getBoundingRect, getRectCentre, getRectCorners } from '@/core/geometry/rect';
 import { INK_GREY } from '@/core/scene/colours';
 import { formatCirclePath, formatPolygonPath, formatPolylinePath } from '@/core/scene/path-data';
 import type { CanvasModel, EditorViewState } from '@/types/editor';
@@ -17,6 +17,7 @@ import { getItemMovable } from './movables';
 
 /** View points. */
 const HANDLE_RADIUS = 6;
+const MIN_RING_RADIUS = 12;
 
 /** Path data for each kind of mark. `scale` is view points per image pixel. */
 export function buildSelectionMarks(
@@ -30,7 +31,8 @@ export function buildSelectionMarks(
   const formatHandles = (points: readonly Point[]) =>
     points.map((point) => formatCirclePath(point, HANDLE_RADIUS / scale)).join('');
   return {
-    outline: formatPolylinePath(draftPoints) + (selection ? formatOutline(model, selection) : ''),
+    outline:
+      formatPolylinePath(draftPoints) + (selection ? formatOutline(model, selection, scale) : ''),
     guides: selection ? formatPuzzleSource(model, selection) : '',
     handles: formatHandles([...draftPoints, ...handlePoints]),
     selectedHandle: formatHandles(handlePoints.filter((_, index) => index === handleIndex)),
@@ -64,10 +66,18 @@ export function buildOutOfUseShapes(model: CanvasModel): Shape[] {
   });
 }
 
-function formatOutline(model: CanvasModel, item: PageItem): string {
-  return item.kind === 'leg'
-    ? formatPolylinePath(model.resolved.legs[item.legIndex]?.points ?? [])
-    : formatPolygonPath(getItemMovable(model, item)?.preview.outline ?? []);
+function formatOutline(model: CanvasModel, item: PageItem, scale: number): string {
+  if (item.kind === 'leg')
+    return formatPolylinePath(model.resolved.legs[item.legIndex]?.points ?? []);
+  const preview = getItemMovable(model, item)?.preview;
+  if (!preview?.outline) return '';
+  // When zoomed out, a ring that fits the control would cover it.
+  const minRadius = MIN_RING_RADIUS / scale;
+  const isTooTight =
+    item.kind === 'control' && getBoundingRect(preview.outline).width < 2 * minRadius;
+  return isTooTight
+    ? formatCirclePath(preview.point, minRadius)
+    : formatPolygonPath(preview.outline);
 }
 
 function formatPuzzleSource({ document }: CanvasModel, item: PageItem): string {

@@ -54,6 +54,7 @@ export const editor = {
     title: 'Tap the page to put the title there',
     descriptionPanel: 'Tap the page to put the panel there',
     move: 'Tap the new position',
+    frame: 'Drag the frame over the part to print',
     box: 'Drag across an area, or tap two corners',
     secondCorner: 'Tap the opposite corner',
     polygon: 'Tap each corner in turn',
@@ -127,7 +128,7 @@ export const editor = {
       },
       {
         heading: 'Change the order',
-        body: 'Tap Controls to reorder or remove them. Numbers, descriptions and the answer card follow.',
+        body: 'Tap Order to reorder or remove controls. Numbers, descriptions and the answer card follow.',
       },
       {
         heading: 'Shape a leg',

@@ -57,6 +57,7 @@ export const editor: Catalogue['editor'] = {
     title: 'Touchez la page pour y mettre le titre',
     descriptionPanel: 'Touchez la page pour y mettre les définitions',
     move: 'Touchez la nouvelle position',
+    frame: 'Glissez le cadre sur la partie à imprimer',
     box: 'Glissez sur une zone ou touchez deux coins',
     secondCorner: 'Touchez le coin opposé',
     polygon: 'Touchez chaque sommet tour à tour',
@@ -88,7 +89,7 @@ export const editor: Catalogue['editor'] = {
   notices: {
     locked: 'Cette carte est verrouillée : rien ne peut y être déplacé.',
     noFreeCode:
-      'Les codes 31 à 999 sont tous pris : cette balise n’en a pas. Donnez-lui une étiquette.',
+      'Les codes 31 à 999 sont tous pris : cette balise n’en a pas. Donnez-lui un libellé.',
     outsideImage: 'Cet endroit est en dehors de l’image de la carte.',
     areaTooSmall: 'Cette zone est trop petite. Tracez-en une plus grande sur la carte.',
     consecutiveRepeat: 'Un parcours ne peut pas passer deux fois de suite par la même balise.',
@@ -131,7 +132,7 @@ export const editor: Catalogue['editor'] = {
       },
       {
         heading: 'Changer l’ordre',
-        body: 'Touchez Balises pour les réordonner ou en retirer. Les numéros, les définitions et le carton de contrôle suivent.',
+        body: 'Touchez Ordre pour réordonner ou retirer des balises. Les numéros, les définitions et le carton de contrôle suivent.',
       },
       {
         heading: 'Ajuster un interposte',

@@ -21,9 +21,9 @@ interface CanvasContentProps {
 }
 
 const MASK_OPACITY = 0.72;
-/** Appended to a `#RRGGBB` colour: 70%. */
-const DIMMING_ALPHA = 'B3';
-const MIN_STROKE_WIDTHS = { course: 1.5, 'other-controls': 1 };
+/** Appended to a `#RRGGBB` colour: 60%. */
+const DIMMING_ALPHA = '99';
+const MIN_STROKE_WIDTHS = { course: 1.5, 'other-controls': 1.5 };
 
 export function CanvasContent({ frame, image, isImageMissing }: CanvasContentProps) {
   const palette = usePalette();

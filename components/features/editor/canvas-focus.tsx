@@ -8,25 +8,30 @@ import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import type { ViewportCommands } from '@/hooks/use-viewport';
 
-import { SELECTION_CARD_CLEARANCE } from './selection-card';
+/** Leaves some of the item's surroundings visible above the sheet. */
+const SHEET_CLEARANCE = 24;
 
 interface CanvasFocusProps {
   /** Changes when a side panel opens. */
   viewWidth: number;
+  /** How much of the canvas the selection card covers. */
+  cardHeight: number;
   viewRef: RefObject<View | null>;
   commandsRef: RefObject<ViewportCommands | null>;
 }
 
 /** Pans to a requested point, and keeps the selection clear of the sheet and the selection card. */
-export function CanvasFocus({ viewWidth, viewRef, commandsRef }: CanvasFocusProps) {
+export function CanvasFocus({ viewWidth, cardHeight, viewRef, commandsRef }: CanvasFocusProps) {
   const { getContext } = useEditorActions();
   const selection = useEditorStore((state) => state.selection);
   const focusPoint = useEditorStore((state) => state.focusPoint);
   const updateView = useEditorStore((state) => state.updateView);
-  const sheetTop = useWindowDimensions().height - useCoveredHeight();
+  const sheetHeight = useCoveredHeight();
+  const windowHeight = useWindowDimensions().height;
+  const sheetTop = sheetHeight > 0 ? windowHeight - sheetHeight - SHEET_CLEARANCE : Infinity;
 
   const bringIntoView = useEffectEvent((viewBottom: number) => {
-    const coveredHeight = Math.max(viewBottom - sheetTop, SELECTION_CARD_CLEARANCE);
+    const coveredHeight = Math.max(viewBottom - sheetTop, cardHeight);
     if (focusPoint) {
       commandsRef.current?.centreOnPoint(focusPoint, coveredHeight);
       updateView({ focusPoint: null });
@@ -45,6 +50,22 @@ export function CanvasFocus({ viewWidth, viewRef, commandsRef }: CanvasFocusProp
     if (!selection && !focusPoint) return;
     viewRef.current?.measureInWindow((_x, y, _width, height) => bringIntoView(y + height));
   }, [selection, focusPoint, sheetTop, viewWidth, viewRef]);
+
+  // These sheets edit the whole course, so all of it should stay in view while it redraws.
+  const isCourseCovered = useEditorStore(
+    ({ panel }) =>
+      sheetHeight > 0 && (panel?.kind === 'courseControls' || panel?.kind === 'courseSettings'),
+  );
+  const refitAbove = useEffectEvent((windowY: number) =>
+    viewRef.current?.measureInWindow((_x, y, _width, height) =>
+      commandsRef.current?.refitContent(Math.max(y + height - windowY, 0)),
+    ),
+  );
+  useEffect(() => {
+    if (!isCourseCovered) return;
+    refitAbove(windowHeight - sheetHeight);
+    return () => refitAbove(windowHeight);
+  }, [isCourseCovered, windowHeight, sheetHeight]);
 
   return null;
 }

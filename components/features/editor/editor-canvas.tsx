@@ -21,10 +21,11 @@ import type { ViewportCommands } from '@/hooks/use-viewport';
 import { CanvasContent } from './canvas-content';
 import { CanvasFocus } from './canvas-focus';
 import { CanvasMarks } from './canvas-marks';
-import { SelectionCard } from './selection-card';
+import { SELECTION_CARD_CLEARANCE, SelectionCard } from './selection-card';
 import { ToolHint } from './tool-hint';
 
-export function EditorCanvas() {
+/** `hasPrompts` puts the tool hint and the selection card over the bottom of the canvas. */
+export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
   const { t } = useTranslator();
   const styles = useStyles(createStyles);
   const viewRef = useRef<View>(null);
@@ -51,7 +52,12 @@ export function EditorCanvas() {
           <>
             <CanvasContent frame={frame} image={decodedImage} isImageMissing={isMissing} />
             <CanvasMarks frame={frame} />
-            <CanvasFocus viewWidth={frame.size.width} viewRef={viewRef} commandsRef={commandsRef} />
+            <CanvasFocus
+              viewWidth={frame.size.width}
+              cardHeight={hasPrompts ? SELECTION_CARD_CLEARANCE : 0}
+              viewRef={viewRef}
+              commandsRef={commandsRef}
+            />
           </>
         )}
       </ZoomableView>
@@ -65,10 +71,12 @@ export function EditorCanvas() {
         <CheckButton kind="floating" courseId={courseId} />
       </View>
       {isMissing && <MissingImageBanner />}
-      <View style={styles.footer}>
-        <ToolHint />
-        <SelectionCard />
-      </View>
+      {hasPrompts && (
+        <View style={styles.footer}>
+          <ToolHint />
+          <SelectionCard />
+        </View>
+      )}
     </View>
   );
 }
@@ -119,6 +127,7 @@ const createStyles = (palette: Palette) =>
       left: SPACING.sm,
       right: SPACING.sm,
       bottom: SPACING.sm,
+      maxWidth: 424,
       gap: SPACING.xs,
       pointerEvents: 'box-none',
     },

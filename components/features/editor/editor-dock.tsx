@@ -1,18 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CourseStrip } from '@/components/features/course/course-strip';
 import { CourseToolbar } from '@/components/features/course/course-toolbar';
+import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { findCourse } from '@/core/document/queries';
+import { findControl } from '@/core/document/queries';
+import { findOverlay } from '@/core/edits/overlay-edits';
+import { useActiveCourseId } from '@/hooks/use-active-course-id';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useStyles } from '@/hooks/use-styles';
 
 import { AreaOptions } from './area-options';
+import { SelectionCard } from './selection-card';
 import { ToolGrid } from './tool-grid';
+import { ToolHint } from './tool-hint';
 
-export function EditorDock() {
+export function BottomDock() {
   const styles = useStyles(createStyles);
   const isWide = useIsWideLayout();
   return (
@@ -27,9 +32,41 @@ export function EditorDock() {
   );
 }
 
+/** For a phone in landscape. It also holds the prompts, and gives way to a side panel. */
+export function SideDock() {
+  const styles = useStyles(createStyles);
+  const hasPanel = useIsPanelVisible();
+  return (
+    <View style={[styles.sideDock, hasPanel && styles.hidden]}>
+      <View style={styles.toolbar}>
+        <ActiveToolbar />
+      </View>
+      <ScrollView contentContainerStyle={styles.prompts}>
+        <SelectionCard />
+        <ToolHint />
+      </ScrollView>
+      <View style={styles.strip}>
+        <CourseStrip />
+      </View>
+    </View>
+  );
+}
+
+/** An undo can remove the item that the open panel edits, and the panel then shows nothing. */
+function useIsPanelVisible(): boolean {
+  const panel = useEditorStore((state) => state.panel);
+  const courseId = useActiveCourseId();
+  return useDocumentValue((document) => {
+    if (panel?.kind === 'controlDetail') return findControl(document, panel.controlId) !== null;
+    if (panel?.kind === 'overlay') return findOverlay(document, panel.overlayId) !== null;
+    if (panel?.kind === 'courseControls' || panel?.kind === 'courseSettings')
+      return courseId !== null;
+    return panel !== null;
+  });
+}
+
 function ActiveToolbar() {
-  const courseId = useEditorStore((state) => state.activeCourseId);
-  const isCourse = useDocumentValue((document) => findCourse(document, courseId) !== null);
+  const isCourse = useActiveCourseId() !== null;
   const isShowingTools = useEditorStore((state) => state.isShowingTools);
   const setShowingTools = useEditorStore((state) => state.setShowingTools);
   const hasAreaOptions = useEditorStore(({ tool }) => tool === 'mask' || tool === 'outOfBounds');
@@ -54,4 +91,7 @@ const createStyles = (palette: Palette) =>
     },
     strip: { borderTopWidth: 1, borderColor: palette.hairline },
     wideStrip: { flex: 1 },
+    sideDock: { width: 352, maxWidth: '56%', borderLeftWidth: 1, borderColor: palette.hairline },
+    hidden: { display: 'none' },
+    prompts: { gap: SPACING.xs, padding: SPACING.xs },
   });

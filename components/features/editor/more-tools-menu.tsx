@@ -19,7 +19,7 @@ export function MoreToolsMenu({ isOpen, onClose }: { isOpen: boolean; onClose: (
 
   const createItem = (entry: MenuEntry, view: Partial<EditorViewState>): MenuItem => ({
     label: t(`editor.tools.${entry}`),
-    leading: <ToolGlyph tool={entry} />,
+    leading: <ToolGlyph name={entry} />,
     onPress: () => {
       const { armTool, updateView } = editorStore.getState();
       armTool(null);

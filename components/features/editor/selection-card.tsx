@@ -53,11 +53,7 @@ function SelectionCardBody({ selection }: { selection: PageItem }) {
             {name}
           </AppText>
         </View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.actions}
-        >
+        <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.actions}>
           <SelectionActions model={model} selection={selection} handleIndex={handleIndex} />
         </ScrollView>
       </View>
@@ -69,7 +65,6 @@ function SelectionCardBody({ selection }: { selection: PageItem }) {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     card: {
-      maxWidth: 414,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.xs,

@@ -71,7 +71,7 @@ function MainToolButton({ tool, onPress }: { tool: MainTool; onPress: (tool: Mai
   const isArmed = useEditorStore((state) => state.tool === tool);
   return (
     <ToolButton
-      glyph={<ToolGlyph tool={tool} />}
+      glyph={<ToolGlyph name={tool} />}
       label={t(`editor.tools.${tool}`)}
       isSelected={isArmed}
       onPress={() => onPress(tool)}

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { getDraftShape, isAreaTool, MIN_POLYGON_VERTEX_COUNT } from '@/core/canvas/new-overlays';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 import type { MessageKey } from '@/locales/translator';
@@ -13,6 +14,9 @@ import type { EditorViewState } from '@/types/editor';
 export function ToolHint() {
   const { t } = useTranslator();
   const hintKey = useEditorStore(getHintKey);
+  const cancelCurrentStep = useEditorStore((state) => state.cancelCurrentStep);
+  // Back ends what the hint announces before it leaves the screen.
+  useAndroidBack(hintKey !== null, cancelCurrentStep);
   if (!hintKey) return null;
   return (
     <View style={styles.hint}>
@@ -28,7 +32,10 @@ function getHintKey(view: EditorViewState): MessageKey | null {
   if (view.isAddingVisits) {
     return selection?.kind === 'leg' ? 'editor.hints.insertVisit' : 'editor.hints.addVisits';
   }
-  if (!isAreaTool(tool)) return tool && `editor.hints.${tool}`;
+  if (tool === null) return selection?.kind === 'frame' ? 'editor.hints.frame' : null;
+  if (!isAreaTool(tool)) return `editor.hints.${tool}`;
+  // The selection card has just appeared for the new shape, and the two would crowd the map.
+  if (selection) return null;
   if (getDraftShape(view) !== 'polygon') {
     return draftPoints.length > 0 ? 'editor.hints.secondCorner' : 'editor.hints.box';
   }

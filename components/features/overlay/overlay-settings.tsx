@@ -1,18 +1,13 @@
-import { useState } from 'react';
-
-import { ActionButton, ChoiceRow, RowGroup, Section, StepperRow, TextField } from '@/components/ui';
+import { ActionButton, ChoiceRow, PillGroup, RowGroup, Section } from '@/components/ui';
 import { updateOverlay } from '@/core/edits/overlay-edits';
 import { useDeleteOverlay } from '@/hooks/use-delete-overlay';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
-import type { Overlay, TextOverlay } from '@/types/overlay';
+import type { Overlay } from '@/types/overlay';
 
-import { MaskSidePills } from './mask-side-pills';
 import { PuzzleSettings, RotationRow } from './puzzle-settings';
-
-const MAX_TEXT_LENGTH = 500;
-const FONT_PT_RANGE = { min: 6, max: 72 };
+import { TextSettings } from './text-settings';
 
 export function OverlaySettings({ overlay }: { overlay: Overlay }) {
   const { t } = useTranslator();
@@ -31,8 +26,13 @@ export function OverlaySettings({ overlay }: { overlay: Overlay }) {
       {overlay.kind === 'puzzle' && <PuzzleSettings overlay={overlay} />}
       {overlay.kind === 'mask' && (
         <Section note={t('overlay.maskNote')}>
-          <MaskSidePills
-            maskInvert={overlay.maskInvert}
+          <PillGroup
+            label={t('overlay.hides')}
+            value={overlay.maskInvert}
+            options={[
+              { value: false, label: t('overlay.hideInside') },
+              { value: true, label: t('overlay.hideOutside') },
+            ]}
             onChange={(maskInvert) => changeOverlay({ maskInvert })}
           />
         </Section>
@@ -55,52 +55,6 @@ export function OverlaySettings({ overlay }: { overlay: Overlay }) {
         label={t('common.delete')}
         onPress={() => deleteOverlay(overlay.id)}
       />
-    </>
-  );
-}
-
-interface TextSettingsProps {
-  overlay: TextOverlay;
-  onChange: (changes: Partial<TextOverlay>) => void;
-}
-
-function TextSettings({ overlay, onChange }: TextSettingsProps) {
-  const { t } = useTranslator();
-  // A blank box could not be found on the map again, so blank text stays in the field only.
-  const [typedText, setTypedText] = useState(overlay.text);
-  const [storedText, setStoredText] = useState(overlay.text);
-  if (overlay.text !== storedText) {
-    setStoredText(overlay.text);
-    setTypedText(overlay.text);
-  }
-  const isNew = overlay.text === t('overlay.defaultText');
-
-  const changeText = (text: string) => {
-    setTypedText(text);
-    if (text.trim() !== '') onChange({ text });
-  };
-
-  return (
-    <>
-      <TextField
-        multiline
-        autoFocus={isNew}
-        selectTextOnFocus={isNew}
-        label={t('overlay.text')}
-        maxLength={MAX_TEXT_LENGTH}
-        value={typedText}
-        error={typedText.trim() === '' ? t('overlay.emptyText') : undefined}
-        onChangeText={changeText}
-      />
-      <RowGroup>
-        <StepperRow
-          {...FONT_PT_RANGE}
-          label={t('overlay.textSize')}
-          unit="pt"
-          value={overlay.fontPt}
-          onChange={(fontPt) => onChange({ fontPt })}
-        />
-      </RowGroup>
     </>
   );
 }

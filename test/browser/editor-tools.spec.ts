@@ -1,0 +1,96 @@
+import { getMapFilePath } from '@/services/library/paths';
+import { buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
+import {
+  dragFinger,
+  expect,
+  getMapCard,
+  locateImagePoint,
+  openMap,
+  seedFiles,
+  tapImagePoint,
+  test,
+} from '@/test/support/browser';
+import { getButton, pollSavedMap } from '@/test/support/browser/editor';
+
+async function dragOnImage(page, from, to) {
+  await dragFinger(page, await locateImagePoint(page, from), await locateImagePoint(page, to));
+}
+
+/** Matches within 5 image pixels, because touches land on whole screen pixels. */
+function matchPoint(x, y) {
+  return { x: expect.closeTo(x, -1), y: expect.closeTo(y, -1) };
+}
+
+test('an armed tool places one control per tap', async ({ page }) => {
+  await openMap(page, buildDocument());
+  await getButton(page, 'Start').tap();
+  await tapImagePoint(page, { x: 100, y: 400 });
+  await getButton(page, 'Control').tap();
+  await tapImagePoint(page, { x: 300, y: 300 });
+  await tapImagePoint(page, { x: 600, y: 500 });
+
+  await expect(getButton(page, 'Control')).toHaveAttribute('aria-pressed', 'true');
+  await pollSavedMap(page).toMatchObject({
+    controls: [
+      { kind: 'start', ...matchPoint(100, 400) },
+      { code: 31, ...matchPoint(300, 300) },
+      { code: 32, ...matchPoint(600, 500) },
+    ],
+  });
+});
+
+test('a window is drawn in a course and reshaped by its handle', async ({ page }) => {
+  await openMap(page, buildDocumentWithCourse());
+  await page.getByRole('tab', { name: 'Blue' }).tap();
+  await getButton(page, 'Tools').tap();
+  await getButton(page, 'Mask').tap();
+  await page.getByRole('radio', { name: 'Hide outside' }).tap();
+  await dragOnImage(page, { x: 300, y: 100 }, { x: 600, y: 400 });
+  await dragOnImage(page, { x: 600, y: 400 }, { x: 800, y: 500 });
+
+  const geometry = { shape: 'rectangle', points: [matchPoint(300, 100), matchPoint(800, 500)] };
+  await pollSavedMap(page).toMatchObject({
+    overlays: [{ kind: 'mask', maskInvert: true, courseId: 'Blue', geometry }],
+  });
+});
+
+test('a puzzle piece is made, placed and transformed without dragging', async ({ page }) => {
+  await openMap(page, buildDocument());
+  await getButton(page, 'Puzzle').tap();
+  await tapImagePoint(page, { x: 100, y: 200 });
+  await tapImagePoint(page, { x: 300, y: 350 });
+  await getButton(page, 'Move with a tap').tap();
+  await tapImagePoint(page, { x: 700, y: 500 });
+  await getButton(page, 'Edit').tap();
+  await getButton(page, 'Turn a quarter').tap();
+  await getButton(page, 'Increase Zoom').tap();
+  await page.getByRole('switch', { name: 'Mirror left to right' }).tap();
+
+  await pollSavedMap(page).toMatchObject({
+    overlays: [{ puzzle: { dest: matchPoint(700, 500), rotation: 90, zoom: 1.1, mirrorH: true } }],
+  });
+});
+
+test('a text box is placed, typed over and deleted', async ({ page }) => {
+  await openMap(page, buildDocument());
+  await getButton(page, 'Text').tap();
+  await tapImagePoint(page, { x: 300, y: 300 });
+  await expect(page.getByRole('textbox', { name: 'Text', exact: true })).toBeFocused();
+  await page.keyboard.type('Back by 3 pm');
+  await pollSavedMap(page).toMatchObject({ overlays: [{ text: 'Back by 3 pm' }] });
+
+  await getButton(page, 'Delete').tap();
+  await pollSavedMap(page).toMatchObject({ overlays: [] });
+});
+
+test('a missing image keeps the courses and offers a replacement', async ({ page }) => {
+  const document = buildDocumentWithCourse();
+  await seedFiles(page, [[getMapFilePath(document.id), JSON.stringify(document)]]);
+  await page.goto('/');
+  await getMapCard(page, document.name).tap();
+
+  await expect(page.getByText('The map image is missing')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Blue' })).toBeVisible();
+  await getButton(page, 'Replace image').tap();
+  await expect(page.getByRole('tab', { name: 'Blue' })).toBeHidden();
+});

@@ -1,0 +1,76 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { getMapFilePath } from '@/services/library/paths';
+import { buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
+import { buildMaskOverlay } from '@/test/fixtures/editor';
+import { renderApp } from '@/test/support/render-app';
+import { touchCanvas } from '@/test/support/touch-canvas';
+
+/** The view is 390 × 600, so its centre shows the centre of the image. */
+const VIEW_CENTRE = { x: 195, y: 300 };
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('places a control where the map is tapped', async () => {
+  const { getDocument } = await renderApp({ document: buildDocumentWithCourse() });
+  await pressButton('Control');
+  await touchCanvas([VIEW_CENTRE]);
+  expect(getDocument().controls.at(-1)).toMatchObject({
+    code: 34,
+    x: expect.closeTo(500),
+    y: expect.closeTo(400),
+  });
+});
+
+test('draws a mask by dragging', async () => {
+  const { getDocument } = await renderApp({ document: buildDocumentWithCourse() });
+  await pressButton('Mask');
+  await userEvent.press(screen.getByRole('radio', { name: 'Ellipse' }));
+  await touchCanvas([VIEW_CENTRE, { x: 260, y: 350 }]);
+  expect(getDocument().overlays).toMatchObject([{ kind: 'mask', geometry: { shape: 'ellipse' } }]);
+});
+
+test('moves a mask from the master map to one course', async () => {
+  const overlays = [
+    buildMaskOverlay('mask', 'rectangle', [
+      [450, 300],
+      [700, 500],
+    ]),
+  ];
+  const { getDocument } = await renderApp({ document: buildDocumentWithCourse({}, { overlays }) });
+  await touchCanvas([VIEW_CENTRE]);
+  await pressButton('Edit');
+  await pressButton(/Shown on/);
+  await userEvent.press(await screen.findByText('Only Blue'));
+  await waitFor(() => expect(getDocument().overlays[0].courseId).toBe('Blue'));
+});
+
+test('sets north lines from More tools', async () => {
+  const { getDocument } = await renderApp({ document: buildDocumentWithCourse() });
+  await pressButton('More tools');
+  await pressButton('North arrow or lines');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Lines' }));
+  await pressButton('Increase Angle');
+  expect(getDocument().north).toEqual({ style: 'lines', angleDegrees: 1 });
+});
+
+test.each([
+  ['Master map tips', null, 'Control'],
+  ['Masking tips', null, 'Mask'],
+  ['Course tips', 'Blue', 'Tools'],
+])('help shows "%s" where they apply', async (title, courseId, buttonName) => {
+  await renderApp({ document: buildDocumentWithCourse(), courseId });
+  await pressButton(buttonName);
+  await pressButton('Help');
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('saves on leaving, without waiting for the autosave delay', async () => {
+  const { services, stores } = await renderApp({ document: buildDocumentWithCourse() });
+  await screen.findByRole('button', { name: 'Back' });
+  act(() => void stores.documentStore.getState().applyEdit((map) => ({ ...map, name: 'Forest' })));
+  await pressButton('Back');
+  expect(JSON.parse(await services.files.readText(getMapFilePath(MAP_ID))).name).toBe('Forest');
+});
