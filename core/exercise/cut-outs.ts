@@ -66,7 +66,7 @@ export function getCutOutArea(context: PageContext): Rect {
 /** Fills sheets row by row, edge to edge so that one cut serves two. Each of `cutOuts` must fit in `getCutOutArea`. */
 export function buildCutOutSheets(context: PageContext, cutOuts: readonly CutOut[]): Scene[] {
   const shapes = placeHeader(context).map((block) => buildBlockShape(block, false));
-  return arrangeInRows(cutOuts, getCutOutArea(context)).map((placedCutOuts) => ({
+  return arrangeOnSheets(cutOuts, getCutOutArea(context)).map((placedCutOuts) => ({
     ...context.size,
     layers: [
       { kind: 'shapes', key: 'blocks', shapes },
@@ -104,27 +104,37 @@ function placeHeader(context: PageContext): PlacedBlock[] {
   return [placeBlockAt(createTitleBlock(context), area, titleArea), scale];
 }
 
-function arrangeInRows(cutOuts: readonly CutOut[], area: Rect): PlacedCutOut[][] {
+function arrangeOnSheets(cutOuts: readonly CutOut[], area: Rect): PlacedCutOut[][] {
   const sheets: PlacedCutOut[][] = [];
-  let sheet: PlacedCutOut[] = [];
-  let x = 0;
-  let y = 0;
-  let rowHeight = 0;
-  for (const cutOut of cutOuts) {
-    if (x > 0 && x + cutOut.size.width > area.width) {
-      y += rowHeight;
-      x = rowHeight = 0;
+  let y = Infinity;
+  for (const row of packIntoRows(cutOuts, area.width)) {
+    if (y + row.height > area.y + area.height) {
+      sheets.push([]);
+      y = area.y;
     }
-    if (sheet.length > 0 && y > 0 && y + cutOut.size.height > area.height) {
-      sheets.push(sheet);
-      sheet = [];
-      x = y = rowHeight = 0;
+    let { x } = area;
+    for (const cutOut of row.cutOuts) {
+      sheets.at(-1)?.push({ cutOut, bounds: { x, y, ...cutOut.size } });
+      x += cutOut.size.width;
     }
-    sheet.push({ cutOut, bounds: { x: area.x + x, y: area.y + y, ...cutOut.size } });
-    x += cutOut.size.width;
-    rowHeight = Math.max(rowHeight, cutOut.size.height);
+    y += row.height;
   }
-  return sheet.length > 0 ? [...sheets, sheet] : sheets;
+  return sheets;
+}
+
+/** First fit by decreasing height. Cut-outs of equal size keep their order. */
+function packIntoRows(cutOuts: readonly CutOut[], maxWidth: number) {
+  const rows: (Size & { cutOuts: CutOut[] })[] = [];
+  for (const cutOut of [...cutOuts].sort((a, b) => b.size.height - a.size.height)) {
+    const row = rows.find(({ width }) => width + cutOut.size.width <= maxWidth);
+    if (row) {
+      row.cutOuts.push(cutOut);
+      row.width += cutOut.size.width;
+    } else {
+      rows.push({ ...cutOut.size, cutOuts: [cutOut] });
+    }
+  }
+  return rows;
 }
 
 function placePiece({ frame }: PageContext, { cutOut, bounds }: PlacedCutOut): Piece {

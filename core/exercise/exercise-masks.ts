@@ -16,7 +16,7 @@ import type { Point } from '@/types/geometry';
 import type { Paint, Shape } from '@/types/scene';
 
 import { getExerciseLegs } from './exercise-legs';
-import { convertMetresToPixels } from './exercise-scale';
+import { convertMetresToPixels, getPuzzlePieceSide } from './exercise-scale';
 
 /** A corridor widens at each symbol, to show this much map outside it. */
 const SYMBOL_MARGIN_MM = 1;
@@ -48,7 +48,7 @@ export const getExerciseMasks = memoizeByIdentity((context: PageContext): Masks 
       return { windows: [], covers: [buildAreasAround(getVisitedControls(), size, 'circle')] };
     }
     case 'puzzle': {
-      const size = convertMetresToPixels(context, exercise.sizeMetres);
+      const size = getPuzzlePieceSide(context, exercise.sizeMetres);
       return { windows: [], covers: [buildAreasAround(getVisitedControls(), size, 'square')] };
     }
     default:

@@ -13,7 +13,7 @@ import type { ExerciseOfKind } from '@/types/exercise';
 import type { ResolvedCourse } from '@/types/resolved-course';
 
 import { getCutOutArea, getCutOutBorderSize, type CutOut, type PlacedCutOut } from './cut-outs';
-import { convertMetresToPixels } from './exercise-scale';
+import { getPuzzlePieceSide } from './exercise-scale';
 
 type Puzzle = ExerciseOfKind<'puzzle'>;
 
@@ -43,7 +43,7 @@ export function createPuzzleCutOuts(context: PageContext, puzzle: Puzzle): CutOu
   const mirrorings = dealValues(puzzle.mirror ? MIRRORINGS : [false]);
   const zooms = dealValues(puzzle.zoom ? ZOOMS : [1]);
 
-  const side = convertMetresToPixels(context, puzzle.sizeMetres);
+  const side = getPuzzlePieceSide(context, puzzle.sizeMetres);
   const area = getCutOutArea(context);
   const border = getCutOutBorderSize(false);
   const fullSideMm = side * context.frame.mmPerPixel * Math.max(...zooms);
@@ -76,7 +76,7 @@ export function placeBesideCourse(
   const [firstCutOut] = cutOuts;
   if (!firstCutOut) return null;
   const { size } = firstCutOut;
-  const holeMm = convertMetresToPixels(context, puzzle.sizeMetres) * context.frame.mmPerPixel;
+  const holeMm = getPuzzlePieceSide(context, puzzle.sizeMetres) * context.frame.mmPerPixel;
   const holes = content.controls.map((rect) => inflateRect(rect, (holeMm - rect.width) / 2));
   const contentWithHoles = { ...content, blocks: [...content.blocks, ...holes] };
   const { width: maxWidth, height: maxHeight } = content.printableArea;
@@ -88,7 +88,10 @@ export function placeBesideCourse(
       height: Math.ceil(cutOuts.length / (index + 1)) * size.height,
     }))
     .filter(({ width, height }) => width <= maxWidth && height <= maxHeight)
-    .map((shape) => ({ ...shape, ...findPlacement(shape, CORNERS.bottomLeft, contentWithHoles) }))
+    .map((shape) => ({
+      ...shape,
+      ...findPlacement(shape, CORNERS.bottomLeft, contentWithHoles, PLACEMENT_COSTS.detail),
+    }))
     .sort((a, b) => a.cost - b.cost);
   if (!grid || grid.cost >= PLACEMENT_COSTS.detail) return null;
 

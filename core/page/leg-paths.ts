@@ -61,25 +61,36 @@ export function getSegmentClearance({ from, to, length, bounds }: Segment, rect:
 export function removeRepeatedLegs(legs: readonly PlacedLeg[]): PlacedLeg[] {
   const seenPaths = new Set<string>();
   return legs.filter(({ leg, points }) => {
-    const path = formatPolylinePath(leg.from.id < leg.to.id ? points : [...points].reverse());
+    const bends = points.slice(1, -1);
+    const path =
+      leg.from.id < leg.to.id
+        ? `${leg.from.id}/${formatPolylinePath(bends)}/${leg.to.id}`
+        : `${leg.to.id}/${formatPolylinePath(bends.reverse())}/${leg.from.id}`;
     const isRepeat = seenPaths.has(path);
     seenPaths.add(path);
     return !isRepeat;
   });
 }
 
-/** Path data of one leg, with gaps at every symbol and where it crosses `earlierSegments`. */
+interface LegObstacles {
+  symbolIndex: SpatialIndex<PlacedSymbol>;
+  /** The segments of the legs before this one. */
+  earlierSegments: SpatialIndex<Segment>;
+  /** The bounds of the numbers that lie on each segment. */
+  coveringNumbers: ReadonlyMap<Segment, Rect[]>;
+}
+
+/** Path data of one leg, with gaps at symbols, under numbers and where it crosses an earlier leg. */
 export function formatLegPath(
   segments: readonly Segment[],
   layout: LayoutSettings,
-  symbols: SpatialIndex<PlacedSymbol>,
-  earlierSegments: SpatialIndex<Segment>,
+  { symbolIndex, earlierSegments, coveringNumbers }: LegObstacles,
 ): string {
   const halfGap = (CROSSING_GAP_MM * layout.circleMm) / REFERENCE_CIRCLE_MM / 2;
   const gaps: Span[] = [];
   let legLength = 0;
   for (const segment of segments) {
-    for (const symbol of symbols.findItems(inflateRect(segment.bounds, layout.gapMm))) {
+    for (const symbol of symbolIndex.findItems(inflateRect(segment.bounds, layout.gapMm))) {
       if (symbol.control.kind === 'crossing') continue;
       const gap = findSpanInsideCircle(segment, symbol.centre, symbol.radius + layout.gapMm);
       if (gap) gaps.push(gap);
@@ -90,6 +101,7 @@ export function formatLegPath(
       const distance = segment.offset + fraction * segment.length;
       gaps.push({ start: distance - halfGap, end: distance + halfGap });
     }
+    coveringNumbers.get(segment)?.forEach((rect) => gaps.push(getSpanInsideRect(segment, rect)));
     legLength += segment.length;
   }
   return subtractGaps(legLength, gaps)
@@ -108,6 +120,15 @@ function findSpanInsideCircle(segment: Segment, centre: Point, radius: number): 
   const start = Math.max(along - halfChord, 0);
   const end = Math.min(along + halfChord, length);
   return start < end ? { start: offset + start, end: offset + end } : null;
+}
+
+/** `segment` must pass through `rect`. */
+function getSpanInsideRect({ from, to, length, offset }: Segment, rect: Rect): Span {
+  const xFractions = [rect.x, rect.x + rect.width].map((x) => (x - from.x) / (to.x - from.x));
+  const yFractions = [rect.y, rect.y + rect.height].map((y) => (y - from.y) / (to.y - from.y));
+  const entry = Math.max(0, Math.min(...xFractions), Math.min(...yFractions));
+  const exit = Math.min(1, Math.max(...xFractions), Math.max(...yFractions));
+  return { start: offset + entry * length, end: offset + exit * length };
 }
 
 function getSpanPoints(segments: readonly Segment[], { start, end }: Span): Point[] {

@@ -3,14 +3,14 @@ import { applyExerciseToCourse } from '@/core/exercise/exercise-course';
 import { buildExerciseOutline, getExerciseMasks } from '@/core/exercise/exercise-masks';
 import { createMemoryCards } from '@/core/exercise/memory-cards';
 import { createPuzzleCutOuts, placeBesideCourse } from '@/core/exercise/puzzle';
-import { doRectsOverlap } from '@/core/geometry/rect';
+import { doRectsOverlap, inflateRect } from '@/core/geometry/rect';
 import type { MapDocument } from '@/types/document';
 import type { MapPage, MapPageOptions, PageRegions } from '@/types/map-page';
 import type { SceneLayer, Shape } from '@/types/scene';
 
 import { buildBlockShape } from './blocks';
 import { placeCourse } from './course-geometry';
-import { buildMapSymbolShapes } from './map-symbols';
+import { buildMapSymbolShapes, getOverlaySymbolBounds } from './map-symbols';
 import { buildMaskShapes, getHiddenArea } from './masks';
 import { buildNorthLines } from './north';
 import { buildOtherControlShapes, placeOtherControls } from './other-controls';
@@ -23,6 +23,9 @@ import { buildOverflowPanelScenes } from './panel-placement';
 import { buildPieceLayers, repeatSymbolsOnPiece } from './pieces';
 import { getImageBounds } from './print-frame';
 import { reuseEqualParts } from './structural-sharing';
+
+/** The editor shows the map round the page. The limit bounds the hatching of a miscalibrated map. */
+const OFF_PAGE_RANGE_MM = 500;
 
 const NO_REGIONS: PageRegions = {
   controls: [],
@@ -78,11 +81,14 @@ function drawPage(layout: PageLayout, cutOutLayers: readonly SceneLayer[] = []):
   const course = placeCourse(context);
   const { symbols, legs } = applyExerciseToCourse(context, course);
   const pieceSymbols = pieces.flatMap((piece) => repeatSymbolsOnPiece(context, piece, symbols));
+  const overlaySymbolBounds = context.overlays
+    .filter((overlay) => overlay.kind === 'symbol')
+    .map((overlay) => getOverlaySymbolBounds(context, overlay));
   const overprint = buildOverprint(
     context,
     { symbols: [...symbols, ...pieceSymbols], legs },
     context.printableArea,
-    blocks.map((block) => block.bounds),
+    [...blocks.map((block) => block.bounds), ...overlaySymbolBounds],
   );
   const blockShapes = blocks.map((block) =>
     buildBlockShape(block, doRectsOverlap(block.bounds, context.imageArea)),
@@ -108,7 +114,7 @@ function drawPage(layout: PageLayout, cutOutLayers: readonly SceneLayer[] = []):
 }
 
 function buildMapLayers(context: PageContext): SceneLayer[] {
-  const { document, resolved, showSolution, imageArea } = context;
+  const { document, resolved, showSolution, printableArea } = context;
   const { imageToPaper } = context.frame;
   const hiddenArea = showSolution
     ? getHiddenArea(document, null)
@@ -122,7 +128,7 @@ function buildMapLayers(context: PageContext): SceneLayer[] {
     createShapeLayer('map-symbols', [
       ...buildNorthLines(context),
       ...buildExerciseOutline(context),
-      ...buildMapSymbolShapes(context, imageToPaper, imageArea),
+      ...buildMapSymbolShapes(context, imageToPaper, inflateRect(printableArea, OFF_PAGE_RANGE_MM)),
     ]),
   ];
 }

@@ -13,6 +13,7 @@ export interface PlacedNumber {
   symbol: PlacedSymbol;
   /** From the baseline to the top of the digits. */
   bounds: Rect;
+  nearbySegments: Segment[];
 }
 
 interface NumberSurroundings {
@@ -38,34 +39,40 @@ export function placeNumbers(
   blockedAreas.forEach((rect) => rectIndex.insertItem(rect, rect));
   const legAngles = getLegAngles(geometry);
 
-  const findBounds = (symbol: PlacedSymbol): Rect => {
+  const placeNumber = (symbol: PlacedSymbol): PlacedNumber => {
     const { centre, label, manualOffset } = symbol;
     const size = { width: measureText(label, fontSize), height: fontSize * CAP_HEIGHT_RATIO };
     if (manualOffset) {
-      return createCentredRect(translatePoint(centre, manualOffset.dx, manualOffset.dy), size);
+      const bounds = createCentredRect(
+        translatePoint(centre, manualOffset.dx, manualOffset.dy),
+        size,
+      );
+      return { symbol, bounds, nearbySegments: segmentIndex.findItems(bounds) };
     }
     const searchArea = getSearchArea(symbol, size, fontSize);
-    return findCachedNumberBounds(symbol, {
+    const nearbySegments = segmentIndex
+      .findItems(searchArea)
+      .filter((segment) => getSegmentClearance(segment, searchArea) < 0);
+    const bounds = findCachedNumberBounds(symbol, {
       symbol,
       size,
       fontSize,
       area,
       legAngles: legAngles.get(symbol.key) ?? [],
       symbols: symbolIndex.findItems(searchArea),
-      segments: segmentIndex
-        .findItems(searchArea)
-        .filter((segment) => getSegmentClearance(segment, searchArea) < 0),
+      segments: nearbySegments,
       rects: rectIndex.findItems(searchArea),
     });
+    return { symbol, bounds, nearbySegments };
   };
 
   return [
     ...labelled.filter((symbol) => symbol.manualOffset),
     ...labelled.filter((symbol) => !symbol.manualOffset),
   ].map((symbol) => {
-    const bounds = findBounds(symbol);
-    rectIndex.insertItem(bounds, bounds);
-    return { symbol, bounds };
+    const number = placeNumber(symbol);
+    rectIndex.insertItem(number.bounds, number.bounds);
+    return number;
   });
 }
 

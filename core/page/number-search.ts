@@ -11,10 +11,11 @@ const PREFERRED_DIRECTION_DEGREES = -30;
 
 /** Gaps as fractions of the font size. A number is nearer to its own circle than to any other. */
 const OWN_CIRCLE_GAP = 0.15;
-const OTHER_CIRCLE_GAP = 0.25;
+const OTHER_CIRCLE_GAP = 0.4;
 const LEG_GAP = 0.15;
 /** Wide enough that "1" beside "2" does not read as "12". */
 const NUMBER_GAP = 0.3;
+const MAX_GAP = Math.max(OTHER_CIRCLE_GAP, LEG_GAP, NUMBER_GAP);
 
 /** Touching an obstacle outweighs any number of narrow gaps. */
 const CONTACT_PENALTY = 10;
@@ -42,7 +43,7 @@ interface NumberSearch {
 
 /** Only obstacles that overlap this area can affect the number. */
 export function getSearchArea(symbol: PlacedSymbol, size: Size, fontSize: number): Rect {
-  const reach = symbol.radius + 2 * symbol.numberMargin + (OWN_CIRCLE_GAP + NUMBER_GAP) * fontSize;
+  const reach = symbol.radius + 2 * symbol.numberMargin + (OWN_CIRCLE_GAP + MAX_GAP) * fontSize;
   return createCentredRect(symbol.centre, {
     width: 2 * (reach + size.width),
     height: 2 * (reach + size.height),

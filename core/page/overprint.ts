@@ -1,11 +1,17 @@
-import { createCentredRect } from '@/core/geometry/rect';
+import { createCentredRect, inflateRect } from '@/core/geometry/rect';
 import { sumNumbers } from '@/core/numbers';
-import type { Rect } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
 import type { Shape, TextShape } from '@/types/scene';
 
 import { formatSymbolPath, getSymbolRadius, type Circle } from './control-symbols';
 import type { CourseGeometry, PlacedSymbol } from './course-geometry';
-import { formatLegPath, getLegSegments, removeRepeatedLegs, type Segment } from './leg-paths';
+import {
+  formatLegPath,
+  getLegSegments,
+  getSegmentClearance,
+  removeRepeatedLegs,
+  type Segment,
+} from './leg-paths';
 import { placeNumbers, type PlacedNumber } from './number-placement';
 import { buildStrokeShapes, getInkColour, getEdgeWidth, type Stroke } from './overprint-paint';
 import type { PageContext } from './page-context';
@@ -14,6 +20,12 @@ import { createSpatialIndex, type SpatialIndex } from './spatial-index';
 import { memoizePerOwner } from './structural-sharing';
 
 const MARKED_LEG_DASH_MM = [2, 0.75];
+const NUMBER_TO_LEG_GAP_MM = 0.5;
+
+interface SegmentedLeg {
+  isMarked: boolean;
+  segments: Segment[];
+}
 
 interface Overprint {
   shapes: Shape[];
@@ -33,11 +45,19 @@ export function buildOverprint(
   const symbolIndex = createSpatialIndex<PlacedSymbol>(pageSize, symbols.length, minCellSize);
   symbols.forEach((symbol) => symbolIndex.insertItem(symbol, getCircleBounds(symbol)));
 
-  const { strokes: legStrokes, segmentIndex } = buildLegStrokes(context, geometry, symbolIndex);
-  const symbolStrokes = buildSymbolStrokes(context, symbols, symbolIndex);
+  const legs = removeRepeatedLegs(geometry.legs).map((placed) => ({
+    isMarked: placed.leg.marked,
+    segments: getLegSegments(placed),
+  }));
+  const segmentIndex = createSegmentIndex(pageSize, legs);
+  legs.forEach((leg) => insertLeg(segmentIndex, leg));
+
   const fontSize = resolved.layout.numberPt * MM_PER_POINT;
   const surroundings = { pageSize, area, blockedAreas, symbolIndex, segmentIndex };
   const numbers = placeNumbers(geometry, fontSize, surroundings);
+  const coveringNumbers = findCoveringNumbers(numbers);
+  const legStrokes = buildLegStrokes(context, legs, symbolIndex, coveringNumbers);
+  const symbolStrokes = buildSymbolStrokes(context, symbols, symbolIndex);
   return {
     shapes: [
       ...buildStrokeShapes(context, [...legStrokes, ...symbolStrokes]),
@@ -51,33 +71,52 @@ export function getCircleBounds({ centre, radius }: Circle): Rect {
   return createCentredRect(centre, { width: 2 * radius, height: 2 * radius });
 }
 
+/** An empty index whose cells suit the segments of `legs`. */
+function createSegmentIndex(pageSize: Size, legs: readonly SegmentedLeg[]): SpatialIndex<Segment> {
+  const segments = legs.flatMap((leg) => leg.segments);
+  const totalLength = sumNumbers(segments.map((segment) => segment.length));
+  const meanLength = totalLength / Math.max(segments.length, 1);
+  return createSpatialIndex<Segment>(pageSize, segments.length, meanLength);
+}
+
+function insertLeg(index: SpatialIndex<Segment>, { segments }: SegmentedLeg): void {
+  segments.forEach((segment) => index.insertItem(segment, segment.bounds));
+}
+
+/** A dragged number may lie on a leg, and so may that of a butterfly's hub, which has no free side. */
+function findCoveringNumbers(numbers: readonly PlacedNumber[]): Map<Segment, Rect[]> {
+  const rectsBySegment = new Map<Segment, Rect[]>();
+  for (const { bounds, nearbySegments } of numbers) {
+    const rect = inflateRect(bounds, NUMBER_TO_LEG_GAP_MM);
+    for (const segment of nearbySegments) {
+      if (getSegmentClearance(segment, bounds) >= 0) continue;
+      rectsBySegment.set(segment, [...(rectsBySegment.get(segment) ?? []), rect]);
+    }
+  }
+  return rectsBySegment;
+}
+
 function buildLegStrokes(
   context: PageContext,
-  geometry: CourseGeometry,
+  legs: readonly SegmentedLeg[],
   symbolIndex: SpatialIndex<PlacedSymbol>,
-) {
-  const legs = removeRepeatedLegs(geometry.legs).map((placed) => ({
-    isMarked: placed.leg.marked,
-    segments: getLegSegments(placed),
-  }));
-  const lengths = legs.flatMap(({ segments }) => segments.map((segment) => segment.length));
-  const meanLength = sumNumbers(lengths) / Math.max(lengths.length, 1);
-  const segmentIndex = createSpatialIndex<Segment>(context.size, lengths.length, meanLength);
-
+  coveringNumbers: ReadonlyMap<Segment, Rect[]>,
+): Stroke[] {
+  const earlierSegments = createSegmentIndex(context.size, legs);
+  const obstacles = { symbolIndex, earlierSegments, coveringNumbers };
   let solidData = '';
   let markedData = '';
-  for (const { isMarked, segments } of legs) {
-    const data = formatLegPath(segments, context.resolved.layout, symbolIndex, segmentIndex);
-    if (isMarked) markedData += data;
+  for (const leg of legs) {
+    const data = formatLegPath(leg.segments, context.resolved.layout, obstacles);
+    if (leg.isMarked) markedData += data;
     else solidData += data;
-    segments.forEach((segment) => segmentIndex.insertItem(segment, segment.bounds));
+    insertLeg(earlierSegments, leg);
   }
   const colour = getInkColour(context);
-  const strokes: Stroke[] = [
+  return [
     { key: 'legs', data: solidData, colour },
     { key: 'marked-legs', data: markedData, colour, dash: MARKED_LEG_DASH_MM },
   ];
-  return { strokes, segmentIndex };
 }
 
 /** One stroke per colour. */

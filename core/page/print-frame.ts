@@ -111,7 +111,9 @@ function chooseAutomaticCentre(
   const image = getImageBounds(document);
   const bounds = getCourseBounds(resolved) ?? image;
   const chooseOnAxis = (axis: 'x' | 'y', extent: 'width' | 'height') => {
-    const courseSlack = (frameSize[extent] - bounds[extent]) / 2 - COURSE_MARGIN_MM / mmPerPixel;
+    const spareRoom = (frameSize[extent] - bounds[extent]) / 2;
+    // When the course is larger than the frame, any frame within the course serves.
+    const courseSlack = spareRoom < 0 ? -spareRoom : spareRoom - COURSE_MARGIN_MM / mmPerPixel;
     const showsCourse = createInterval(getRectCentre(bounds)[axis], courseSlack);
     const imageSlack = (image[extent] - frameSize[extent]) / 2;
     const staysOnImage = createInterval(image[extent] / 2, imageSlack);

@@ -156,6 +156,17 @@ test('out-of-bounds hatching fills exactly its area', () => {
   expect([width, height]).toEqual([expect.closeTo(20), expect.closeTo(10)]);
 });
 
+test('hatching stays bounded when a calibration error makes the area 200 m wide on paper', () => {
+  const overlays = [
+    buildOverlay('area', 'outOfBounds', 'rectangle', [
+      [0, 0],
+      [1000, 800],
+    ]),
+  ];
+  const { scene } = buildPage(buildDocumentWithCourse({}, { overlays, metresPerPixel: 1000 }));
+  expect(listSubpaths(findByKey(scene, 'area')).length).toBeLessThan(5000);
+});
+
 test.each(['firstAid', 'water', 'optionalCrossing'])(
   'the %s symbol is centred on its position',
   (symbol) => {

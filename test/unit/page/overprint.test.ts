@@ -123,6 +123,19 @@ describe('legs', () => {
     expect(listLegParts(buildPage(document))).toHaveLength(1);
   });
 
+  test('a leg is broken under a number that lies on it', () => {
+    const page = buildPage(
+      buildDocumentWithCourse({
+        manualNumberPos: { A: { dx: 0, dy: 12 } },
+        layout: { autoNumbers: false },
+      }),
+    );
+    const { bounds } = page.regions.numbers[0];
+    const [, above, below] = listLegParts(page);
+    expect(above[1].y).toBeCloseTo(bounds.y - 0.5);
+    expect(below[0].y).toBeCloseTo(bounds.y + bounds.height + 0.5);
+  });
+
   test('a leg follows its bend', () => {
     const legStyles = [{ fromId: 'A', toId: 'B', bends: [{ x: 500, y: 400 }], marked: false }];
     const page = buildPage(buildDocumentWithCourse({}, { legStyles }));

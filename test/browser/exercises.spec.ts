@@ -1,0 +1,117 @@
+import { getConsecutivePairs } from '@/core/collections';
+import { interpolatePoint } from '@/core/geometry/point';
+import { buildDocumentWithCourse } from '@/test/fixtures/documents';
+import {
+  catchDownload,
+  connectTouchscreen,
+  dragFinger,
+  expect,
+  locateImagePoint,
+  openMap,
+  readPdf,
+  test,
+} from '@/test/support/browser';
+
+const EXERCISE_NAMES = [
+  'Corridor',
+  'Windows',
+  'Blind circles',
+  'Memory cards',
+  'Line orienteering',
+  'Puzzle',
+];
+
+async function openCourse(page, courseFields = {}) {
+  await openMap(page, buildDocumentWithCourse(courseFields));
+  await page.getByRole('tab', { name: 'Blue' }).tap();
+}
+
+async function openExerciseScreen(page) {
+  await page.getByRole('button', { name: 'Blue', exact: true }).tap();
+  await page.getByRole('button', { name: /^Exercise/ }).tap();
+}
+
+function getPreview(page) {
+  return page.getByRole('img', { name: 'Page preview' });
+}
+
+async function readPreviewPaths(page) {
+  const paths = getPreview(page).locator('path');
+  await paths.first().waitFor({ state: 'attached' });
+  return paths.evaluateAll((elements) => elements.map((element) => element.getAttribute('d')));
+}
+
+for (const name of EXERCISE_NAMES) {
+  test(`${name} takes three taps and follows a moved control`, async ({ page, tapCounter }) => {
+    await openCourse(page);
+    tapCounter.count = 0;
+    await openExerciseScreen(page);
+    const plainPaths = await readPreviewPaths(page);
+    await page.getByRole('radio', { name }).tap();
+    await expect.poll(() => readPreviewPaths(page)).not.toEqual(plainPaths);
+    expect(tapCounter.count).toBe(3);
+    const exercisePaths = await readPreviewPaths(page);
+
+    await page.getByRole('button', { name: 'Back' }).tap();
+    await dragFinger(
+      page,
+      await locateImagePoint(page, { x: 400, y: 600 }),
+      await locateImagePoint(page, { x: 700, y: 500 }),
+    );
+    await openExerciseScreen(page);
+    await expect(page.getByRole('radio', { name })).toBeChecked();
+    expect(await readPreviewPaths(page)).not.toEqual(exercisePaths);
+  });
+}
+
+test('a 20 m corridor is 4 mm wide in a 1:5000 PDF and has no hole at a crossing', async ({
+  page,
+}) => {
+  // S–B and A–C cross at (250, 400). B–A runs due north at x = 400.
+  await openCourse(page, {
+    controlIds: ['B', 'A', 'C'],
+    exercise: { kind: 'corridor', widthMetres: 20 },
+  });
+  await openExerciseScreen(page);
+  await page.getByRole('button', { name: 'Export' }).tap();
+  const { bytes } = await catchDownload(page, () =>
+    page.getByRole('button', { name: 'Share PDF' }).tap(),
+  );
+
+  const [mapPage] = (await readPdf(bytes)).pages;
+  const [image] = (await mapPage.readGeometry()).images;
+  const raster = await mapPage.renderRaster(20);
+  const showsMap = (point) => {
+    const [red, green] = raster.getColour(point);
+    return green - red > 15;
+  };
+  const { x, y } = image.locatePixel({ x: 400, y: 450 });
+  expect([-2.1, -1.9, 1.9, 2.1].map((offset) => showsMap({ x: x + offset, y }))).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
+  expect(showsMap(image.locatePixel({ x: 256, y: 400 }))).toBe(true);
+});
+
+test('a route drawn by finger sets the length', async ({ page }) => {
+  await openCourse(page, { exercise: { kind: 'line', drawnLegs: [] } });
+  await openExerciseScreen(page);
+  await page.getByRole('button', { name: /^Draw the route/ }).tap();
+  await expect(page.getByText('Length: 1.2 km')).toBeVisible();
+
+  // The detour replaces the 400 m leg A–B with 500 + 300 m.
+  const locate = (x, y) => locateImagePoint(page, { x, y }, getPreview(page));
+  const corners = [await locate(400, 200), await locate(700, 600), await locate(400, 600)];
+  const touchscreen = await connectTouchscreen(page);
+  await touchscreen.pressFingers([corners[0]]);
+  for (const [from, to] of getConsecutivePairs(corners)) {
+    for (let step = 1; step <= 8; step++) {
+      await touchscreen.moveFingers([interpolatePoint(from, to, step / 8)]);
+    }
+  }
+  await touchscreen.liftFingers();
+
+  await expect(page.getByText('Length: 1.6 km')).toBeVisible();
+});
