@@ -40,13 +40,21 @@ export function KitScreen({ navigation }: ScreenProps<'Kit'>) {
         <FlagStrip controls={controls} />
       </Section>
       <RowGroup>
-        <NavigationRow
-          icon="copy-outline"
-          label={t('kit.copy')}
-          description={t(kit.hasSourceMaps ? 'kit.copyHint' : 'kit.noSourceMaps')}
-          disabled={!kit.hasSourceMaps}
-          onPress={kit.copyFromMap}
-        />
+        {kit.hasSourceMaps ? (
+          <NavigationRow
+            icon="copy-outline"
+            label={t('kit.copy')}
+            description={t('kit.copyHint')}
+            onPress={kit.copyFromMap}
+          />
+        ) : (
+          <ListRow
+            icon="copy-outline"
+            tone="neutral"
+            label={t('kit.copy')}
+            description={t('kit.noSourceMaps')}
+          />
+        )}
       </RowGroup>
       <RowGroup title={t('kit.punches')}>
         <ListRow

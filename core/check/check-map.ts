@@ -82,17 +82,19 @@ function runChecks(document: MapDocument, translator: Translator): Finding[] {
 
 /** The same problem with the same controls is one finding that lists all of its courses. */
 function mergeFindings(findings: Finding[]): Finding[] {
-  const findingsByKind = new Map(
-    Object.keys(FINDING_SEVERITIES).map((kind) => [kind, new Map<string, Finding>()]),
-  );
+  const groupsByKey = new Map<string, { first: Finding; courseIds: Finding['courseIds'] }>();
   for (const finding of findings) {
-    const findingsByKey = findingsByKind.get(finding.kind);
-    const key = `${[...finding.controlIds].sort().join()}/${finding.measurement?.value}`;
-    const earlier = findingsByKey?.get(key);
-    const courseIds = [
-      ...new Set(earlier ? [...earlier.courseIds, ...finding.courseIds] : finding.courseIds),
-    ];
-    findingsByKey?.set(key, { ...(earlier ?? finding), courseIds });
+    const { kind, controlIds, courseIds, measurement } = finding;
+    const key = `${kind}/${controlIds.slice().sort().join()}/${measurement?.value}`;
+    const group = groupsByKey.get(key);
+    if (group) group.courseIds = group.courseIds.concat(courseIds);
+    else groupsByKey.set(key, { first: finding, courseIds });
   }
-  return [...findingsByKind.values()].flatMap((findingsByKey) => [...findingsByKey.values()]);
+  const merged = [...groupsByKey.values()].map(({ first, courseIds }) => ({
+    ...first,
+    courseIds: [...new Set(courseIds)],
+  }));
+  return Object.keys(FINDING_SEVERITIES).flatMap((kind) =>
+    merged.filter((finding) => finding.kind === kind),
+  );
 }

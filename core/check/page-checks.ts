@@ -1,17 +1,13 @@
-import { transformPoint } from '@/core/geometry/matrix';
+import { invertMatrix, transformPoint } from '@/core/geometry/matrix';
 import { getPolygonEdges, isPointInPolygon } from '@/core/geometry/polygon';
 import { getDistanceToSegment } from '@/core/geometry/polyline';
-import {
-  getBoundingRect,
-  getDistanceToRect,
-  getRectCorners,
-  isPointInRect,
-} from '@/core/geometry/rect';
+import { getBoundingRect, getRectCorners, inflateRect, isPointInRect } from '@/core/geometry/rect';
 import { getSymbolRadius } from '@/core/page/control-symbols';
+import { createPageContext, type PageContext } from '@/core/page/page-context';
 import { findCutOffControls } from '@/core/page/page-fit';
-import { layOutPage } from '@/core/page/page-layout';
+import { layOutPage, placeFixedItems } from '@/core/page/page-layout';
 import type { Translator } from '@/locales/translator';
-import type { Control } from '@/types/control';
+import type { Control, ControlKind } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { Finding, FindingKind } from '@/types/finding';
 import type { Point } from '@/types/geometry';
@@ -20,28 +16,19 @@ const MM_PER_INCH = 25.4;
 /** Below this resolution single pixels show at reading distance. */
 const MIN_DOTS_PER_INCH = 100;
 
-interface Circle {
-  control: Control;
-  centre: Point;
-  radius: number;
-}
+/**
+ * An automatic panel never covers a symbol, and an automatic title does only when all of its
+ * candidate positions are taken. The costly search is therefore run on crowded pages alone.
+ */
+const MIN_CROWDED_SYMBOL_COUNT = 48;
 
 export function checkPage(
   document: MapDocument,
   courseId: string | null,
   translator: Translator,
 ): Finding[] {
-  const { context, title, descriptionPanel, pieces } = layOutPage(document, courseId, {
-    translator,
-    date: null,
-  });
-  const { frame, resolved } = context;
-  const circles = [...new Set(resolved.route)].map((control) => ({
-    control,
-    centre: transformPoint(frame.imageToPaper, control),
-    radius: getSymbolRadius(control.kind, resolved.layout.circleMm),
-  }));
-
+  const options = { translator, date: null };
+  const context = createPageContext(document, courseId, options);
   const findings: Finding[] = [];
   const addFinding = (kind: FindingKind, controls: Control[]) => {
     if (controls.length === 0) return;
@@ -51,36 +38,48 @@ export function checkPage(
   // Courses have frames of their own, so the all-controls page need not hold a large map.
   if (courseId !== null || document.courses.length === 0) {
     addFinding('offPage', findCutOffControls(document, courseId));
-    const value = Math.round(MM_PER_INCH / frame.mmPerPixel);
+    const value = Math.round(MM_PER_INCH / context.frame.mmPerPixel);
     if (value < MIN_DOTS_PER_INCH) {
       const measurement = { value, limit: MIN_DOTS_PER_INCH };
       findings.push({ kind: 'coarseImage', controlIds: [], courseIds: [courseId], measurement });
     }
   }
-  if (descriptionPanel)
-    addFinding('underPanel', findCoveredControls(circles, getRectCorners(descriptionPanel.bounds)));
-  if (title) addFinding('underTitle', findCoveredControls(circles, getRectCorners(title.bounds)));
+
+  const { title, descriptionPanel, pieces } =
+    context.resolved.route.length >= MIN_CROWDED_SYMBOL_COUNT
+      ? layOutPage(document, courseId, options)
+      : placeFixedItems(context);
+  if (descriptionPanel) {
+    addFinding('underPanel', findCoveredControls(context, getRectCorners(descriptionPanel.bounds)));
+  }
+  if (title) addFinding('underTitle', findCoveredControls(context, getRectCorners(title.bounds)));
   for (const { outline, source } of pieces) {
     // A piece repeats the circles of its own source area, so it does not hide them.
-    const controls = findCoveredControls(circles, outline);
-    addFinding(
-      'underPiece',
-      controls.filter((control) => !isPointInRect(control, source)),
-    );
+    const isHidden = (control: Control) => !isPointInRect(control, source);
+    addFinding('underPiece', findCoveredControls(context, outline).filter(isHidden));
   }
   return findings;
 }
 
-function findCoveredControls(circles: Circle[], outline: readonly Point[]): Control[] {
-  const bounds = getBoundingRect(outline);
-  return circles
-    .filter(({ centre, radius }) => getDistanceToRect(centre, bounds) < radius)
-    .filter(
-      ({ centre, radius }) =>
-        isPointInPolygon(centre, outline) ||
-        getPolygonEdges(outline).some(
-          ([from, to]) => getDistanceToSegment(centre, from, to) < radius,
-        ),
-    )
-    .map(({ control }) => control);
+/** Works in image pixels, because transforming the outline is cheaper than every control. */
+function findCoveredControls(
+  { frame, resolved }: PageContext,
+  paperOutline: readonly Point[],
+): Control[] {
+  const paperToImage = invertMatrix(frame.imageToPaper);
+  const outline = paperOutline.map((point) => transformPoint(paperToImage, point));
+  const getRadius = (kind: ControlKind) =>
+    getSymbolRadius(kind, resolved.layout.circleMm) / frame.mmPerPixel;
+  // The start is the largest symbol.
+  const searchArea = inflateRect(getBoundingRect(outline), getRadius('start'));
+  const candidates = new Set(
+    resolved.route.filter((control) => isPointInRect(control, searchArea)),
+  );
+  return [...candidates].filter(
+    (control) =>
+      isPointInPolygon(control, outline) ||
+      getPolygonEdges(outline).some(
+        ([from, to]) => getDistanceToSegment(control, from, to) < getRadius(control.kind),
+      ),
+  );
 }

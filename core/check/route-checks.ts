@@ -10,6 +10,7 @@ import { getBoundingRect, getRectCentre } from '@/core/geometry/rect';
 import { memoizeByIdentity } from '@/core/memoize';
 import type { MapDocument } from '@/types/document';
 import type { Finding } from '@/types/finding';
+import type { Point } from '@/types/geometry';
 import type { OverlayGeometry } from '@/types/overlay';
 import type { Leg, ResolvedCourse } from '@/types/resolved-course';
 
@@ -33,26 +34,37 @@ export function checkRoute(document: MapDocument, resolved: ResolvedCourse): Fin
   return findings;
 }
 
-/** The outline with a bounding circle, which rejects most legs without testing every edge. */
+/** The outline with an outer and an inner circle, which decide most legs without an edge test. */
 const getArea = memoizeByIdentity((geometry: OverlayGeometry) => {
   const outline = getGeometryOutline(geometry);
   const centre = getRectCentre(getBoundingRect(outline));
-  return {
-    outline,
-    centre,
-    radius: Math.max(...outline.map((point) => getDistance(centre, point))),
-  };
+  const outerRadius = Math.max(...outline.map((point) => getDistance(centre, point)));
+  const innerRadius = isPointInPolygon(centre, outline)
+    ? getDistanceToPolyline(centre, [...outline, ...outline.slice(0, 1)])
+    : 0;
+  return { outline, centre, outerRadius, innerRadius };
 });
 
 /** A marked route, or a crossing point inside the area, is a permitted way through it. */
-function doesLegViolateArea(
-  { from, to, points, marked }: Leg,
-  { outline, centre, radius }: ReturnType<typeof getArea>,
-): boolean {
-  const isNear = points.some(
-    (point, index) =>
-      index > 0 && getDistanceToSegment(centre, points[index - 1] ?? point, point) < radius,
+function doesLegViolateArea(leg: Leg, area: ReturnType<typeof getArea>): boolean {
+  const distance = getDistanceToPolyline(area.centre, leg.points);
+  if (distance >= area.outerRadius || leg.marked) return false;
+  if (distance >= area.innerRadius && !doesPolylineEnterPolygon(leg.points, area.outline))
+    return false;
+  return ![leg.from, leg.to].some(
+    (end) => end.kind === 'crossing' && isPointInPolygon(end, area.outline),
   );
-  if (!isNear || marked || !doesPolylineEnterPolygon(points, outline)) return false;
-  return ![from, to].some((end) => end.kind === 'crossing' && isPointInPolygon(end, outline));
+}
+
+function getDistanceToPolyline(point: Point, polyline: readonly Point[]): number {
+  let minDistance = Infinity;
+  for (let index = 1; index < polyline.length; index++) {
+    const distance = getDistanceToSegment(
+      point,
+      polyline[index - 1] as Point,
+      polyline[index] as Point,
+    );
+    if (distance < minDistance) minDistance = distance;
+  }
+  return minDistance;
 }

@@ -1,3 +1,5 @@
+import type { Translator } from '@/locales/translator';
+
 import { findCellSymbol } from './symbols';
 
 /** The text forms of column F, in metres. */
@@ -26,4 +28,9 @@ export function serialiseFeatureSize(size: FeatureSize): string {
   if (size.form !== 'height') return `${size.first}${SEPARATORS[size.form]}${size.second}`;
   const text = String(size.first);
   return findCellSymbol('f', text) ? `${text}0` : text;
+}
+
+/** A stored size with the user's decimal separator. `parseFeatureSize` reads the result. */
+export function localiseFeatureSize(text: string, { formatNumber }: Translator): string {
+  return text.replace(/\d+\.\d+/g, (decimal) => formatNumber(Number(decimal), 2));
 }

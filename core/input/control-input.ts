@@ -6,7 +6,7 @@ import type { Control } from '@/types/control';
 import { parseInteger } from './number-input';
 
 const MAX_POINTS = 999;
-const MAX_LENGTHS = { label: 4, text: 120, answer: 40, postNote: 200 };
+const MAX_LENGTHS = { label: 4, text: 120, answer: 40 };
 
 /** The typed fields of Control Detail. */
 export type ControlInput = Record<'id' | 'code' | 'points' | keyof typeof MAX_LENGTHS, string>;
@@ -19,7 +19,6 @@ export function formatControlInput(control: Control | null): ControlInput {
     label: control?.label ?? '',
     text: control?.text ?? '',
     answer: control?.answer ?? '',
-    postNote: control?.postNote ?? '',
   };
 }
 
@@ -30,7 +29,6 @@ export function parseControlInput(input: ControlInput): Partial<Control> {
     label: input.label.trim() || null,
     text: input.text.trim(),
     answer: input.answer.trim(),
-    postNote: input.postNote.trim(),
   };
 }
 
@@ -75,7 +73,7 @@ export function validateControlInput(
   ) {
     errors.points = t('control.errors.outOfRange', { min: 0, max: MAX_POINTS });
   }
-  for (const field of ['label', 'text', 'answer', 'postNote'] as const) {
+  for (const field of ['label', 'text', 'answer'] as const) {
     if (isChanged(field) && [...input[field].trim()].length > MAX_LENGTHS[field]) {
       errors[field] = t('common.input.nameTooLong', { max: MAX_LENGTHS[field] });
     }

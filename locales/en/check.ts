@@ -70,7 +70,7 @@ export const check = {
       message: 'The leg between %{controls} is run in both directions on %{courses}.',
     },
     dogLeg: {
-      title: 'Dog-leg',
+      title: 'Sharp turn',
       message:
         'Dog-leg at %{controls} on %{courses}: runners leave the way they came and give the control away.',
     },

@@ -18,7 +18,6 @@ export const punch = {
     block: 'Block',
   },
   draw: 'Draw punch',
-  edit: 'Edit',
   editNamed: 'Edit punch %{name}',
   usedBy: {
     one: 'Used by %{count} control: %{controls}',

@@ -16,7 +16,7 @@ export const check: Catalogue['check'] = {
   emptyMessage: 'Aucun problème dans les balises, les pinces, les interpostes ni les pages.',
   chooseControl: 'Quelle balise afficher ?',
   fixed: 'Corrigé',
-  allControlsMap: 'la carte mère',
+  allControlsMap: 'la carte tous postes',
   findings: {
     noStart: {
       title: 'Pas de départ',
@@ -70,7 +70,7 @@ export const check: Catalogue['check'] = {
       message: 'L’interposte entre %{controls} se court dans les deux sens sur %{courses}.',
     },
     dogLeg: {
-      title: 'Angle aigu',
+      title: 'Demi-tour',
       message:
         'Angle aigu à la balise %{controls} sur %{courses} : les coureurs repartent par où ils sont venus et la dévoilent.',
     },
@@ -119,7 +119,7 @@ export const check: Catalogue['check'] = {
     hidePanel: 'Masquer le tableau',
     moveTitle: 'Déplacer le titre',
     hideTitle: 'Masquer le titre',
-    separatePunches: 'Leur donner des pinces différentes',
+    separatePunches: 'Différencier les pinces',
     assignPunches: { one: 'Lui donner une pince', other: 'Leur donner des pinces' },
     assignPoints: { one: 'Attribuer %{count} point', other: 'Attribuer %{count} points' },
     changeCode: 'Remplacer %{oldCode} par %{code}',

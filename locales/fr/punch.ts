@@ -20,7 +20,6 @@ export const punch: Catalogue['punch'] = {
     block: 'Carré plein',
   },
   draw: 'Dessiner une pince',
-  edit: 'Modifier',
   editNamed: 'Modifier la pince %{name}',
   usedBy: {
     one: 'Utilisée par %{count} balise : %{controls}',

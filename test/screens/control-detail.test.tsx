@@ -37,12 +37,12 @@ test('a duplicate code shows an error and disables Save', async () => {
 
 test('opening another control saves valid input', async () => {
   const { getControl, showControl } = await openControlDetail('A');
-  await enterText('Answer', 'Fox');
+  await enterText('Secret answer', 'Fox');
   await showControl('B');
 
   expect([getControl('A').answer, getControl('B').answer]).toEqual(['Fox', '']);
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('32');
-  expect(screen.getByLabelText('Answer')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Secret answer')).toHaveDisplayValue('');
 });
 
 test.each([

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { deleteControl } from '@/core/edits/control-edits';
 import { withControlFields } from '@/test/fixtures/control-details';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
@@ -7,6 +8,18 @@ import { pressButton } from '@/test/support/user-actions';
 
 const openCourseCheck = (document) =>
   renderApp({ document, route: 'CourseCheck', params: { courseId: null } });
+
+test('the editor counts findings after a delay, not as part of an edit', async () => {
+  const { stores } = await renderApp({ document: buildDocumentWithCourse() });
+  await act(async () =>
+    stores.documentStore.getState().applyEdit((document) => deleteControl(document, 'S')),
+  );
+
+  expect(screen.getByRole('button', { name: 'Course check' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Course check, 1 finding' }, { timeout: 5000 }),
+  ).toBeOnTheScreen();
+});
 
 test('a fix clears its finding', async () => {
   const { getDocument } = await openCourseCheck(buildDocumentWithCourse({ startId: null }));

@@ -40,7 +40,7 @@ export function FindingCard({ document, finding, onShow, onFix }: FindingCardPro
       />
       {fix && (
         <View style={styles.fix}>
-          <ActionButton kind="secondary" label={fix.label} onPress={() => onFix(fix)} />
+          <ActionButton kind="outline" label={fix.label} onPress={() => onFix(fix)} />
         </View>
       )}
     </Surface>
@@ -56,5 +56,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.lg,
     overflow: 'hidden',
   },
-  fix: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  fix: {
+    alignItems: 'flex-end',
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -36,35 +36,39 @@ export function VisitRow({ row, courses, scrollX, onPress }: VisitRowProps) {
   const summary = translator.t('check.table.rowLabel', { name, count: totalVisitCount });
 
   return (
-    <Tappable
-      aria-label={`${summary} ${formatNameList(courseNames, translator)}`.trim()}
-      onPress={() => onPress(control)}
-      style={[styles.row, { height: rowHeight }]}
-      pressedStyle={styles.pressed}
-    >
-      <PinnedCells scrollX={scrollX}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-          {name}
-        </AppText>
-        <AppText variant="labelStrong" tone={totalVisitCount === 0 ? 'warning' : 'secondary'}>
-          {totalVisitCount}
-        </AppText>
-      </PinnedCells>
-      {[...visitCounts].map(([courseIndex, visitCount], cellIndex) => (
-        <View
-          key={cellIndex}
-          style={[
-            styles.cell,
-            {
-              left: pinnedWidth + courseIndex * columnWidth + CELL_INSET,
-              width: columnWidth - 2 * CELL_INSET,
-            },
-          ]}
-        >
-          <AppText variant="labelStrong">{visitCount}</AppText>
-        </View>
-      ))}
-    </Tappable>
+    <View>
+      <View aria-hidden style={[styles.row, { height: rowHeight }]}>
+        <PinnedCells scrollX={scrollX}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="labelStrong" tone={totalVisitCount === 0 ? 'warning' : 'secondary'}>
+            {totalVisitCount}
+          </AppText>
+        </PinnedCells>
+        {[...visitCounts].map(([courseIndex, visitCount], cellIndex) => (
+          <View
+            key={cellIndex}
+            style={[
+              styles.cell,
+              {
+                left: pinnedWidth + courseIndex * columnWidth + CELL_INSET,
+                width: columnWidth - 2 * CELL_INSET,
+              },
+            ]}
+          >
+            <AppText variant="labelStrong">{visitCount}</AppText>
+          </View>
+        ))}
+      </View>
+      {/* Screen readers get one sentence for the row instead of its bare numbers. */}
+      <Tappable
+        aria-label={`${summary} ${formatNameList(courseNames, translator)}`.trim()}
+        onPress={() => onPress(control)}
+        style={styles.button}
+        pressedStyle={styles.pressed}
+      />
+    </View>
   );
 }
 
@@ -76,6 +80,7 @@ const createStyles = (palette: Palette) =>
       borderBottomColor: palette.hairline,
       backgroundColor: palette.card,
     },
+    button: { ...StyleSheet.absoluteFill, zIndex: 2 },
     pressed: { backgroundColor: palette.pressed },
     name: { flexShrink: 1 },
     cell: {

@@ -25,7 +25,7 @@ interface VisitTableProps {
 export function VisitTable({ courses, rows, onOpenControl }: VisitTableProps) {
   const { t } = useTranslator();
   const styles = useStyles(createStyles);
-  const { pinnedWidth, columnWidth } = useTableMetrics();
+  const { pinnedWidth, columnWidth, headerHeight } = useTableMetrics();
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollX.set(contentOffset.x),
@@ -41,23 +41,24 @@ export function VisitTable({ courses, rows, onOpenControl }: VisitTableProps) {
       <View style={[styles.content, { width: pinnedWidth + courses.length * columnWidth }]}>
         <View style={styles.header}>
           <PinnedCells scrollX={scrollX}>
-            <AppText variant="captionStrong" tone="secondary">
+            <AppText variant="captionStrong" tone="secondary" style={styles.columnTitle}>
               {t('check.table.control')}
             </AppText>
-            <AppText variant="captionStrong" tone="secondary">
+            <AppText variant="captionStrong" tone="secondary" style={styles.columnTitle}>
               {t('check.table.visits')}
             </AppText>
           </PinnedCells>
           {courses.map(({ id, name }) => (
-            <AppText
+            <View
               key={id}
-              variant="captionStrong"
-              isCentred
-              numberOfLines={3}
-              style={[styles.courseName, { width: columnWidth }]}
+              style={[styles.courseCell, { width: columnWidth, height: headerHeight }]}
             >
-              {name}
-            </AppText>
+              <View style={[styles.courseName, { width: headerHeight - SPACING.lg }]}>
+                <AppText variant="captionStrong" numberOfLines={2}>
+                  {name}
+                </AppText>
+              </View>
+            </View>
           ))}
         </View>
         <FlashList
@@ -77,5 +78,12 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     content: { flexGrow: 1 },
     header: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: palette.outline },
-    courseName: { alignSelf: 'center', paddingHorizontal: 2, paddingVertical: SPACING.sm },
+    columnTitle: { alignSelf: 'flex-end', marginBottom: SPACING.sm },
+    courseCell: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRightWidth: StyleSheet.hairlineWidth,
+      borderRightColor: palette.hairline,
+    },
+    courseName: { transform: [{ rotate: '-90deg' }] },
   });

@@ -1,4 +1,5 @@
-import { ActionButton, ColourSwatches, EditorPanel } from '@/components/ui';
+import { PostStatePills } from '@/components/features/register/post-state-pills';
+import { ActionButton, ColourSwatches, EditorPanel, Section } from '@/components/ui';
 import { getControlName } from '@/core/document/control-name';
 import { getDisplayCode } from '@/core/document/queries';
 import { updateControl } from '@/core/edits/control-edits';
@@ -8,7 +9,7 @@ import { useTranslator } from '@/hooks/use-translator';
 import type { Control } from '@/types/control';
 
 import { ControlCourses } from './control-courses';
-import { ControlTextFields, PostFields } from './control-fields';
+import { ControlTextFields } from './control-fields';
 import { ControlPunch } from './control-punch';
 import { SymbolColumns } from './symbol-columns';
 
@@ -21,6 +22,8 @@ export function ControlDetailPanel() {
   const name = useDocumentValue((document) =>
     control ? getControlName(document, control, translator) : '',
   );
+  // A finish or crossing point has no description row on the sheet, and so nothing to type.
+  const hasDescription = control?.kind === 'control' || control?.kind === 'start';
   const changeControl = (changes: Partial<Control>) => {
     if (control) applyEdit((document) => updateControl(document, control.id, changes));
   };
@@ -31,13 +34,15 @@ export function ControlDetailPanel() {
       onClose={closePanel}
       title={control && getDisplayCode(control) !== '' ? t('control.title', { name }) : name}
       headerAction={
-        <ActionButton label={t('common.save')} disabled={hasErrors} onPress={saveAndClose} />
+        hasDescription && (
+          <ActionButton label={t('common.save')} disabled={hasErrors} onPress={saveAndClose} />
+        )
       }
     >
       {control && (
         <>
-          <ControlTextFields control={control} formControl={formControl} />
-          {(control.kind === 'control' || control.kind === 'start') && (
+          {hasDescription && <ControlTextFields control={control} formControl={formControl} />}
+          {hasDescription && (
             <SymbolColumns
               description={control.description}
               onChange={(description) => changeControl({ description })}
@@ -51,11 +56,14 @@ export function ControlDetailPanel() {
           {control.kind === 'control' && (
             <ControlPunch control={control} onRemove={() => changeControl({ punchId: null })} />
           )}
-          <PostFields
-            control={control}
-            formControl={formControl}
-            onChange={(postState) => changeControl({ postState })}
-          />
+          <Section
+            note={control.postState === 'outOfUse' ? t('control.outOfUseNote') : control.postNote}
+          >
+            <PostStatePills
+              value={control.postState}
+              onChange={(postState) => changeControl({ postState })}
+            />
+          </Section>
           <ControlCourses control={control} />
         </>
       )}

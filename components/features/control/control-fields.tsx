@@ -1,22 +1,19 @@
 import type { Control as FormControl } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField, PillGroup, Section } from '@/components/ui';
+import { FormTextField } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { describeControl } from '@/core/descriptions/description-words';
 import type { ControlInput } from '@/core/input/control-input';
 import { useTranslator } from '@/hooks/use-translator';
-import type { Control, PostState } from '@/types/control';
+import type { Control } from '@/types/control';
 
-const POST_STATES: PostState[] = ['inPlace', 'needsRepair', 'outOfUse'];
-
-interface FieldsProps {
+interface ControlTextFieldsProps {
   control: Control;
   formControl: FormControl<ControlInput>;
 }
 
-/** A start has only a description. A finish or crossing point has no row for one on the sheet. */
-export function ControlTextFields({ control, formControl }: FieldsProps) {
+export function ControlTextFields({ control, formControl }: ControlTextFieldsProps) {
   const translator = useTranslator();
   const { t } = translator;
   const symbolWording = describeControl({ text: '', description: control.description }, translator);
@@ -25,10 +22,10 @@ export function ControlTextFields({ control, formControl }: FieldsProps) {
       control={formControl}
       name="text"
       label={t('control.text')}
-      placeholder={symbolWording || t('control.textPlaceholder')}
+      placeholder={symbolWording}
     />
   );
-  if (control.kind !== 'control') return control.kind === 'start' && descriptionField;
+  if (control.kind === 'start') return descriptionField;
 
   return (
     <>
@@ -50,7 +47,6 @@ export function ControlTextFields({ control, formControl }: FieldsProps) {
             name="label"
             rules={{ deps: 'code' }}
             label={t('control.label')}
-            placeholder={t('control.labelPlaceholder')}
             autoCapitalize="characters"
             autoCorrect={false}
           />
@@ -68,35 +64,9 @@ export function ControlTextFields({ control, formControl }: FieldsProps) {
           />
         </View>
         <View style={styles.column}>
-          <FormTextField
-            control={formControl}
-            name="answer"
-            label={t('control.answer')}
-            placeholder={t('control.answerPlaceholder')}
-          />
+          <FormTextField control={formControl} name="answer" label={t('control.answer')} />
         </View>
       </View>
-    </>
-  );
-}
-
-export function PostFields({
-  control,
-  formControl,
-  onChange,
-}: FieldsProps & { onChange: (postState: PostState) => void }) {
-  const { t } = useTranslator();
-  return (
-    <>
-      <Section note={control.postState === 'outOfUse' ? t('control.outOfUseNote') : undefined}>
-        <PillGroup
-          label={t('control.postState')}
-          value={control.postState}
-          options={POST_STATES.map((value) => ({ value, label: t(`control.postStates.${value}`) }))}
-          onChange={onChange}
-        />
-      </Section>
-      <FormTextField control={formControl} name="postNote" label={t('control.postNote')} />
     </>
   );
 }

@@ -56,7 +56,7 @@ function ControlRow({ control }: { control: Control }) {
         <>
           {postState !== 'inPlace' && (
             <Tag
-              label={translator.t(`control.postStates.${postState}`)}
+              label={translator.t(`register.states.${postState}`)}
               tone={postState === 'outOfUse' ? 'error' : 'warning'}
             />
           )}

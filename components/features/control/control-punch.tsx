@@ -16,9 +16,8 @@ export function ControlPunch({ control, onRemove }: { control: Control; onRemove
     <RowGroup title={t('control.punch')}>
       {punch && (
         <NavigationRow
-          label={punch.name}
-          aria-label={t('punch.editNamed', { name: punch.name })}
-          value={t('punch.edit')}
+          label={t('punch.editor.editTitle')}
+          description={punch.name}
           leading={<PunchPreview pins={punch.pins} />}
           onPress={() => navigate('PunchEditor', { punchId: punch.id, controlId })}
         />

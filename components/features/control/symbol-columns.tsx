@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText, Tappable } from '@/components/ui';
 import { MIN_TOUCH_TARGET, RADII } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
+import { localiseFeatureSize } from '@/core/descriptions/feature-size';
 import { getSymbolName } from '@/core/descriptions/symbol-search';
 import { DESCRIPTION_COLUMNS, findCellSymbol } from '@/core/descriptions/symbols';
 import { useStyles } from '@/hooks/use-styles';
@@ -37,7 +38,9 @@ export function SymbolColumns({ description, onChange }: SymbolColumnsProps) {
         {DESCRIPTION_COLUMNS.map((column, index) => {
           const value = description[column];
           const symbol = findCellSymbol(column, value);
-          const valueName = symbol ? getSymbolName(symbol, translator) : value;
+          const valueName = symbol
+            ? getSymbolName(symbol, translator)
+            : value && localiseFeatureSize(value, translator);
           return (
             <Tappable
               key={column}
@@ -55,7 +58,7 @@ export function SymbolColumns({ description, onChange }: SymbolColumnsProps) {
                   tone={value ? 'primary' : 'secondary'}
                   isCentred
                 >
-                  {value ?? column.toUpperCase()}
+                  {valueName ?? column.toUpperCase()}
                 </AppText>
               )}
             </Tappable>

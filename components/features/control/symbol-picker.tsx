@@ -1,7 +1,11 @@
 import { useForm, useFormState } from 'react-hook-form';
 
 import { ActionButton, FormTextField, Sheet } from '@/components/ui';
-import { parseFeatureSize, serialiseFeatureSize } from '@/core/descriptions/feature-size';
+import {
+  localiseFeatureSize,
+  parseFeatureSize,
+  serialiseFeatureSize,
+} from '@/core/descriptions/feature-size';
 import { findCellSymbol } from '@/core/descriptions/symbols';
 import { applyChanges } from '@/core/edits/entity-list';
 import { useDialogs } from '@/hooks/use-dialogs';
@@ -20,13 +24,16 @@ interface SymbolPickerProps {
 }
 
 export function SymbolPicker({ column, description, onChange, onClose }: SymbolPickerProps) {
-  const { t } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const { confirmDiscard } = useDialogs();
   const recordSymbolUse = useSettings((settings) => settings.recordSymbolUse);
   const value = column && description[column];
   const storedSize = column === 'f' && !findCellSymbol(column, value) ? value : null;
   // `column` is among the values so that the form is reset each time the picker opens.
-  const sizeForm = useForm({ values: { column, size: storedSize ?? '' } });
+  const sizeForm = useForm({
+    values: { column, size: localiseFeatureSize(storedSize ?? '', translator) },
+  });
   const { isDirty: isSizeDirty } = useFormState({ control: sizeForm.control });
 
   const setValue = (newValue: string | null) => {

@@ -7,7 +7,7 @@ import { buildPunchShape } from '@/core/punch/punch-shape';
 import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
 
-const BOX = { x: 0, y: 0, width: 40, height: 40 };
+const BOX = { x: 0, y: 0, width: 34, height: 34 };
 
 export function PunchPreview({ pins }: { pins: readonly boolean[] }) {
   const palette = usePalette();
@@ -15,11 +15,14 @@ export function PunchPreview({ pins }: { pins: readonly boolean[] }) {
   return (
     <View aria-hidden style={styles.tile}>
       <Svg width={BOX.width} height={BOX.height}>
-        <Path d={buildPunchShape(pins, BOX).data} fill={palette.text} />
+        {/* The stroke enlarges pins that are sized for paper. */}
+        <Path d={buildPunchShape(pins, BOX).data} fill={palette.text} stroke={palette.text} />
       </Svg>
     </View>
   );
 }
 
 const createStyles = (palette: Palette) =>
-  StyleSheet.create({ tile: { borderRadius: RADII.sm, backgroundColor: palette.inset } });
+  StyleSheet.create({
+    tile: { padding: 3, borderRadius: RADII.sm, backgroundColor: palette.inset },
+  });

@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, NavigationRow, Surface } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
+import type { Palette } from '@/constants/palette';
 import { formatNameList } from '@/core/name-list';
+import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Punch } from '@/types/control';
 
@@ -20,6 +22,7 @@ interface PunchRowProps {
 export function PunchRow({ punch, controlNames, isSelected, onPick, onEdit }: PunchRowProps) {
   const translator = useTranslator();
   const { t } = translator;
+  const styles = useStyles(createStyles);
   const count = controlNames.length;
   const rowProps = {
     label: punch.name,
@@ -40,7 +43,7 @@ export function PunchRow({ punch, controlNames, isSelected, onPick, onEdit }: Pu
         )}
       </View>
       {onPick && (
-        <View style={styles.action}>
+        <View style={[styles.action, isSelected && styles.selected]}>
           <IconButton
             icon="pencil-outline"
             label={t('punch.editNamed', { name: punch.name })}
@@ -52,16 +55,17 @@ export function PunchRow({ punch, controlNames, isSelected, onPick, onEdit }: Pu
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: 0,
-    gap: 0,
-    marginBottom: SPACING.sm,
-    borderRadius: RADII.lg,
-    overflow: 'hidden',
-  },
-  main: { flex: 1 },
-  action: { paddingHorizontal: SPACING.xs },
-});
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      padding: 0,
+      gap: 0,
+      marginBottom: SPACING.sm,
+      borderRadius: RADII.lg,
+      overflow: 'hidden',
+    },
+    main: { flex: 1 },
+    action: { justifyContent: 'center', paddingHorizontal: SPACING.xs },
+    selected: { backgroundColor: palette.tones.accent.background },
+  });
