@@ -57,11 +57,14 @@ export function checkCourse(
   const findings = checkMap(document, translator);
   const course = findCourse(document, courseId);
   if (!course) return findings;
-  return findings.filter(({ courseIds, controlIds }) =>
-    courseIds.length > 0
-      ? courseIds.includes(course.id)
-      : controlIds.some((controlId) => doesCourseUseControl(course, controlId)),
-  );
+  return findings.flatMap((finding) => {
+    if (finding.courseIds.length > 0) return finding.courseIds.includes(course.id) ? finding : [];
+    const controlIds = finding.controlIds.filter((id) => doesCourseUseControl(course, id));
+    if (controlIds.length === 0) return [];
+    // A conflict between two codes needs both of them, even when only one is in the course.
+    const isConflict = finding.kind === 'duplicateCode' || finding.kind === 'upsideDownCode';
+    return isConflict ? finding : { ...finding, controlIds };
+  });
 }
 
 function runChecks(document: MapDocument, translator: Translator): Finding[] {
