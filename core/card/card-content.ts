@@ -44,14 +44,17 @@ export function getCardContent(
 ): CardContent {
   const resolved = resolveCourse(document, courseId);
   const { course, visits } = resolved;
-  const [title = '', ...headerFacts] = getHeaderTexts(document, resolved, translator);
+  const isScore = resolved.mode === 'score';
+  const [title = '', ...headerTexts] = getHeaderTexts(document, resolved, translator);
+  // Outside its own cell of a description sheet, the climb would read as a second length.
+  const headerFacts = isScore ? headerTexts : headerTexts.slice(0, 1);
   const controlCount = translator.t('common.controlCount', { count: visits.length });
   return {
     title,
     facts: [...new Set([controlCount, ...headerFacts])],
     scoreRules: course?.mode === 'score' ? getScoreRules(course, translator) : [],
     isKey,
-    isScore: resolved.mode === 'score',
+    isScore,
     hasAnswers: visits.some(({ control }) => control.answer !== ''),
     entries: visits.map((visit) => buildEntry(visit, resolved, isKey, translator)),
   };

@@ -25,7 +25,8 @@ const EDGE_SETS: readonly (readonly Edge[])[] = [
   ['left', 'right'],
   ALL_EDGES,
 ];
-const GAP_MM = 2;
+const BOX_GAP_MM = 2;
+const MAP_GAP_MM = 1;
 const MIN_MAP_SIDE_MM = 50;
 
 /** Every layout of `size` that has a box for each entry, with the largest map area first. */
@@ -37,20 +38,24 @@ export function listMarginCardLayouts(content: CardContent, size: Size): MarginC
     .sort((a, b) => getArea(b) - getArea(a));
 }
 
-/** `mapScene` must have the size of `layout.mapArea`. */
+/** Adds the card to the first of the scenes, which must all have the size of `layout.mapArea`. */
 export function addMarginCard(
-  mapScene: Scene,
+  [mapScene, ...extraScenes]: [Scene, ...Scene[]],
   content: CardContent,
   { size, edges, fieldsArea, mapArea }: MarginCardLayout,
   translator: Translator,
-): Scene {
+): Scene[] {
   const { entries } = content;
   const shapes = [
     ...buildCardFields(content, fieldsArea, translator),
     ...buildPunchBoxes(entries, layOutEdgeBoxes(size, edges, entries.length), translator),
   ];
-  const scene = composeScenes(size, [{ scene: mapScene, slot: mapArea }]);
-  return { ...scene, layers: [...scene.layers, { kind: 'shapes', key: 'card', shapes }] };
+  const placeInMapArea = (scene: Scene) => composeScenes(size, [{ scene, slot: mapArea }]);
+  const firstScene = placeInMapArea(mapScene);
+  return [
+    { ...firstScene, layers: [...firstScene.layers, { kind: 'shapes', key: 'card', shapes }] },
+    ...extraScenes.map(placeInMapArea),
+  ];
 }
 
 function layOutMarginCard(
@@ -58,11 +63,11 @@ function layOutMarginCard(
   size: Size,
   edges: readonly Edge[],
 ): MarginCardLayout {
-  const interior = insetEdges(getInteriorRect(size, edges), edges, GAP_MM);
+  const interior = insetEdges(getInteriorRect(size, edges), edges, BOX_GAP_MM);
   const freeEdges = ALL_EDGES.filter((edge) => !edges.includes(edge));
   const printable = insetEdges(interior, freeEdges, UNPRINTABLE_MARGIN_MM);
   const height = measureCardFields(content, printable.width);
   const fieldsArea = { ...printable, y: printable.y + printable.height - height, height };
-  const mapArea = { ...interior, height: fieldsArea.y - interior.y };
+  const mapArea = { ...interior, height: fieldsArea.y - MAP_GAP_MM - interior.y };
   return { size, edges, fieldsArea, mapArea };
 }

@@ -21,7 +21,7 @@ const MIN_BOX_WIDTH_MM = 15;
 const MAX_BOX_WIDTH_MM = 70;
 const BOX_HEIGHT_MM = 15;
 const BOX_HEIGHT_WITH_ANSWER_MM = 18;
-const ROW_GAP_MM = 2.5;
+const COURSE_GAP_MM = 3;
 const MIN_LABEL_WIDTH_MM = 30;
 const LABEL_GAP_MM = 3;
 const LABEL_LINE_HEIGHT_MM = 5;
@@ -36,27 +36,27 @@ export function buildCompactKey(courseIds: readonly string[], options: SheetOpti
   const nameWidths = cards.map(({ title }) => measureText(title, NAME_FONT_SIZE, true));
   const labelWidth = clampNumber(Math.max(...nameWidths), MIN_LABEL_WIDTH_MM, body.width / 3);
   const indent = labelWidth + LABEL_GAP_MM;
-  const hasBottomLine = cards.some((card) => card.hasAnswers || card.isScore);
-  const height = hasBottomLine ? BOX_HEIGHT_WITH_ANSWER_MM : BOX_HEIGHT_MM;
 
-  const rows = cards.flatMap((card) =>
-    wrapEntries(card.entries, body.width - indent, translator).map((cells, index) => ({
-      card,
-      cells,
-      isContinuation: index > 0,
-    })),
-  );
-  const rowsPerPage = Math.floor((body.height + ROW_GAP_MM) / (height + ROW_GAP_MM));
-  const bodies = splitIntoChunks(rows, rowsPerPage).map((pageRows) =>
-    pageRows.flatMap(({ card, cells, isContinuation }, rowIndex) => {
-      const y = body.y + rowIndex * (height + ROW_GAP_MM);
+  const bodies: Shape[][] = [];
+  let y = Infinity;
+  for (const card of cards) {
+    const height = card.hasAnswers || card.isScore ? BOX_HEIGHT_WITH_ANSWER_MM : BOX_HEIGHT_MM;
+    wrapEntries(card.entries, body.width - indent, translator).forEach((cells, rowIndex) => {
+      const startsPage = y + height > body.y + body.height;
+      if (startsPage) {
+        bodies.push([]);
+        y = body.y;
+      }
       const entries = cells.map(({ entry }) => entry);
       const boxes = cells.map(({ x, width }) => ({ x: body.x + indent + x, y, width, height }));
       const labelArea = { x: body.x, y, width: labelWidth, height: LABEL_LINE_HEIGHT_MM };
-      const label = isContinuation && rowIndex > 0 ? [] : buildCourseLabel(card, labelArea);
-      return [...label, ...buildPunchBoxes(entries, boxes, translator)];
-    }),
-  );
+      const label = rowIndex === 0 || startsPage ? buildCourseLabel(card, labelArea) : [];
+      bodies.at(-1)?.push(...label, ...buildPunchBoxes(entries, boxes, translator));
+      y += height;
+    });
+    y += COURSE_GAP_MM;
+  }
+
   const { t } = translator;
   const heading = {
     title: t('lessonPack.answerKey'),

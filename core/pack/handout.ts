@@ -37,7 +37,7 @@ export function buildHandout(
   const buildScenesWithCard = (slotSize: Size) => {
     for (const layout of listMarginCardLayouts(card, slotSize)) {
       const scenes = buildCompleteScenes(layout.mapArea);
-      if (scenes) return [addMarginCard(scenes[0], card, layout, translator), ...scenes.slice(1)];
+      if (scenes) return addMarginCard(scenes, card, layout, translator);
     }
     return null;
   };

@@ -1,7 +1,6 @@
-import { buildAnswerCardPages } from '@/core/card/answer-card';
+import { getCardContent } from '@/core/card/card-content';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { buildCourseScenes } from '@/core/page/course-scenes';
-import { getPaperSizeMm } from '@/core/page/paper';
 import { paintScene } from '@/core/scene/svg-painter';
 import { createTranslator, type Translator } from '@/locales/translator';
 import type { Course } from '@/types/course';
@@ -59,17 +58,16 @@ function listPageInputs(document: MapDocument, course: Course): unknown[] {
   ];
 }
 
-/** The undated map pages and the answer key, which holds everything that any card shows. */
+/** The undated map pages and the answer key's content, from which every card is derived. */
 function serialisePages(document: MapDocument, course: Course): string {
   translator ??= createTranslator('en');
-  const options = { translator, date: null };
-  const cardOptions = { ...options, document, pageSize: getPaperSizeMm('A4P') };
-  const pages = [
-    ...buildCourseScenes(document, course.id, options),
-    ...buildAnswerCardPages(course.id, { style: 'table', isKey: true }, cardOptions),
-  ];
-  const markup = pages.map((page) => paintScene(page, 'page'));
-  return [document.imageUri, course.hideCodes, ...markup].join('\n');
+  const mapPages = buildCourseScenes(document, course.id, { translator, date: null });
+  return [
+    document.imageUri,
+    course.hideCodes,
+    JSON.stringify(getCardContent(document, course.id, true, translator)),
+    ...mapPages.map((page) => paintScene(page, 'page')),
+  ].join('\n');
 }
 
 /** Two 32-bit multiplicative hashes. They detect changes and have no security purpose. */

@@ -1,0 +1,112 @@
+import { getPrintFrame } from '@/core/page/print-frame';
+import { buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
+import {
+  createMapImage,
+  expect,
+  locateImagePoint,
+  readImage,
+  readPdf,
+  test,
+} from '@/test/support/browser';
+import { openExportScreen, openFirstCourse, shareFile } from '@/test/support/browser/exports';
+
+/** Two pixels per millimetre of landscape A4. */
+const COMPARISON_SIZE = { width: 594, height: 420 };
+const CHANNEL_TOLERANCE = 60;
+
+const buildOverlay = (id, shape, points, fields) => ({
+  id,
+  mapId: MAP_ID,
+  courseId: 'Blue',
+  geometry: { shape, points },
+  ...fields,
+});
+const WINDOW_FIELDS = { kind: 'mask', maskInvert: true };
+const OVERLAYS = [
+  buildOverlay(
+    'box',
+    'rectangle',
+    [
+      { x: 50, y: 100 },
+      { x: 500, y: 300 },
+    ],
+    WINDOW_FIELDS,
+  ),
+  buildOverlay(
+    'oval',
+    'ellipse',
+    [
+      { x: 250, y: 250 },
+      { x: 520, y: 700 },
+    ],
+    WINDOW_FIELDS,
+  ),
+  buildOverlay('note', 'point', [{ x: 600, y: 700 }], {
+    kind: 'text',
+    text: 'Mind the road',
+    fontPt: 20,
+  }),
+  buildOverlay('piece', 'point', [{ x: 0, y: 0 }], {
+    kind: 'puzzle',
+    puzzle: {
+      src: { x: 300, y: 120, width: 180, height: 140 },
+      dest: { x: 750, y: 420 },
+      rotation: 30,
+      mirrorH: true,
+      mirrorV: false,
+      zoom: 1.5,
+      hideSource: false,
+    },
+  }),
+];
+/** Asymmetric, so that a wrong mirror or rotation moves them. */
+const MARKS = [
+  { x: 330, y: 150, radius: 22, colour: '#FF0000' },
+  { x: 450, y: 150, radius: 22, colour: '#0000FF' },
+];
+
+/** Differing pixels as a fraction of the dark pixels of `expected`. */
+function getMismatchRatio(expected, actual) {
+  let darkCount = 0;
+  let mismatchCount = 0;
+  for (let offset = 0; offset < expected.data.length; offset += 4) {
+    const channels = [offset, offset + 1, offset + 2];
+    const isDifferent = (index) =>
+      Math.abs(expected.data[index] - actual.data[index]) > CHANNEL_TOLERANCE;
+    if (channels.some((index) => expected.data[index] < 150)) darkCount++;
+    if (channels.some(isDifferent)) mismatchCount++;
+  }
+  return mismatchCount / darkCount;
+}
+
+// Large enough that the editor does not thicken any stroke.
+test.use({ viewport: { width: 1800, height: 1200 }, deviceScaleFactor: 1 });
+
+test('editor, PNG and PDF show the same page', async ({ page }) => {
+  const document = buildDocumentWithCourse({}, { overlays: OVERLAYS, titleText: 'Spring Cup' });
+  await openFirstCourse(page, document, createMapImage(document, MARKS));
+  await openExportScreen(page);
+  await page.getByRole('radio', { name: 'Map', exact: true }).tap();
+  const [pdfPage] = (await readPdf((await shareFile(page)).bytes)).pages;
+  const pdf = await readImage((await pdfPage.renderRaster()).encodePng(), COMPARISON_SIZE);
+
+  await page.getByRole('radio', { name: 'PNG' }).tap();
+  const png = await readImage((await shareFile(page, 'PNG')).bytes, COMPARISON_SIZE);
+  console.log('PNG', getMismatchRatio(pdf, png));
+  expect(getMismatchRatio(pdf, png)).toBeLessThan(0.02);
+
+  await page.getByRole('button', { name: 'Back' }).tap();
+  const { x, y, width, height } = getPrintFrame(document, 'Blue').imageRect;
+  const compareEditor = async () => {
+    const topLeft = await locateImagePoint(page, { x, y });
+    const bottomRight = await locateImagePoint(page, { x: x + width, y: y + height });
+    const clip = {
+      ...topLeft,
+      width: bottomRight.x - topLeft.x,
+      height: bottomRight.y - topLeft.y,
+    };
+    return getMismatchRatio(pdf, await readImage(await page.screenshot({ clip }), COMPARISON_SIZE));
+  };
+  await expect.poll(compareEditor).toBeLessThan(0.02);
+  console.log('ED', await compareEditor());
+});
