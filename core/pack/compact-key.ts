@@ -6,7 +6,6 @@ import {
 } from '@/core/card/card-content';
 import { buildPunchBoxes, measurePunchBoxWidth } from '@/core/card/punch-boxes';
 import type { SheetOptions } from '@/core/card/sheet-heading';
-import { splitIntoChunks } from '@/core/collections';
 import { clampNumber } from '@/core/numbers';
 import { INK_GREY } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
