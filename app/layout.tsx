@@ -24,7 +24,7 @@ export function LayoutScreen({ route }: ScreenProps<'Layout'>) {
       layout="fill"
       topBar={<TopBar title={t('layout.title')} subtitle={subtitle} helpKey="layout.help" />}
     >
-      <SplitLayout preview={<PagePreview scenes={[settings.page.scene]} />}>
+      <SplitLayout hasFixedSplit preview={<PagePreview scenes={[settings.page.scene]} />}>
         <PillGroup
           isLabelHidden
           label={t('layout.sections.label')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  classifySpacing,
   createInitialMatches,
   evaluateMatches,
   findNearestIndex,
@@ -44,7 +45,8 @@ export function useAlignment(options: AlignmentOptions) {
         };
   const { matches, activeIndex } = progress;
 
-  const activeSource = matches[activeIndex]?.source;
+  const activeMatch = matches[activeIndex];
+  const activeSource = activeMatch?.source;
 
   const setPoint = (index: number, side: keyof PointMatch, point: Point) => {
     const match = matches[index];
@@ -64,6 +66,18 @@ export function useAlignment(options: AlignmentOptions) {
     });
   };
 
+  /** Once the active match is complete, a tap close to any marker adjusts that marker. */
+  const markPoint = (side: keyof PointMatch, point: Point) => {
+    const image = side === 'source' ? sourceImage : targetImage;
+    const nearbyIndex = matches
+      .map((match) => match[side])
+      .findIndex(
+        (marker) => marker && image && classifySpacing(marker, point, image) !== 'sufficient',
+      );
+    const isAdjusting = nearbyIndex >= 0 && activeMatch && isMatchComplete(activeMatch);
+    setPoint(isAdjusting ? nearbyIndex : activeIndex, side, point);
+  };
+
   return {
     ...options,
     ...evaluateMatches(matches, targetImage ?? { width: 0, height: 0 }, sourceImage),
@@ -73,6 +87,7 @@ export function useAlignment(options: AlignmentOptions) {
     activeKnownIndex:
       activeSource && !sourceImage ? findNearestIndex(knownPoints, activeSource) : -1,
     setPoint,
+    markPoint,
     selectMatch: (index: number) => setProgress({ ...progress, activeIndex: index }),
   };
 }

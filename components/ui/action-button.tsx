@@ -44,6 +44,8 @@ export function ActionButton({
     <Tappable
       aria-label={accessibleName ?? label}
       aria-busy={isLoading}
+      // Otherwise Android dims the face and the edge separately, and the edge shows through.
+      needsOffscreenAlphaCompositing
       disabled={disabled || isLoading}
       onPress={() => onPress()}
       onPressIn={() => faceOffset.set(withSpring(EDGE_HEIGHT, SPRINGS.press))}

@@ -36,10 +36,11 @@ export function PillRow<Value>({
   onChange,
   ...rowProps
 }: RowProps & ChoiceProps<Value>) {
+  const hasOnlyLabel = !rowProps.description && !rowProps.icon;
   return (
     <View>
       <ListRow {...rowProps} />
-      <View style={styles.pills}>
+      <View style={[styles.pills, hasOnlyLabel && styles.pillsBelowLabel]}>
         <PillGroup
           isLabelHidden
           label={rowProps.label}
@@ -54,5 +55,6 @@ export function PillRow<Value>({
 }
 
 const styles = StyleSheet.create({
-  pills: { marginTop: -SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  pillsBelowLabel: { marginTop: -SPACING.sm },
+  pills: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

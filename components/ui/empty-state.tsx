@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Tone } from '@/constants/palette';
+import { useIsLowWindow } from '@/hooks/use-is-low-window';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslator } from '@/hooks/use-translator';
 import type { IconName } from '@/types/ui';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
-
-/** In a lower window the disc would push the buttons out of view. */
-const MIN_WINDOW_HEIGHT_FOR_DISC = 600;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -24,14 +22,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone = 'accent', title, message, children }: EmptyStateProps) {
   const { foreground, background } = usePalette().tones[tone];
-  const showsDisc = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_DISC;
+  const isLowWindow = useIsLowWindow();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      {showsDisc && (
+      {!isLowWindow && (
         <View style={[styles.disc, { backgroundColor: background }]}>
           <Icon name={icon} size={64} colour={foreground} />
         </View>

@@ -109,6 +109,6 @@ const createStyles = (palette: Palette) =>
     },
     selected: { backgroundColor: palette.tones.accent.background },
     pressed: { backgroundColor: palette.pressed },
-    text: { flex: 1 },
+    text: { flex: 1, paddingVertical: 2 },
     value: { maxWidth: '45%', textAlign: 'right' },
   });

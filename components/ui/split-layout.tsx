@@ -14,14 +14,19 @@ interface SplitLayoutProps {
   /** The settings. */
   children: ReactNode;
   footer?: ReactNode;
+  /** Keeps the stacked settings at one height, for content that changes, such as tabs. */
+  hasFixedSplit?: boolean;
 }
 
 /** A preview with its settings: stacked on a phone, side by side in the wide layout. */
-export function SplitLayout({ preview, children, footer }: SplitLayoutProps) {
+export function SplitLayout({ preview, children, footer, hasFixedSplit }: SplitLayoutProps) {
   const styles = useStyles(createStyles);
   const isWide = useIsWideLayout();
   const isKeyboardVisible = useKeyboardHeight() > 0;
-  const stackedStyle = isKeyboardVisible ? styles.settingsAboveKeyboard : styles.settingsBelow;
+  const stackedStyle = [
+    isKeyboardVisible ? styles.settingsAboveKeyboard : styles.settingsBelow,
+    hasFixedSplit && styles.fullHeight,
+  ];
 
   return (
     <View style={[styles.container, isWide && styles.sideBySide]}>
@@ -41,5 +46,6 @@ const createStyles = (palette: Palette) =>
     preview: { flex: 1, backgroundColor: palette.inset, overflow: 'hidden' },
     settingsBelow: { maxHeight: '60%' },
     settingsAboveKeyboard: { maxHeight: '85%' },
+    fullHeight: { height: '100%' },
     settingsBeside: SIDE_PANEL_SIZE,
   });

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import {
   useController,
   type FieldPath,
   type FieldValues,
   type UseControllerProps,
 } from 'react-hook-form';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
@@ -17,6 +17,7 @@ import { Icon } from './icon';
 import { AppTextInput } from './text-input';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   isLabelHidden?: boolean;
   error?: string;

@@ -13,7 +13,6 @@ export const imageImport = {
     rotate: 'Turn',
     trim: 'Trim',
     reset: 'Reset the crop',
-    trimTitle: 'Trim the edges',
     edges: { left: 'Left', top: 'Top', right: 'Right', bottom: 'Bottom' },
   },
   permission: {

@@ -15,7 +15,6 @@ export const imageImport: Catalogue['imageImport'] = {
     rotate: 'Pivoter',
     trim: 'Rogner',
     reset: 'Annuler le recadrage',
-    trimTitle: 'Rogner les bords',
     edges: { left: 'Gauche', top: 'Haut', right: 'Droite', bottom: 'Bas' },
   },
   permission: {

@@ -84,9 +84,6 @@ for (const { file, uprightFile } of SAMPLES) {
       raster.getColour(printedImage.locatePixel(toPixels(point))),
     );
     const differences = actual.map((brightness, index) => Math.abs(brightness - expected[index]));
-    console.log(
-      getMean(differences),
-      getMean([...actual].reverse().map((b, i) => Math.abs(b - expected[i]))),
     expect(getMean(differences)).toBeLessThan(MAX_MEAN_DIFFERENCE);
   });
 }

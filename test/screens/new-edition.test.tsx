@@ -43,6 +43,17 @@ test('two matched landmarks move the controls onto the new image', async () => {
   expect(app.getDocument().controls[0]).toMatchObject({ x: 150, y: 200 });
 });
 
+test('a tap close to a matched marker adjusts that marker', async () => {
+  const app = await renderMatchStep();
+  matchLandmark({ x: 300, y: 100 }, 80);
+  matchLandmark({ x: 900, y: 700 }, 50);
+  fireEvent(screen.getByLabelText('New image'), 'tap', { x: 350, y: 100 });
+  await pressButton('Next');
+  await replaceImage(app);
+
+  expect(app.getDocument().metresPerPixel).toBe(DOCUMENT.metresPerPixel);
+});
+
 test('one undo restores the old image and positions', async () => {
   const app = await renderMatchStep();
   await pressButton('Keep positions');

@@ -2,16 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { AboutScreen } from '@/app/about';
 import { ActionButton, AppText, Sheet, Stepper } from '@/components/ui';
 import { renderApp } from '@/test/support/render-app';
 import { pressButton } from '@/test/support/user-actions';
 
 // The components under test take the place of one screen inside the real shell.
-jest.mock('@/app/about', () => ({ AboutScreen: jest.fn() }));
+let mockScreenContent = null;
+jest.mock('@/app/about', () => ({ AboutScreen: () => mockScreenContent }));
 
 function renderAsScreen(element) {
-  AboutScreen.mockReturnValue(element);
+  mockScreenContent = element;
   return renderApp({ route: 'About' });
 }
 

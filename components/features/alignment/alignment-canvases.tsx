@@ -24,7 +24,7 @@ function getSketchBounds(points: readonly Point[]) {
 
 /** The source and the target together, split along the longer side of the available area. */
 export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
-  const { sourceImage, targetImage, knownPoints, matches, activeIndex, setPoint } = alignment;
+  const { sourceImage, targetImage, knownPoints, matches, markPoint, setPoint } = alignment;
   const styles = useStyles(createStyles);
   const { t } = useTranslator();
   const { decodedImage: decodedTarget } = useDecodedImage(targetImage);
@@ -41,7 +41,7 @@ export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
           image={sourceImage}
           bounds={sourceImage ? { x: 0, y: 0, ...sourceImage } : getSketchBounds(knownPoints)}
           markers={matches.map((match) => match.source)}
-          onTap={(point) => setPoint(activeIndex, 'source', point)}
+          onTap={(point) => markPoint('source', point)}
           onMoveMarker={(index, point) => setPoint(index, 'source', point)}
         >
           {(frame) => !sourceImage && <KnownPoints points={knownPoints} frame={frame} />}
@@ -55,7 +55,7 @@ export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
             image={decodedTarget}
             bounds={{ x: 0, y: 0, ...targetImage }}
             markers={matches.map((match) => match.target)}
-            onTap={(point) => setPoint(activeIndex, 'target', point)}
+            onTap={(point) => markPoint('target', point)}
             onMoveMarker={(index, point) => setPoint(index, 'target', point)}
           />
         )}

@@ -10,6 +10,7 @@ import type { DisplayImage } from '@/types/canvas';
 import type { MapDocument } from '@/types/document';
 
 const MASK_OPACITY = 0.6;
+const MIN_STROKE_WIDTHS = { course: 1.5 };
 
 interface EditionPreviewProps {
   /** The document after the edition, whose image has not been stored yet. */
@@ -39,6 +40,7 @@ export function EditionPreview({ document, image }: EditionPreviewProps) {
             image={decodedImage}
             frame={frame}
             maskOpacity={MASK_OPACITY}
+            minStrokeWidths={MIN_STROKE_WIDTHS}
           />
         </>
       )}

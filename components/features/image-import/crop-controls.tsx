@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, IconButton, RowGroup, Sheet, StepperRow } from '@/components/ui';
+import { ActionButton, IconButton, RowGroup, StepperRow } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import {
   CROP_EDGES,
@@ -21,34 +21,31 @@ export function CropControls({ crop, onChange }: CropProps) {
   const { margins } = crop;
 
   return (
-    <View style={styles.row}>
-      <ActionButton
-        kind="secondary"
-        icon="refresh"
-        label={t('imageImport.crop.rotate')}
-        onPress={() => onChange(rotateCrop(crop))}
-        style={styles.button}
-      />
-      <ActionButton
-        kind="secondary"
-        icon="crop"
-        label={t('imageImport.crop.trim')}
-        onPress={() => setIsTrimming(true)}
-        style={styles.button}
-      />
-      <IconButton
-        kind="filled"
-        icon="arrow-undo-outline"
-        label={t('imageImport.crop.reset')}
-        disabled={!doesCropChangeImage(crop)}
-        onPress={() => onChange(NO_CROP)}
-      />
-      <Sheet
-        isModal={false}
-        isOpen={isTrimming}
-        onClose={() => setIsTrimming(false)}
-        title={t('imageImport.crop.trimTitle')}
-      >
+    <>
+      <View style={styles.row}>
+        <ActionButton
+          kind="secondary"
+          icon="refresh"
+          label={t('imageImport.crop.rotate')}
+          onPress={() => onChange(rotateCrop(crop))}
+          style={styles.button}
+        />
+        <ActionButton
+          kind={isTrimming ? 'outline' : 'secondary'}
+          icon="crop"
+          label={t('imageImport.crop.trim')}
+          onPress={() => setIsTrimming(!isTrimming)}
+          style={styles.button}
+        />
+        <IconButton
+          kind="filled"
+          icon="arrow-undo-outline"
+          label={t('imageImport.crop.reset')}
+          disabled={!doesCropChangeImage(crop)}
+          onPress={() => onChange(NO_CROP)}
+        />
+      </View>
+      {isTrimming && (
         <RowGroup>
           {CROP_EDGES.map((edge) => (
             <StepperRow
@@ -64,8 +61,8 @@ export function CropControls({ crop, onChange }: CropProps) {
             />
           ))}
         </RowGroup>
-      </Sheet>
-    </View>
+      )}
+    </>
   );
 }
 
