@@ -18,7 +18,7 @@ export const storage = {
   },
   saveFailure: {
     title: 'Your changes are not saved',
-    reassurance: 'Keep Pinpunch open. The last saved copy is safe.',
+    retry: 'Save again',
     resolved: 'Your changes are saved.',
   },
   recovered: {

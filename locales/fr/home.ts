@@ -24,7 +24,7 @@ export const home: Catalogue['home'] = {
   status: { damaged: 'Illisible', newerVersion: 'Mise à jour requise' },
   mapOptions: 'Options de %{name}',
   renameTitle: 'Renommer la carte',
-  sendAsFile: 'Envoyer comme fichier',
+  sendAsFile: 'Envoyer le fichier',
   duplicated: 'Copiée sous le nom « %{name} ».',
   openFailed: 'Impossible d’ouvrir cette carte',
   damagedAdvice:

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../en';
 
 export const register: Catalogue['register'] = {
-  title: 'Registre des bornes',
+  title: 'Registre des postes',
   progress: 'Vérifiées aujourd’hui : %{checked} sur %{total}',
   lists: {
     label: 'Liste',
@@ -9,7 +9,7 @@ export const register: Catalogue['register'] = {
     byCode: 'Par code',
     problems: 'À revoir (%{total})',
   },
-  noProblems: 'Toutes les bornes sont en place.',
+  noProblems: 'Toutes les balises sont en place.',
   state: 'État',
   states: { inPlace: 'En place', needsRepair: 'À réparer', outOfUse: 'Hors service' },
   note: 'Note',
@@ -20,29 +20,29 @@ export const register: Catalogue['register'] = {
   neverChecked: 'Pas encore vérifiée',
   showOnMap: 'Voir sur la carte',
   leftOut: { one: 'Retirée de %{count} parcours', other: 'Retirée de %{count} parcours' },
-  leftOutDetail: '%{courses}. La borne reprend sa place dès sa remise en service.',
+  leftOutDetail: '%{courses}. La balise reprend sa place dès sa remise en service.',
   empty: {
-    title: 'Aucune borne',
+    title: 'Aucune balise',
     message: 'Chaque balise placée sur la carte mère apparaît ici.',
     action: 'Retour à la carte',
   },
   help: {
-    title: 'Registre des bornes',
+    title: 'Registre des postes',
     tips: [
       {
         heading: 'Faire la tournée',
-        body: 'Tournée propose un circuit court, à vol d’oiseau, par toutes les bornes depuis le départ. Cochez chaque borne au passage.',
+        body: 'Tournée propose un circuit court, à vol d’oiseau, par toutes les balises depuis le départ. Cochez chaque balise au passage.',
       },
       {
         heading: 'Noter un problème',
-        body: 'Touchez une borne pour changer son état et écrire une note. À revoir liste les bornes à réparer ou hors service. Les notes ne sont jamais imprimées.',
+        body: 'Touchez une balise pour changer son état et écrire une note. À revoir liste les balises à réparer ou hors service. Les notes ne sont jamais imprimées.',
       },
       {
         heading: 'Hors service',
-        body: 'La borne disparaît de la carte, des numéros, de la longueur et du carton de contrôle de chaque parcours. Remise En place, elle retrouve son rang.',
+        body: 'La balise disparaît de la carte, des numéros, de la longueur et du carton de contrôle de chaque parcours. Remise En place, elle retrouve son rang.',
       },
       {
-        heading: 'Une borne a été déplacée',
+        heading: 'Une balise a été déplacée',
         body: 'Touchez Voir sur la carte et déplacez-la. Les parcours dont les pages ont changé sont signalés à réimprimer.',
       },
     ],

@@ -23,7 +23,7 @@ export const storage: Catalogue['storage'] = {
   },
   saveFailure: {
     title: 'Modifications non enregistrées',
-    reassurance: 'Gardez Pinpunch ouvert. La dernière copie enregistrée est intacte.',
+    retry: 'Réessayer d’enregistrer',
     resolved: 'Vos modifications sont enregistrées.',
   },
   recovered: {

@@ -38,12 +38,12 @@ function getSavePaths(mapId: string): Record<'current' | 'pending' | 'previous',
 export async function saveMapFile(files: FileStore, document: MapDocument): Promise<void> {
   const { current, pending, previous } = getSavePaths(document.id);
   const text = serialiseMapFile(document);
-  await finishInterruptedSave(files, document.id);
+  const hasCurrentFile = await finishInterruptedSave(files, document.id);
   await files.writeText(pending, text);
   if ((await files.readText(pending)) !== text) {
     throw new Error(`Content read from ${pending} differs from the content written`);
   }
-  if ((await files.getFileSize(current)) !== null) {
+  if (hasCurrentFile) {
     await files.deletePath(previous);
     await files.renameFile(current, previous);
   }
@@ -77,11 +77,13 @@ export async function quarantineDamagedFile(
   await files.renameFile(current, `${getMapDirectory(mapId)}/${fileName}`);
 }
 
-async function finishInterruptedSave(files: FileStore, mapId: string): Promise<void> {
+/** Resolves to whether the map has a current file afterwards. */
+async function finishInterruptedSave(files: FileStore, mapId: string): Promise<boolean> {
   const { current, pending } = getSavePaths(mapId);
-  if ((await files.getFileSize(current)) !== null) return;
-  if ((await readContent(files, pending)) instanceof UserFacingError) return;
+  if ((await files.getFileSize(current)) !== null) return true;
+  if ((await readContent(files, pending)) instanceof UserFacingError) return false;
   await files.renameFile(pending, current);
+  return true;
 }
 
 /** Returns the error when the content is unusable. I/O errors reject: they may be transient. */

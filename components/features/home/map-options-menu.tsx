@@ -6,9 +6,9 @@ import type { MessageKey } from '@/locales/translator';
 import type { MapSummary } from '@/types/library';
 
 const OPTIONS: { actionName: MapActionName; labelKey: MessageKey; icon: IconName }[] = [
-  { actionName: 'renameMap', labelKey: 'common.rename', icon: 'create-outline' },
+  { actionName: 'renameMap', labelKey: 'common.rename', icon: 'pencil-outline' },
   { actionName: 'duplicateMap', labelKey: 'common.duplicate', icon: 'copy-outline' },
-  { actionName: 'shareMap', labelKey: 'home.sendAsFile', icon: 'share-outline' },
+  { actionName: 'shareMap', labelKey: 'home.sendAsFile', icon: 'paper-plane-outline' },
   { actionName: 'deleteMap', labelKey: 'common.delete', icon: 'trash-outline' },
 ];
 

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Banner } from '@/components/ui';
+import { Banner, IconButton } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { describeError } from '@/core/errors';
 import { useStores } from '@/hooks/use-app-context';
@@ -25,16 +25,20 @@ export function SaveFailureBanner() {
 
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.container}>
-      <Banner
-        tone="error"
-        title={t('storage.saveFailure.title')}
-        message={`${cause} ${t('storage.saveFailure.reassurance')}`}
-        actions={[{ label: t('common.retry'), onPress: retrySave }]}
+      <View style={styles.message}>
+        <Banner tone="error" title={t('storage.saveFailure.title')} message={cause} />
+      </View>
+      <IconButton
+        kind="filled"
+        icon="refresh"
+        label={t('storage.saveFailure.retry')}
+        onPress={retrySave}
       />
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { padding: SPACING.sm },
+  container: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
+  message: { flex: 1 },
 });

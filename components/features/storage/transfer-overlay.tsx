@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText, ProgressBar, Surface } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useStores } from '@/hooks/use-app-context';
 import { useLibraryStore } from '@/hooks/use-library-store';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
@@ -13,8 +15,10 @@ export function TransferOverlay() {
   const styles = useStyles(createStyles);
   const { t } = useTranslator();
   const transfer = useLibraryStore((state) => state.transfer);
-  useAndroidBack(transfer !== null, () => {});
-  if (!transfer) return null;
+  const isDialogOpen = useStore(useStores().dialogStore, ({ queue }) => queue.length > 0);
+  const isVisible = transfer !== null && !isDialogOpen;
+  useAndroidBack(isVisible, () => {});
+  if (!isVisible) return null;
 
   const label = t(`archive.progress.${transfer.direction}`);
   return (

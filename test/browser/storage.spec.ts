@@ -1,0 +1,84 @@
+import { readSavedMap } from '@/dev/automation/library';
+import { buildDocument, buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
+import {
+  catchDownload,
+  chooseFile,
+  expect,
+  getMapCard,
+  openMap,
+  seedMap,
+  simulateConditions,
+  tapImagePoint,
+  test,
+} from '@/test/support/browser';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** The fixture's highest code is 33, so this places control 34. */
+async function placeControl(page) {
+  await getButton(page, 'Control').tap();
+  await tapImagePoint(page, { x: 650, y: 400 });
+}
+
+async function readSavedCodes(page) {
+  return (await readSavedMap(page, MAP_ID))?.controls.map(({ code }) => code) ?? [];
+}
+
+test('an edit that nobody saved is still there after a reload', async ({ page }) => {
+  await openMap(page, buildDocumentWithCourse());
+  await placeControl(page);
+  await expect.poll(() => readSavedCodes(page)).toContain(34);
+
+  await page.reload();
+  await getMapCard(page, 'Park').tap();
+
+  await expect(page.getByRole('tab', { name: 'Blue' })).toBeVisible();
+  await getButton(page, 'Control list').tap();
+  await expect(getButton(page, /^34/)).toBeAttached();
+});
+
+test('a failed save stays visible across screens and recovers', async ({ page }) => {
+  const banner = page.getByRole('alert').filter({ hasText: 'Your changes are not saved' });
+  await openMap(page, buildDocumentWithCourse());
+  await simulateConditions(page, 'diskFull');
+  await placeControl(page);
+  await expect(banner).toContainText('This device is full');
+
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Save again').tap();
+  await expect(banner).toBeVisible();
+  expect(await readSavedCodes(page)).toEqual([null, 31, 32, 33, null]);
+
+  await simulateConditions(page);
+  await getMapCard(page, 'Park').tap();
+  await expect(banner).toBeHidden();
+  expect(await readSavedCodes(page)).toContain(34);
+});
+
+test('all maps move to a new phone in at most 6 taps', async ({ page, tapCounter }) => {
+  const documents = [buildDocumentWithCourse(), buildDocument({ id: 'school', name: 'School' })];
+  for (const document of documents) await seedMap(page, document);
+  await page.goto('/');
+
+  await getButton(page, 'Menu').tap();
+  const { name, bytes } = await catchDownload(page, () =>
+    getButton(page, /^Back up all maps/).tap(),
+  );
+
+  const { origin } = new URL(page.url());
+  await page.goto('about:blank');
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await page.goto('/');
+  await expect(page.getByText('No maps yet')).toBeVisible();
+
+  const backupFile = { name, mimeType: 'application/octet-stream', buffer: bytes };
+  await chooseFile(page, backupFile, () => getButton(page, 'Open a file').tap());
+
+  for (const document of documents) {
+    await expect(getMapCard(page, document.name).locator('img')).toBeVisible();
+    expect(await readSavedMap(page, document.id)).toEqual(document);
+  }
+  // Two of the six are reserved for the system's share sheet and file picker.
+  expect(tapCounter.count + 2).toBeLessThanOrEqual(6);
+});
