@@ -28,7 +28,6 @@ export function ImageImportScreen(props: ScreenProps<'ImageImport'>) {
             />
           }
         >
-          <CropControls crop={crop} onChange={setCrop} />
           <ReductionBanner image={preparation.image} />
           <FormTextField
             control={control}
@@ -38,6 +37,7 @@ export function ImageImportScreen(props: ScreenProps<'ImageImport'>) {
             placeholder={t('imageImport.mapNamePlaceholder')}
             onSubmitEditing={saveMap}
           />
+          <CropControls crop={crop} onChange={setCrop} />
         </SplitLayout>
       ) : (
         <ImageChoice preparation={preparation} title={title} onPick={replaceFile} />

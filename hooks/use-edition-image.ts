@@ -7,7 +7,7 @@ import type { PickedFile } from '@/types/files';
 import { useServices } from './use-app-context';
 import { usePreparedImage } from './use-prepared-image';
 
-export interface EditionImage extends CroppedImage {
+interface EditionImage extends CroppedImage {
   uri: string;
 }
 

@@ -10,15 +10,24 @@ const CLOSE_DURATION_MS = 160;
 
 /** May be rendered anywhere in a screen. `children` are mounted only while `isOpen`. */
 export function Sheet(props: SheetProps) {
-  const [isMounted, setIsMounted] = useState(false);
-  if (props.isOpen && !isMounted) setIsMounted(true);
-  return isMounted && <MountedSheet {...props} onClosed={() => setIsMounted(false)} />;
+  const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('closed');
+  // Each opening gets a new instance, which no event of the previous closing can reach.
+  const [openCount, setOpenCount] = useState(0);
+  if (props.isOpen && phase !== 'open') {
+    setPhase('open');
+    setOpenCount(openCount + 1);
+  }
+  if (!props.isOpen && phase === 'open') setPhase('closing');
+
+  if (phase === 'closed') return null;
+  return <MountedSheet key={openCount} {...props} onClosed={() => setPhase('closed')} />;
 }
 
 function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => void }) {
   const { isOpen, onClose, isModal = true } = props;
   const openCoverage = isModal ? 'modal' : 'panel';
   const sheetRef = useRef<BottomSheet>(null);
+  const requestClose = useRef<(() => void) | null>(null);
   const [swipeCount, setSwipeCount] = useState(0);
   const handleClosed = useEffectEvent(onClosed);
   useAndroidBack(isOpen, onClose);
@@ -34,9 +43,13 @@ function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => voi
     return () => clearTimeout(timer);
   }, [isOpen, swipeCount]);
 
+  // The library reports every closing, ours too, to the callback from when its animation began.
+  useEffect(() => {
+    requestClose.current = isOpen ? onClose : null;
+  });
   const handleSwipeDown = () => {
-    if (!isOpen) return;
-    onClose();
+    if (!requestClose.current) return;
+    requestClose.current();
     setSwipeCount((count) => count + 1);
   };
 

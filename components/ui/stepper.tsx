@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
@@ -14,6 +14,7 @@ import { AppTextInput } from './text-input';
 
 /** The value box has a fixed width, so its text grows less than other text. */
 const VALUE_FONT_SCALE = 1.3;
+const MIN_LABEL_WIDTH = 130;
 
 interface StepperProps extends StepperOptions {
   /** The accessible name. It is not displayed. */
@@ -89,9 +90,10 @@ export function StepperRow({
   ...stepperProps
 }: RowProps & StepperProps) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.rowLabel}>
+      <View style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale, maxWidth: '100%' }}>
         <ListRow {...{ description, icon, tone, leading }} label={stepperProps.label} />
       </View>
       <View style={styles.rowStepper}>
@@ -119,6 +121,5 @@ const createStyles = (palette: Palette) =>
     input: { flex: 1, minHeight: MIN_TOUCH_TARGET, textAlign: 'center' },
     unit: { paddingRight: 6 },
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    rowLabel: { flexGrow: 1, flexBasis: 130 },
     rowStepper: { marginLeft: 'auto', paddingVertical: 6, paddingRight: SPACING.md },
   });

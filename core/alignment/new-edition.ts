@@ -20,7 +20,7 @@ import {
 /** Allows for the rounding of pixel sizes when the same sheet is exported at another resolution. */
 const PROPORTION_TOLERANCE = 0.005;
 
-export interface NewEdition {
+interface NewEdition {
   imageUri: string;
   size: Size;
   uncroppedSize: Size | null;

@@ -19,7 +19,7 @@ export type PointMatches = readonly [PointMatch, PointMatch, PointMatch];
 
 export type PointSpacing = 'coincident' | 'close' | 'sufficient';
 
-export interface MatchEvaluation {
+interface MatchEvaluation {
   /** Source to target. Null until the first two matches are complete and distinct. */
   transform: Matrix | null;
   spacing: PointSpacing | null;

@@ -36,7 +36,7 @@ export const EMPTY_CALIBRATION_INPUT: CalibrationInput = {
 
 export type CalibrationField = 'distance' | 'printScale' | 'mapScale' | 'printedWidth';
 
-export interface CalibrationResult extends Pick<
+interface CalibrationResult extends Pick<
   MapDocument,
   'metresPerPixel' | 'scaleDenominator' | 'paper'
 > {
@@ -94,7 +94,7 @@ function evaluatePoints(
 
   const groundSize = getGroundSize(document, metresPerPixel);
   proposedScale ??= findLargestFittingScale(groundSize, getPaperSizeMm(paper));
-  const text = input.printScale ?? `1:${Math.round(proposedScale)}`;
+  const text = input.printScale ?? String(Math.round(proposedScale));
   fields.printScale = { text, ...checkScale(text, translator) };
   return { metresPerPixel, scaleDenominator: fields.printScale.value, paper, spacing, fields };
 }

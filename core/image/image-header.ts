@@ -3,7 +3,7 @@ import { imageMeta } from 'image-meta';
 import { UserFacingError } from '@/core/errors';
 import type { Size } from '@/types/geometry';
 
-export type StoredImageFormat = 'jpeg' | 'png';
+type StoredImageFormat = 'jpeg' | 'png';
 
 /** Slightly more than A3 at 300 dpi, and below the largest bitmap that Android draws. */
 const MAX_STORED_PIXEL_COUNT = 18_000_000;

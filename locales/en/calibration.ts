@@ -12,7 +12,7 @@ export const calibration = {
   pointsMissing: 'Mark two points on the map first.',
   distance: 'Real distance from A to B',
   mapScale: 'Map scale',
-  mapScalePlaceholder: 'For example, 5000 for 1:5000',
+  mapScalePlaceholder: 'For example, 5000',
   printedWidth: 'Width of this picture on paper',
   printedWidthHint: 'Filled in as if the whole image covered the sheet chosen below.',
   groundSize: '%{width} × %{height} on the ground',

@@ -12,7 +12,7 @@ export const imageImport = {
     preview: 'The map image with its crop frame',
     rotate: 'Turn',
     trim: 'Trim',
-    reset: 'Reset the crop',
+    reset: 'Reset',
     edges: { left: 'Left', top: 'Top', right: 'Right', bottom: 'Bottom' },
   },
   permission: {

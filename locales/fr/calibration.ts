@@ -14,7 +14,7 @@ export const calibration: Catalogue['calibration'] = {
   pointsMissing: 'Marquez d’abord deux points sur la carte.',
   distance: 'Distance réelle de A à B',
   mapScale: 'Échelle de la carte',
-  mapScalePlaceholder: 'Par exemple, 5000 pour 1:5000',
+  mapScalePlaceholder: 'Par exemple, 5000',
   printedWidth: 'Largeur de cette image sur papier',
   printedWidthHint: 'Préremplie comme si l’image entière couvrait la feuille choisie ci-dessous.',
   groundSize: '%{width} × %{height} sur le terrain',

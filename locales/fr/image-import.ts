@@ -14,7 +14,7 @@ export const imageImport: Catalogue['imageImport'] = {
     preview: 'L’image de la carte et son cadre de recadrage',
     rotate: 'Pivoter',
     trim: 'Rogner',
-    reset: 'Annuler le recadrage',
+    reset: 'Réinitialiser',
     edges: { left: 'Gauche', top: 'Haut', right: 'Droite', bottom: 'Bas' },
   },
   permission: {

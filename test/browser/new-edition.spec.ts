@@ -38,7 +38,7 @@ async function pickNewImage(page) {
 }
 
 function tapOnNewImage(page, oldPoint) {
-  const canvas = page.getByRole('img', { name: 'New image' });
+  const canvas = page.getByRole('img', { name: /New image|Map image/ });
   return tapImagePoint(page, transformPoint(OLD_TO_NEW, oldPoint), canvas);
 }
 

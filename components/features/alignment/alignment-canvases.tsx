@@ -31,7 +31,7 @@ export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
   const [size, handleLayout] = useLayoutSize();
   const isSideBySide = size !== null && size.width > size.height;
   const sourceLabel = t(sourceImage ? 'edition.match.sourceImage' : 'edition.match.sourceControls');
-  const targetLabel = t('edition.match.targetImage');
+  const targetLabel = t(sourceImage ? 'edition.match.targetImage' : 'edition.match.mapImage');
 
   return (
     <View onLayout={handleLayout} style={[styles.panes, isSideBySide && styles.sideBySide]}>

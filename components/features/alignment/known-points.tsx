@@ -1,5 +1,4 @@
-import { ViewportSvg } from '@/components/drawing/scene-painter';
-import { ShapeList } from '@/components/drawing/shape-painter';
+import { ScreenShapes } from '@/components/drawing/screen-shapes';
 import type { NamedPoint } from '@/core/alignment/point-matching';
 import { toViewPoint } from '@/core/canvas/viewport';
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
@@ -8,8 +7,9 @@ import type { ViewFrame } from '@/types/canvas';
 import type { Shape } from '@/types/scene';
 
 const CIRCLE_RADIUS = 6;
+/** Clears the ring of a PointMarker on the same point. */
+const NAME_OFFSET = 9;
 const FONT_SIZE = 11;
-const IDENTITY_VIEWPORT = { x: 0, y: 0, scale: 1 };
 
 /** Named circles that keep their size on screen at every zoom. */
 export function KnownPoints({
@@ -29,14 +29,10 @@ export function KnownPoints({
   const names = viewPoints.map(({ name, x, y }): Shape => ({
     kind: 'text',
     text: name,
-    x: x + CIRCLE_RADIUS,
-    y: y + CIRCLE_RADIUS + FONT_SIZE,
+    x: x + NAME_OFFSET,
+    y: y + NAME_OFFSET + FONT_SIZE,
     fontSize: FONT_SIZE,
     fill: DEFAULT_OVERPRINT_COLOUR,
   }));
-  return (
-    <ViewportSvg frame={{ ...frame, viewport: IDENTITY_VIEWPORT }}>
-      <ShapeList shapes={[circles, ...names]} minStrokeWidth={0} />
-    </ViewportSvg>
-  );
+  return <ScreenShapes shapes={[circles, ...names]} size={frame.size} />;
 }

@@ -64,6 +64,7 @@ export function PointsForm({ calibration }: { calibration: Calibration }) {
           label={t('calibration.printScale')}
           hint={t('calibration.printScaleHint')}
           keyboardType="number-pad"
+          prefix="1:"
         />
         <RowGroup>
           <PaperRow value={result.paper} onChange={(paper) => updateInput({ paper })} />

@@ -15,6 +15,7 @@ export function ScaleForm({ calibration }: { calibration: Calibration }) {
         label={t('calibration.mapScale')}
         placeholder={t('calibration.mapScalePlaceholder')}
         keyboardType="number-pad"
+        prefix="1:"
       />
       <TextField
         {...getFieldProps('printedWidth')}

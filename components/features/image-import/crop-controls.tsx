@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ActionButton, IconButton, RowGroup, StepperRow } from '@/components/ui';
-import { SPACING } from '@/constants/metrics';
+import { RowGroup, StepperRow, Surface, ToolButton } from '@/components/ui';
+import { RADII, SPACING } from '@/constants/metrics';
 import {
   CROP_EDGES,
   doesCropChangeImage,
@@ -22,29 +22,25 @@ export function CropControls({ crop, onChange }: CropProps) {
 
   return (
     <>
-      <View style={styles.row}>
-        <ActionButton
-          kind="secondary"
+      <Surface style={styles.toolbar}>
+        <ToolButton
           icon="refresh"
           label={t('imageImport.crop.rotate')}
           onPress={() => onChange(rotateCrop(crop))}
-          style={styles.button}
         />
-        <ActionButton
-          kind={isTrimming ? 'outline' : 'secondary'}
+        <ToolButton
           icon="crop"
           label={t('imageImport.crop.trim')}
+          isSelected={isTrimming}
           onPress={() => setIsTrimming(!isTrimming)}
-          style={styles.button}
         />
-        <IconButton
-          kind="filled"
+        <ToolButton
           icon="arrow-undo-outline"
           label={t('imageImport.crop.reset')}
           disabled={!doesCropChangeImage(crop)}
           onPress={() => onChange(NO_CROP)}
         />
-      </View>
+      </Surface>
       {isTrimming && (
         <RowGroup>
           {CROP_EDGES.map((edge) => (
@@ -67,6 +63,5 @@ export function CropControls({ crop, onChange }: CropProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  toolbar: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.xs, borderRadius: RADII.lg },
 });
