@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
-import { captureRef } from 'react-native-view-shot';
 
 import type { PlatformServices } from '@/services/ports';
-import type { FilePath } from '@/types/files';
 
 import { browserMailComposer, browserPhotoLibrary, browserShareSheet } from './destinations';
 import { browserFileStore, writeBlob } from './file-store';
@@ -11,11 +9,7 @@ import { browserHardwareInput } from './hardware-input';
 import { browserImageProcessor } from './image-processor';
 import { browserDocumentPicker, browserPhotoPicker } from './pickers';
 import { browserPrinter } from './printer';
-
-async function copyUrlToFile(url: string, destination: FilePath): Promise<void> {
-  const response = await fetch(url);
-  await writeBlob(destination, await response.blob());
-}
+import { browserViewCapturer } from './view-capturer';
 
 export const browserServices: PlatformServices = {
   files: browserFileStore,
@@ -24,10 +18,7 @@ export const browserServices: PlatformServices = {
   documentPicker: browserDocumentPicker,
   images: browserImageProcessor,
   printer: browserPrinter,
-  viewCapturer: {
-    capturePng: async (view, outputPath) =>
-      copyUrlToFile(await captureRef(view, { format: 'png', result: 'data-uri' }), outputPath),
-  },
+  viewCapturer: browserViewCapturer,
   shareSheet: browserShareSheet,
   mail: browserMailComposer,
   photoLibrary: browserPhotoLibrary,
@@ -37,8 +28,10 @@ export const browserServices: PlatformServices = {
   },
   haptics: { playFeedback: () => {} },
   assets: {
-    copyAsset: (assetModule, destination) =>
-      copyUrlToFile(Asset.fromModule(assetModule).uri, destination),
+    async copyAsset(assetModule, destination) {
+      const response = await fetch(Asset.fromModule(assetModule).uri);
+      await writeBlob(destination, await response.blob());
+    },
   },
   hardwareInput: browserHardwareInput,
   generateId: () => crypto.randomUUID(),

@@ -3,6 +3,7 @@ import { createStore, get, promisifyRequest, set } from 'idb-keyval';
 import type { FileStore } from '@/services/ports';
 import type { FilePath } from '@/types/files';
 
+import { readAsDataUrl } from './data-url';
 import { FILE_DATABASE } from './file-database';
 import { isSimulated } from './simulated-conditions';
 
@@ -64,13 +65,7 @@ async function listDirectory(path: FilePath): Promise<string[]> {
 }
 
 async function readBase64(path: FilePath): Promise<string> {
-  const reader = new FileReader();
-  reader.readAsDataURL(await readBlob(path));
-  await new Promise((resolve, reject) => {
-    reader.onload = resolve;
-    reader.onerror = () => reject(reader.error);
-  });
-  const dataUrl = String(reader.result);
+  const dataUrl = await readAsDataUrl(await readBlob(path));
   return dataUrl.slice(dataUrl.indexOf(',') + 1);
 }
 
