@@ -2,7 +2,7 @@ export const storage = {
   errors: {
     emptyFile: 'This file is empty.',
     notMapFile: 'This file is not a Pinpunch map.',
-    truncated: 'This map file is cut short or damaged, so it cannot be read.',
+    truncated: 'This map file is cut short or damaged: it is not valid JSON.',
     missingField: 'This map file is damaged: “%{field}” is missing.',
     invalidField: 'This map file is damaged: “%{field}” cannot be %{value}.',
     duplicateId: 'This map file is damaged: two items have the same id, “%{id}”.',

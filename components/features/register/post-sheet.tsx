@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ActionButton, Banner, ButtonRow, PillGroup, Sheet, TextField } from '@/components/ui';
+import { ActionButton, Banner, ButtonRow, Sheet, TextField } from '@/components/ui';
 import { getControlName } from '@/core/document/control-name';
 import { getCoursesUsingControl } from '@/core/document/queries';
 import { describeLastCheck } from '@/core/register/post-register';
@@ -8,7 +8,8 @@ import { useTranslator } from '@/hooks/use-translator';
 import type { Control, PostState } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 
-const POST_STATES: PostState[] = ['inPlace', 'needsRepair', 'outOfUse'];
+import { PostStatePills } from './post-state-pills';
+
 const MAX_NOTE_LENGTH = 500;
 
 interface PostSheetProps {
@@ -52,12 +53,7 @@ export function PostSheet({
         </ButtonRow>
       }
     >
-      <PillGroup
-        label={t('register.state')}
-        value={post.postState}
-        options={POST_STATES.map((value) => ({ value, label: t(`register.states.${value}`) }))}
-        onChange={(state) => onChangeState(post, state)}
-      />
+      <PostStatePills value={post.postState} onChange={(state) => onChangeState(post, state)} />
       <NoteField key={post.id} post={post} onChangeNote={onChangeNote} />
       {post.postState === 'outOfUse' && courseNames.length > 0 && (
         <Banner
