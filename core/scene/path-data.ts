@@ -1,6 +1,9 @@
 import { getRectCorners } from '@/core/geometry/rect';
 import type { Point, Rect } from '@/types/geometry';
 
+/** A cubic Bézier curve with handles of this length is within 0.03% of a quarter circle. */
+const CIRCLE_HANDLE_RATIO = 0.5523;
+
 /** Rounds millimetres to micrometres, which keeps path data short. */
 export function roundCoordinate(value: number): number {
   return Math.round(value * 1000) / 1000;
@@ -22,11 +25,13 @@ export function formatRectPath(rect: Rect): string {
   return formatPolygonPath(getRectCorners(rect));
 }
 
+/** Four Bézier curves, because Chromium writes a circle of arcs to a PDF as sixteen. */
 export function formatCirclePath({ x, y }: Point, radius: number): string {
-  const left = formatPoint({ x: x - radius, y });
-  const right = formatPoint({ x: x + radius, y });
-  // A radius just short of half the chord is scaled up to an exact semicircle; a longer one is not.
-  const arcRadius = roundCoordinate(radius - 0.001);
-  const arc = `A${arcRadius} ${arcRadius} 0 0 1 `;
-  return `M${left}${arc}${right}${arc}${left}Z`;
+  const r = roundCoordinate(radius);
+  const handle = roundCoordinate(radius * CIRCLE_HANDLE_RATIO);
+  const inset = roundCoordinate(r - handle);
+  return (
+    `M${formatPoint({ x: x - radius, y })}c0 -${handle} ${inset} -${r} ${r} -${r}` +
+    `s${r} ${inset} ${r} ${r}s-${inset} ${r} -${r} ${r}s-${r} -${inset} -${r} -${r}Z`
+  );
 }
