@@ -7,6 +7,9 @@ import { findChromiumPath } from './chromium';
 
 const POINTS_PER_INCH = 72;
 
+/** Chromium loads its fonts and print code during its first job. */
+const WARM_UP_JOB: PrintJob = { html: 'Pinpunch', pageSizePt: { width: 595, height: 842 } };
+
 async function launchPrintPage(): Promise<Page> {
   const browser = await chromium.launch({
     executablePath: findChromiumPath(),
@@ -23,12 +26,11 @@ export type PdfRenderer = (job: PrintJob) => Promise<Buffer>;
 /** Launches Chromium at once and keeps it running. Jobs run one at a time, as on a phone. */
 export function createPdfRenderer(): PdfRenderer {
   let page: Page | undefined;
-  const getPage = async () => (page ??= await launchPrintPage());
   const enqueueTask = createTaskQueue();
-  enqueueTask(getPage).catch((error: Error) => console.warn(error.message));
+  enqueueTask(() => renderPdf(WARM_UP_JOB)).catch((error: Error) => console.warn(error.message));
 
   async function renderPdf({ html, pageSizePt }: PrintJob): Promise<Buffer> {
-    const printPage = await getPage();
+    const printPage = (page ??= await launchPrintPage());
     try {
       await printPage.setContent(html);
       return await printPage.pdf({
