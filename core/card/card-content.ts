@@ -2,6 +2,7 @@ import { resolveCourse } from '@/core/course/resolve-course';
 import { getHeaderTexts } from '@/core/descriptions/sheet-header';
 import { describeControl } from '@/core/descriptions/description-words';
 import { hasSymbols } from '@/core/descriptions/symbols';
+import { getActiveExercise } from '@/core/exercise/active-exercise';
 import type { Translator } from '@/locales/translator';
 import type { ControlDescription } from '@/types/control';
 import type { Course } from '@/types/course';
@@ -62,14 +63,15 @@ export function getCardContent(
 
 function buildEntry(
   { control, number, code, participantCode, punch }: Visit,
-  { course, mode, layout }: ResolvedCourse,
+  resolved: ResolvedCourse,
   isKey: boolean,
   translator: Translator,
 ): CardEntry {
+  const { course, mode, layout } = resolved;
   const hideCodes = course?.hideCodes ?? false;
   const letter = hideCodes ? participantCode : '';
   // In line orienteering, a description would give away where the control is.
-  const isDescribed = isKey || course?.exercise?.kind !== 'line';
+  const isDescribed = isKey || getActiveExercise(resolved)?.kind !== 'line';
   const showSymbols =
     isDescribed && layout.descStyle !== 'words' && hasSymbols(control.description);
   return {

@@ -5,7 +5,7 @@ import { INK_BLACK } from './colours';
 import { formatPolylinePath } from './path-data';
 import { CAP_HEIGHT_RATIO, fitText, wrapText } from './text-metrics';
 
-export const THIN_RULE_MM = 0.18;
+const THIN_RULE_MM = 0.18;
 export const THICK_RULE_MM = 0.4;
 
 const LINE_HEIGHT_RATIO = 1.2;

@@ -8,7 +8,7 @@ const DEFAULT_MIN_SIZE_RATIO = 0.7;
 /** Absorbs rounding, so that text always fits the width that `measureText` gave for it. */
 const WIDTH_TOLERANCE = 1e-6;
 
-export interface FittedText {
+interface FittedText {
   text: string;
   fontSize: number;
 }

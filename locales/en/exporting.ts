@@ -35,8 +35,7 @@ export const exporting = {
   savedToPhotos: 'Saved to your photos.',
   cancelled: 'Cancelled. Nothing was sent.',
   mailFallback: 'No e-mail account is set up, so choose an app to share with.',
-  photosRefused:
-    'Pinpunch is not allowed to add to your photos. Allow it in Settings, or use Share.',
+  photosRefused: 'Pinpunch is not allowed to add to your photos.',
   errors: {
     failed: 'The export failed. Your map is unchanged, so you can try again.',
     deviceFull: 'There is not enough space on this device for the file. Free some and try again.',

@@ -37,8 +37,7 @@ export const exporting: Catalogue['exporting'] = {
   savedToPhotos: 'Enregistré dans vos photos.',
   cancelled: 'Annulé. Rien n’a été envoyé.',
   mailFallback: 'Aucun compte e-mail n’est configuré : choisissez une application de partage.',
-  photosRefused:
-    'Pinpunch n’a pas le droit d’ajouter à vos photos. Autorisez-le dans les réglages, ou utilisez Partager.',
+  photosRefused: 'Pinpunch n’a pas le droit d’ajouter à vos photos.',
   errors: {
     failed: 'L’export a échoué. Votre carte est intacte, vous pouvez réessayer.',
     deviceFull: 'Il n’y a pas assez de place sur cet appareil. Libérez de l’espace et réessayez.',

@@ -92,7 +92,6 @@ test('editor, PNG and PDF show the same page', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'PNG' }).tap();
   const png = await readImage((await shareFile(page, 'PNG')).bytes, COMPARISON_SIZE);
-  console.log('PNG', getMismatchRatio(pdf, png));
   expect(getMismatchRatio(pdf, png)).toBeLessThan(0.02);
 
   await page.getByRole('button', { name: 'Back' }).tap();
@@ -108,5 +107,4 @@ test('editor, PNG and PDF show the same page', async ({ page }) => {
     return getMismatchRatio(pdf, await readImage(await page.screenshot({ clip }), COMPARISON_SIZE));
   };
   await expect.poll(compareEditor).toBeLessThan(0.02);
-  console.log('ED', await compareEditor());
 });
