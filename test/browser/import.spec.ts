@@ -11,6 +11,7 @@ import {
 
 import {
   calibrateByPoints,
+  calibrateByScale,
   createImageFile,
   getCalibrationCanvas,
   importMap,
@@ -77,6 +78,16 @@ test('dragging a calibration point changes the ground size', async ({ page }) =>
   const from = await locateImagePoint(page, { x: 350, y: 600 }, canvas);
   await dragFinger(page, from, await locateImagePoint(page, { x: 600, y: 600 }, canvas));
   await expect(page.getByText('25 m × 20 m on the ground')).toBeVisible();
+});
+
+test('a calibration by scale is shown again from the map menu', async ({ page }) => {
+  await page.goto('/');
+  await importMap(page, 'Park');
+  await calibrateByScale(page, '1:4000', 200);
+  await page.getByRole('button', { name: 'Park', exact: true }).tap();
+  await page.getByRole('button', { name: 'Calibrate' }).tap();
+
+  await expect(page.getByText('0.8 m per pixel')).toBeVisible();
 });
 
 test('sheets open and close when the system asks for reduced motion', async ({ page }) => {
