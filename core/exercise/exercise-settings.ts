@@ -18,7 +18,7 @@ const SIZE_RANGES_MM = {
 const DEFAULT_SIZES_MM = { corridor: 10, windows: 20, memory: 12, puzzle: 20 };
 const STEP_MANTISSAS = [1, 2, 5];
 
-export type SizedExercise = Exclude<Exercise, { kind: 'line' }>;
+type SizedExercise = Exclude<Exercise, { kind: 'line' }>;
 
 /** An exercise's size as the user edits it: on the ground, or on the paper when uncalibrated. */
 export interface SizeSetting {

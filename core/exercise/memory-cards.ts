@@ -43,7 +43,8 @@ export function createMemoryCards(
   const border = getCutOutBorderSize(true);
   const maxMapSize = { width: area.width - border.width, height: area.height - border.height };
 
-  return listStages(context).map(({ from, to, legs }, index) => {
+  const stages = listStages(context);
+  return stages.map(({ from, to, legs }, index) => {
     const source = inflateRect(getBoundingRect(legs.flatMap((leg) => leg.points)), margin);
     const { zoom, scaleDenominator } = fitScale(context, source, maxMapSize);
     const mmPerPixel = frame.mmPerPixel * zoom;
@@ -53,7 +54,7 @@ export function createMemoryCards(
     }
     return {
       key: `leg-${index}`,
-      caption: formatCaption(context, from, to),
+      caption: formatCaption(context, from, to, index === stages.length - 1),
       note: [formatScaleCaption(scaleDenominator, translator), resolved.course?.name].join(
         DETAIL_SEPARATOR,
       ),
@@ -109,12 +110,13 @@ function formatCaption(
   { translator, resolved }: PageContext,
   from: StageEnd,
   to: StageEnd,
+  isLast: boolean,
 ): string {
   const formatEnd = ({ visit }: StageEnd, isFinish: boolean) =>
     visit
       ? String(visit.number ?? visit.participantCode)
       : translator.t(isFinish ? 'common.finish' : 'common.start');
   const code = to.visit?.number && to.visit.participantCode;
-  const route = `${formatEnd(from, false)} – ${formatEnd(to, to.control === resolved.finish)}`;
+  const route = `${formatEnd(from, false)} – ${formatEnd(to, isLast && to.control === resolved.finish)}`;
   return code ? `${route} (${code})` : route;
 }

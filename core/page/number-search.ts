@@ -13,12 +13,16 @@ const PREFERRED_DIRECTION_DEGREES = -30;
 const OWN_CIRCLE_GAP = 0.15;
 const OTHER_CIRCLE_GAP = 0.4;
 const LEG_GAP = 0.15;
-/** Wide enough that "1" beside "2" does not read as "12". */
-const NUMBER_GAP = 0.3;
+const NUMBER_GAP = 0.25;
+/** Added to the left and right, so that "1" beside "2" does not read as "12". */
+const NUMBER_SIDE_GAP = 0.4;
 const MAX_GAP = Math.max(OTHER_CIRCLE_GAP, LEG_GAP, NUMBER_GAP);
 
 /** Touching an obstacle outweighs any number of narrow gaps. */
 const CONTACT_PENALTY = 10;
+
+/** Trigonometry differs between JavaScript engines in the last bits, which must not decide a tie. */
+const TIE_TOLERANCE = 1e-9;
 
 /** Unit vectors, alternating to both sides of the preferred direction. */
 const DIRECTIONS: Point[] = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
@@ -45,7 +49,7 @@ interface NumberSearch {
 export function getSearchArea(symbol: PlacedSymbol, size: Size, fontSize: number): Rect {
   const reach = symbol.radius + 2 * symbol.numberMargin + (OWN_CIRCLE_GAP + MAX_GAP) * fontSize;
   return createCentredRect(symbol.centre, {
-    width: 2 * (reach + size.width),
+    width: 2 * (reach + size.width + NUMBER_SIDE_GAP * fontSize),
     height: 2 * (reach + size.height),
   });
 }
@@ -64,7 +68,7 @@ export function findNumberBounds(search: NumberSearch): Rect {
     const areaPenalty = canLeaveArea ? getGapPenalty(-getOverflow(bounds, area), 0) : 0;
     const penalty = areaPenalty + getObstaclePenalty(bounds, search, bestPenalty - areaPenalty);
     if (penalty === 0) return bounds;
-    if (penalty < bestPenalty) {
+    if (penalty < bestPenalty - TIE_TOLERANCE) {
       bestBounds = bounds;
       bestPenalty = penalty;
     }
@@ -75,7 +79,7 @@ export function findNumberBounds(search: NumberSearch): Rect {
 /** Furthest from any leg first. Ties keep the order of `DIRECTIONS`. */
 function sortDirections(legAngles: readonly number[]): Point[] {
   if (legAngles.length === 0) return DIRECTIONS;
-  const ranked = DIRECTIONS.map((direction) => ({ direction, alignment: -1 }));
+  const ranked = DIRECTIONS.map((direction, index) => ({ direction, index, alignment: -1 }));
   for (const angle of legAngles) {
     const legX = Math.cos(angle);
     const legY = Math.sin(angle);
@@ -84,7 +88,9 @@ function sortDirections(legAngles: readonly number[]): Point[] {
       if (cosine > entry.alignment) entry.alignment = cosine;
     });
   }
-  return ranked.sort((a, b) => a.alignment - b.alignment).map((entry) => entry.direction);
+  return ranked
+    .sort((a, b) => a.alignment - b.alignment + (a.index - b.index) * TIE_TOLERANCE)
+    .map((entry) => entry.direction);
 }
 
 /** The rectangle whose centre lies in `direction` from `centre` and whose edge is `radius` away. */
@@ -119,8 +125,11 @@ function getObstaclePenalty(bounds: Rect, search: NumberSearch, limit: number): 
     penalty += getGapPenalty(gap, OTHER_CIRCLE_GAP * fontSize);
     if (penalty >= limit) return penalty;
   }
+  const sideGap = NUMBER_SIDE_GAP * fontSize;
   for (const rect of search.rects) {
-    penalty += getGapPenalty(getRectClearance(rect, bounds), NUMBER_GAP * fontSize);
+    const isOnSameLine = Math.abs(rect.y - bounds.y) < bounds.height / 2;
+    const requiredGap = NUMBER_GAP * fontSize + (isOnSameLine ? sideGap : 0);
+    penalty += getGapPenalty(getRectClearance(rect, bounds), requiredGap);
     if (penalty >= limit) return penalty;
   }
   for (const segment of search.segments) {

@@ -30,7 +30,7 @@ export function getInkColour({ copierMode, resolved }: PageContext, colour?: str
   return copierMode ? INK_BLACK : (colour ?? resolved.course?.colour ?? DEFAULT_OVERPRINT_COLOUR);
 }
 
-export function getLineWidth({ copierMode, resolved }: PageContext): number {
+function getLineWidth({ copierMode, resolved }: PageContext): number {
   return copierMode ? Math.max(resolved.layout.lineMm, MIN_COPIER_LINE_MM) : resolved.layout.lineMm;
 }
 

@@ -35,13 +35,13 @@ const LARGER_PAPERS: Record<Paper, Paper[]> = {
   A3L: [],
 };
 
-export interface FitRemedy {
+interface FitRemedy {
   kind: 'centreFrame' | 'turnPaper' | 'largerPaper' | 'smallerScale';
   /** The argument for `updatePageSetup`. */
   changes: Partial<PageSetup>;
 }
 
-export interface PageFit {
+interface PageFit {
   imageFits: boolean;
   cutOffControls: Control[];
   /**

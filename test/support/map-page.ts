@@ -48,10 +48,12 @@ export function listTexts(scene, key?) {
 /** The end points of each subpath's segments. */
 export function listSubpaths({ data }) {
   const subpaths = [];
-  svgpath(data).iterate(([command, ...values]) => {
-    if (command === 'M') subpaths.push([]);
-    if (command !== 'Z') subpaths.at(-1).push({ x: values.at(-2), y: values.at(-1) });
-  });
+  svgpath(data)
+    .abs()
+    .iterate(([command, ...values]) => {
+      if (command === 'M') subpaths.push([]);
+      if (command !== 'Z') subpaths.at(-1).push({ x: values.at(-2), y: values.at(-1) });
+    });
   return subpaths;
 }
 

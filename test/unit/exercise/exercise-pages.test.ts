@@ -191,6 +191,11 @@ describe('memory cards', () => {
     ]);
   });
 
+  test('name a return to the start as the finish only on the last leg', () => {
+    const document = buildDocumentWithCourse({ controlIds: ['A', 'S', 'B'], finishId: 'S' });
+    expect(listCaptions(document).slice(0, 2)).toEqual(['1 – Start', '2 – Finish']);
+  });
+
   test('are at true scale', () => {
     const layers = buildScenes(addExercise(buildDocumentWithCourse(), 'memory')).flatMap(
       listPieceLayers,

@@ -1,6 +1,7 @@
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
 import { moveControl, updateControl } from '@/core/edits/control-edits';
 import { getDistance } from '@/core/geometry/point';
+import { getBoundingRect } from '@/core/geometry/rect';
 import { getSymbolRadius } from '@/core/page/control-symbols';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
@@ -30,7 +31,9 @@ describe('symbols', () => {
 
   test('controls are 6 mm circles, and the finish is 7 and 5 mm', () => {
     const circles = listSymbolParts(buildPage(buildDocumentWithCourse())).slice(1);
-    expect(circles.map(([left, right]) => Math.round(right.x - left.x))).toEqual([6, 6, 6, 7, 5]);
+    expect(circles.map((points) => Math.round(getBoundingRect(points).width))).toEqual([
+      6, 6, 6, 7, 5,
+    ]);
   });
 
   test('a 5 mm circle gives the 6 mm ISOM finish', () => {
