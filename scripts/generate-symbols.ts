@@ -80,8 +80,8 @@ function readGlyphParts(symbolId: string): GlyphPart[] {
   }
   return [...dataByStrokeWidth].map(([strokeWidth, data]) => ({
     strokeWidth,
-    // svgpath leaves the first move absolute.
-    data: svgpath(data).rel().round(2).toString().replace(/^M/, 'm'),
+    // Chromium writes each arc to a PDF as eight curves. svgpath leaves the first move absolute.
+    data: svgpath(data).unarc().rel().round(2).toString().replace(/^M/, 'm'),
   }));
 }
 

@@ -1,5 +1,6 @@
 import { getConsecutivePairs } from '@/core/collections';
 import {
+  compareControlCodes,
   findControl,
   findCourse,
   findLegStyle,
@@ -65,11 +66,10 @@ function findActiveControl(document: MapDocument, controlId: string | null): Con
 }
 
 function getAllControlEntries(document: MapDocument): RouteEntry[] {
-  const getSortKey = ({ control }: RouteEntry) => control.code ?? Number.MAX_SAFE_INTEGER;
   return document.controls
     .map((control, listIndex) => ({ control, listIndex }))
     .filter(({ control }) => control.postState !== 'outOfUse')
-    .sort((a, b) => getSortKey(a) - getSortKey(b));
+    .sort((a, b) => compareControlCodes(a.control, b.control));
 }
 
 function getCourseEntries(

@@ -3,7 +3,7 @@ import type { Translator } from '@/locales/translator';
 import { findCellSymbol } from './symbols';
 
 /** The text forms of column F, in metres. */
-export type FeatureSize =
+type FeatureSize =
   | { form: 'height'; first: number }
   | { form: 'area' | 'slope' | 'twoHeights'; first: number; second: number };
 

@@ -42,6 +42,11 @@ export function getDisplayCode(control: Control): string {
   return control.label ?? (control.code === null ? '' : String(control.code));
 }
 
+/** Ascending, with the controls that have no code last. */
+export function compareControlCodes(a: Control, b: Control): number {
+  return (a.code ?? Number.MAX_SAFE_INTEGER) - (b.code ?? Number.MAX_SAFE_INTEGER);
+}
+
 const getLegStyleIndex = memoizeByIdentity((legStyles: LegStyle[]) => {
   const index = new Map<string, LegStyle>();
   for (const style of legStyles) {

@@ -1,5 +1,6 @@
 import { formatLetterIndex } from '@/core/course/letters';
 import { MAX_CONTROL_CODE, MIN_CONTROL_CODE } from '@/core/document/codes';
+import { compareControlCodes } from '@/core/document/queries';
 import { applyChanges, mapPreservingIdentity } from '@/core/edits/entity-list';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
@@ -12,12 +13,9 @@ const LABEL_FORMATTERS = {
 
 export type LabelScheme = keyof typeof LABEL_FORMATTERS;
 
-/** The controls that have a flag and a punch, by ascending code. Those without a code come last. */
+/** The controls that have a flag and a punch, by ascending code. */
 export function getPunchedControls(controls: readonly Control[]): Control[] {
-  const getSortKey = ({ code }: Control) => code ?? Number.MAX_SAFE_INTEGER;
-  return controls
-    .filter(({ kind }) => kind === 'control')
-    .sort((a, b) => getSortKey(a) - getSortKey(b));
+  return controls.filter(({ kind }) => kind === 'control').sort(compareControlCodes);
 }
 
 export function updateControls(
