@@ -1,6 +1,6 @@
 import { createRotation, createScaling, transformPoint } from '@/core/geometry/matrix';
 import { isPointInRect } from '@/core/geometry/rect';
-import { splitPaper } from '@/core/page/paper';
+import { turnPaper } from '@/core/page/paper';
 import { getImageBounds } from '@/core/page/print-frame';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
@@ -109,7 +109,5 @@ function transformExercise(exercise: Exercise | null, transform: Matrix): Exerci
 
 /** When the image lies on its side, the paper turns too, so a page covers the same ground. */
 function transformPaper(paper: Paper, [a, b]: Matrix): Paper {
-  if (Math.abs(a) >= Math.abs(b)) return paper;
-  const { format, orientation } = splitPaper(paper);
-  return `${format}${orientation === 'P' ? 'L' : 'P'}`;
+  return Math.abs(b) > Math.abs(a) ? turnPaper(paper) : paper;
 }

@@ -8,20 +8,9 @@ import type { Size } from '@/types/geometry';
 import type { Paper } from '@/types/layout';
 
 import { getSymbolRadius } from './control-symbols';
-import { getPaperSizeMm } from './paper';
+import { getPaperSizeMm, turnPaper } from './paper';
 import { getCourseBounds, getImageBounds, getPrintableArea, getPrintFrame } from './print-frame';
 import { findLargestFittingScale } from './round-scale';
-
-const TURNED_PAPERS: Record<Paper, Paper> = {
-  A5P: 'A5L',
-  A5L: 'A5P',
-  A4P: 'A4L',
-  A4L: 'A4P',
-  A3P: 'A3L',
-  A3L: 'A3P',
-  LetterP: 'LetterL',
-  LetterL: 'LetterP',
-};
 
 /** In order of preference. */
 const LARGER_PAPERS: Record<Paper, Paper[]> = {
@@ -91,7 +80,7 @@ function listCandidateRemedies(document: MapDocument, courseId: string | null): 
   });
   return [
     createRemedy('centreFrame', {}),
-    createRemedy('turnPaper', { paper: TURNED_PAPERS[paper] }),
+    createRemedy('turnPaper', { paper: turnPaper(paper) }),
     ...LARGER_PAPERS[paper].map((larger) => createRemedy('largerPaper', { paper: larger })),
     ...listSmallerScales(document, courseId).map((scaleDenominator) =>
       createRemedy('smallerScale', { scaleDenominator }),

@@ -31,6 +31,11 @@ export function splitPaper(paper: Paper) {
   return { format, orientation: paper.endsWith('P') ? 'P' : 'L' } as const;
 }
 
+export function turnPaper(paper: Paper): Paper {
+  const { format, orientation } = splitPaper(paper);
+  return `${format}${orientation === 'P' ? 'L' : 'P'}`;
+}
+
 export function formatPaperName(paper: Paper, { t }: Translator): string {
   const { format, orientation } = splitPaper(paper);
   return t(`layout.paperNames.${orientation}`, { format });

@@ -10,12 +10,16 @@ import { useDecodedImage } from '@/hooks/use-decoded-image';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
-import type { Point } from '@/types/geometry';
+import type { Point, Size } from '@/types/geometry';
 
 import { KnownPoints } from './known-points';
 import { MarkingCanvas } from './marking-canvas';
 
 const SKETCH_MARGIN_FRACTION = 0.15;
+
+function getImageRect({ width, height }: Size) {
+  return { x: 0, y: 0, width, height };
+}
 
 function getSketchBounds(points: readonly Point[]) {
   const bounds = getBoundingRect(points);
@@ -39,7 +43,7 @@ export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
         <MarkingCanvas
           label={sourceLabel}
           image={sourceImage}
-          bounds={sourceImage ? { x: 0, y: 0, ...sourceImage } : getSketchBounds(knownPoints)}
+          bounds={sourceImage ? getImageRect(sourceImage) : getSketchBounds(knownPoints)}
           markers={matches.map((match) => match.source)}
           onTap={(point) => markPoint('source', point)}
           onMoveMarker={(index, point) => setPoint(index, 'source', point)}
@@ -53,7 +57,7 @@ export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
             key={targetImage.uri}
             label={targetLabel}
             image={decodedTarget}
-            bounds={{ x: 0, y: 0, ...targetImage }}
+            bounds={getImageRect(targetImage)}
             markers={matches.map((match) => match.target)}
             onTap={(point) => markPoint('target', point)}
             onMoveMarker={(index, point) => setPoint(index, 'target', point)}
