@@ -48,7 +48,8 @@ export function useClassSet() {
     const isCountSuggested =
       settings.controlsPerCourse === suggestControlsPerCourse(settings.kind, usableControls.length);
     const suggestedCount = suggestControlsPerCourse(kind, usableControls.length);
-    changeSettings(isCountSuggested ? { kind, controlsPerCourse: suggestedCount } : { kind });
+    const controlsPerCourse = isCountSuggested ? suggestedCount : settings.controlsPerCourse;
+    changeSettings({ kind, controlsPerCourse });
   };
 
   const selectTargetUnit = (unit: Target['unit'] | null) => {

@@ -5,6 +5,7 @@ import { MAX_NAME_LENGTH } from '@/core/document/names';
 import { findCodeClashes, type ClashResolution } from '@/core/formats/code-clashes';
 import { listNamedPoints } from '@/core/formats/event-summary';
 import { applyImportScale, evaluateImportScale } from '@/core/formats/import-scale';
+import { mergeControls } from '@/core/formats/merge-controls';
 import { mergeEvent } from '@/core/formats/merge-event';
 import { proposePlacement, type Placement } from '@/core/formats/placement';
 import { validateName } from '@/core/input/name-input';
@@ -54,11 +55,13 @@ export function useCourseImport({ event, fileName, isNewMap }: ImportSource) {
   const placement: Placement | null =
     proposal ??
     (alignment.transform && { basis: 'matchedControls', eventToImage: alignment.transform });
+  const mergeOptions = { resolutions, generateId, translator };
   const draft = destination &&
     placement && {
       ...destination,
       placement,
       clashes: findCodeClashes(destination.document, event, placement.eventToImage),
+      preview: mergeControls(destination.document, event, { ...placement, ...mergeOptions }),
       scale: evaluateImportScale(destination.document, event, placement, scaleText, translator),
     };
   const name =
@@ -87,7 +90,7 @@ export function useCourseImport({ event, fileName, isNewMap }: ImportSource) {
 
   const importEvent = () => {
     if (!draft || isSaving) return;
-    const options = { ...draft.placement, resolutions, generateId, translator };
+    const options = { ...draft.placement, ...mergeOptions };
     const edit = (document: MapDocument) => {
       const imported = applyImportScale(mergeEvent(document, event, options), draft.scale);
       return isNewMap ? { ...imported, name: name.trim() } : imported;

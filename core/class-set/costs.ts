@@ -1,3 +1,5 @@
+import type { ClassSetKind } from '@/types/class-set';
+
 /**
  * What the search minimises. The large costs stand for requirements and the small ones for taste.
  * Costs and lengths are integers, which an interpreter adds without allocating.
@@ -19,17 +21,21 @@ export const COSTS = {
   visit: 30,
   /** For a leg across the whole site. It falls with the square, which favours even legs. */
   longLeg: 300,
-  /** Each percent of length outside `LENGTH_DEAD_BAND`. */
-  lengthPercent: 1500,
+  /** Each percent away from the length that all courses share. */
+  unequalPercent: 1500,
+  /** In the draft, each percent of the site's diagonal away from the requested length. */
+  offTargetPercent: 70,
 };
 
 export const MAX_COURSES_PER_LEG = 2;
 /** Between the visit counts of the busiest and the quietest control. */
 export const MAX_LOAD_DIFFERENCE = 3;
-/** A fraction of the mean length of the tier. */
-export const MAX_LENGTH_DEVIATION = 0.01;
-/** Narrower than `MAX_LENGTH_DEVIATION`, because the mean may lie to one side of the target. */
-export const LENGTH_DEAD_BAND = 0.005;
+/** Fractions of a tier's mean length. Loops of three controls offer few lengths to choose from. */
+export const LENGTH_TOLERANCES: Record<ClassSetKind, number> = {
+  class: 0.01,
+  starRotation: 0.01,
+  loops: 0.05,
+};
 /** A fraction of the requested length. */
 export const MAX_TARGET_DEVIATION = 0.02;
 /** A first control at the edge of the site can force a crossing, so a few courses may have one. */

@@ -2,6 +2,7 @@ import { createRandomSource } from '@/core/random';
 import type { ClassSetRequest, GeneratedSet } from '@/types/class-set';
 import type { MapDocument } from '@/types/document';
 
+import { LENGTH_TOLERANCES } from './costs';
 import { getDraftControls } from './draft-course';
 import { buildLegGraph } from './leg-graph';
 import { planLineCourses } from './line-courses';
@@ -30,11 +31,14 @@ export function* generateClassSetInSteps(
   const targetLength = site.targetPixels && site.targetPixels * graph.unitsPerPixel;
 
   const isStar = request.kind === 'starRotation';
-  const planSet = isStar ? planStarRotation : planLineCourses;
-  const courses = yield* planSet(graph, plans, targetLength, random);
+  const lengthTolerance = LENGTH_TOLERANCES[request.kind];
+  const courses = isStar
+    ? yield* planStarRotation(graph, plans, targetLength, random)
+    : yield* planLineCourses(graph, plans, targetLength, lengthTolerance, random);
+  const findShortfalls = isStar ? findStarShortfalls : findLineShortfalls;
   const shortfalls = [
     ...findTargetShortfalls(courses, targetLength),
-    ...(isStar ? findStarShortfalls(graph, courses) : findLineShortfalls(graph, courses)),
+    ...findShortfalls(graph, courses, lengthTolerance),
     ...findDuplicateShortfalls(courses),
   ];
   if (site.controls.length < request.controlsPerCourse) {

@@ -51,7 +51,7 @@ export interface LegGraph {
   clearancePixels: number;
 }
 
-const UNITS_PER_SITE_DIAGONAL = 100_000;
+export const UNITS_PER_SITE_DIAGONAL = 100_000;
 const CLEARANCE_FRACTION = 0.03;
 
 /** Yields after each node, because testing every leg against out-of-bounds areas can take long. */

@@ -1,11 +1,13 @@
 import { sumNumbers } from '@/core/numbers';
 import type { RandomSource } from '@/core/random';
 
-import { COSTS, MAX_COURSES_PER_LEG, MAX_LENGTH_DEVIATION, MAX_LOAD_DIFFERENCE } from './costs';
-import { getLengthDeviation, getStandardLength, type DraftCourse } from './draft-course';
+import { adjustCommonLength, chooseCommonLength } from './common-length';
+import { COSTS, MAX_COURSES_PER_LEG, MAX_LOAD_DIFFERENCE } from './costs';
+import { getStandardLength, type DraftCourse } from './draft-course';
 import {
   getRouteLegs,
   getRouteLength,
+  UNITS_PER_SITE_DIAGONAL,
   type GraphLeg,
   type GraphNode,
   type LegGraph,
@@ -13,7 +15,7 @@ import {
 import { hasRouteFlaw } from './leg-pairs';
 import { createRandomRoute } from './random-route';
 import { TIER_FACTORS, type CoursePlan } from './request';
-import { improveRoute } from './route-search';
+import { improveRoute, type LengthGoal } from './route-search';
 import { findLineShortfalls } from './shortfalls';
 
 interface Planner {
@@ -22,30 +24,47 @@ interface Planner {
   /** The range of visit counts that is allowed for every control. */
   minLoad: number;
   maxLoad: number;
+  /** What a standard course aims for, in graph units. Zero leaves the length free. */
+  commonLength: number;
+  lengthTolerance: number;
+  /** The draft pulls only weakly towards `commonLength`, to find out whether it is in reach. */
+  isDraft: boolean;
 }
+
+const LEG_CAPACITIES = { first: 1, inner: MAX_COURSES_PER_LEG, last: Infinity };
 
 const FULL_PASS_COUNT = 2;
 /** Repairs may take as much work as this many full passes. */
 const REPAIR_PASS_COUNT = 4;
-const MIN_REPAIR_COUNT = 80;
+const MIN_REPAIR_COUNT = 120;
+/** A course that this many passes have not brought to the common length cannot get there. */
+const PASSES_PER_OUTLIER_CHECK = 5;
 /** A flawed course is often in a local minimum that only a fresh route escapes. */
 const RESTART_PROBABILITY = 0.6;
-/** A course to the farthest control needs this much more than the trip there and back. */
-const DETOUR_FACTOR = 1.05;
-/** Leaves room for the courses that came out longer than the mean. */
-const LENGTH_HEADROOM_FACTOR = 1.03;
+/** Fractions of the length tolerance, which applies to the mean and not to the common length. */
+const GOAL_TOLERANCE_FRACTION = 0.5;
+const REPAIR_TOLERANCE_FRACTION = 0.7;
 
 /**
  * Takes one course at a time out of the set and reroutes it against costs that reflect all the
- * others. Yields its progress from 0 to 1.
+ * others: once as a draft, then to a common length, then as long as flaws remain. Yields its progress.
  */
 export function* planLineCourses(
   graph: LegGraph,
   plans: CoursePlan[],
   requestedLength: number | null,
+  lengthTolerance: number,
   random: RandomSource,
 ): Generator<number, DraftCourse[]> {
-  const planner = createPlanner(graph, plans, random);
+  const planner: Planner = {
+    graph,
+    random,
+    ...getLoadRange(graph, plans),
+    commonLength: requestedLength ?? 0,
+    lengthTolerance,
+    isDraft: true,
+  };
+  for (const node of graph.controls) node.cost = getVisitCost(planner, node);
   const repairCount = Math.max(MIN_REPAIR_COUNT, plans.length * REPAIR_PASS_COUNT);
   const maxRerouteCount = plans.length * (1 + FULL_PASS_COUNT) + repairCount;
   let rerouteCount = 0;
@@ -54,56 +73,47 @@ export function* planLineCourses(
   for (const { tier, controlCount } of plans) {
     const course = { tier, route: createRandomRoute(graph, controlCount, random), length: 0 };
     recordUse(planner, course.route, 1);
-    rerouteCourse(planner, course, requestedLength, false);
+    rerouteCourse(planner, course, false);
     courses.push(course);
     yield ++rerouteCount / maxRerouteCount;
   }
 
-  let standardLength = requestedLength ?? chooseStandardLength(graph, courses);
-  for (let pass = 0; rerouteCount < maxRerouteCount; pass++) {
-    const isRepair = pass >= FULL_PASS_COUNT;
-    if (isRepair && findLineShortfalls(graph, courses).length === 0) break;
+  planner.commonLength = chooseCommonLength(graph, courses, requestedLength);
+  planner.isDraft = false;
+  for (let passNumber = 1; rerouteCount < maxRerouteCount; passNumber++) {
+    const isRepair = passNumber > FULL_PASS_COUNT;
+    if (isRepair && findLineShortfalls(graph, courses, lengthTolerance).length === 0) break;
     for (const course of isRepair ? selectCoursesToRepair(planner, courses) : courses) {
-      rerouteCourse(planner, course, standardLength, isRepair && random() < RESTART_PROBABILITY);
+      rerouteCourse(planner, course, isRepair && random() < RESTART_PROBABILITY);
       yield Math.min(1, ++rerouteCount / maxRerouteCount);
     }
-    // Equal lengths matter more than the target, so an unreachable target follows the courses.
-    const meanLength = getStandardLength(courses);
-    if (Math.abs(meanLength - standardLength) > standardLength * MAX_LENGTH_DEVIATION) {
-      standardLength = meanLength;
-    }
+    const followsOutlier = passNumber % PASSES_PER_OUTLIER_CHECK === 0;
+    planner.commonLength = adjustCommonLength(
+      planner.commonLength,
+      courses,
+      lengthTolerance,
+      followsOutlier,
+    );
   }
   return courses;
 }
 
-function createPlanner(graph: LegGraph, plans: CoursePlan[], random: RandomSource): Planner {
-  const meanLoad =
-    sumNumbers(plans.map(({ controlCount }) => controlCount)) / graph.controls.length;
+function getLoadRange(graph: LegGraph, plans: CoursePlan[]) {
+  const meanLoad = sumNumbers(plans.map((plan) => plan.controlCount)) / graph.controls.length;
   const minLoad = Math.max(0, Math.round(meanLoad - MAX_LOAD_DIFFERENCE / 2));
-  const planner = { graph, random, minLoad, maxLoad: minLoad + MAX_LOAD_DIFFERENCE };
-  for (const node of graph.controls) node.cost = getVisitCost(planner, node);
-  return planner;
+  return { minLoad, maxLoad: minLoad + MAX_LOAD_DIFFERENCE };
 }
 
-function chooseStandardLength({ start, finish, controls }: LegGraph, courses: DraftCourse[]) {
-  const longestRoundTrip = Math.max(
-    ...controls.map((node) => getRouteLength([start, node, finish])),
-  );
-  return Math.max(
-    getStandardLength(courses) * LENGTH_HEADROOM_FACTOR,
-    longestRoundTrip * DETOUR_FACTOR,
-  );
-}
-
-/** The courses with a flaw, and one other, since a flaw may only go when another course gives way. */
+/** The flawed courses and one other, since a flaw may only go when another course frees a leg. */
 function selectCoursesToRepair(planner: Planner, courses: DraftCourse[]): DraftCourse[] {
-  const { graph, random, maxLoad } = planner;
+  const { graph, random, maxLoad, commonLength, lengthTolerance } = planner;
+  const maxLengthError = commonLength * lengthTolerance * REPAIR_TOLERANCE_FRACTION;
   const extraIndex = Math.floor(random() * courses.length);
   return courses.filter((course, index) => {
     const legs = getRouteLegs(course.route);
     return (
       index === extraIndex ||
-      getLengthDeviation(course, courses) > MAX_LENGTH_DEVIATION ||
+      Math.abs(getStandardLength([course]) - commonLength) > maxLengthError ||
       course.route.some(({ useCount }) => useCount > maxLoad) ||
       legs.some((leg) => leg.isOutOfBounds || leg.useCount > LEG_CAPACITIES[leg.kind]) ||
       hasRouteFlaw(graph, legs, 'dogLeg') ||
@@ -112,24 +122,30 @@ function selectCoursesToRepair(planner: Planner, courses: DraftCourse[]): DraftC
   });
 }
 
-const LEG_CAPACITIES = { first: 1, inner: MAX_COURSES_PER_LEG, last: Infinity };
-
-function rerouteCourse(
-  planner: Planner,
-  course: DraftCourse,
-  standardLength: number | null,
-  isRestart: boolean,
-): void {
+function rerouteCourse(planner: Planner, course: DraftCourse, isRestart: boolean): void {
   const { graph, random } = planner;
-  const targetLength = standardLength && standardLength * TIER_FACTORS[course.tier];
-  recordUse(planner, course.route, -1);
   const currentRoute = course.route;
+  recordUse(planner, currentRoute, -1);
   const initialRoute = isRestart
     ? createRandomRoute(graph, currentRoute.length - 2, random)
     : currentRoute;
-  course.route = improveRoute(graph, { initialRoute, currentRoute }, targetLength, random);
+  const goal = getLengthGoal(planner, course);
+  course.route = improveRoute(graph, { initialRoute, currentRoute }, goal, random);
   course.length = getRouteLength(course.route);
   recordUse(planner, course.route, 1);
+}
+
+function getLengthGoal(planner: Planner, { tier }: DraftCourse): LengthGoal {
+  const length = planner.commonLength * TIER_FACTORS[tier];
+  const margin = length * planner.lengthTolerance * GOAL_TOLERANCE_FRACTION;
+  const weight = planner.isDraft
+    ? COSTS.offTargetPercent / UNITS_PER_SITE_DIAGONAL
+    : COSTS.unequalPercent / length;
+  return {
+    minLength: Math.round(length - margin),
+    maxLength: Math.round(length + margin),
+    lengthWeight: length > 0 ? 100 * weight : 0,
+  };
 }
 
 function recordUse(planner: Planner, route: GraphNode[], change: 1 | -1): void {

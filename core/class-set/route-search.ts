@@ -1,14 +1,20 @@
 import { sumNumbers } from '@/core/numbers';
 import type { RandomSource } from '@/core/random';
 
-import { COSTS, LENGTH_DEAD_BAND } from './costs';
 import { getLeg, getRouteLegs, type GraphLeg, type GraphNode, type LegGraph } from './leg-graph';
 import { getPairCost } from './leg-pairs';
 
 // This is the generator's inner loop. It uses indexed loops, because without a JIT an iterator
 // costs more than the loop body.
 
-interface Search {
+export interface LengthGoal {
+  minLength: number;
+  maxLength: number;
+  /** The cost of each graph unit outside that range. */
+  lengthWeight: number;
+}
+
+interface Search extends LengthGoal {
   graph: LegGraph;
   random: RandomSource;
   /** Start, controls, finish. */
@@ -20,13 +26,11 @@ interface Search {
   usageCost: number;
   /** Summed over all pairs of `legs`. */
   shapeCost: number;
-  minLength: number;
-  maxLength: number;
-  /** The cost of each graph unit outside the range from `minLength` to `maxLength`. */
-  lengthWeight: number;
 }
 
 const STEPS_PER_CONTROL = 50;
+/** A step's work grows with the route, so this keeps the total linear in the control count. */
+const MAX_STEP_COUNT = 500;
 const INITIAL_TEMPERATURE = 300;
 /** Length matters little at first, so that the route can move to another part of the site. */
 const INITIAL_LENGTH_WEIGHT_FRACTION = 0.005;
@@ -37,31 +41,31 @@ const MAX_CANDIDATES_PER_STEP = 40;
 
 /**
  * Anneals `initialRoute` against the fixed costs of the other courses. Returns the best route met,
- * or `currentRoute` when none is better. A null `targetLength` leaves the length free. A move is
- * accepted below a random threshold, because the usual Math.exp differs between engines.
+ * or `currentRoute` when none is better. A move is accepted below a random threshold, because the
+ * usual exponential differs between engines.
  */
 export function improveRoute(
   graph: LegGraph,
   { initialRoute, currentRoute }: { initialRoute: GraphNode[]; currentRoute: GraphNode[] },
-  targetLength: number | null,
+  goal: LengthGoal,
   random: RandomSource,
 ): GraphNode[] {
-  const search = createSearch(graph, initialRoute, targetLength ?? 0, random);
-  const finalLengthWeight = targetLength ? (COSTS.lengthPercent * 100) / targetLength : 0;
-  const stepCount = STEPS_PER_CONTROL * (initialRoute.length - 2);
-  const current = createSearch(graph, currentRoute, targetLength ?? 0, random);
+  const search = createSearch(graph, initialRoute, goal, random);
+
+  const stepCount = Math.min(STEPS_PER_CONTROL * (initialRoute.length - 2), MAX_STEP_COUNT);
+  const current = createSearch(graph, currentRoute, goal, random);
   let bestRoute = currentRoute;
-  let bestCost = getTotalCost(current, finalLengthWeight);
+  let bestCost = getTotalCost(current, goal.lengthWeight);
 
   for (let step = 0; step < stepCount; step++) {
     const progress = step / stepCount;
     const weightFraction = INITIAL_LENGTH_WEIGHT_FRACTION + progress * progress * progress;
-    search.lengthWeight = finalLengthWeight * weightFraction;
+    search.lengthWeight = goal.lengthWeight * weightFraction;
     const slack = INITIAL_TEMPERATURE * (1 - progress) * random();
     const threshold = Math.round(getTotalCost(search, search.lengthWeight) + slack);
     const tryMove = random() < REVERSAL_PROBABILITY ? tryReversal : tryExchange;
     if (!tryMove(search, threshold)) continue;
-    const cost = getTotalCost(search, finalLengthWeight);
+    const cost = getTotalCost(search, goal.lengthWeight);
     if (cost < bestCost) {
       bestCost = cost;
       bestRoute = [...search.route];
@@ -73,7 +77,7 @@ export function improveRoute(
 function createSearch(
   graph: LegGraph,
   route: GraphNode[],
-  targetLength: number,
+  goal: LengthGoal,
   random: RandomSource,
 ): Search {
   const legs = getRouteLegs(route);
@@ -85,9 +89,7 @@ function createSearch(
     length: sumNumbers(legs.map(({ length }) => length)),
     usageCost: sumNumbers([...route, ...legs].map(({ cost }) => cost)),
     shapeCost: sumPairCosts(graph, legs, [], Infinity),
-    minLength: Math.round(targetLength * (1 - LENGTH_DEAD_BAND)),
-    maxLength: Math.round(targetLength * (1 + LENGTH_DEAD_BAND)),
-    lengthWeight: 0,
+    ...goal,
   };
 }
 

@@ -3,7 +3,6 @@ import type { Shortfall } from '@/types/class-set';
 import {
   MAX_COURSES_PER_LEG,
   MAX_CROSSING_FRACTION,
-  MAX_LENGTH_DEVIATION,
   MAX_LOAD_DIFFERENCE,
   MAX_TARGET_DEVIATION,
 } from './costs';
@@ -17,7 +16,11 @@ import { getRouteLegs, type LegGraph } from './leg-graph';
 import { hasRouteFlaw } from './leg-pairs';
 
 /** Unmet requirements of line courses. The graph's use counts must include all `courses`. */
-export function findLineShortfalls(graph: LegGraph, courses: DraftCourse[]): Shortfall[] {
+export function findLineShortfalls(
+  graph: LegGraph,
+  courses: DraftCourse[],
+  lengthTolerance: number,
+): Shortfall[] {
   const routes = courses.map(({ route }) => getRouteLegs(route));
   const innerLegs = routes.flat().filter(({ kind }) => kind === 'inner');
   const firstControls = new Set(courses.map(({ route }) => route[1]));
@@ -27,7 +30,7 @@ export function findLineShortfalls(graph: LegGraph, courses: DraftCourse[]): Sho
   const maxLegUseCount = Math.max(...innerLegs.map(({ useCount }) => useCount));
   return [
     ...reportExcess('outOfBounds', blockedRoutes.length),
-    ...findFairnessShortfalls(graph, courses),
+    ...findFairnessShortfalls(graph, courses, lengthTolerance),
     ...reportExcess('sharedFirstControls', courses.length - firstControls.size),
     ...reportExcess('sharedLegs', maxLegUseCount, MAX_COURSES_PER_LEG),
     ...reportExcess('dogLegs', dogLegRoutes.length),
@@ -35,9 +38,13 @@ export function findLineShortfalls(graph: LegGraph, courses: DraftCourse[]): Sho
   ];
 }
 
-export function findStarShortfalls(graph: LegGraph, courses: DraftCourse[]): Shortfall[] {
+export function findStarShortfalls(
+  graph: LegGraph,
+  courses: DraftCourse[],
+  lengthTolerance: number,
+): Shortfall[] {
   return [
-    ...findFairnessShortfalls(graph, courses),
+    ...findFairnessShortfalls(graph, courses, lengthTolerance),
     ...reportExcess('sharedRounds', Math.ceil(courses.length / graph.controls.length), 1),
   ];
 }
@@ -56,12 +63,16 @@ export function findDuplicateShortfalls(courses: DraftCourse[]): Shortfall[] {
   return reportExcess('duplicates', courses.length - new Set(orders.map(String)).size);
 }
 
-function findFairnessShortfalls(graph: LegGraph, courses: DraftCourse[]): Shortfall[] {
+function findFairnessShortfalls(
+  graph: LegGraph,
+  courses: DraftCourse[],
+  lengthTolerance: number,
+): Shortfall[] {
   const deviation = Math.max(...courses.map((course) => getLengthDeviation(course, courses)));
   const visitCounts = graph.controls.map(({ useCount }) => useCount);
   const loadDifference = Math.max(...visitCounts) - Math.min(...visitCounts);
   return [
-    ...reportExcess('unequalLengths', Math.ceil(deviation * 100), MAX_LENGTH_DEVIATION * 100),
+    ...reportExcess('unequalLengths', Math.ceil(deviation * 100), lengthTolerance * 100),
     ...reportExcess('unevenLoad', loadDifference, MAX_LOAD_DIFFERENCE),
   ];
 }

@@ -28,6 +28,9 @@ const MIN_SAMPLE_SIZE = 60;
 const MAX_SAMPLE_SIZE = 300;
 /** A control is in reach when going there and back leaves some of the length for other controls. */
 const REACH_FRACTION = 0.85;
+/** With fewer controls than these ratios give, courses cannot differ enough. */
+const MIN_CONTROLS_PER_TEAM = 1.5;
+const MIN_CHOICES_PER_VISIT = 2.5;
 
 /** The controls that a class set may use, in code order. */
 export function listUsableControls(document: MapDocument): Control[] {
@@ -83,7 +86,9 @@ function sampleControls(document: MapDocument, request: ClassSetRequest, site: S
   }));
   const reach = getReach(request, site.targetPixels);
   const reachableCount = entries.filter(({ roundTrip }) => roundTrip <= reach).length;
-  const minCount = Math.max(courseCount, 2 * controlsPerCourse + 2);
+  const minCount = Math.ceil(
+    Math.max(MIN_CONTROLS_PER_TEAM * courseCount, MIN_CHOICES_PER_VISIT * controlsPerCourse),
+  );
   const maxCount = clampNumber(courseCount * controlsPerCourse, MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE);
   const getExcess = ({ roundTrip }: { roundTrip: number }) => Math.max(0, roundTrip - reach);
   return entries

@@ -6,7 +6,7 @@ import { getLeg, type GraphNode, type LegGraph } from './leg-graph';
 import { TIER_FACTORS, type CoursePlan } from './request';
 
 const PASS_COUNT = 40;
-const STEPS_PER_VISIT = 12;
+const STEPS_PER_VISIT = 25;
 /** Costs here are in squared percent of length. */
 const INITIAL_TEMPERATURE = 40;
 const COOLING_FACTOR = 0.85;

@@ -39,8 +39,7 @@ export function evaluateImportScale(
   const hasMapScale = metresPerUnit !== null && event.scaleDenominator !== null;
   /** The field's value at 1 m/px. */
   const valueFactor = hasMapScale ? 1000 * pixelsPerUnit : document.imageWidth;
-  const formatField = (metresPerPixel: number) =>
-    `${hasMapScale ? '1:' : ''}${Math.round(metresPerPixel * valueFactor)}`;
+  const formatField = (metresPerPixel: number) => String(Math.round(metresPerPixel * valueFactor));
   const checkField = (text: string) =>
     hasMapScale
       ? checkScale(text, translator)

@@ -19,7 +19,7 @@ type ParsedNode = Record<string, ParsedNode[]> & {
   ':@'?: XmlElement['attributes'];
 };
 
-const ENCODING_DECLARATION = /^\s*<\?xml[^>]*encoding\s*=\s*["']([^"']+)/;
+const ENCODING_DECLARATION = /^\s*<\?xml[^>]*encoding\s*=\s*["']([^"']+)["']/;
 const DECIMAL_NUMBER = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 /** Beyond any map or grid coordinate. */
 const MAX_MAGNITUDE = 1e8;

@@ -1,7 +1,7 @@
 export const classSet = {
   title: 'Class set',
   kind: 'Kind of set',
-  kinds: { class: 'Courses', starRotation: 'Star rotation', loops: 'Short loops' },
+  kinds: { class: 'Courses', starRotation: 'Star', loops: 'Short loops' },
   courseCounts: { class: 'Courses', starRotation: 'Teams', loops: 'Loops' },
   controlsPerCourse: 'Controls each',
   options: 'More options',
@@ -27,7 +27,7 @@ export const classSet = {
   qualities: {
     class: 'Equal within 1%, each with its own first control',
     starRotation: 'Equal within 1%, never two teams at one control',
-    loops: 'Equal within 1%, each with its own first control',
+    loops: 'Equal within 5%, each with its own first control',
   },
   target: {
     label: 'Aim for',
@@ -47,7 +47,7 @@ export const classSet = {
   },
   controls: { title: 'Controls to use', note: 'Tap a control to leave it out of the set.' },
   nearestResult: 'The nearest these controls allow',
-  shortfallAdvice: 'Shuffle, ask for less, or add controls to the map.',
+  shortfallAdvice: 'Shuffle, change the settings, or add controls to the map.',
   shortfalls: {
     fewerControls: 'Only %{count} controls can be used.',
     longerThanTarget: 'The courses are %{count}% longer than you asked.',

@@ -1,5 +1,6 @@
 const chooseCourseFile = 'Choose a Purple Pen file (.ppen) or an IOF XML course export.';
 const exportAgain = 'Export or copy it again from the program that made it.';
+const calibrationKept = 'Your map’s calibration is kept, so lengths will differ from the file’s.';
 const splitEvent = 'Split the event into smaller files in the program that made it.';
 
 export const courseFile = {
@@ -56,6 +57,7 @@ export const courseFile = {
     sameSite: 'Same place',
     otherSite: 'Another place',
     distance: '%{distance} apart',
+    newCode: 'comes in as %{code}',
     keepExisting: {
       label: 'Keep mine',
       description: 'The file’s courses use your control as it is.',
@@ -84,8 +86,10 @@ export const courseFile = {
     groundWidth: 'Width of the image on the ground',
     scaleHint: 'Files can be wrong: check the scale bar against the map.',
     recalibrates: 'This also changes the lengths of the courses already on the map.',
-    fileDiffers:
-      'The file gives %{value}. Your map’s calibration is kept, so lengths will differ from the file’s.',
+    fileDiffers: {
+      mapScale: `The file gives 1:%{value}. ${calibrationKept}`,
+      groundWidth: `The file gives %{value} m. ${calibrationKept}`,
+    },
     useFileScale: 'Use the file’s value',
     mapName: 'Map name',
     createMap: 'Create map',

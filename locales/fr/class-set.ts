@@ -29,7 +29,7 @@ export const classSet: Catalogue['classSet'] = {
   qualities: {
     class: 'Égaux à 1 % près, chacun sa première balise',
     starRotation: 'Égaux à 1 % près, jamais deux équipes à la même balise',
-    loops: 'Égaux à 1 % près, chacun sa première balise',
+    loops: 'Égaux à 5 % près, chacun sa première balise',
   },
   target: {
     label: 'Objectif',
@@ -50,7 +50,7 @@ export const classSet: Catalogue['classSet'] = {
   },
   controls: { title: 'Balises à utiliser', note: 'Touchez une balise pour l’écarter de la série.' },
   nearestResult: 'Le mieux possible avec ces balises',
-  shortfallAdvice: 'Mélangez, demandez moins ou ajoutez des balises à la carte.',
+  shortfallAdvice: 'Mélangez, changez les réglages ou ajoutez des balises à la carte.',
   shortfalls: {
     fewerControls: 'Seules %{count} balises sont utilisables.',
     longerThanTarget: 'Les parcours sont %{count} % plus longs que demandé.',

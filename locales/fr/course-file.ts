@@ -3,6 +3,8 @@ import type { Catalogue } from '../en';
 const chooseCourseFile =
   'Choisissez un fichier Purple Pen (.ppen) ou un export de parcours IOF XML.';
 const exportAgain = 'Exportez-le ou copiez-le à nouveau depuis le logiciel qui l’a créé.';
+const calibrationKept =
+  'L’étalonnage de votre carte est conservé : les longueurs différeront de celles du fichier.';
 const splitEvent = 'Scindez la course en plusieurs fichiers dans le logiciel qui l’a créée.';
 
 export const courseFile: Catalogue['courseFile'] = {
@@ -65,6 +67,7 @@ export const courseFile: Catalogue['courseFile'] = {
     sameSite: 'Même endroit',
     otherSite: 'Autre endroit',
     distance: 'À %{distance}',
+    newCode: 'devient %{code}',
     keepExisting: {
       label: 'La mienne',
       description: 'Les parcours du fichier utilisent votre balise telle quelle.',
@@ -97,8 +100,10 @@ export const courseFile: Catalogue['courseFile'] = {
     groundWidth: 'Largeur de l’image sur le terrain',
     scaleHint: 'Un fichier peut se tromper : comparez la barre d’échelle à la carte.',
     recalibrates: 'Cela change aussi la longueur des parcours déjà sur la carte.',
-    fileDiffers:
-      'Le fichier indique %{value}. L’étalonnage de votre carte est conservé : les longueurs différeront de celles du fichier.',
+    fileDiffers: {
+      mapScale: `Le fichier indique 1:%{value}. ${calibrationKept}`,
+      groundWidth: `Le fichier indique %{value} m. ${calibrationKept}`,
+    },
     useFileScale: 'Prendre la valeur du fichier',
     mapName: 'Nom de la carte',
     createMap: 'Créer la carte',

@@ -15,7 +15,7 @@ import { SetVerdict } from './set-verdict';
 
 const GRID_PADDING = SPACING.md;
 const CELL_PADDING = SPACING.xs;
-const THREE_COLUMN_MIN_WIDTH = 360;
+const MIN_COLUMN_COUNT = 3;
 const WIDE_CELL_MIN_WIDTH = 150;
 const MIN_ASPECT_RATIO = 0.8;
 const MAX_ASPECT_RATIO = 1.8;
@@ -27,10 +27,7 @@ export function ThumbnailGrid({ preview }: { preview: SetPreview }) {
   const [openCourseId, setOpenCourseId] = useState<string | null>(null);
 
   const gridWidth = gridSize?.width ?? 0;
-  const columnCount = Math.max(
-    gridWidth < THREE_COLUMN_MIN_WIDTH ? 2 : 3,
-    Math.floor(gridWidth / WIDE_CELL_MIN_WIDTH),
-  );
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / WIDE_CELL_MIN_WIDTH));
   const width = (gridWidth - 2 * GRID_PADDING) / columnCount - 2 * CELL_PADDING;
   const aspectRatio = clampNumber(bounds.width / bounds.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
   const size = { width, height: width / aspectRatio };

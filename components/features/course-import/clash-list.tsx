@@ -28,12 +28,18 @@ export function ClashList({ wizard, draft }: { wizard: CourseImport; draft: Impo
     }))
     .sort((a, b) => Number(isSameSite(a)) - Number(isSameSite(b)));
 
-  const describeClash = (clash: CodeClash) => {
+  const describeDistance = (clash: CodeClash) => {
     const { metresPerPixel } = draft.scale;
     if (isSameSite(clash)) return t('courseFile.clashes.sameSite');
     if (metresPerPixel === null) return t('courseFile.clashes.otherSite');
     const distance = formatDistance(clash.distancePixels * metresPerPixel);
     return t('courseFile.clashes.distance', { distance });
+  };
+
+  const describeClash = (clash: CodeClash) => {
+    const control = draft.preview.controlsByKey.get(clash.key);
+    if (!control?.code || control.id === clash.existingControl.id) return describeDistance(clash);
+    return `${describeDistance(clash)} · ${t('courseFile.clashes.newCode', { code: control.code })}`;
   };
 
   const resolveAll = async () => {

@@ -18,7 +18,7 @@ export function EventContents({ event, onConfirm }: EventContentsProps) {
     kinds
       .filter((kind) => counts[kind] > 0)
       .map((kind) => t(`courseFile.contents.${kind}`, { count: counts[kind] }))
-      .join(', ');
+      .join(' · ');
   const details = formatCounts([
     'descriptions',
     'punches',

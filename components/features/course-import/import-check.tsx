@@ -25,11 +25,8 @@ export function ImportCheck({ wizard, draft }: { wizard: CourseImport; draft: Im
     <SplitLayout
       preview={
         <PlacementPreview
-          event={event}
-          document={document}
+          document={draft.preview.document}
           image={draft.image}
-          eventToImage={placement.eventToImage}
-          resolutions={wizard.resolutions}
           metresPerPixel={scale.metresPerPixel}
         />
       }
@@ -61,6 +58,7 @@ export function ImportCheck({ wizard, draft }: { wizard: CourseImport; draft: Im
         onChangeText={wizard.setScaleText}
         error={scale.error ?? undefined}
         hint={t(isRecalibrating ? 'courseFile.review.recalibrates' : 'courseFile.review.scaleHint')}
+        prefix={scale.field === 'mapScale' ? '1:' : undefined}
         suffix={scale.field === 'groundWidth' ? 'm' : undefined}
         inputMode="decimal"
         selectTextOnFocus
@@ -68,7 +66,9 @@ export function ImportCheck({ wizard, draft }: { wizard: CourseImport; draft: Im
       {keepsCalibration && scale.differingFileText !== null && (
         <Banner
           tone="warning"
-          message={t('courseFile.review.fileDiffers', { value: scale.differingFileText })}
+          message={t(`courseFile.review.fileDiffers.${scale.field}`, {
+            value: scale.differingFileText,
+          })}
           actions={[
             {
               label: t('courseFile.review.useFileScale'),

@@ -5,35 +5,23 @@ import { ScaleBar } from '@/components/features/calibration/scale-bar';
 import { getViewportMatrix } from '@/core/canvas/viewport';
 import { buildControlSketch } from '@/core/course/course-sketch';
 import { resolveCourse } from '@/core/course/resolve-course';
-import { mergeControls, type MergeOptions } from '@/core/formats/merge-controls';
 import { getImageBounds } from '@/core/page/print-frame';
-import { useServices } from '@/hooks/use-app-context';
 import { useDecodedImage } from '@/hooks/use-decoded-image';
 import { useTranslator } from '@/hooks/use-translator';
 import type { DisplayImage } from '@/types/canvas';
-import type { CourseEvent } from '@/types/course-event';
 import type { MapDocument } from '@/types/document';
 
-interface PlacementPreviewProps extends Pick<MergeOptions, 'eventToImage' | 'resolutions'> {
-  event: CourseEvent;
+interface PlacementPreviewProps {
   document: MapDocument;
   image: DisplayImage | null;
   metresPerPixel: number | null;
 }
 
 /** All controls as they will be after the import, with a scale bar to check against the image. */
-export function PlacementPreview(props: PlacementPreviewProps) {
-  const { event, document, image, eventToImage, resolutions, metresPerPixel } = props;
+export function PlacementPreview({ document, image, metresPerPixel }: PlacementPreviewProps) {
   const translator = useTranslator();
-  const { generateId } = useServices();
   const { decodedImage } = useDecodedImage(image);
-  const merged = mergeControls(document, event, {
-    eventToImage,
-    resolutions,
-    generateId,
-    translator,
-  });
-  const allControls = resolveCourse(merged.document, null);
+  const allControls = resolveCourse(document, null);
   return (
     <ZoomableView
       label={translator.t('courseFile.review.preview')}

@@ -1,0 +1,62 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildDocument } from '@/test/fixtures/documents';
+import { buildSite } from '@/test/fixtures/sites';
+import { renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/user-actions';
+
+const GENERATION_TIMEOUT_MS = 20_000;
+
+async function renderClassSet(document = buildSite()) {
+  const app = await renderApp({ document, route: 'ClassSet' });
+  await waitForSet();
+  return app;
+}
+
+function waitForSet() {
+  return waitFor(
+    () => expect(screen.getByRole('button', { name: /^Add \d+ courses/ })).toBeEnabled(),
+    {
+      timeout: GENERATION_TIMEOUT_MS,
+    },
+  );
+}
+
+test('accepting the defaults opens the first of ten courses in the editor', async () => {
+  const { getDocument, getRoute, stores } = await renderClassSet();
+  await pressButton('Add 10 courses');
+
+  expect(getDocument().courses).toHaveLength(10);
+  expect(getRoute().name).toBe('Editor');
+  expect(stores.editorStore.getState().activeCourseId).toBe(getDocument().courses[0].id);
+});
+
+test('one undo removes the whole set', async () => {
+  const { getDocument, stores } = await renderClassSet();
+  await pressButton('Add 10 courses');
+  await act(async () => stores.documentStore.getState().undo());
+
+  expect(getDocument()).toMatchObject({ courses: [], courseSets: [] });
+});
+
+test('a control that is left out in the options is in no course', async () => {
+  const { getDocument } = await renderClassSet();
+  await pressButton(/^More options/);
+  await userEvent.press(await screen.findByRole('checkbox', { name: '35' }));
+  await pressButton('Done');
+  await waitForSet();
+  await pressButton('Add 10 courses');
+
+  expect(getDocument().courses.flatMap(({ controlIds }) => controlIds)).toHaveLength(60);
+  expect(getDocument().courses.flatMap(({ controlIds }) => controlIds)).not.toContain('c35');
+});
+
+test('a request that cannot be met says what fell short', async () => {
+  await renderClassSet(buildSite({ controlCount: 6 }));
+  expect(screen.getByText(/4 courses begin at the same control as another/)).toBeOnTheScreen();
+});
+
+test('a map with no controls says what to do first', async () => {
+  await renderApp({ document: buildDocument(), route: 'ClassSet' });
+  expect(await screen.findByText('Place some controls first')).toBeOnTheScreen();
+});
