@@ -46,3 +46,10 @@ jest.mock('expo-image', () => {
 });
 
 setUpTests();
+
+// Phones have no Buffer. Where one exists at import, this package takes Expo's UTF-8-only
+// TextDecoder for Node's complete one.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
