@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -91,12 +91,13 @@ export function useCanvasGesture({
       if (phase.get() === 'dragging') scheduleOnRN(cancelDrag);
       phase.set('navigating');
     })
-    .onTouchesMove(({ allTouches }, stateManager) => {
+    .onTouchesMove(({ allTouches, state }, stateManager) => {
       'worklet';
       const touch = allTouches[0];
       const currentLimits = limits.get();
       if (!touch || !currentLimits || phase.get() === 'idle') return;
-      stateManager.activate();
+      // Activation keeps an enclosing ScrollView from taking the touch.
+      if (state !== State.ACTIVE) stateManager.activate();
       if (phase.get() === 'pressed') {
         const isHitTestPending = hitTest.get().pressId !== press.get().id;
         if (isHitTestPending || isWithinTapSlop(touch)) return;

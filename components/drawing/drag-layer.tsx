@@ -2,17 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
-  useDerivedValue,
-  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { CANVAS_COLOURS } from '@/constants/palette';
-import { toViewPoint } from '@/core/canvas/viewport';
+import { toDraggedViewPoint, toViewPoint } from '@/core/canvas/viewport';
 import { formatPolygonPath } from '@/core/scene/path-data';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
-import type { DragPreview, ViewFrame } from '@/types/canvas';
+import type { DragPreview, ViewFrame, Viewport } from '@/types/canvas';
 import type { Point } from '@/types/geometry';
 
 import { CasedPath } from './cased-path';
@@ -35,10 +33,8 @@ const LINE_LAYOUT_LENGTH = 100;
 /** Moves plain views where it can, because any change to an Svg repaints its whole bitmap. */
 export function DragLayer({ preview, frame, offset, trail, magnifierImage }: DragLayerProps) {
   const { viewport } = frame;
-  const { outline, anchors, box } = preview;
-  const { x, y } = preview.point;
-  const point = useDerivedValue(() => ({ x: x + offset.get().x, y: y + offset.get().y }));
-  const viewPoint = useDerivedValue(() => toViewPoint(viewport, point.get()));
+  const { point, outline, anchors, box } = preview;
+  const motion = { viewport, point, offset };
   const outlineStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: offset.get().x * viewport.scale },
@@ -49,12 +45,12 @@ export function DragLayer({ preview, frame, offset, trail, magnifierImage }: Dra
   return (
     <View style={layerStyles.passive}>
       {anchors?.map((anchor, index) => (
-        <ElasticLine key={index} from={toViewPoint(viewport, anchor)} to={viewPoint} />
+        <ElasticLine key={index} from={toViewPoint(viewport, anchor)} {...motion} />
       ))}
       {box && (
         <ElasticBox
           from={toViewPoint(viewport, box.corner)}
-          to={viewPoint}
+          {...motion}
           isEllipse={box.shape === 'ellipse'}
         />
       )}
@@ -67,22 +63,26 @@ export function DragLayer({ preview, frame, offset, trail, magnifierImage }: Dra
       )}
       {preview.hasTrail && <Trail frame={frame} trail={trail} />}
       {preview.isMagnified && magnifierImage && (
-        <Magnifier image={magnifierImage} frame={frame} point={point} />
+        <Magnifier image={magnifierImage} frame={frame} point={point} offset={offset} />
       )}
     </View>
   );
 }
 
-/** View points. */
 interface ElasticProps {
+  /** The fixed end, in view points. */
   from: Point;
-  to: DerivedValue<Point>;
+  viewport: Viewport;
+  /** The moving end before the drag, in content coordinates. */
+  point: Point;
+  offset: SharedValue<Point>;
 }
 
-function ElasticLine({ from, to }: ElasticProps) {
+function ElasticLine({ from, viewport, point, offset }: ElasticProps) {
   const animatedStyle = useAnimatedStyle(() => {
-    const dx = to.get().x - from.x;
-    const dy = to.get().y - from.y;
+    const to = toDraggedViewPoint(viewport, point, offset.get());
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
     return {
       transform: [
         { translateX: from.x + (dx - LINE_LAYOUT_LENGTH) / 2 },
@@ -95,13 +95,22 @@ function ElasticLine({ from, to }: ElasticProps) {
   return <Animated.View style={[styles.line, animatedStyle]} />;
 }
 
-function ElasticBox({ from, to, isEllipse }: ElasticProps & { isEllipse: boolean }) {
-  const animatedStyle = useAnimatedStyle(() => ({
-    left: Math.min(from.x, to.get().x),
-    top: Math.min(from.y, to.get().y),
-    width: Math.abs(to.get().x - from.x),
-    height: Math.abs(to.get().y - from.y),
-  }));
+function ElasticBox({
+  from,
+  viewport,
+  point,
+  offset,
+  isEllipse,
+}: ElasticProps & { isEllipse: boolean }) {
+  const animatedStyle = useAnimatedStyle(() => {
+    const to = toDraggedViewPoint(viewport, point, offset.get());
+    return {
+      left: Math.min(from.x, to.x),
+      top: Math.min(from.y, to.y),
+      width: Math.abs(to.x - from.x),
+      height: Math.abs(to.y - from.y),
+    };
+  });
   return (
     <Animated.View style={[styles.boxCasing, isEllipse && styles.ellipse, animatedStyle]}>
       <View style={[styles.box, isEllipse && styles.ellipse]} />

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { CANVAS_COLOURS } from '@/constants/palette';
-import { toViewPoint } from '@/core/canvas/viewport';
+import { toDraggedViewPoint } from '@/core/canvas/viewport';
 import { PAPER_WHITE } from '@/core/scene/colours';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { ViewFrame } from '@/types/canvas';
@@ -16,8 +16,9 @@ import { layerStyles, MARK_WIDTH } from './view-styles';
 interface MagnifierProps {
   image: DecodedImage;
   frame: ViewFrame;
-  /** Image pixels. */
-  point: DerivedValue<Point>;
+  /** Image pixels. The lens shows `point` moved by `offset`. */
+  point: Point;
+  offset: SharedValue<Point>;
 }
 
 const RADIUS = 56;
@@ -26,11 +27,11 @@ const MAGNIFICATION = 3;
 const LENS_DISTANCE = RADIUS + 48;
 const CROSSHAIR_PATH = `M${RADIUS - 16} ${RADIUS}h11m10 0h11M${RADIUS} ${RADIUS - 16}v11m0 10v11`;
 
-export function Magnifier({ image, frame: { viewport, size }, point }: MagnifierProps) {
+export function Magnifier({ image, frame: { viewport, size }, point, offset }: MagnifierProps) {
   const scale = viewport.scale * MAGNIFICATION;
 
   const lensStyle = useAnimatedStyle(() => {
-    const { x, y } = toViewPoint(viewport, point.get());
+    const { x, y } = toDraggedViewPoint(viewport, point, offset.get());
     // Near the top edge the lens swings round the finger, towards the middle of the view.
     const rise = Math.max(Math.min(y - RADIUS, LENS_DISTANCE), 0);
     const swing = Math.sqrt(LENS_DISTANCE ** 2 - rise ** 2) * (x > size.width / 2 ? -1 : 1);
@@ -43,8 +44,8 @@ export function Magnifier({ image, frame: { viewport, size }, point }: Magnifier
   });
   const imageStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: RADIUS - point.get().x * scale },
-      { translateY: RADIUS - point.get().y * scale },
+      { translateX: RADIUS - (point.x + offset.get().x) * scale },
+      { translateY: RADIUS - (point.y + offset.get().y) * scale },
       { scale },
     ],
   }));

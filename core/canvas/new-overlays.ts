@@ -7,7 +7,8 @@ import {
   getRectCorners,
   isPointInRect,
 } from '@/core/geometry/rect';
-import { clampNumber } from '@/core/numbers';
+import { intersectRects } from '@/core/geometry/rect-overlap';
+import { getImageBounds } from '@/core/page/print-frame';
 import type { MapDocument } from '@/types/document';
 import type { AreaShape, AreaTool, CanvasModel, EditorTool, EditorViewState } from '@/types/editor';
 import type { Point, Rect, Size } from '@/types/geometry';
@@ -30,13 +31,8 @@ export function hasUsableSize({ width, height }: Size): boolean {
   return Math.min(width, height) >= MIN_AREA_SIDE_PIXELS;
 }
 
-export function clipToImage({ imageWidth, imageHeight }: MapDocument, rect: Rect): Rect {
-  return getBoundingRect(
-    getBoxPoints(rect).map(({ x, y }) => ({
-      x: clampNumber(x, 0, imageWidth),
-      y: clampNumber(y, 0, imageHeight),
-    })),
-  );
+export function clipToImage(document: MapDocument, rect: Rect): Rect {
+  return intersectRects(getImageBounds(document), rect);
 }
 
 export function createTextOverlay(

@@ -20,6 +20,12 @@ export function toViewPoint({ x, y, scale }: Viewport, point: Point): Point {
   return { x: point.x * scale + x, y: point.y * scale + y };
 }
 
+/** The view position of `point` after a drag by `offset`. Both are in content coordinates. */
+export function toDraggedViewPoint(viewport: Viewport, point: Point, offset: Point): Point {
+  'worklet';
+  return toViewPoint(viewport, { x: point.x + offset.x, y: point.y + offset.y });
+}
+
 export function toContentPoint({ x, y, scale }: Viewport, point: Point): Point {
   'worklet';
   return { x: (point.x - x) / scale, y: (point.y - y) / scale };

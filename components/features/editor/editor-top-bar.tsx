@@ -11,14 +11,15 @@ import { useTranslator } from '@/hooks/use-translator';
 
 export function EditorTopBar() {
   const { t } = useTranslator();
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  // The menu stays mounted to animate out, but not across course switches, which it would slow.
+  const [menu, setMenu] = useState<{ courseId: string | null; isOpen: boolean }>();
   const courseId = useEditorStore((state) => state.activeCourseId);
   const courseName = useDocumentValue((document) => findCourse(document, courseId)?.name);
   const mapName = useDocumentValue((document) => document.name);
   const isLocked = useDocumentValue((document) => document.locked);
   const isCourse = courseName !== undefined;
   const subtitle = isCourse ? mapName : t('common.masterMap');
-  const closeMenu = () => setMenuOpen(false);
+  const Menu = isCourse ? CourseMenu : MapMenu;
 
   return (
     <>
@@ -26,7 +27,7 @@ export function EditorTopBar() {
         title={courseName ?? mapName}
         subtitle={isLocked ? t('editor.lockedSubtitle', { name: subtitle }) : subtitle}
         titleHint={t(isCourse ? 'editor.courseMenuHint' : 'editor.mapMenuHint')}
-        onTitlePress={() => setMenuOpen(true)}
+        onTitlePress={() => setMenu({ courseId, isOpen: true })}
         actions={
           <>
             <HistoryButtons />
@@ -34,8 +35,9 @@ export function EditorTopBar() {
           </>
         }
       />
-      <MapMenu isOpen={isMenuOpen && !isCourse} onClose={closeMenu} />
-      <CourseMenu isOpen={isMenuOpen && isCourse} onClose={closeMenu} />
+      {menu?.courseId === courseId && (
+        <Menu isOpen={menu.isOpen} onClose={() => setMenu({ courseId, isOpen: false })} />
+      )}
     </>
   );
 }

@@ -42,7 +42,7 @@ export function TextSettings({ overlay, onChange }: TextSettingsProps) {
     <>
       <TextField
         multiline
-        {...{ ref: inputRef }}
+        ref={inputRef}
         selectTextOnFocus={isNew}
         label={t('overlay.text')}
         maxLength={MAX_TEXT_LENGTH}
