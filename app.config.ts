@@ -95,6 +95,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
+  updates: { enabled: false },
   experiments: { reactCompiler: true },
 };
 
