@@ -38,6 +38,8 @@ const SYMBOL_CELL_COUNT = ROW_CELL_COUNTS.symbols;
 /** The free space between the dashes of a full-width glyph. */
 const DISTANCE_WIDTH = 1.9 * CELL_UNITS;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The latest drawing of each control. Unchanged rows keep their shapes, and memory stays bounded. */
 const controlRowCache = new WeakMap<Control, { key: string; drawing: RowDrawing }>();
 
@@ -84,7 +86,10 @@ function drawInstruction(
   }
   if (style !== 'symbols') {
     const corner = getCellCorner(origin, wordsIndex);
-    const words = [translator.t(`descriptions.instructions.${instruction}`), distance];
+    const words = [
+      translator.t(`descriptions.instructions.${instruction}`),
+      distance.replace(' ', NO_BREAK_SPACE),
+    ];
     drawRule(drawing, corner, 0, CELL_UNITS, true);
     drawWords(
       drawing,
