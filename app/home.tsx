@@ -60,7 +60,7 @@ export function HomeScreen() {
         />
       )}
       {home.listStatus === 'ready' && mapCount > 0 && (
-        <MapGrid summaries={home.summaries} onAction={home.runMapAction} />
+        <MapGrid summaries={home.summaries} onOpen={home.openMap} onAction={home.runMapAction} />
       )}
     </ScreenFrame>
   );

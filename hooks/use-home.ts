@@ -12,6 +12,7 @@ import { useImageSource } from './use-image-source';
 import { useLibraryStore } from './use-library-store';
 import { useMapActions, type MapActionName } from './use-map-actions';
 import { useMapSharing } from './use-map-sharing';
+import { useNotices } from './use-notices';
 import { useTranslator } from './use-translator';
 
 export function useHome() {
@@ -26,7 +27,10 @@ export function useHome() {
   const { backUpAllMaps } = useMapSharing();
   const mapActions = useMapActions();
   const openFile = useFileOpening();
-  const runAction = useExclusiveAction();
+  const { showFailure } = useNotices();
+  const runOpening = useExclusiveAction();
+  // Separate, so that a system picker that never answers cannot keep maps from opening.
+  const runPicker = useExclusiveAction();
   const [isCreatingSample, setIsCreatingSample] = useState(false);
 
   useFocusEffect(
@@ -56,12 +60,13 @@ export function useHome() {
     listStatus,
     deletedMapCount,
     isCreatingSample,
-    retryListing: () => runAction(libraryStore.getState().refreshListing),
-    createMap: () => runAction(pickMapImage),
-    openSample: () => runAction(() => openSample().finally(() => setIsCreatingSample(false))),
-    openFile: () => runAction(openFile),
-    backUpAllMaps: () => runAction(backUpAllMaps),
+    retryListing: () => libraryStore.getState().refreshListing(),
+    createMap: () => runPicker(pickMapImage),
+    openSample: () => runOpening(() => openSample().finally(() => setIsCreatingSample(false))),
+    openFile: () => runPicker(openFile),
+    backUpAllMaps,
+    openMap: (summary: MapSummary) => runOpening(() => mapActions.openMap(summary)),
     runMapAction: (actionName: MapActionName, summary: MapSummary) =>
-      runAction(() => mapActions[actionName](summary)),
+      mapActions[actionName](summary).catch(showFailure),
   };
 }

@@ -12,12 +12,12 @@ export const ARCHIVE_EXTENSION = 'pinpunch';
 /** Excludes dot files, such as the "._map.json" that macOS adds when it repacks a zip. */
 const MAP_ENTRY_NAME = /(^|\/)[^./][^/]*\.json$/i;
 
-export interface ArchivedMap extends MapFileContent {
+interface ArchivedMap extends MapFileContent {
   /** Null when the archive lacks the map's image. */
   imageEntry: ZipEntry | null;
 }
 
-export interface MapArchive {
+interface MapArchive {
   /** At least one. */
   mapEntries: ZipEntry[];
   readMap(mapEntry: ZipEntry): Promise<ArchivedMap>;

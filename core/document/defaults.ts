@@ -22,6 +22,30 @@ export const DEFAULT_LAYOUT: MapLayoutSettings = {
   descStyle: 'symbols',
 };
 
+/** The fields that schema version 2 added. Its migration shares these defaults. */
+export const VERSION_2_CONTROL_FIELDS = {
+  text: '',
+  label: null,
+  answer: '',
+  points: null,
+  postState: 'inPlace',
+  postNote: '',
+  lastCheckedAt: null,
+} satisfies Partial<Control>;
+
+export const VERSION_2_COURSE_FIELDS = {
+  colour: DEFAULT_OVERPRINT_COLOUR,
+  hideCodes: false,
+  paper: null,
+  scaleDenominator: null,
+  frameCentre: null,
+  climbMetres: null,
+  timeLimitMinutes: null,
+  penaltyPointsPerMinute: null,
+  setId: null,
+  exercise: null,
+} satisfies Partial<Course>;
+
 type Fields<Entity, RequiredKey extends keyof Entity> = Pick<Entity, RequiredKey> & Partial<Entity>;
 
 export function createMapDocument(
@@ -62,13 +86,7 @@ export function createControl(
     description: { c: null, d: null, e: null, f: null, g: null, h: null },
     colour: DEFAULT_OVERPRINT_COLOUR,
     punchId: null,
-    text: '',
-    label: null,
-    answer: '',
-    points: null,
-    postState: 'inPlace',
-    postNote: '',
-    lastCheckedAt: null,
+    ...VERSION_2_CONTROL_FIELDS,
     ...fields,
   };
 }
@@ -84,16 +102,7 @@ export function createCourse(fields: Fields<Course, 'id' | 'mapId' | 'name'>): C
     finishId: null,
     layout: {},
     manualNumberPos: {},
-    colour: DEFAULT_OVERPRINT_COLOUR,
-    hideCodes: false,
-    paper: null,
-    scaleDenominator: null,
-    frameCentre: null,
-    climbMetres: null,
-    timeLimitMinutes: null,
-    penaltyPointsPerMinute: null,
-    setId: null,
-    exercise: null,
+    ...VERSION_2_COURSE_FIELDS,
     ...fields,
   };
 }

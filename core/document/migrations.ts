@@ -3,12 +3,12 @@ import * as v from 'valibot';
 import { getBoxPoints } from '@/core/edits/overlay-edits';
 import { getBoundingRect } from '@/core/geometry/rect';
 
-import { DEFAULT_LAYOUT, DEFAULT_OVERPRINT_COLOUR } from './defaults';
+import { DEFAULT_LAYOUT, VERSION_2_CONTROL_FIELDS, VERSION_2_COURSE_FIELDS } from './defaults';
 import { pointSchema } from './schema-values';
 
 const fourCornersSchema = v.pipe(v.array(pointSchema), v.length(4));
 
-export type JsonObject = Record<string, unknown>;
+type JsonObject = Record<string, unknown>;
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -45,13 +45,7 @@ function migrateVersion1(file: JsonObject): JsonObject {
 function migrateVersion1Control(control: JsonObject): JsonObject {
   const { colour } = control;
   return {
-    text: '',
-    label: null,
-    answer: '',
-    points: null,
-    postState: 'inPlace',
-    postNote: '',
-    lastCheckedAt: null,
+    ...VERSION_2_CONTROL_FIELDS,
     ...control,
     // Version 1 also allows #RGB.
     colour: typeof colour === 'string' ? colour.replace(/^#(.)(.)(.)$/, '#$1$1$2$2$3$3') : colour,
@@ -60,16 +54,7 @@ function migrateVersion1Control(control: JsonObject): JsonObject {
 
 function migrateVersion1Course(course: JsonObject): JsonObject {
   return {
-    colour: DEFAULT_OVERPRINT_COLOUR,
-    hideCodes: false,
-    paper: null,
-    scaleDenominator: null,
-    frameCentre: null,
-    climbMetres: null,
-    timeLimitMinutes: null,
-    penaltyPointsPerMinute: null,
-    setId: null,
-    exercise: null,
+    ...VERSION_2_COURSE_FIELDS,
     ...course,
   };
 }

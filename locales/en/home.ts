@@ -18,7 +18,6 @@ export const home = {
     about: 'About',
   },
   unnamedMap: 'Unnamed map',
-  tileLabel: '%{name}, %{detail}, edited %{date}',
   status: { damaged: 'Damaged', newerVersion: 'Update needed' },
   mapOptions: 'Options for %{name}',
   renameTitle: 'Rename map',

@@ -20,7 +20,6 @@ export const home: Catalogue['home'] = {
     about: 'À propos',
   },
   unnamedMap: 'Carte sans nom',
-  tileLabel: '%{name}, %{detail}, modifiée le %{date}',
   status: { damaged: 'Illisible', newerVersion: 'Mise à jour requise' },
   mapOptions: 'Options de %{name}',
   renameTitle: 'Renommer la carte',

@@ -12,7 +12,7 @@ import { assertFileSize, createFileSource, readPossiblyInvalidText } from './fil
 import { createStorageError, ignoreError } from './storage-errors';
 
 const EXTRACTION_DIRECTORY: FilePath = 'cache/extracted';
-const IMAGE_HEADER_BYTE_COUNT = 1024 * 1024;
+const IMAGE_HEADER_BYTE_COUNT = 4 * 1024 * 1024;
 
 interface IncomingMap extends MapFileContent {
   imagePath: FilePath | null;

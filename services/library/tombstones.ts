@@ -3,7 +3,7 @@ import type { FilePath } from '@/types/files';
 
 import { getMapDirectory, getThumbnailDirectory } from './paths';
 
-export const RETENTION_DAY_COUNT = 30;
+const RETENTION_DAY_COUNT = 30;
 
 const TOMBSTONES_DIRECTORY: FilePath = 'documents/deleted';
 const TOMBSTONE_NAME = /^([\w-]+)\.(\d+)$/;
@@ -14,7 +14,7 @@ const EXPIRED_TIME_MS = 0;
  * Marks a map directory as deleted. It is an empty file whose name holds both values, so creating,
  * renaming and deleting it are atomic, which no operation on the directory is.
  */
-export interface Tombstone {
+interface Tombstone {
   mapId: string;
   deletedAtMs: number;
 }

@@ -64,7 +64,7 @@ test('a listing that failed can be retried', async () => {
 describe('a map', () => {
   test('shows its course count and date, and opens in the editor', async () => {
     const { getRoute, getDocument } = await renderHomeWithPark();
-    await pressButton('Park, 1 course, edited 1 Jan 2027');
+    await pressButton('Park, 1 course, 1 Jan 2027');
     expect([getRoute().name, getDocument()]).toEqual(['Editor', PARK]);
   });
 

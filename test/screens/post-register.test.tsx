@@ -32,7 +32,7 @@ test('unticking a post brings back its earlier date', async () => {
 
 test('taking a post out of use names the courses that lose it', async () => {
   const { getPost } = await renderRegister();
-  await pressByRole('button', /^32, In place/);
+  await pressByRole('button', /^32, /);
   await pressByRole('radio', 'Out of use');
   expect(getPost().postState).toBe('outOfUse');
   expect(screen.getByText(/^Blue\. The post returns/)).toBeOnTheScreen();

@@ -17,14 +17,14 @@ const MAX_COLUMN_COUNT = 4;
 
 interface MapGridProps {
   summaries: MapSummary[];
+  onOpen: (summary: MapSummary) => void;
   onAction: (actionName: MapActionName, summary: MapSummary) => void;
 }
 
-export function MapGrid({ summaries, onAction }: MapGridProps) {
+export function MapGrid({ summaries, onOpen, onAction }: MapGridProps) {
   const { width, height, fontScale } = useWindowDimensions();
   // The summary outlives `isOpen`, so the menu keeps its title while it slides away.
   const [menu, setMenu] = useState<{ summary: MapSummary; isOpen: boolean } | null>(null);
-  const openMap = (summary: MapSummary) => onAction('openMap', summary);
   const showMenu = (summary: MapSummary) => setMenu({ summary, isOpen: true });
 
   return (
@@ -33,7 +33,7 @@ export function MapGrid({ summaries, onAction }: MapGridProps) {
         data={summaries}
         numColumns={getColumnCount(width, height, fontScale)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <MapTile summary={item} onOpen={openMap} onShowMenu={showMenu} />}
+        renderItem={({ item }) => <MapTile summary={item} onOpen={onOpen} onShowMenu={showMenu} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />

@@ -34,7 +34,7 @@ export function MapTile({ summary, onOpen, onShowMenu }: MapTileProps) {
   return (
     <View style={styles.cell}>
       <Tappable
-        aria-label={date ? t('home.tileLabel', { name, detail, date }) : `${name}, ${detail}`}
+        aria-label={[name, detail, date].filter(Boolean).join(', ')}
         onPress={() => onOpen(summary)}
         onLongPress={() => onShowMenu(summary)}
         style={styles.tile}

@@ -27,7 +27,7 @@ export function PostRow({ post, name, today, onOpen, onToggleChecked }: PostRowP
   const isChecked = wasCheckedOn(post, today);
   const description = describeControl(post, translator);
   const lastCheck = describeLastCheck(post, today, translator);
-  const stateLabel = t(`register.states.${postState}`);
+  const stateLabel = postState === 'inPlace' ? '' : t(`register.states.${postState}`);
 
   return (
     <Surface style={styles.row}>
