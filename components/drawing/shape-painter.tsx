@@ -14,6 +14,7 @@ interface ShapeListProps {
 }
 
 export function ShapeList({ shapes, minStrokeWidth = 0, fillOpacity }: ShapeListProps) {
+  const strokeScale = getStrokeScale(shapes, minStrokeWidth);
   return shapes.map(({ key, ...shape }, index) => {
     const elementKey = key ?? String(index);
     switch (shape.kind) {
@@ -22,7 +23,7 @@ export function ShapeList({ shapes, minStrokeWidth = 0, fillOpacity }: ShapeList
           <PathPainter
             key={elementKey}
             {...shape}
-            strokeWidth={shape.stroke ? Math.max(shape.strokeWidth ?? 1, minStrokeWidth) : 0}
+            strokeWidth={shape.stroke ? (shape.strokeWidth ?? 1) * strokeScale : 0}
             fillOpacity={fillOpacity}
           />
         );
@@ -32,6 +33,17 @@ export function ShapeList({ shapes, minStrokeWidth = 0, fillOpacity }: ShapeList
         return <GroupPainter key={elementKey} {...shape} fillOpacity={fillOpacity} />;
     }
   });
+}
+
+/** One factor for all strokes, so that a white casing stays wider than its line. */
+function getStrokeScale(shapes: readonly Shape[], minStrokeWidth: number): number {
+  return shapes.reduce(
+    (scale, shape) =>
+      shape.kind === 'path' && shape.strokeWidth
+        ? Math.max(scale, minStrokeWidth / shape.strokeWidth)
+        : scale,
+    1,
+  );
 }
 
 // Shapes are spread into props so that `memo` skips equal shapes, not only identical ones.

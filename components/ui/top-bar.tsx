@@ -42,7 +42,6 @@ export function TopBar({
 }: TopBarProps) {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  const heading = <BarTitle isCentred title={title} subtitle={subtitle} />;
 
   return (
     <View style={styles.bar}>
@@ -53,17 +52,24 @@ export function TopBar({
       />
       <View style={styles.centre}>
         {onTitlePress ? (
-          <Tappable
-            aria-label={title}
-            accessibilityHint={titleHint}
-            onPress={() => onTitlePress()}
-            style={styles.titleButton}
-          >
-            {heading}
-            <Icon name="chevron-down" size={16} />
-          </Tappable>
+          <View style={styles.title}>
+            <Tappable
+              aria-label={title}
+              accessibilityHint={titleHint}
+              onPress={() => onTitlePress()}
+              style={[styles.titleButton, !!subtitle && styles.aboveSubtitle]}
+            >
+              <BarTitle isCentred title={title} />
+              <Icon name="chevron-down" size={16} />
+            </Tappable>
+            {!!subtitle && (
+              <View style={styles.overlaidSubtitle}>
+                <BarSubtitle isCentred subtitle={subtitle} />
+              </View>
+            )}
+          </View>
         ) : (
-          heading
+          <BarTitle isCentred title={title} subtitle={subtitle} />
         )}
       </View>
       <View style={styles.actions}>
@@ -75,18 +81,33 @@ export function TopBar({
 }
 
 export function BarTitle({ title, subtitle, isCentred }: TitleProps & { isCentred?: boolean }) {
-  const textProps = { isCentred, numberOfLines: 1, maxFontSizeMultiplier: TITLE_FONT_SCALE };
   return (
     <View style={styles.title}>
-      <AppText {...textProps} role="heading" variant="heading" numberOfLines={isCentred ? 1 : 2}>
+      <AppText
+        isCentred={isCentred}
+        maxFontSizeMultiplier={TITLE_FONT_SCALE}
+        role="heading"
+        variant="heading"
+        numberOfLines={isCentred ? 1 : 2}
+      >
         {title}
       </AppText>
-      {!!subtitle && (
-        <AppText {...textProps} variant="caption" tone="secondary">
-          {subtitle}
-        </AppText>
-      )}
+      {!!subtitle && <BarSubtitle isCentred={isCentred} subtitle={subtitle} />}
     </View>
+  );
+}
+
+function BarSubtitle({ subtitle, isCentred }: { subtitle: string; isCentred?: boolean }) {
+  return (
+    <AppText
+      isCentred={isCentred}
+      variant="caption"
+      tone="secondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={TITLE_FONT_SCALE}
+    >
+      {subtitle}
+    </AppText>
   );
 }
 
@@ -116,8 +137,12 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
   },
   title: { flexShrink: 1 },
+  // Inside the button, screen readers would skip the subtitle. It lies over the padding instead.
+  aboveSubtitle: { paddingBottom: SPACING.lg },
+  overlaidSubtitle: { marginTop: -SPACING.lg - 2, pointerEvents: 'none' },
   actions: { minWidth: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
 });
