@@ -120,7 +120,7 @@ function findAreaAt(
   return region && { kind: 'overlay', overlayId: region.overlayId };
 }
 
-export function getOverlayRegions({ document, page }: CanvasModel, kinds: Overlay['kind'][]) {
+function getOverlayRegions({ document, page }: CanvasModel, kinds: Overlay['kind'][]) {
   return page.regions.overlays.filter(({ overlayId }) => {
     const overlay = findOverlay(document, overlayId);
     return overlay !== null && kinds.includes(overlay.kind);
