@@ -54,6 +54,9 @@ const UNSUPPORTED_METHODS = [
   'Segmenter',
 ];
 
+/** These type-check, and work in the browser entry or under Jest, but a phone lacks them. */
+const UNSUPPORTED_GLOBALS = ['document', 'window', 'location', 'localStorage', 'crypto', 'Buffer'];
+
 const importZones = [
   ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
   { target: 'index.ts', from: ['dev', 'test'] },
@@ -85,6 +88,7 @@ module.exports = defineConfig([
   {
     files: SHIPPED_FILES,
     rules: {
+      'no-restricted-globals': ['error', ...UNSUPPORTED_GLOBALS],
       'no-restricted-properties': [
         'error',
         ...UNSUPPORTED_METHODS.map((property) => ({

@@ -4,7 +4,7 @@ import type { FileStore } from '@/services/ports';
 import type { FilePath } from '@/types/files';
 
 export function getFileUri(path: FilePath): string {
-  const [rootName, ...segments] = path.split('/');
+  const [rootName, ...segments] = path.split('/').filter(Boolean);
   // The app clears its own cache directory, so libraries' files must lie outside it.
   const rootUri = rootName === 'cache' ? Paths.join(Paths.cache, 'pinpunch') : Paths.document.uri;
   // Paths.join leaves "[", "]" and "^" unescaped, and Android's URI parser rejects them.
