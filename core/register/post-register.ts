@@ -1,4 +1,5 @@
 import { findShortTour } from '@/core/course/short-tour';
+import { compareControlCodes } from '@/core/document/queries';
 import { updateControl } from '@/core/edits/control-edits';
 import type { Translator } from '@/locales/translator';
 import type { Control, ControlKind, PostState } from '@/types/control';
@@ -22,9 +23,8 @@ export function sortPostsForWalking(posts: readonly Control[]): Control[] {
 }
 
 export function sortPostsByCode(posts: readonly Control[]): Control[] {
-  const getCode = ({ code }: Control) => code ?? Number.MAX_SAFE_INTEGER;
   return [...posts].sort(
-    (a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || getCode(a) - getCode(b),
+    (a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || compareControlCodes(a, b),
   );
 }
 

@@ -14,6 +14,8 @@ const MIN_PHONE_COLUMN_WIDTH = 160;
 const MIN_TABLET_COLUMN_WIDTH = 240;
 const MIN_TABLET_SIDE = 600;
 const MAX_COLUMN_COUNT = 4;
+/** FlashList renders twice this beyond the viewport, and every tile adds to the launch time. */
+const DRAW_DISTANCE = 100;
 
 interface MapGridProps {
   summaries: MapSummary[];
@@ -32,6 +34,7 @@ export function MapGrid({ summaries, onOpen, onAction }: MapGridProps) {
       <FlashList
         data={summaries}
         numColumns={getColumnCount(width, height, fontScale)}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <MapTile summary={item} onOpen={onOpen} onShowMenu={showMenu} />}
         maintainVisibleContentPosition={{ disabled: true }}
