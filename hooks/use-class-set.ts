@@ -3,12 +3,7 @@ import { useState } from 'react';
 
 import { DEFAULT_REQUEST, suggestControlsPerCourse } from '@/core/class-set/request';
 import { getMeanTotals } from '@/core/class-set/set-preview';
-import {
-  applySettingChanges,
-  createTarget,
-  type ClassSetSettings,
-  type Target,
-} from '@/core/class-set/settings';
+import { createTarget, type ClassSetSettings, type Target } from '@/core/class-set/settings';
 import { listUsableControls } from '@/core/class-set/site';
 import type { ClassSetKind } from '@/types/class-set';
 
@@ -42,7 +37,7 @@ export function useClassSet() {
   const { preview, ...generation } = useSetGeneration(document, settings);
 
   const changeSettings = (changes: Partial<ClassSetSettings>) =>
-    setSettings((current) => applySettingChanges(current, changes));
+    setSettings((current) => ({ ...current, ...changes }));
 
   const selectKind = (kind: ClassSetKind) => {
     const isCountSuggested =

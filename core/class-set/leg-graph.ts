@@ -5,7 +5,7 @@ import { getBoundingRect, getRectCorners, inflateRect } from '@/core/geometry/re
 import { sumNumbers } from '@/core/numbers';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
-import type { Point, Rect } from '@/types/geometry';
+import type { Point } from '@/types/geometry';
 
 import { COSTS } from './costs';
 import { getLegPoints, isOutOfBounds, type Site } from './site';
@@ -30,14 +30,14 @@ export interface GraphLeg extends Resource {
   segments: [Point, Point][];
   /** Each end's control, with the neighbouring bend or else the other end. */
   ends: { point: Point; nextPoint: Point }[];
-  /** Includes the clearance. */
-  bounds: Rect;
+  /** Graph units, including the clearance. */
+  bounds: { left: number; top: number; right: number; bottom: number };
   /** Graph units. */
   length: number;
   isOutOfBounds: boolean;
   /** The part of `cost` that does not depend on other courses. */
   baseCost: number;
-  /** Cache of `getPairCost`. */
+  /** Caches the cost of sharing a course with each other leg. */
   pairCosts: Map<GraphLeg, number> | null;
 }
 
@@ -112,7 +112,7 @@ function createLeg(
     kind: getLegKind(graph, to),
     segments: getConsecutivePairs(points),
     ends: getEnds(points),
-    bounds: inflateRect(getBoundingRect(points), graph.clearancePixels / 2),
+    bounds: getBounds(graph, points),
     length,
     isOutOfBounds: isBlocked,
     baseCost,
@@ -125,6 +125,20 @@ function createLeg(
 function getLegKind({ start, finish }: LegGraph, endNode: GraphNode): GraphLeg['kind'] {
   if (endNode === start) return 'first';
   return endNode === finish ? 'last' : 'inner';
+}
+
+function getBounds(
+  { clearancePixels, unitsPerPixel }: LegGraph,
+  points: Point[],
+): GraphLeg['bounds'] {
+  const { x, y, width, height } = inflateRect(getBoundingRect(points), clearancePixels / 2);
+  const toUnits = (pixels: number) => Math.round(pixels * unitsPerPixel);
+  return {
+    left: toUnits(x),
+    top: toUnits(y),
+    right: toUnits(x + width),
+    bottom: toUnits(y + height),
+  };
 }
 
 function getEnds(points: Point[]): GraphLeg['ends'] {

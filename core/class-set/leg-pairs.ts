@@ -1,6 +1,5 @@
 import { isDogLeg, isTurnSharperThan } from '@/core/course/dog-leg';
 import { findCrossingFraction, getDistanceToSegment } from '@/core/geometry/polyline';
-import { doRectsOverlap } from '@/core/geometry/rect';
 import type { Point } from '@/types/geometry';
 
 import { COSTS } from './costs';
@@ -11,11 +10,31 @@ type PairFlaw = 'dogLeg' | 'crossing' | 'sharpTurn' | 'nearMiss';
 /** cos²(50°). */
 const SHARP_TURN_SQUARED_COSINE = 0.413;
 
-/** The cost of having both legs in one course. */
-export function getPairCost(graph: LegGraph, a: GraphLeg, b: GraphLeg): number {
-  const cachedCost = a.pairCosts?.get(b);
-  if (cachedCost !== undefined) return cachedCost;
-  if (!doRectsOverlap(a.bounds, b.bounds)) return 0;
+/**
+ * The cost of having `leg` in one course with the `legs` from `firstIndex` on. Stops as soon as the
+ * sum exceeds `limit`.
+ */
+export function getConflictCost(
+  graph: LegGraph,
+  leg: GraphLeg,
+  legs: GraphLeg[],
+  firstIndex: number,
+  limit: number,
+): number {
+  const { left, top, right, bottom } = leg.bounds;
+  let sum = 0;
+  for (let index = firstIndex; index < legs.length && sum <= limit; index++) {
+    const other = legs[index]!;
+    const { bounds } = other;
+    // Most pairs are far apart, and without a JIT a function call would cost more than this test.
+    if (bounds.left > right || bounds.right < left || bounds.top > bottom || bounds.bottom < top)
+      continue;
+    sum += leg.pairCosts?.get(other) ?? computePairCost(graph, leg, other);
+  }
+  return sum;
+}
+
+function computePairCost(graph: LegGraph, a: GraphLeg, b: GraphLeg): number {
   const flaw = findPairFlaw(graph, a, b);
   const cost = flaw ? COSTS[flaw] : 0;
   (a.pairCosts ??= new Map()).set(b, cost);
@@ -24,10 +43,10 @@ export function getPairCost(graph: LegGraph, a: GraphLeg, b: GraphLeg): number {
 }
 
 export function hasRouteFlaw(graph: LegGraph, legs: GraphLeg[], flaw: PairFlaw): boolean {
-  return legs.some((a, index) =>
-    legs
-      .slice(index + 1)
-      .some((b) => getPairCost(graph, a, b) > 0 && findPairFlaw(graph, a, b) === flaw),
+  return legs.some(
+    (a, index) =>
+      getConflictCost(graph, a, legs, index + 1, Infinity) >= COSTS[flaw] &&
+      legs.slice(index + 1).some((b) => findPairFlaw(graph, a, b) === flaw),
   );
 }
 

@@ -4,7 +4,7 @@ import type { Point } from '@/types/geometry';
 
 import { COSTS } from './costs';
 import { getLeg, type GraphLeg, type GraphNode, type LegGraph } from './leg-graph';
-import { getPairCost } from './leg-pairs';
+import { getConflictCost } from './leg-pairs';
 
 /** Bounds the backtracking, which is exponential when no flawless route exists. */
 const MAX_LEG_TEST_COUNT = 1000;
@@ -37,7 +37,7 @@ function findFlawlessRemainder(
 ): GraphNode[] | null {
   let testCount = 0;
   const canAddLeg = (leg: GraphLeg, legs: GraphLeg[]) =>
-    !leg.isOutOfBounds && legs.every((other) => getPairCost(graph, leg, other) < COSTS.crossing);
+    !leg.isOutOfBounds && getConflictCost(graph, leg, legs, 0, COSTS.crossing - 1) < COSTS.crossing;
 
   const extendBackward = (nodes: GraphNode[], legs: GraphLeg[]): GraphNode[] | null => {
     const head = nodes[0] ?? graph.finish;

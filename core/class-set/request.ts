@@ -44,7 +44,19 @@ export function planCourses(request: ClassSetRequest, usableControlCount: number
   });
 }
 
-function getTier({ courseCount, easierCount, harderCount }: ClassSetRequest, index: number): Tier {
+/** The easier and harder counts, reduced to fit the course count. */
+export function getTierCounts(
+  request: Pick<ClassSetRequest, 'courseCount' | 'easierCount' | 'harderCount'>,
+) {
+  const easierCount = Math.min(request.easierCount, request.courseCount);
+  return {
+    easierCount,
+    harderCount: Math.min(request.harderCount, request.courseCount - easierCount),
+  };
+}
+
+function getTier(request: ClassSetRequest, index: number): Tier {
+  const { easierCount, harderCount } = getTierCounts(request);
   if (index < easierCount) return 'easier';
-  return index >= courseCount - harderCount ? 'harder' : 'standard';
+  return index >= request.courseCount - harderCount ? 'harder' : 'standard';
 }

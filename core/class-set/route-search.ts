@@ -2,7 +2,7 @@ import { sumNumbers } from '@/core/numbers';
 import type { RandomSource } from '@/core/random';
 
 import { getLeg, getRouteLegs, type GraphLeg, type GraphNode, type LegGraph } from './leg-graph';
-import { getPairCost } from './leg-pairs';
+import { getConflictCost } from './leg-pairs';
 
 // This is the generator's inner loop. It uses indexed loops, because without a JIT an iterator
 // costs more than the loop body.
@@ -197,11 +197,8 @@ function tryReplacingLegs(
 function sumPairCosts(graph: LegGraph, legs: GraphLeg[], otherLegs: GraphLeg[], limit: number) {
   const allLegs = legs.concat(otherLegs);
   let sum = 0;
-  for (let first = 0; first < legs.length; first++) {
-    for (let second = first + 1; second < allLegs.length; second++) {
-      if (sum > limit) return sum;
-      sum += getPairCost(graph, legs[first]!, allLegs[second]!);
-    }
+  for (let index = 0; index < legs.length && sum <= limit; index++) {
+    sum += getConflictCost(graph, legs[index]!, allLegs, index + 1, limit - sum);
   }
   return sum;
 }

@@ -29,14 +29,3 @@ export function createTarget(unit: Target['unit'], value: number): Target {
   const { min, max, step } = TARGET_RANGES[unit];
   return { unit, value: clampNumber(Math.round(value / step) * step, min, max) };
 }
-
-/** Keeps the easier and harder courses within the course count. */
-export function applySettingChanges(
-  settings: ClassSetSettings,
-  changes: Partial<ClassSetSettings>,
-): ClassSetSettings {
-  const changed = { ...settings, ...changes };
-  const easierCount = Math.min(changed.easierCount, changed.courseCount);
-  const harderCount = Math.min(changed.harderCount, changed.courseCount - easierCount);
-  return { ...changed, easierCount, harderCount };
-}

@@ -11,7 +11,7 @@ import type { MapDocument } from '@/types/document';
 
 import type { Placement } from './placement';
 
-export interface ImportScale {
+interface ImportScale {
   /** What the user can correct: the file's map scale, or else the image's width on the ground. */
   field: 'mapScale' | 'groundWidth';
   text: string;

@@ -7,7 +7,7 @@ import { enforceLimit } from './limits';
 import { findChild, getChildren, type XmlElement } from './xml';
 
 /** One way through a course, or through a part of it. */
-export interface Variation {
+interface Variation {
   /** The letters of the branches and loops taken, in order. */
   label: string;
   /** `course-control` elements. */
@@ -65,25 +65,31 @@ function expandFork(traversal: Traversal, node: XmlElement, depth: number) {
   const branches = labelBranches(traversal, getBranchNodes(traversal, node));
   // Purple Pen letters the forks inside the entry node's own branch last. So must we, for the
   // course names to match those on its maps and in its exports.
-  const alternatives = [
+  const orderedBranches = [
     ...branches.filter((branch) => branch.node !== node),
     ...branches.filter((branch) => branch.node === node),
-  ]
-    .flatMap((branch) => expandBranch(traversal, branch, joinNode, depth))
-    .sort((a, b) => (a.label < b.label ? -1 : 1));
+  ];
+  const alternatives: Variation[] = [];
+  for (const branch of orderedBranches) {
+    alternatives.push(...expandBranch(traversal, branch, joinNode, depth));
+    enforceLimit('courses', alternatives.length);
+  }
+  alternatives.sort((a, b) => (a.label < b.label ? -1 : 1));
   return { alternatives, nextNode: joinNode };
 }
 
 /** The first listed node is the hub: every loop links back to it, and it links to the exit. */
 function expandLoops(traversal: Traversal, node: XmlElement, depth: number) {
   const [hub = node, ...loopNodes] = getBranchNodes(traversal, node);
-  const loops = labelBranches(traversal, loopNodes).map((branch) =>
-    expandBranch(traversal, branch, hub, depth),
-  );
-  enforceLimit(
-    'courses',
-    loops.reduce((count, loop, index) => count * loop.length * (index + 1), 1),
-  );
+  const loops: Variation[][] = [];
+  let variationCount = 1;
+  for (const branch of labelBranches(traversal, loopNodes)) {
+    const loop = expandBranch(traversal, branch, hub, depth);
+    loops.push(loop);
+    // The nth loop multiplies the orders by n.
+    variationCount *= loop.length * loops.length;
+    enforceLimit('courses', variationCount);
+  }
   const orders = listPermutations(loops, Infinity).flatMap((order) =>
     order.reduce(joinVariations, [{ label: '', nodes: [] }]),
   );

@@ -10,6 +10,7 @@ import {
   StepperRow,
 } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
+import { getTierCounts } from '@/core/class-set/request';
 import { listUsableStarts } from '@/core/class-set/site';
 import { getControlName } from '@/core/document/control-name';
 import type { ClassSetForm } from '@/hooks/use-class-set';
@@ -43,7 +44,8 @@ export function SetOptionsSheet({ form, isOpen, onClose }: SetOptionsSheetProps)
 
 function TierRows({ form: { settings, changeSettings } }: { form: ClassSetForm }) {
   const { t } = useTranslator();
-  const { courseCount, easierCount, harderCount } = settings;
+  const { courseCount } = settings;
+  const { easierCount, harderCount } = getTierCounts(settings);
   return (
     <RowGroup title={t('classSet.tiers.title')} note={t('classSet.tiers.note')}>
       <StepperRow
@@ -51,7 +53,7 @@ function TierRows({ form: { settings, changeSettings } }: { form: ClassSetForm }
         value={easierCount}
         min={0}
         max={courseCount - harderCount}
-        onChange={(count) => changeSettings({ easierCount: count })}
+        onChange={(count) => changeSettings({ easierCount: count, harderCount })}
       />
       <StepperRow
         label={t('classSet.tiers.harder')}

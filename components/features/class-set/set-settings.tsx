@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { NavigationRow, PillGroup, RowGroup, StepperRow } from '@/components/ui';
 import {
+  getTierCounts,
   MAX_CONTROLS_PER_COURSE,
   MAX_COURSE_COUNT,
   MIN_CONTROLS_PER_COURSE,
@@ -18,7 +19,8 @@ const KINDS: ClassSetKind[] = ['class', 'starRotation', 'loops'];
 export function SetSettings({ form }: { form: ClassSetForm }) {
   const { t, formatDistance } = useTranslator();
   const { settings, changeSettings } = form;
-  const { target, easierCount, harderCount, excludedControlIds } = settings;
+  const { target, excludedControlIds } = settings;
+  const { easierCount, harderCount } = getTierCounts(settings);
   const [areOptionsOpen, setOptionsOpen] = useState(false);
   const activeOptions = [
     target?.unit === 'metres' && formatDistance(target.value),
