@@ -3,7 +3,7 @@ import type { MapDocument } from '@/types/document';
 import { applyChanges } from './entity-list';
 
 /** Bounds memory use. Snapshots share all unchanged objects, so each one is small. */
-export const MAX_UNDO_STEP_COUNT = 200;
+const MAX_UNDO_STEP_COUNT = 200;
 
 export interface EditHistory {
   past: MapDocument[];

@@ -7,7 +7,7 @@ export function removeConsecutiveRepeats(controlIds: readonly string[]): string[
   return controlIds.filter((controlId, index) => controlId !== controlIds[index - 1]);
 }
 
-export function hasConsecutiveRepeat(controlIds: readonly string[]): boolean {
+function hasConsecutiveRepeat(controlIds: readonly string[]): boolean {
   return removeConsecutiveRepeats(controlIds).length < controlIds.length;
 }
 
