@@ -29,6 +29,7 @@ export const idSchema = v.custom<string>(isValidId);
 export const numberSchema = createRangeSchema(-MAX_MAGNITUDE, MAX_MAGNITUDE);
 export const nonNegativeNumberSchema = createRangeSchema(0, MAX_MAGNITUDE);
 export const positiveNumberSchema = createRangeSchema(MIN_POSITIVE_NUMBER, MAX_MAGNITUDE);
+export const scaleSchema = createRangeSchema(1, MAX_MAGNITUDE);
 
 /** Millimetres or points. */
 export const printSizeSchema = createRangeSchema(0.01, MAX_PRINT_SIZE);

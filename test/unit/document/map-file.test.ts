@@ -115,6 +115,7 @@ test.each([
   ['an infinite number', stringifyControl({}).replace('"x":1', '"x":1e999'), /cannot be Infinity/],
   ['a code out of range', stringifyControl({ code: 12 }), /“controls.0.code” cannot be 12/],
   ['a negative calibration', stringifyMap({ metresPerPixel: -1 }), /“metresPerPixel”/],
+  ['a scale below 1', stringifyMap({ scaleDenominator: 0.0002 }), /“scaleDenominator”/],
   ['markup in a colour', stringifyControl({ colour: '#000"/><script>' }), /“controls.0.colour”/],
   ['a path as the image name', stringifyMap({ imageUri: '../other/image.jpg' }), /“imageUri”/],
   ['the map file as the image name', stringifyMap({ imageUri: 'map.json' }), /“imageUri”/],
