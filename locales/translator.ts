@@ -2,6 +2,7 @@ import { I18n } from 'i18n-js';
 
 import { en, type Catalogue } from './en';
 import { fr } from './fr';
+import { addNoBreakSpaces } from './no-break-spaces';
 
 export type Language = 'en' | 'fr';
 
@@ -32,6 +33,8 @@ export type MessageParams = Record<string, string | number>;
 
 export interface Translator {
   language: Language;
+  /** The BCP 47 tag that `formatDate` uses. */
+  dateLocale: string;
   t: (key: MessageKey, params?: MessageParams) => string;
   getHelp: (key: HelpKey) => HelpContent;
   /** No digit grouping. Trailing zeros are dropped down to `minDecimals`. */
@@ -43,14 +46,27 @@ export interface Translator {
 
 const LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
 
-export function createTranslator(language: Language): Translator {
-  const i18n = new I18n({ en, fr }, { locale: language });
+/** Dates use the first of the device's locales that is in the selected language. */
+export function selectLocale(languageChoice: Language | 'system', deviceLocales: string[]) {
+  const deviceLanguages = deviceLocales.map((tag) => tag.split('-')[0]);
+  const deviceLanguage = deviceLanguages.find((code) => code === 'en' || code === 'fr') ?? 'en';
+  const language = languageChoice === 'system' ? deviceLanguage : languageChoice;
+  const dateLocale = deviceLocales.find((tag) => tag.startsWith(`${language}-`));
+  return { language, dateLocale: dateLocale ?? LOCALE_TAGS[language] };
+}
+
+export function createTranslator(
+  language: Language,
+  dateLocale = LOCALE_TAGS[language],
+): Translator {
+  const catalogue = language === 'fr' ? addNoBreakSpaces(fr) : en;
+  const i18n = new I18n({ [language]: catalogue }, { locale: language });
   // French uses the singular for zero.
   i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
   const t: Translator['t'] = (key, params) => i18n.t(key, params);
 
   // Constructing an Intl formatter is slow on Hermes, so each one is created once.
-  const dateFormat = new Intl.DateTimeFormat(LOCALE_TAGS[language], {
+  const dateFormat = new Intl.DateTimeFormat(dateLocale, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
@@ -70,6 +86,7 @@ export function createTranslator(language: Language): Translator {
 
   return {
     language,
+    dateLocale,
     t,
     getHelp: (key) => i18n.get(key),
     formatNumber,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createTranslator, type Language, type Translator } from '@/locales/translator';
+import { createTranslator, selectLocale, type Translator } from '@/locales/translator';
 import type { PlatformServices } from '@/services/ports';
 import {
   DEFAULT_SETTINGS,
@@ -22,18 +22,13 @@ export interface SettingsState extends Settings {
   recordSymbolUse: (symbolId: string) => void;
 }
 
-function findSupportedLanguage(localeTags: string[]): Language {
-  const languages = localeTags.map((tag) => tag.split('-')[0]);
-  return languages.find((language) => language === 'en' || language === 'fr') ?? 'en';
-}
-
 export function createSettingsStore({ files, system }: Pick<PlatformServices, 'files' | 'system'>) {
-  const getDeviceLanguage = () => findSupportedLanguage(system.getPreferredLocales());
+  const deviceLocale = selectLocale('system', system.getPreferredLocales());
 
   return createStore<SettingsState>((set, get) => ({
     ...DEFAULT_SETTINGS,
     isLoaded: false,
-    translator: createTranslator(getDeviceLanguage()),
+    translator: createTranslator(deviceLocale.language, deviceLocale.dateLocale),
     loadSettings: async () => {
       set({ ...(await readSettings(files)), isLoaded: true });
       get().refreshLanguage();
@@ -45,8 +40,9 @@ export function createSettingsStore({ files, system }: Pick<PlatformServices, 'f
     },
     refreshLanguage: () => {
       const { languageChoice, translator } = get();
-      const language = languageChoice === 'system' ? getDeviceLanguage() : languageChoice;
-      if (language !== translator.language) set({ translator: createTranslator(language) });
+      const { language, dateLocale } = selectLocale(languageChoice, system.getPreferredLocales());
+      if (language === translator.language && dateLocale === translator.dateLocale) return;
+      set({ translator: createTranslator(language, dateLocale) });
     },
     recordSymbolUse: (symbolId) => {
       const otherIds = get().recentSymbolIds.filter((id) => id !== symbolId);

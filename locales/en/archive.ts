@@ -14,7 +14,7 @@ export const archive = {
     keepBoth: 'Keep both',
     keepBothDescription: 'The file’s version is added as a copy.',
     replace: 'Replace',
-    replaceDescription: 'The version on this device goes to Recently deleted.',
+    replaceDescription: 'The version on this device goes to “Recently deleted”.',
     skip: 'Skip',
     skipDescription: 'Only the maps that are not here yet are added.',
   },
@@ -27,7 +27,7 @@ export const archive = {
       one: '%{count} map could not be opened.',
       other: '%{count} maps could not be opened.',
     },
-    missingImage: '“%{name}” came without its image. Open the map and choose Replace image.',
+    missingImage: '“%{name}” came without its image. Open the map and choose “Replace image”.',
   },
   errors: {
     truncated: 'This file is cut short. Send or download it again.',

@@ -25,7 +25,7 @@ export const butterfly = {
       },
       {
         heading: 'Later changes',
-        body: 'Each order is an ordinary course. Moving a control moves it in all of them; after changing a loop, delete the group and create it again.',
+        body: 'Each order is an ordinary course. Moving a control moves it in all of them; after changing a loop, delete the set and create it again.',
       },
     ],
   },

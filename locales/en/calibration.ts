@@ -21,7 +21,7 @@ export const calibration = {
   metresPerPixel: '%{value} m per pixel',
   print: 'Print scale and paper',
   printScale: 'Print scale',
-  printScaleHint: 'Changes the size on paper only, never the length of a course.',
+  printScaleHint: 'Changes the size on paper, never the course lengths.',
   skip: 'Skip',
   help: {
     title: 'Calibration tips',
@@ -44,7 +44,7 @@ export const calibration = {
       },
       {
         heading: 'You can do it later',
-        body: 'After Skip, the map prints fitted to the page and marked “Not to scale”. You can calibrate from the map’s menu at any time.',
+        body: 'After “Skip”, the map prints fitted to the page and marked “Not to scale”. You can calibrate from the map menu at any time.',
       },
     ],
   },

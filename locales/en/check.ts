@@ -133,7 +133,7 @@ export const check = {
       },
       {
         heading: 'See it, then fix it',
-        body: 'Tap a finding to go to its place on the map. Where there is a button, it makes the fix for you, and Undo takes it back.',
+        body: 'Tap a finding to go to its place on the map. Where there is a button, it makes the fix for you, and “Undo” takes it back.',
       },
       {
         heading: 'Red first',
@@ -141,7 +141,7 @@ export const check = {
       },
       {
         heading: 'Competition rules',
-        body: 'Courses of type Competition are also checked for legs run both ways and for controls within 30 m, or 60 m on the same kind of feature. At 1:4000 and larger scales these distances are halved.',
+        body: 'Courses of type “Competition” are also checked for legs run both ways and for controls within 30 m, or 60 m on the same kind of feature. At 1:4000 and larger scales these distances are halved.',
       },
     ],
   },
@@ -159,7 +159,7 @@ export const check = {
       tips: [
         {
           heading: 'Who goes where',
-          body: 'Each row is a control and each column a course. A number is how often that course visits the control, and Visits is the total.',
+          body: 'Each row is a control and each column a course. A number is how often that course visits the control, and “Visits” is the total.',
         },
         {
           heading: 'Spread the load',

@@ -79,7 +79,7 @@ export const classSet = {
   },
   noStart:
     'The map has no start, so each course is measured from its first control. Place a start first for fair lengths.',
-  cancelled: { title: 'Stopped', message: 'Change a setting or tap Shuffle to start again.' },
+  cancelled: { title: 'Stopped', message: 'Change a setting or tap “Shuffle” to start again.' },
   empty: {
     title: 'Place some controls first',
     message: 'A class set is made from the controls on the master map. About 20 suit a class.',
@@ -107,7 +107,7 @@ export const classSet = {
       },
       {
         heading: 'Look before you accept',
-        body: 'Tap a course to see its page. Shuffle gives another set. More options sets a length or time, easier and harder courses, and controls to leave out.',
+        body: 'Tap a course to see its page. “Shuffle” gives another set. “More options” sets a length or time, easier and harder courses, and controls to leave out.',
       },
       {
         heading: 'Keep legs safe',
@@ -115,7 +115,7 @@ export const classSet = {
       },
       {
         heading: 'Afterwards',
-        body: 'They are ordinary courses that you can edit. One Undo removes the whole set, and the lesson pack prints it in one PDF.',
+        body: 'They are ordinary courses that you can edit. One “Undo” removes the whole set, and the lesson pack prints it in one PDF.',
       },
     ],
   },

@@ -54,7 +54,7 @@ export const control = {
   list: {
     title: 'All controls',
     emptyTitle: 'No controls yet',
-    emptyMessage: 'On the master map, choose Control and tap where each flag hangs.',
+    emptyMessage: 'On the master map, choose “Control” and tap where each flag hangs.',
   },
   nameList: {
     complete: '%{first} and %{last}',

@@ -116,7 +116,7 @@ export const courseFile = {
       },
       {
         heading: 'Nothing changes until the end',
-        body: 'On an existing map, one Undo takes the whole import back.',
+        body: 'On an existing map, one “Undo” takes the whole import back.',
       },
     ],
   },

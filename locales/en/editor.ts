@@ -99,7 +99,7 @@ export const editor = {
     tips: [
       {
         heading: 'Place controls',
-        body: 'Choose Control, Start or Finish, then tap the map. The tool stays on until you tap it again. Tap a control to set its code, description and punch.',
+        body: 'Choose “Control”, “Start” or “Finish”, then tap the map. The tool stays on until you tap it again. Tap a control to set its code, description and punch.',
       },
       {
         heading: 'Move things precisely',
@@ -111,7 +111,7 @@ export const editor = {
       },
       {
         heading: 'Make courses',
-        body: 'Tap + Course at the bottom. Every course uses these controls, so a change here reaches all of them.',
+        body: 'Tap “+ Course” at the bottom. Every course uses these controls, so a change here reaches all of them.',
       },
       {
         heading: 'Nothing to save',
@@ -124,11 +124,11 @@ export const editor = {
     tips: [
       {
         heading: 'Add controls',
-        body: 'Tap Add, then tap controls in order. Tap a start or finish to use it. Tapping the start again later makes a loop back to it.',
+        body: 'Tap “Add”, then tap controls in order. Tap a start or finish to use it. Tapping the start again later makes a loop back to it.',
       },
       {
         heading: 'Change the order',
-        body: 'Tap Order to reorder or remove controls. Numbers, descriptions and the answer card follow.',
+        body: 'Tap “Order” to reorder or remove controls. Numbers, descriptions and the answer card follow.',
       },
       {
         heading: 'Shape a leg',
@@ -140,7 +140,7 @@ export const editor = {
       },
       {
         heading: 'Add to this course only',
-        body: 'Text, masks and puzzle pieces placed from Tools belong to this course. A control placed there joins it.',
+        body: 'Text, masks and puzzle pieces placed from “Tools” belong to this course. A control placed there joins it.',
       },
     ],
   },

@@ -61,7 +61,7 @@ export const exercise = {
     action: 'Add controls',
   },
   help: {
-    title: 'Exercises',
+    title: 'Exercise tips',
     tips: [
       {
         heading: 'It follows the course',
@@ -73,7 +73,7 @@ export const exercise = {
       },
       {
         heading: 'Give runners north',
-        body: 'Corridors and windows hide most of the map’s own north lines. Add north lines under Layout for compass work.',
+        body: 'Corridors and windows hide most of the map’s own north lines. For compass work, tap “Tools” in the editor, then “More” and “North arrow or lines”.',
       },
       {
         heading: 'Line orienteering',

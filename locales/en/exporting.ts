@@ -65,11 +65,11 @@ export const exporting = {
       },
       {
         heading: 'PNG for screens',
-        body: 'A PNG is a picture of the same pages, for a message or a slide. Photos always makes a PNG, and Print always makes a PDF.',
+        body: 'A PNG is a picture of the same pages, for a message or a slide. “Photos” always makes a PNG, and “Print” always makes a PDF.',
       },
       {
         heading: 'Nearby devices',
-        body: 'Share opens your phone’s share sheet, with AirDrop or Quick Share, Files and your other apps.',
+        body: 'Sharing opens your phone’s share sheet, with AirDrop or Quick Share, Files and your other apps.',
       },
       {
         heading: 'If the map does not fit',
@@ -77,7 +77,7 @@ export const exporting = {
       },
       {
         heading: 'Photocopying',
-        body: 'Copier mode draws the course in black on a pale map, so that it survives a black-and-white copy.',
+        body: '“Copier mode” draws the course in black on a pale map, so that it survives a black-and-white copy.',
       },
     ],
   },

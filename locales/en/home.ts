@@ -25,7 +25,7 @@ export const home = {
   duplicated: 'Copied as “%{name}”.',
   openFailed: 'This map cannot be opened',
   damagedAdvice:
-    'Nothing was deleted. If you have a backup or a sent copy, choose Open a file in the menu, then Replace.',
+    'Nothing was deleted. If you have a backup or a sent copy, choose “Open a file” in the menu, then “Replace”.',
   delete: {
     title: 'Delete “%{name}”?',
     courses: {
@@ -33,19 +33,19 @@ export const home = {
       other: 'Its %{count} courses will go with it.',
     },
     noCourses: 'It has no courses.',
-    retention: 'You can restore the map from Recently deleted for 30 days.',
+    retention: 'You can restore the map from “Recently deleted” for 30 days.',
     done: '“%{name}” moved to Recently deleted.',
   },
   help: {
-    title: 'Your maps',
+    title: 'Map tips',
     tips: [
       {
         heading: 'Start with a picture',
-        body: 'Tap New map and choose an aerial photo, a plan or an orienteering map. It becomes a master map: place the controls once, then make as many courses as you like.',
+        body: 'Tap “New map” and choose an aerial photo, a plan or an orienteering map. It becomes a master map: place the controls once, then make as many courses as you like.',
       },
       {
         heading: 'Rename, copy, send or delete',
-        body: 'Touch and hold a map, or tap its ⋯ button. A deleted map stays in Recently deleted for 30 days.',
+        body: 'Touch and hold a map, or tap its ⋯ button. A deleted map stays in “Recently deleted” for 30 days.',
       },
       {
         heading: 'Open a file',
@@ -53,7 +53,7 @@ export const home = {
       },
       {
         heading: 'Keep a backup',
-        body: 'Every change is saved by itself, on this device only. Back up all maps makes one file to keep elsewhere or to open on a new phone.',
+        body: 'Every change is saved by itself, on this device only. “Back up all maps” makes one file to keep elsewhere or to open on a new phone.',
       },
     ],
   },

@@ -41,11 +41,11 @@ export const imageImport = {
       },
       {
         heading: 'Crop if you like',
-        body: 'Drag the corners or sides of the frame, or tap Trim to set each edge exactly. Leave the scale bar in: it makes the next step easy.',
+        body: 'Drag the corners or sides of the frame, or tap “Trim” to set each edge exactly. Leave the scale bar in: it makes the next step easy.',
       },
       {
         heading: 'Put north at the top',
-        body: 'Each tap on Turn rotates the image a quarter turn clockwise.',
+        body: 'Each tap on “Turn” rotates the image a quarter turn clockwise.',
       },
       {
         heading: 'Your original is untouched',

@@ -31,13 +31,13 @@ export const kit = {
       },
       {
         heading: 'Set your kit up once',
-        body: 'Copy from another map brings over its codes, labels and punches. Each code keeps its label and punch. Positions and descriptions stay as they are.',
+        body: '“Copy from another map” brings over its codes, labels and punches. Each code keeps its label and punch. Positions and descriptions stay as they are.',
       },
       {
         heading: 'Punches in one tap',
         body: 'Each control gets a pattern unlike the others, even when turned or mirrored. These suit printed markers. With real needle punches, pick or draw each one on its control.',
       },
-      { heading: 'Nothing is final', body: 'Every action here is one step of Undo.' },
+      { heading: 'Nothing is final', body: 'Every action here is one step of “Undo”.' },
     ],
   },
 };

@@ -57,7 +57,7 @@ export const layout = {
       },
       {
         heading: 'Standard sizes',
-        body: 'Sprint suits school and park maps. ISOM gives the sizes of forest maps.',
+        body: '“Sprint” suits school and park maps. ISOM gives the sizes of forest maps.',
       },
       {
         heading: 'Numbers',

@@ -32,7 +32,7 @@ export const lessonPack = {
   noneChosen: 'Choose at least one course.',
   exceptions: {
     cutOff:
-      'Partly cut off or covered on %{paper}: %{names}. Choose a larger paper, or a smaller scale in Layout.',
+      'Partly cut off or covered on %{paper}: %{names}. Choose a larger paper, or a smaller scale in “Layout”.',
     fewerPerSheet: 'Printed fewer to a sheet, to keep the whole course at true scale: %{names}.',
     separateCard: 'No room for the card beside the map, so it is printed separately: %{names}.',
   },

@@ -45,7 +45,7 @@ export const overlay = {
       },
       {
         heading: 'Windows and corridors',
-        body: 'Hide inside blanks the shape. Hide outside leaves only the shape, as a window or a corridor. Several windows add up.',
+        body: '“Hide inside” blanks the shape. “Hide outside” leaves only the shape, as a window or a corridor. Several windows add up.',
       },
       {
         heading: 'Reshape and move',
@@ -53,7 +53,7 @@ export const overlay = {
       },
       {
         heading: 'Puzzle pieces',
-        body: 'Mark the area to copy and drag the piece into place. Edit turns, mirrors and zooms it, and can hide its source.',
+        body: 'Mark the area to copy and drag the piece into place. “Edit” turns, mirrors and zooms it, and can hide its source.',
       },
       {
         heading: 'One course or all',

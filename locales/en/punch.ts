@@ -74,7 +74,7 @@ export const punch = {
       },
       {
         heading: 'All controls at once',
-        body: 'My kit, in the map menu, gives every control a different punch in one tap.',
+        body: '“My kit”, in the map menu, gives every control a different punch in one tap.',
       },
     ],
   },

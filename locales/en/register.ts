@@ -25,23 +25,23 @@ export const register = {
     action: 'Back to the map',
   },
   help: {
-    title: 'Post register',
+    title: 'Post register tips',
     tips: [
       {
         heading: 'Walk round',
-        body: 'Walking order is a short round of every post from the start, as the crow flies. Tick each post as you pass it.',
+        body: '“Walking order” is a short round of every post from the start, as the crow flies. Tick each post as you pass it.',
       },
       {
         heading: 'Note what is wrong',
-        body: 'Tap a post to set its state and write a note. To fix lists the posts that need repair or are out of use. Notes are never printed.',
+        body: 'Tap a post to set its state and write a note. “To fix” lists the posts that need repair or are out of use. Notes are never printed.',
       },
       {
         heading: 'Out of use',
-        body: 'The post drops out of every course’s map, numbers, length and answer card. Set it to In place and it returns where it was.',
+        body: 'The post drops out of every course’s map, numbers, length and answer card. Set it to “In place” and it returns where it was.',
       },
       {
         heading: 'A post has moved',
-        body: 'Tap Show on map and move it. The courses whose pages changed are marked for reprinting.',
+        body: 'Tap “Show on map” and move it. The courses whose pages changed are marked for reprinting.',
       },
     ],
   },

@@ -15,11 +15,11 @@ export const trash = {
     other: 'Their images, controls and courses will be erased. This cannot be undone.',
   },
   help: {
-    title: 'Recently deleted',
+    title: 'Deleted map tips',
     tips: [
       {
         heading: 'Restore a map',
-        body: 'Restore brings back the map with its image, controls and courses. A map that you replaced by opening a file is kept here too.',
+        body: '“Restore” brings back the map with its image, controls and courses. A map that you replaced by opening a file is kept here too.',
       },
       {
         heading: 'Free some space',

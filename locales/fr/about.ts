@@ -12,7 +12,7 @@ export const about: Catalogue['about'] = {
     en: 'English',
     fr: 'Français',
     saveFailed:
-      'La langue n’a pas pu être enregistrée et ne vaudra que jusqu’à la fermeture de l’application.',
+      'La langue n’a pas pu être enregistrée : ce choix sera oublié à la fermeture de l’application.',
   },
   privacy: {
     title: 'Confidentialité',

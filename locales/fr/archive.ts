@@ -3,7 +3,7 @@ import type { Catalogue } from '../en';
 export const archive: Catalogue['archive'] = {
   progress: { export: 'Création du fichier…', import: 'Ouverture du fichier…' },
   shareCancelled: 'L’envoi a été annulé.',
-  shareFailed: 'Le fichier n’a pas pu être envoyé. Veuillez réessayer.',
+  shareFailed: 'Le fichier n’a pas pu être envoyé. Réessayez.',
   conflict: {
     title: '« %{name} » existe déjà',
     dates: 'Ici : modifiée le %{existingDate}.\nDans le fichier : modifiée le %{incomingDate}.',
@@ -16,7 +16,7 @@ export const archive: Catalogue['archive'] = {
     keepBoth: 'Garder les deux',
     keepBothDescription: 'La version du fichier est ajoutée comme copie.',
     replace: 'Remplacer',
-    replaceDescription: 'La version de cet appareil va dans Supprimées récemment.',
+    replaceDescription: 'La version de cet appareil va dans « Supprimées récemment ».',
     skip: 'Ignorer',
     skipDescription: 'Seules les cartes absentes de cet appareil sont ajoutées.',
   },
@@ -30,12 +30,11 @@ export const archive: Catalogue['archive'] = {
       other: '%{count} cartes n’ont pas pu être ouvertes.',
     },
     missingImage:
-      '« %{name} » est arrivée sans son image. Ouvrez la carte et choisissez Remplacer l’image.',
+      'La carte « %{name} » est arrivée sans son image. Ouvrez-la et choisissez « Remplacer l’image ».',
   },
   errors: {
     truncated: 'Ce fichier est tronqué. Envoyez-le ou téléchargez-le à nouveau.',
-    damaged:
-      'Ce fichier est endommagé : son contenu échoue aux vérifications. Envoyez-le ou téléchargez-le à nouveau.',
+    damaged: 'Ce fichier est endommagé. Envoyez-le ou téléchargez-le à nouveau.',
     unsupportedZip:
       'Ce fichier zip a un mot de passe ou une compression que Pinpunch ne sait pas lire.',
     noMaps: 'Ce fichier zip ne contient aucune carte Pinpunch.',

@@ -1,11 +1,11 @@
 import type { Catalogue } from '../en';
 
 export const butterfly: Catalogue['butterfly'] = {
-  title: 'Ordres du papillon',
+  title: 'Variantes du papillon',
   loopsAt: 'Boucles depuis %{name}',
   loop: 'Boucle %{letter}',
-  orders: 'Ordres',
-  sameLength: 'Tous les ordres ont les mêmes interpostes : %{summary}.',
+  orders: 'Variantes',
+  sameLength: 'Toutes les variantes ont les mêmes interpostes : %{summary}.',
   create: { one: 'Créer %{count} parcours', other: 'Créer %{count} parcours' },
   created: { one: '%{count} parcours créé.', other: '%{count} parcours créés.' },
   noLoops: {
@@ -18,16 +18,16 @@ export const butterfly: Catalogue['butterfly'] = {
     title: 'Conseils pour le papillon',
     tips: [
       {
-        heading: 'Pourquoi des ordres',
+        heading: 'Pourquoi des variantes',
         body: 'Les coureurs partis ensemble font les boucles dans des ordres différents : ils ne peuvent pas se suivre et courent tous les mêmes interpostes.',
       },
       {
         heading: 'Créer des boucles',
-        body: 'Ajoutez de nouveau la balise centrale après chaque boucle. Le départ peut aussi servir de centre. Au plus 24 ordres sont créés.',
+        body: 'Ajoutez à nouveau la balise centrale après chaque boucle. Le départ peut aussi servir de centre. Pinpunch crée au plus 24 variantes.',
       },
       {
         heading: 'Modifier ensuite',
-        body: 'Chaque ordre est un parcours ordinaire. Une balise déplacée l’est dans tous ; après avoir modifié une boucle, supprimez le groupe et recréez-le.',
+        body: 'Chaque variante est un parcours ordinaire. Une balise déplacée l’est dans toutes ; après avoir modifié une boucle, supprimez la série et recréez-la.',
       },
     ],
   },

@@ -5,9 +5,9 @@ export const calibration: Catalogue['calibration'] = {
   canvas: 'Carte à étalonner',
   method: 'Méthode d’étalonnage',
   methods: { points: 'Deux points', scale: 'Échelle connue' },
-  markFirst: 'Touchez un bout d’une distance connue : échelle graphique, terrain de sport…',
-  markAgain: 'Carte déjà étalonnée. Pour recommencer, touchez un bout d’une distance connue.',
-  markSecond: 'Touchez maintenant l’autre bout.',
+  markFirst: 'Touchez une extrémité d’une distance connue : échelle graphique, terrain de sport…',
+  markAgain: 'Carte déjà étalonnée. Pour recommencer, touchez une extrémité d’une distance connue.',
+  markSecond: 'Touchez maintenant l’autre extrémité.',
   adjustPoints: 'Pour ajuster un point, faites-le glisser, ou zoomez et touchez le bon endroit.',
   pointsClose: 'A et B sont proches. Zoomez pour les placer avec précision, ou écartez-les.',
   pointsCoincide: 'A et B sont au même endroit. Éloignez l’un des deux.',
@@ -23,7 +23,7 @@ export const calibration: Catalogue['calibration'] = {
   metresPerPixel: '%{value} m par pixel',
   print: 'Échelle et papier',
   printScale: 'Échelle d’impression',
-  printScaleHint: 'Ne change que la taille sur papier, jamais la longueur d’un parcours.',
+  printScaleHint: 'Change la taille sur le papier, jamais la longueur des parcours.',
   skip: 'Passer',
   help: {
     title: 'Conseils pour l’étalonnage',
@@ -34,7 +34,7 @@ export const calibration: Catalogue['calibration'] = {
       },
       {
         heading: 'Deux points',
-        body: 'Touchez les deux bouts d’un élément mesurable : l’échelle graphique, une ligne droite de piste, le côté d’un terrain. Plus il est long, mieux c’est. Faites glisser un point pour l’ajuster sous la loupe.',
+        body: 'Touchez les deux extrémités d’un élément mesurable : l’échelle graphique, une ligne droite de piste, le côté d’un terrain. Plus il est long, mieux c’est. Faites glisser un point pour l’ajuster sous la loupe.',
       },
       {
         heading: 'Échelle connue',
@@ -42,11 +42,11 @@ export const calibration: Catalogue['calibration'] = {
       },
       {
         heading: 'Vérifiez le résultat',
-        body: 'La taille sur le terrain est-elle plausible ? Faites glisser la carte sous l’échelle graphique pour la comparer à un élément connu.',
+        body: 'La taille sur le terrain est-elle plausible ? Faites glisser la carte sous l’échelle graphique pour la comparer à un élément connu.',
       },
       {
         heading: 'Vous pouvez le faire plus tard',
-        body: 'Après Passer, la carte s’imprime ajustée à la page, avec une mention indiquant qu’elle n’est pas à l’échelle. L’étalonnage reste accessible dans le menu de la carte.',
+        body: 'Si vous touchez « Passer », la carte s’imprime ajustée à la page, avec la mention « Sans échelle ». L’étalonnage reste accessible dans le menu de la carte.',
       },
     ],
   },

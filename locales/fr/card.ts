@@ -3,10 +3,10 @@ import type { Catalogue } from '../en';
 export const card: Catalogue['card'] = {
   title: 'Carton de contrôle',
   keyBadge: 'CORRIGÉ',
-  timeLimit: 'Temps limite : %{minutes} min',
+  timeLimit: 'Temps limite : %{minutes} min',
   latePenalty: {
-    one: 'Pénalité : %{count} point par minute de retard',
-    other: 'Pénalité : %{count} points par minute de retard',
+    one: 'Pénalité : %{count} point par minute de retard',
+    other: 'Pénalité : %{count} points par minute de retard',
   },
   shortPoints: { one: '%{count} pt', other: '%{count} pts' },
   reserveBox: 'R%{number}',
@@ -35,17 +35,17 @@ export const card: Catalogue['card'] = {
   styles: { table: 'Tableau', grid: 'Grille' },
   exportCard: 'Exporter ce carton',
   extent: { one: '%{controls} sur %{count} page', other: '%{controls} sur %{count} pages' },
-  summary: 'Balises du carton : %{controls}',
+  summary: 'Balises du carton : %{controls}',
   empty: {
-    title: 'Pas encore de balise',
-    body: 'Ajoutez des balises : le carton se remplit tout seul.',
+    title: 'Aucune balise',
+    body: 'Ajoutez des balises : le carton se remplit tout seul.',
   },
   help: {
     title: 'Conseils pour le carton',
     tips: [
       {
         heading: 'Vierge ou corrigé',
-        body: 'Distribuez le carton vierge. Le corrigé y ajoute les motifs des pinces, les réponses et les codes masqués : gardez-le pour la correction.',
+        body: 'Distribuez le carton vierge. Le corrigé y ajoute les motifs des pinces, les réponses et les codes masqués : gardez-le pour la correction.',
       },
       {
         heading: 'Tableau ou grille',
@@ -57,7 +57,7 @@ export const card: Catalogue['card'] = {
       },
       {
         heading: 'Course au score',
-        body: 'Le carton indique les points de chaque balise, avec une ligne pour la pénalité et une pour le total. Le temps limite et la pénalité se règlent dans les réglages du parcours.',
+        body: 'Le carton indique les points de chaque balise, avec une ligne pour la pénalité et une pour le total. Le temps limite et la pénalité se trouvent dans les réglages du parcours.',
       },
     ],
   },

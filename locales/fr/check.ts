@@ -15,7 +15,7 @@ export const check: Catalogue['check'] = {
   emptyTitle: 'Rien à corriger',
   emptyMessage: 'Aucun problème dans les balises, les pinces, les interpostes ni les pages.',
   chooseControl: 'Quelle balise afficher ?',
-  fixed: 'Corrigé',
+  fixed: 'Correction appliquée',
   allControlsMap: 'la carte tous postes',
   findings: {
     noStart: {
@@ -129,7 +129,7 @@ export const check: Catalogue['check'] = {
     },
   },
   help: {
-    title: 'Conseils sur la vérification',
+    title: 'Conseils pour la vérification',
     tips: [
       {
         heading: 'Des conseils, jamais un blocage',
@@ -145,7 +145,7 @@ export const check: Catalogue['check'] = {
       },
       {
         heading: 'Règles de compétition',
-        body: 'Pour les parcours de type Compétition, la vérification signale aussi les interpostes à double sens et les balises à moins de 30 m, ou 60 m sur le même type d’élément. Au 1:4000 et aux échelles plus grandes, ces distances sont divisées par deux.',
+        body: 'Pour les parcours de type « Compétition », la vérification signale aussi les interpostes à double sens et les balises à moins de 30 m, ou 60 m sur le même type d’élément. Au 1:4000 et aux échelles plus grandes, ces distances sont divisées par deux.',
       },
     ],
   },
@@ -160,11 +160,11 @@ export const check: Catalogue['check'] = {
     emptyMessage:
       'Placez des balises et tracez un parcours pour voir quels parcours passent par chaque balise.',
     help: {
-      title: 'Conseils sur le tableau',
+      title: 'Conseils pour le tableau',
       tips: [
         {
           heading: 'Qui passe où',
-          body: 'Chaque ligne est une balise et chaque colonne un parcours. Un nombre indique combien de fois ce parcours passe à la balise ; Passages en donne le total.',
+          body: 'Chaque ligne est une balise et chaque colonne un parcours. Un nombre indique combien de fois ce parcours passe à la balise ; « Passages » en donne le total.',
         },
         {
           heading: 'Répartissez les passages',

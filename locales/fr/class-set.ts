@@ -8,7 +8,7 @@ export const classSet: Catalogue['classSet'] = {
   controlsPerCourse: 'Balises par parcours',
   options: 'Plus d’options',
   optionsHint: 'Longueur, niveaux, balises à écarter',
-  shuffle: 'Mélanger',
+  shuffle: 'Relancer',
   accept: { one: 'Ajouter le parcours', other: 'Ajouter les %{count}' },
   added: { one: '%{count} parcours ajouté', other: '%{count} parcours ajoutés' },
   offerPack: 'Dossier de séance',
@@ -29,7 +29,7 @@ export const classSet: Catalogue['classSet'] = {
   qualities: {
     class: 'Égaux à 1 % près, chacun sa première balise',
     starRotation: 'Égaux à 1 % près, jamais deux équipes à la même balise',
-    loops: 'Égaux à 5 % près, chacun sa première balise',
+    loops: 'Égales à 5 % près, chacune sa première balise',
   },
   target: {
     label: 'Objectif',
@@ -50,7 +50,7 @@ export const classSet: Catalogue['classSet'] = {
   },
   controls: { title: 'Balises à utiliser', note: 'Touchez une balise pour l’écarter de la série.' },
   nearestResult: 'Le mieux possible avec ces balises',
-  shortfallAdvice: 'Mélangez, changez les réglages ou ajoutez des balises à la carte.',
+  shortfallAdvice: 'Relancez, changez les réglages ou ajoutez des balises à la carte.',
   shortfalls: {
     fewerControls: 'Seules %{count} balises sont utilisables.',
     longerThanTarget: 'Les parcours sont %{count} % plus longs que demandé.',
@@ -79,14 +79,17 @@ export const classSet: Catalogue['classSet'] = {
   },
   noStart:
     'La carte n’a pas de départ : chaque parcours est mesuré depuis sa première balise. Placez d’abord un départ pour des longueurs équitables.',
-  cancelled: { title: 'Arrêté', message: 'Changez un réglage ou touchez Mélanger pour relancer.' },
+  cancelled: {
+    title: 'Traçage interrompu',
+    message: 'Changez un réglage ou touchez « Relancer ».',
+  },
   empty: {
     title: 'Placez d’abord des balises',
     message: 'Une série utilise les balises de la carte mère. Une vingtaine convient à une classe.',
     action: 'Retour à la carte',
   },
   errors: {
-    title: 'Pas encore de parcours',
+    title: 'Aucun parcours',
     noStart: 'Les étoiles et les boucles reviennent au départ. Placez-en d’abord un sur la carte.',
     tooFewControls: 'Une série demande au moins %{count} balises utilisables. Écartez-en moins.',
   },
@@ -107,7 +110,7 @@ export const classSet: Catalogue['classSet'] = {
       },
       {
         heading: 'Regardez avant de valider',
-        body: 'Touchez un parcours pour voir sa page. Mélanger donne une autre série. Plus d’options règle la longueur ou la durée, les parcours faciles et difficiles et les balises à écarter.',
+        body: 'Touchez un parcours pour voir sa page. « Relancer » donne une autre série. « Plus d’options » règle la longueur ou la durée, les parcours faciles et difficiles et les balises à écarter.',
       },
       {
         heading: 'Des interpostes sûrs',

@@ -29,9 +29,9 @@ export const control: Catalogue['control'] = {
   deleted: '%{name} ne figure plus sur la carte',
   saved: 'Modifications enregistrées',
   errors: {
-    outOfRange: 'Saisissez un nombre entier de %{min} à %{max}.',
+    outOfRange: 'Saisissez un nombre entier entre %{min} et %{max}.',
     codeTaken: 'Le code %{code} est déjà utilisé sur cette carte.',
-    labelTaken: 'Une autre balise porte déjà le nom %{label}.',
+    labelTaken: 'Une autre balise porte déjà le libellé %{label}.',
   },
   symbols: {
     title: 'Symboles IOF',
@@ -39,7 +39,7 @@ export const control: Catalogue['control'] = {
       c: 'C : Lequel',
       d: 'D : Élément',
       e: 'E : Aspect',
-      f: 'F : Taille ou combinaison',
+      f: 'F : Dimensions ou combinaison',
       g: 'G : Position de la balise',
       h: 'H : Autres informations',
     },
@@ -48,16 +48,16 @@ export const control: Catalogue['control'] = {
     noMatch:
       'Aucun symbole de cette colonne ne correspond. Essayez un autre mot ou rédigez une définition.',
     clear: 'Effacer',
-    size: 'Taille en mètres',
+    size: 'Dimensions en mètres',
     sizeHint:
       '2,5 pour une hauteur ou une profondeur, 8x4 pour longueur et largeur, 0,5/3 dans une pente, 2|3 pour deux hauteurs.',
-    sizeError: 'Écrivez la taille sous la forme 2,5 ou 8x4 ou 0,5/3 ou 2|3.',
-    useSize: 'Utiliser cette taille',
+    sizeError: 'Écrivez les dimensions sous la forme 2,5 ou 8x4 ou 0,5/3 ou 2|3.',
+    useSize: 'Utiliser ces dimensions',
   },
   list: {
     title: 'Toutes les balises',
     emptyTitle: 'Aucune balise',
-    emptyMessage: 'Sur la carte mère, choisissez Balise et touchez l’emplacement de chacune.',
+    emptyMessage: 'Sur la carte mère, choisissez « Balise » et touchez l’emplacement de chacune.',
   },
   nameList: {
     complete: '%{first} et %{last}',

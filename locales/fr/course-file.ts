@@ -53,7 +53,7 @@ export const courseFile: Catalogue['courseFile'] = {
     namedMap: 'Les parcours ont été tracés sur « %{name} ». Choisissez une image de cette carte.',
   },
   missingImage: {
-    title: 'L’image de la carte manque',
+    title: 'L’image de la carte est introuvable',
     message: 'Les balises doivent être calées sur l’image. Remplacez-la, puis reprenez ici.',
     action: 'Remplacer l’image',
   },
@@ -98,7 +98,7 @@ export const courseFile: Catalogue['courseFile'] = {
     },
     mapScale: 'Échelle de la carte',
     groundWidth: 'Largeur de l’image sur le terrain',
-    scaleHint: 'Un fichier peut se tromper : comparez la barre d’échelle à la carte.',
+    scaleHint: 'Un fichier peut se tromper : comparez l’échelle graphique à la carte.',
     recalibrates: 'Cela change aussi la longueur des parcours déjà sur la carte.',
     fileDiffers: {
       mapScale: `Le fichier indique 1:%{value}. ${calibrationKept}`,
@@ -126,7 +126,7 @@ export const courseFile: Catalogue['courseFile'] = {
       },
       {
         heading: 'Vérifiez l’échelle',
-        body: 'Comparez la barre d’échelle à celle de la carte ou à une distance connue. Toutes les longueurs en dépendent.',
+        body: 'Comparez l’échelle graphique à celle de la carte ou à une distance connue. Toutes les longueurs en dépendent.',
       },
       {
         heading: 'Rien ne change avant la fin',
@@ -138,22 +138,22 @@ export const courseFile: Catalogue['courseFile'] = {
   unnamedCourse: 'Parcours',
   foreign: {
     empty: `Ce fichier est vide. ${exportAgain}`,
-    pdf: 'Ceci est un PDF, pas un fichier de parcours. Exportez les parcours en IOF XML et enregistrez la carte en image JPEG ou PNG.',
+    pdf: 'C’est un PDF, pas un fichier de parcours. Exportez les parcours en IOF XML et enregistrez la carte en image JPEG ou PNG.',
     ocadMap:
-      'Ceci est un fichier OCAD, que Pinpunch ne lit pas. Dans OCAD, exportez les parcours en IOF XML et la carte en image JPEG ou PNG.',
+      'C’est un fichier OCAD, que Pinpunch ne lit pas. Dans OCAD, exportez les parcours en IOF XML et la carte en image JPEG ou PNG.',
     mapperMap:
-      'Ceci est une carte OpenOrienteering Mapper. Dans Mapper, exportez le parcours en IOF XML et la carte en image.',
-    image: `Ceci est une image, pas un fichier de parcours. ${chooseCourseFile} L’image de la carte vient ensuite.`,
+      'C’est une carte OpenOrienteering Mapper. Dans Mapper, exportez le parcours en IOF XML et la carte en image.',
+    image: `C’est une image, pas un fichier de parcours. ${chooseCourseFile} L’image de la carte vient ensuite.`,
     archive:
-      'Ceci est une archive, pas un fichier de parcours. Ouvrez un fichier Pinpunch depuis l’accueil, ou décompressez l’archive et choisissez son fichier .ppen ou .xml.',
-    json: `Ceci est un fichier JSON, pas un fichier de parcours. Une carte Pinpunch s’ouvre depuis l’accueil. ${chooseCourseFile}`,
+      'C’est une archive, pas un fichier de parcours. Ouvrez un fichier Pinpunch depuis l’accueil, ou décompressez l’archive et choisissez son fichier .ppen ou .xml.',
+    json: `C’est un fichier JSON, pas un fichier de parcours. Une carte Pinpunch s’ouvre depuis l’accueil. ${chooseCourseFile}`,
     resultList:
-      'Ceci est une liste de résultats IOF, sans la position des balises. Exportez plutôt les parcours depuis le logiciel de traçage.',
+      'C’est une liste de résultats IOF, sans la position des balises. Exportez plutôt les parcours depuis le logiciel de traçage.',
     startList:
-      'Ceci est une liste de départ IOF, sans la position des balises. Exportez plutôt les parcours depuis le logiciel de traçage.',
+      'C’est une liste de départ IOF, sans la position des balises. Exportez plutôt les parcours depuis le logiciel de traçage.',
     entryList:
-      'Ceci est une liste de concurrents IOF, sans parcours. Exportez plutôt les parcours depuis le logiciel de traçage.',
-    track: `Ceci est un fichier GPS (GPX ou KML), pas un fichier de parcours. ${chooseCourseFile}`,
+      'C’est une liste de concurrents IOF, sans parcours. Exportez plutôt les parcours depuis le logiciel de traçage.',
+    track: `C’est un fichier GPS (GPX ou KML), pas un fichier de parcours. ${chooseCourseFile}`,
     otherXml: `Ce fichier XML contient « %{name} », pas des parcours. ${chooseCourseFile}`,
     unknown: `Pinpunch ne reconnaît pas ce fichier de parcours. ${chooseCourseFile}`,
   },
@@ -179,8 +179,8 @@ export const courseFile: Catalogue['courseFile'] = {
     megabytes:
       'Ce fichier dépasse %{limit} Mo, la limite pour un fichier de parcours. Exportez les parcours seuls, sans image ni concurrents.',
     controls: `Ce fichier contient plus de %{limit} balises. ${splitEvent}`,
-    courses: `Ce fichier contient plus de %{limit} parcours, en comptant chaque variation de ses fourches et boucles. ${splitEvent}`,
-    visits: `Les parcours de ce fichier passent plus de %{limit} fois par des balises, variations comprises. ${splitEvent}`,
+    courses: `Ce fichier contient plus de %{limit} parcours, en comptant chaque variante de ses fourches et boucles. ${splitEvent}`,
+    visits: `Les parcours de ce fichier passent plus de %{limit} fois par des balises, variantes comprises. ${splitEvent}`,
     overlays: `Ce fichier contient plus de %{limit} textes, symboles et zones. ${splitEvent}`,
     forkDepth:
       'Ce fichier imbrique des fourches sur plus de %{limit} niveaux. Simplifiez-les dans Purple Pen.',
@@ -206,12 +206,12 @@ export const courseFile: Catalogue['courseFile'] = {
     assignments: 'Affectations des catégories, coureurs et équipes de relais',
     statedLength: 'Longueurs saisies (elles sont mesurées sur la carte)',
     numberStyle: 'Numérotation particulière',
-    partlyMarkedLegs: 'Jalonnage d’une partie d’interposte',
+    partlyMarkedLegs: 'Jalonnement d’une partie d’interposte',
     barriers: 'Limites infranchissables et croix d’itinéraire interdit',
     text: 'Textes remplis automatiquement',
     pictures: 'Images et logos',
     drawings: 'Lignes, cadres et repères de calage',
-    allControlsItems: 'Éléments visibles seulement sur la carte de toutes les balises',
+    allControlsItems: 'Éléments visibles seulement sur la carte tous postes',
     circleGaps: 'Découpes manuelles des cercles',
     legGaps: 'Découpes manuelles des traits',
     descriptionPosition: 'Position des définitions sur la page',

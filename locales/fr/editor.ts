@@ -46,10 +46,10 @@ export const editor: Catalogue['editor'] = {
     frameFits: 'Toute la carte tient déjà sur la page',
   },
   hints: {
-    control: 'Touchez la carte pour poser des balises',
-    start: 'Touchez la carte pour poser un départ',
-    finish: 'Touchez la carte pour poser une arrivée',
-    crossing: 'Touchez la carte pour poser un point de passage',
+    control: 'Touchez la carte pour placer des balises',
+    start: 'Touchez la carte pour placer un départ',
+    finish: 'Touchez la carte pour placer une arrivée',
+    crossing: 'Touchez la carte pour placer un point de passage',
     optionalCrossing: 'Touchez la carte pour indiquer un passage',
     firstAid: 'Touchez la carte pour indiquer les secours',
     water: 'Touchez la carte pour indiquer un ravitaillement',
@@ -57,8 +57,8 @@ export const editor: Catalogue['editor'] = {
     title: 'Touchez la page pour y mettre le titre',
     descriptionPanel: 'Touchez la page pour y mettre les définitions',
     move: 'Touchez la nouvelle position',
-    frame: 'Glissez le cadre sur la partie à imprimer',
-    box: 'Glissez sur une zone ou touchez deux coins',
+    frame: 'Faites glisser le cadre sur la partie à imprimer',
+    box: 'Tracez une zone ou touchez deux coins',
     secondCorner: 'Touchez le coin opposé',
     polygon: 'Touchez chaque sommet tour à tour',
     closePolygon: 'Continuez, ou touchez le premier sommet',
@@ -76,11 +76,11 @@ export const editor: Catalogue['editor'] = {
     automatic: 'Automatique',
     insertControl: 'Insérer une balise',
     addBend: 'Ajouter un coude',
-    removeBend: 'Ôter le coude',
+    removeBend: 'Retirer le coude',
     addCorner: 'Ajouter un sommet',
-    removeCorner: 'Ôter le sommet',
+    removeCorner: 'Retirer le sommet',
     marked: 'Jalonné',
-    moveByTap: 'Déplacer d’un toucher',
+    moveByTap: 'Déplacer en touchant la carte',
     nudgeLeft: 'Décaler à gauche',
     nudgeRight: 'Décaler à droite',
     nudgeUp: 'Décaler vers le haut',
@@ -102,8 +102,8 @@ export const editor: Catalogue['editor'] = {
     title: 'Conseils pour la carte mère',
     tips: [
       {
-        heading: 'Poser des balises',
-        body: 'Choisissez Balise, Départ ou Arrivée, puis touchez la carte. L’outil reste actif jusqu’à ce que vous le touchiez à nouveau. Touchez une balise pour régler son code, sa définition et sa pince.',
+        heading: 'Placer des balises',
+        body: 'Choisissez « Balise », « Départ » ou « Arrivée », puis touchez la carte. L’outil reste actif jusqu’à ce que vous le touchiez à nouveau. Touchez une balise pour régler son code, sa définition et sa pince.',
       },
       {
         heading: 'Déplacer avec précision',
@@ -115,7 +115,7 @@ export const editor: Catalogue['editor'] = {
       },
       {
         heading: 'Créer des parcours',
-        body: 'Touchez + Parcours en bas. Tous les parcours utilisent ces balises : une modification faite ici s’applique à chacun.',
+        body: 'Touchez « + Parcours » en bas. Tous les parcours utilisent ces balises : une modification faite ici s’applique à chacun.',
       },
       {
         heading: 'Rien à enregistrer',
@@ -128,11 +128,11 @@ export const editor: Catalogue['editor'] = {
     tips: [
       {
         heading: 'Ajouter des balises',
-        body: 'Touchez Ajouter, puis les balises dans l’ordre. Touchez un départ ou une arrivée pour l’utiliser. Toucher à nouveau le départ crée une boucle qui y revient.',
+        body: 'Touchez « Ajouter », puis les balises dans l’ordre. Touchez un départ ou une arrivée pour l’utiliser. Toucher à nouveau le départ crée une boucle qui y revient.',
       },
       {
         heading: 'Changer l’ordre',
-        body: 'Touchez Ordre pour réordonner ou retirer des balises. Les numéros, les définitions et le carton de contrôle suivent.',
+        body: 'Touchez « Ordre » pour réordonner ou retirer des balises. Les numéros, les définitions et le carton de contrôle suivent.',
       },
       {
         heading: 'Ajuster un interposte',
@@ -144,7 +144,7 @@ export const editor: Catalogue['editor'] = {
       },
       {
         heading: 'Ajouter à ce seul parcours',
-        body: 'Les textes, masques et pièces de puzzle posés depuis Outils appartiennent à ce parcours. Une balise posée là s’y ajoute.',
+        body: 'Les textes, masques et pièces de puzzle placés depuis « Outils » appartiennent à ce parcours. Une balise placée ainsi s’y ajoute.',
       },
     ],
   },

@@ -50,7 +50,7 @@ export const exercise: Catalogue['exercise'] = {
     notRecognised:
       'Commencez et terminez le tracé sur une balise, en passant dans l’ordre par les balises intermédiaires.',
     clear: 'Effacer',
-    cleared: 'Itinéraire tracé effacé',
+    cleared: 'Itinéraire effacé',
     modeChanged: 'Le parcours est maintenant en mode Ligne.',
     needsLineMode:
       'Le suivi d’itinéraire demande le mode Ligne. En attendant, le parcours s’imprime normalement.',
@@ -66,7 +66,7 @@ export const exercise: Catalogue['exercise'] = {
     action: 'Ajouter des balises',
   },
   help: {
-    title: 'Exercices',
+    title: 'Conseils pour les exercices',
     tips: [
       {
         heading: 'Il suit le parcours',
@@ -78,7 +78,7 @@ export const exercise: Catalogue['exercise'] = {
       },
       {
         heading: 'Indiquez le nord',
-        body: 'Couloirs et fenêtres masquent presque toutes les lignes du nord de la carte. Ajoutez-en dans Mise en page pour le travail à la boussole.',
+        body: 'Couloirs et fenêtres masquent presque toutes les lignes du nord de la carte. Pour le travail à la boussole, touchez « Outils » dans l’éditeur, puis « Plus » et « Flèche ou lignes du nord ».',
       },
       {
         heading: 'Suivi d’itinéraire',

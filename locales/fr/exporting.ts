@@ -12,18 +12,18 @@ export const exporting: Catalogue['exporting'] = {
   saveToPhotos: 'Enregistrer dans Photos',
   backToMap: 'Retour à la carte',
   pageCount: { one: '%{count} page', other: '%{count} pages' },
-  trueScale: 'Imprimez à 100 %, sans « ajuster à la page », pour garder l’échelle.',
+  trueScale: 'Imprimez à 100 %, sans « ajuster à la page », pour garder l’échelle.',
   options: 'Options',
   answerKeyHint: 'Avec les poinçons et les réponses',
   copierMode: 'Mode photocopie',
   copierModeHint: 'Un tracé noir sur une carte éclaircie',
-  solution: 'Page de solution',
+  solution: 'Corrigé de l’exercice',
   solutionHint: 'La carte entière, pour l’entraîneur',
   descriptionSheets: 'Définitions séparées',
   descriptionSheetsHint: 'Une page de fiches à découper',
   more: 'Plusieurs parcours',
   lessonPackHint: 'Cartes, cartons et corrigés en un PDF',
-  lessonPackOfSet: 'Toute la série « %{name} » en un PDF',
+  lessonPackOfSet: 'Toute la série « %{name} » en un PDF',
   iofXml: 'IOF XML',
   iofXmlHint: 'Pour le chronométrage et les autres logiciels de traçage',
   iofWarningsTitle: 'Avant de partager',
@@ -36,8 +36,8 @@ export const exporting: Catalogue['exporting'] = {
   },
   savedToPhotos: 'Enregistré dans vos photos.',
   cancelled: 'Annulé. Rien n’a été envoyé.',
-  mailFallback: 'Aucun compte e-mail n’est configuré : choisissez une application de partage.',
-  photosRefused: 'Pinpunch n’a pas le droit d’ajouter à vos photos.',
+  mailFallback: 'Aucun compte e-mail n’est configuré : choisissez une application de partage.',
+  photosRefused: 'Pinpunch n’est pas autorisé à enregistrer dans vos photos.',
   errors: {
     failed: 'L’export a échoué. Votre carte est intacte, vous pouvez réessayer.',
     deviceFull: 'Il n’y a pas assez de place sur cet appareil. Libérez de l’espace et réessayez.',
@@ -53,7 +53,7 @@ export const exporting: Catalogue['exporting'] = {
     title: 'La carte ne tient pas sur la feuille',
     cutOffTitle: 'Une partie du parcours ne tient pas sur la feuille',
     cropped: 'En %{paper} au 1:%{scale}, la carte est rognée. Aucune balise n’est coupée.',
-    cutOff: 'Hors de la page en %{paper} : %{names}.',
+    cutOff: 'Hors de la page en %{paper} : %{names}.',
     centreFrame: 'Centrer sur le parcours',
     turnPaper: 'Tourner la feuille',
     largerPaper: 'Passer en %{paper}',
@@ -64,15 +64,15 @@ export const exporting: Catalogue['exporting'] = {
     tips: [
       {
         heading: 'Le PDF pour le papier',
-        body: 'Un PDF respecte l’échelle. À l’impression, choisissez 100 % ou « taille réelle », puis vérifiez la barre d’échelle avec une règle.',
+        body: 'Un PDF respecte l’échelle. À l’impression, choisissez 100 % ou « taille réelle », puis vérifiez l’échelle graphique avec une règle.',
       },
       {
         heading: 'Le PNG pour les écrans',
-        body: 'Un PNG est une image des mêmes pages, pour un message ou un diaporama. Photos crée toujours un PNG, et Imprimer toujours un PDF.',
+        body: 'Un PNG est une image des mêmes pages, pour un message ou un diaporama. « Photos » crée toujours un PNG, et « Imprimer » toujours un PDF.',
       },
       {
         heading: 'Appareils à proximité',
-        body: 'Partager ouvre le menu de partage du téléphone, avec AirDrop ou Quick Share, Fichiers et vos autres applications.',
+        body: 'Le partage ouvre le menu du téléphone, avec AirDrop ou Quick Share, Fichiers et vos autres applications.',
       },
       {
         heading: 'Si la carte ne tient pas',
@@ -80,12 +80,12 @@ export const exporting: Catalogue['exporting'] = {
       },
       {
         heading: 'Photocopies',
-        body: 'Le mode photocopie trace le parcours en noir sur une carte éclaircie : il reste lisible en noir et blanc.',
+        body: '« Mode photocopie » trace le parcours en noir sur une carte éclaircie : il reste lisible en noir et blanc.',
       },
     ],
   },
   reprint: {
-    title: 'Réimprimer',
+    title: 'À réimprimer',
     hint: 'Seulement les parcours modifiés',
     changedCount: { one: '%{count} modifié', other: '%{count} modifiés' },
     checking: 'Comparaison avec vos derniers exports…',
@@ -101,11 +101,11 @@ export const exporting: Catalogue['exporting'] = {
       body: 'Une fois exporté, un parcours apparaît ici dès que ses pages changent.',
     },
     help: {
-      title: 'Conseils pour réimprimer',
+      title: 'Conseils pour la réimpression',
       tips: [
         {
           heading: 'Ce qui compte comme un changement',
-          body: 'Tout ce qui modifie la carte ou le corrigé d’un parcours : une borne déplacée, une nouvelle pince, un nouveau titre ou une nouvelle édition de la carte. La date et la langue ne comptent pas.',
+          body: 'Tout ce qui modifie la carte ou le corrigé d’un parcours : une balise déplacée, une nouvelle pince, un nouveau titre ou une nouvelle édition de la carte. La date et la langue ne comptent pas.',
         },
         {
           heading: 'En une seule fois',

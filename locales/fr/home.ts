@@ -16,7 +16,7 @@ export const home: Catalogue['home'] = {
     title: 'Menu',
     openFileDescription: 'Carte, sauvegarde, image ou fichier de parcours',
     backUp: 'Sauvegarder toutes les cartes',
-    backUpDescription: 'Un seul fichier, à garder ou à passer sur un autre téléphone',
+    backUpDescription: 'Un seul fichier, à garder ou à transférer sur un autre téléphone',
     about: 'À propos',
   },
   unnamedMap: 'Carte sans nom',
@@ -27,7 +27,7 @@ export const home: Catalogue['home'] = {
   duplicated: 'Copiée sous le nom « %{name} ».',
   openFailed: 'Impossible d’ouvrir cette carte',
   damagedAdvice:
-    'Rien n’a été supprimé. Si vous avez une sauvegarde ou une copie envoyée, choisissez Ouvrir un fichier dans le menu, puis Remplacer.',
+    'Rien n’a été supprimé. Si vous avez une sauvegarde ou une copie envoyée, choisissez « Ouvrir un fichier » dans le menu, puis « Remplacer ».',
   delete: {
     title: 'Supprimer « %{name} » ?',
     courses: {
@@ -35,19 +35,19 @@ export const home: Catalogue['home'] = {
       other: 'Ses %{count} parcours seront supprimés avec elle.',
     },
     noCourses: 'Elle n’a aucun parcours.',
-    retention: 'Vous pourrez restaurer la carte pendant 30 jours depuis Supprimées récemment.',
-    done: '« %{name} » est dans Supprimées récemment.',
+    retention: 'Vous pourrez restaurer la carte pendant 30 jours depuis « Supprimées récemment ».',
+    done: '« %{name} » est dans « Supprimées récemment ».',
   },
   help: {
-    title: 'Vos cartes',
+    title: 'Conseils pour vos cartes',
     tips: [
       {
         heading: 'Partez d’une image',
-        body: 'Touchez Nouvelle carte et choisissez une photo aérienne, un plan ou une carte de CO. Elle devient une carte mère : placez les balises une fois, puis tracez autant de parcours que vous voulez.',
+        body: 'Touchez « Nouvelle carte » et choisissez une photo aérienne, un plan ou une carte de CO. Elle devient une carte mère : placez les balises une fois, puis tracez autant de parcours que vous voulez.',
       },
       {
         heading: 'Renommer, copier, envoyer ou supprimer',
-        body: 'Appuyez longuement sur une carte, ou touchez son bouton ⋯. Une carte supprimée reste 30 jours dans Supprimées récemment.',
+        body: 'Appuyez longuement sur une carte, ou touchez son bouton ⋯. Une carte supprimée reste 30 jours dans « Supprimées récemment ».',
       },
       {
         heading: 'Ouvrir un fichier',
@@ -55,7 +55,7 @@ export const home: Catalogue['home'] = {
       },
       {
         heading: 'Gardez une sauvegarde',
-        body: 'Chaque modification s’enregistre toute seule, sur cet appareil uniquement. Sauvegarder toutes les cartes crée un fichier à garder ailleurs ou à ouvrir sur un nouveau téléphone.',
+        body: 'Chaque modification s’enregistre toute seule, sur cet appareil uniquement. « Sauvegarder toutes les cartes » crée un fichier à garder ailleurs ou à ouvrir sur un nouveau téléphone.',
       },
     ],
   },

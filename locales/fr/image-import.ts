@@ -11,7 +11,7 @@ export const imageImport: Catalogue['imageImport'] = {
   reduced:
     'Cette grande image a été réduite de %{originalSize} à %{size} pixels, ce qui reste net en A3.',
   crop: {
-    preview: 'L’image de la carte et son cadre de recadrage',
+    preview: 'L’image de la carte à recadrer',
     rotate: 'Pivoter',
     trim: 'Rogner',
     reset: 'Réinitialiser',
@@ -32,8 +32,8 @@ export const imageImport: Catalogue['imageImport'] = {
       'L’image n’a pas pu être lue. Elle est peut-être endommagée ou dans un format inconnu de cet appareil, ou l’appareil est plein.',
     fileTooLarge: 'Le fichier dépasse %{max} Mo. Choisissez une copie plus légère.',
     tooManyPixels: 'L’image dépasse %{max} mégapixels. Choisissez une copie plus petite.',
-    pickFailed: 'L’image n’a pas pu être ouverte. Veuillez réessayer.',
-    saveFailed: 'La carte n’a pas pu être enregistrée. Veuillez réessayer.',
+    pickFailed: 'L’image n’a pas pu être ouverte. Réessayez.',
+    saveFailed: 'La carte n’a pas pu être enregistrée. Réessayez.',
   },
   help: {
     title: 'Conseils pour l’import',
@@ -44,11 +44,11 @@ export const imageImport: Catalogue['imageImport'] = {
       },
       {
         heading: 'Recadrez si besoin',
-        body: 'Faites glisser les coins ou les côtés du cadre, ou touchez Rogner pour régler chaque bord. Gardez l’échelle graphique, qui facilite l’étape suivante.',
+        body: 'Faites glisser les coins ou les côtés du cadre, ou touchez « Rogner » pour régler chaque bord. Gardez l’échelle graphique, qui facilite l’étape suivante.',
       },
       {
         heading: 'Mettez le nord en haut',
-        body: 'Chaque appui sur Pivoter tourne l’image d’un quart de tour vers la droite.',
+        body: 'Chaque appui sur « Pivoter » tourne l’image d’un quart de tour vers la droite.',
       },
       {
         heading: 'Votre original reste intact',

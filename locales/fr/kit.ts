@@ -2,7 +2,8 @@ import type { Catalogue } from '../en';
 
 export const kit: Catalogue['kit'] = {
   title: 'Mon matériel',
-  emptyMessage: 'Placez vos balises sur la carte mère, puis revenez les accorder à votre matériel.',
+  emptyMessage:
+    'Placez vos balises sur la carte mère, puis revenez les faire correspondre à votre matériel.',
   copy: 'Copier depuis une autre carte',
   copyHint: 'Codes, libellés et pinces',
   noSourceMaps: 'Aucune autre carte n’a encore de balises',
@@ -24,7 +25,7 @@ export const kit: Catalogue['kit'] = {
   renumbered: 'Les codes vont maintenant de %{first} à %{last}',
   unchanged: 'C’est déjà fait : rien à modifier',
   help: {
-    title: 'Conseils sur le matériel',
+    title: 'Conseils pour le matériel',
     tips: [
       {
         heading: 'Reprenez les balises de votre sac',
@@ -32,7 +33,7 @@ export const kit: Catalogue['kit'] = {
       },
       {
         heading: 'Décrivez votre matériel une seule fois',
-        body: 'Copier depuis une autre carte reprend ses codes, ses libellés et ses pinces. Chaque code garde son libellé et sa pince. Les positions et les définitions ne changent pas.',
+        body: '« Copier depuis une autre carte » reprend ses codes, ses libellés et ses pinces. Chaque code garde son libellé et sa pince. Les positions et les définitions ne changent pas.',
       },
       {
         heading: 'Des pinces en un geste',

@@ -51,7 +51,7 @@ export const layout: Catalogue['layout'] = {
   notCalibrated: 'Cette carte n’est pas étalonnée : elle est ajustée à la page.',
   resetFrame: 'Centrer le cadre d’impression',
   help: {
-    title: 'Conseils de mise en page',
+    title: 'Conseils pour la mise en page',
     tips: [
       {
         heading: 'Une ou plusieurs mises en page',
@@ -59,7 +59,7 @@ export const layout: Catalogue['layout'] = {
       },
       {
         heading: 'Tailles normalisées',
-        body: 'Sprint convient aux cartes d’école et de parc. ISOM donne les tailles des cartes de forêt.',
+        body: '« Sprint » convient aux cartes d’école et de parc. ISOM donne les tailles des cartes de forêt.',
       },
       {
         heading: 'Numéros',

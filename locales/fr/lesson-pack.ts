@@ -5,7 +5,7 @@ export const lessonPack: Catalogue['lessonPack'] = {
   courses: 'Parcours',
   chosenCount: '%{chosen} sur %{total}',
   allCourses: 'Tous les parcours',
-  wholeSet: 'Toute la série « %{name} »',
+  wholeSet: 'Toute la série « %{name} »',
   copies: 'Exemplaires par parcours',
   mapsPerSheet: 'Cartes par feuille',
   cards: 'Cartons vierges',
@@ -23,7 +23,7 @@ export const lessonPack: Catalogue['lessonPack'] = {
   },
   teacherPages: 'Pour l’enseignant',
   answerKey: 'Corrigé',
-  answerKeyHint: 'Tous les parcours, et la solution des exercices',
+  answerKeyHint: 'Tous les parcours, exercices compris',
   flagList: 'Carte et liste de pose',
   flagListHint: 'Toutes les balises de ces parcours',
   teamGrid: 'Suivi des équipes',
@@ -34,14 +34,14 @@ export const lessonPack: Catalogue['lessonPack'] = {
   noneChosen: 'Choisissez au moins un parcours.',
   exceptions: {
     cutOff:
-      'En partie coupé ou recouvert en %{paper} : %{names}. Choisissez un papier plus grand, ou une échelle plus petite dans Mise en page.',
+      'En partie coupé ou recouvert en %{paper} : %{names}. Choisissez une feuille plus grande, ou une échelle plus petite dans « Mise en page ».',
     fewerPerSheet:
-      'Moins de cartes par feuille, pour garder tout le parcours à l’échelle : %{names}.',
-    separateCard: 'Pas de place pour le carton près de la carte, il est imprimé à part : %{names}.',
+      'Moins de cartes par feuille, pour garder tout le parcours à l’échelle : %{names}.',
+    separateCard: 'Pas de place pour le carton près de la carte, il est imprimé à part : %{names}.',
   },
   empty: {
-    title: 'Pas encore de parcours',
-    body: 'Ajoutez un parcours avec des balises, ou toute une série, avec « + Parcours ».',
+    title: 'Aucun parcours',
+    body: 'Ajoutez un parcours avec des balises, ou toute une série, avec « + Parcours ».',
   },
   teacherBadge: 'ENSEIGNANT',
   flagListTitle: 'Balises à poser',
@@ -66,7 +66,7 @@ export const lessonPack: Catalogue['lessonPack'] = {
         body: 'Notez l’heure de départ d’une équipe au-dessus du trait, et son heure de retour en dessous. Une case à moitié remplie signale une équipe encore dehors.',
       },
       {
-        heading: 'Ni balises ni pinces ?',
+        heading: 'Ni balises ni pinces ?',
         body: 'Imprimez les balises et accrochez-les. Les élèves recopient le motif ou la réponse dans la case, au crayon.',
       },
     ],

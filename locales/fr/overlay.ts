@@ -26,7 +26,7 @@ export const overlay: Catalogue['overlay'] = {
   emptyText: 'Saisissez un texte ou supprimez cette zone.',
   textSize: 'Taille du texte',
   rotation: 'Rotation',
-  quarterTurn: 'Tourner d’un quart',
+  quarterTurn: 'Quart de tour',
   zoom: 'Zoom',
   mirrorH: 'Miroir gauche-droite',
   mirrorV: 'Miroir haut-bas',
@@ -44,7 +44,7 @@ export const overlay: Catalogue['overlay'] = {
     tips: [
       {
         heading: 'Tracer un masque',
-        body: 'Glissez sur la carte ou touchez deux coins. Pour un polygone, touchez chaque sommet, puis à nouveau le premier. Deux doigts permettent toujours de se déplacer et de zoomer.',
+        body: 'Faites glisser le doigt sur la carte ou touchez deux coins. Pour un polygone, touchez chaque sommet, puis à nouveau le premier. Deux doigts permettent toujours de se déplacer et de zoomer.',
       },
       {
         heading: 'Fenêtres et couloirs',
@@ -56,7 +56,7 @@ export const overlay: Catalogue['overlay'] = {
       },
       {
         heading: 'Pièces de puzzle',
-        body: 'Tracez la zone à copier et faites glisser la pièce à sa place. « Modifier » permet de la tourner, de l’inverser, de la zoomer et de masquer son origine.',
+        body: 'Tracez la zone à copier et faites glisser la pièce à sa place. « Modifier » permet de la tourner, de la retourner, de l’agrandir et de masquer son origine.',
       },
       {
         heading: 'Un parcours ou tous',

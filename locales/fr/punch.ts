@@ -61,7 +61,7 @@ export const punch: Catalogue['punch'] = {
     deleted: 'Pince supprimée',
   },
   help: {
-    title: 'Conseils sur les pinces',
+    title: 'Conseils pour les pinces',
     tips: [
       {
         heading: 'Reproduisez vos vraies pinces',
@@ -77,7 +77,7 @@ export const punch: Catalogue['punch'] = {
       },
       {
         heading: 'Toutes les balises à la fois',
-        body: 'Mon matériel, dans le menu de la carte, attribue une pince différente à chaque balise en un geste.',
+        body: '« Mon matériel », dans le menu de la carte, attribue une pince différente à chaque balise en un geste.',
       },
     ],
   },

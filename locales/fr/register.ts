@@ -1,7 +1,7 @@
 import type { Catalogue } from '../en';
 
 export const register: Catalogue['register'] = {
-  title: 'Registre des postes',
+  title: 'Registre des balises',
   progress: 'Vérifiées aujourd’hui : %{checked} sur %{total}',
   lists: {
     label: 'Liste',
@@ -27,23 +27,23 @@ export const register: Catalogue['register'] = {
     action: 'Retour à la carte',
   },
   help: {
-    title: 'Registre des postes',
+    title: 'Conseils pour le registre',
     tips: [
       {
         heading: 'Faire la tournée',
-        body: 'Tournée propose un circuit court, à vol d’oiseau, par toutes les balises depuis le départ. Cochez chaque balise au passage.',
+        body: '« Tournée » propose un circuit court, à vol d’oiseau, par toutes les balises depuis le départ. Cochez chaque balise au passage.',
       },
       {
         heading: 'Noter un problème',
-        body: 'Touchez une balise pour changer son état et écrire une note. À revoir liste les balises à réparer ou hors service. Les notes ne sont jamais imprimées.',
+        body: 'Touchez une balise pour changer son état et écrire une note. « À revoir » liste les balises à réparer ou hors service. Les notes ne sont jamais imprimées.',
       },
       {
         heading: 'Hors service',
-        body: 'La balise disparaît de la carte, des numéros, de la longueur et du carton de contrôle de chaque parcours. Remise En place, elle retrouve son rang.',
+        body: 'La balise disparaît de la carte, des numéros, de la longueur et du carton de contrôle de chaque parcours. Remise « En place », elle retrouve son rang.',
       },
       {
         heading: 'Une balise a été déplacée',
-        body: 'Touchez Voir sur la carte et déplacez-la. Les parcours dont les pages ont changé sont signalés à réimprimer.',
+        body: 'Touchez « Voir sur la carte » et déplacez-la. Les parcours dont les pages ont changé sont signalés à réimprimer.',
       },
     ],
   },

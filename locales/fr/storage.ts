@@ -19,7 +19,7 @@ export const storage: Catalogue['storage'] = {
       '« %{field} » ne peut pas valoir %{value}. Annulez vos dernières actions jusqu’à ce que ce message disparaisse.',
     mapFileMissing: 'Le fichier de cette carte est introuvable.',
     deviceFull: 'Cet appareil est plein. Libérez de l’espace, puis réessayez.',
-    storageFailed: 'Le stockage de l’appareil n’a pas répondu. Veuillez réessayer.',
+    storageFailed: 'Le stockage de l’appareil n’a pas répondu. Réessayez.',
   },
   saveFailure: {
     title: 'Modifications non enregistrées',

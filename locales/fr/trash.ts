@@ -20,11 +20,11 @@ export const trash: Catalogue['trash'] = {
     other: 'Leurs images, balises et parcours seront effacés. C’est irréversible.',
   },
   help: {
-    title: 'Supprimées récemment',
+    title: 'Conseils pour les cartes supprimées',
     tips: [
       {
         heading: 'Restaurer une carte',
-        body: 'Restaurer rend la carte avec son image, ses balises et ses parcours. Une carte remplacée à l’ouverture d’un fichier est aussi gardée ici.',
+        body: '« Restaurer » rétablit la carte avec son image, ses balises et ses parcours. Une carte remplacée à l’ouverture d’un fichier est aussi gardée ici.',
       },
       {
         heading: 'Libérer de l’espace',

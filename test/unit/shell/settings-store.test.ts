@@ -17,6 +17,18 @@ test.each([
   expect((await loadStore(services)).getState().translator.language).toBe(expected);
 });
 
+test.each([
+  [['en-US'], 'Mar 5, 2027'],
+  [['en-GB'], '5 Mar 2027'],
+  [['fr-FR', 'en-US'], '5 mars 2027'],
+  [['sv-SE'], '5 Mar 2027'],
+])('the device locales %j format a date as %s', async (locales, expected) => {
+  const services = createTestServices();
+  services.system.getPreferredLocales.mockReturnValue(locales);
+  const { translator } = (await loadStore(services)).getState();
+  expect(translator.formatDate(new Date(2027, 2, 5))).toBe(expected);
+});
+
 test('a chosen language overrides the device language after a restart', async () => {
   const services = createTestServices({ locale: 'en-GB' });
   await (await loadStore(services)).getState().chooseLanguage('fr');
