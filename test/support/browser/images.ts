@@ -1,6 +1,6 @@
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
-export const MAP_IMAGE_COLOUR = [200, 230, 180];
+const MAP_IMAGE_COLOUR = [200, 230, 180];
 
 const GRID_SPACING = 100;
 

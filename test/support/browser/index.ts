@@ -6,5 +6,5 @@ export { connectTouchscreen, dragFinger, pinchFingers } from '@/dev/automation/t
 
 export { catchDownload, chooseFile, openMap, seedMap, simulateConditions } from './app';
 export { test } from './fixtures';
-export { createMapImage, MAP_IMAGE_COLOUR, readImage } from './images';
+export { createMapImage, readImage } from './images';
 export { readPdf } from './pdf';
