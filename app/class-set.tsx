@@ -10,11 +10,12 @@ import {
 } from '@/components/ui';
 import { MIN_CONTROLS_PER_COURSE } from '@/core/class-set/request';
 import { useClassSet } from '@/hooks/use-class-set';
+import { useReturnWithTool } from '@/hooks/use-return-with-tool';
 import { useTranslator } from '@/hooks/use-translator';
-import type { ScreenProps } from '@/types/navigation';
 
-export function ClassSetScreen({ navigation }: ScreenProps<'ClassSet'>) {
+export function ClassSetScreen() {
   const { t } = useTranslator();
+  const returnWithTool = useReturnWithTool();
   const form = useClassSet();
   return (
     <ScreenFrame
@@ -27,7 +28,10 @@ export function ClassSetScreen({ navigation }: ScreenProps<'ClassSet'>) {
           title={t('classSet.empty.title')}
           message={t('classSet.empty.message')}
         >
-          <ActionButton label={t('classSet.empty.action')} onPress={navigation.goBack} />
+          <ActionButton
+            label={t('classSet.empty.action')}
+            onPress={() => returnWithTool('control')}
+          />
         </EmptyState>
       ) : (
         <SplitLayout

@@ -1,5 +1,6 @@
 import { FlagStrip } from '@/components/features/kit/flag-strip';
 import {
+  ActionButton,
   EmptyState,
   ListRow,
   NavigationRow,
@@ -29,16 +30,15 @@ export function KitScreen({ navigation }: ScreenProps<'Kit'>) {
           icon="flag-outline"
           title={t('control.list.emptyTitle')}
           message={t('kit.emptyMessage')}
-        />
+        >
+          <ActionButton label={t('exporting.backToMap')} onPress={navigation.goBack} />
+        </EmptyState>
       </ScreenFrame>
     );
   }
 
   return (
     <ScreenFrame topBar={topBar}>
-      <Section title={t('common.controlCount', { count })}>
-        <FlagStrip controls={controls} />
-      </Section>
       <RowGroup>
         {kit.hasSourceMaps ? (
           <NavigationRow
@@ -56,6 +56,10 @@ export function KitScreen({ navigation }: ScreenProps<'Kit'>) {
           />
         )}
       </RowGroup>
+      {/* Not at the top, where the notice of an action would cover its result. */}
+      <Section title={t('common.controlCount', { count })}>
+        <FlagStrip controls={controls} />
+      </Section>
       <RowGroup title={t('kit.punches')}>
         <ListRow
           icon="sparkles-outline"

@@ -2,8 +2,13 @@ import { PagePreview } from '@/components/drawing/page-preview';
 import { DestinationBar } from '@/components/features/export/destination-bar';
 import { MissingImageBanner, PageLimitBanner } from '@/components/features/export/export-blockers';
 import { ExportProgressFrame } from '@/components/features/export/export-progress-frame';
+import { EmptyKeyBanner } from '@/components/features/lesson-pack/empty-key-banner';
 import { PackExceptions } from '@/components/features/lesson-pack/pack-exceptions';
-import { HandoutOptions, TeacherPageOptions } from '@/components/features/lesson-pack/pack-options';
+import {
+  HandoutOptions,
+  QuantityOptions,
+  TeacherPageOptions,
+} from '@/components/features/lesson-pack/pack-options';
 import {
   ActionButton,
   Banner,
@@ -65,10 +70,16 @@ export function LessonPackScreen({ navigation, route }: ScreenProps<'LessonPack'
           >
             <MissingImageBanner />
             <PageLimitBanner format="pdf" pageCount={pageCount} />
+            <QuantityOptions courses={courses} settings={settings} onChange={updateSettings} />
             {pack && (
-              <PackExceptions exceptions={pack.exceptions} paperFormat={settings.paperFormat} />
+              <PackExceptions
+                exceptions={pack.exceptions}
+                settings={settings}
+                onChange={updateSettings}
+              />
             )}
-            <HandoutOptions courses={courses} settings={settings} onChange={updateSettings} />
+            <HandoutOptions settings={settings} onChange={updateSettings} />
+            <EmptyKeyBanner settings={settings} onChange={updateSettings} />
             <TeacherPageOptions settings={settings} onChange={updateSettings} />
           </SplitLayout>
         )}

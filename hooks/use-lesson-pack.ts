@@ -2,7 +2,11 @@ import { useCallback, useState } from 'react';
 
 import { formatExportTitle, type PrintContext } from '@/core/export/export-pages';
 import { buildLessonPack } from '@/core/pack/lesson-pack';
-import { createPackSettings, listPrintableCourses } from '@/core/pack/pack-settings';
+import {
+  createPackSettings,
+  listPrintableCourses,
+  updatePackSettings,
+} from '@/core/pack/pack-settings';
 import type { ExportDestination, PackSettings } from '@/types/export';
 
 import { useExportRunner } from './use-export-runner';
@@ -35,7 +39,7 @@ export function useLessonPack(initialCourseIds: readonly string[] | null) {
     pack,
     progress,
     updateSettings: (changes: Partial<PackSettings>) =>
-      setSettings((current) => ({ ...current, ...changes })),
+      setSettings((current) => updatePackSettings(current, changes)),
     exportTo,
     cancelExport,
   };

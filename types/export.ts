@@ -25,8 +25,12 @@ export interface PackSettings {
   copyCount: number;
   paperFormat: PaperFormat;
   mapsPerSheet: MapsPerSheet;
+  /** Null keeps each course's own scale. */
+  scaleDenominator: number | null;
   /** `onMap` puts the punch boxes in the map's margin; a card style prints separate cards. */
   cards: 'onMap' | CardSettings['style'] | 'none';
+  /** False keeps each course's own setting. */
+  hideCodes: boolean;
   copierMode: boolean;
   includeAnswerKey: boolean;
   includeFlagList: boolean;

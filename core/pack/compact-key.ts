@@ -6,6 +6,7 @@ import {
 } from '@/core/card/card-content';
 import { buildPunchBoxes, measurePunchBoxWidth } from '@/core/card/punch-boxes';
 import type { SheetOptions } from '@/core/card/sheet-heading';
+import { buildCentredCell } from '@/core/card/table';
 import { clampNumber } from '@/core/numbers';
 import { INK_GREY } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
@@ -26,6 +27,7 @@ const LABEL_GAP_MM = 3;
 const LABEL_LINE_HEIGHT_MM = 5;
 const NAME_FONT_SIZE = 4;
 const FACTS_FONT_SIZE = 2.8;
+const CODE_FONT_SIZE = 6;
 
 /** A row of small boxes for each course, in visit order, for marking cards at a glance. */
 export function buildCompactKey(courseIds: readonly string[], options: SheetOptions): Scene[] {
@@ -46,11 +48,12 @@ export function buildCompactKey(courseIds: readonly string[], options: SheetOpti
         bodies.push([]);
         y = body.y;
       }
-      const entries = cells.map(({ entry }) => entry);
-      const boxes = cells.map(({ x, width }) => ({ x: body.x + indent + x, y, width, height }));
+      const boxShapes = cells.flatMap(({ entry, x, width }) =>
+        buildKeyBox(entry, { x: body.x + indent + x, y, width, height }, translator),
+      );
       const labelArea = { x: body.x, y, width: labelWidth, height: LABEL_LINE_HEIGHT_MM };
       const label = rowIndex === 0 || startsPage ? buildCourseLabel(card, labelArea) : [];
-      bodies.at(-1)?.push(...label, ...buildPunchBoxes(entries, boxes, translator));
+      bodies.at(-1)?.push(...label, ...boxShapes);
       y += height;
     });
     y += COURSE_GAP_MM;
@@ -63,6 +66,15 @@ export function buildCompactKey(courseIds: readonly string[], options: SheetOpti
     badge: t('lessonPack.teacherBadge'),
   };
   return buildSetterPages(heading, bodies, options);
+}
+
+/** Without a pattern, the code is what the teacher compares, so it takes the middle of the box. */
+function buildKeyBox(entry: CardEntry, box: Rect, translator: Translator): Shape[] {
+  if (entry.pins || entry.number === '') return buildPunchBoxes([entry], [box], translator);
+  return [
+    ...buildPunchBoxes([{ ...entry, code: '' }], [box], translator),
+    ...buildCentredCell(entry.code, box, CODE_FONT_SIZE),
+  ];
 }
 
 /** Fills rows of `maxWidth`. A box is wider than the minimum only when its answer needs that. */

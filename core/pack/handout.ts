@@ -12,6 +12,8 @@ import { createSlotBuilder } from './map-slot';
 
 export const MAPS_PER_SHEET_OPTIONS: readonly MapsPerSheet[] = [1, 2, 4];
 
+export type HandoutException = 'cutOff' | 'fewerPerSheet' | 'separateCard';
+
 /** What one team gets for one course. */
 export interface Handout {
   card: CardContent;
@@ -56,6 +58,18 @@ export function buildHandout(
   const [sheetSize] = getSlotSizes(settings.paperFormat, 1, prefersLandscape);
   const mapScenes = buildScenes(sheetSize);
   return { card, mapScenes, mapsPerSheet: 1, hasCardOnMap: false, isCutOff: true };
+}
+
+/** How `handout` differs from what `settings` ask for. */
+export function listHandoutExceptions(
+  { isCutOff, mapsPerSheet, hasCardOnMap }: Handout,
+  settings: PackSettings,
+): HandoutException[] {
+  if (isCutOff) return ['cutOff'];
+  const exceptions: HandoutException[] = [];
+  if (mapsPerSheet < settings.mapsPerSheet) exceptions.push('fewerPerSheet');
+  if (settings.cards === 'onMap' && !hasCardOnMap) exceptions.push('separateCard');
+  return exceptions;
 }
 
 /** A slot in both orientations, with the preferred one first. */

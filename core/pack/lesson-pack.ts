@@ -14,20 +14,28 @@ import type { Scene } from '@/types/scene';
 import { buildCompactKey } from './compact-key';
 import { buildControlMarkers } from './control-markers';
 import { buildFlagList, buildFlagMap } from './flag-pages';
-import { buildHandout, getSlotSizes, type Handout } from './handout';
+import {
+  buildHandout,
+  getSlotSizes,
+  listHandoutExceptions,
+  type Handout,
+  type HandoutException,
+} from './handout';
+import { applyPackSettings } from './pack-document';
 import { buildTeamGrid } from './team-grid';
 
 export interface LessonPack {
   pages: Scene[];
   /** Names of the courses that could not be laid out as requested, by what happened instead. */
-  exceptions: Record<'cutOff' | 'fewerPerSheet' | 'separateCard', string[]>;
+  exceptions: Record<HandoutException, string[]>;
 }
 
 /** The participants' sheets, then the teacher's. Yields after each course and each section. */
 export function* buildLessonPack(
   settings: PackSettings,
-  context: PrintContext,
+  { document, translator, date }: PrintContext,
 ): Generator<void, LessonPack, undefined> {
+  const context = { document: applyPackSettings(document, settings), translator, date };
   const handouts: Handout[] = [];
   const cards: Scene[] = [];
   for (const courseId of settings.courseIds) {
@@ -115,15 +123,13 @@ function keepUsedControls(document: MapDocument, courseIds: readonly string[]): 
 }
 
 function listExceptions(handouts: readonly Handout[], settings: PackSettings) {
-  const listNames = (predicate: (handout: Handout) => boolean) =>
-    handouts.filter(predicate).map(({ card }) => card.title);
+  const listNames = (exception: HandoutException) =>
+    handouts
+      .filter((handout) => listHandoutExceptions(handout, settings).includes(exception))
+      .map(({ card }) => card.title);
   return {
-    cutOff: listNames(({ isCutOff }) => isCutOff),
-    fewerPerSheet: listNames(
-      ({ isCutOff, mapsPerSheet }) => !isCutOff && mapsPerSheet < settings.mapsPerSheet,
-    ),
-    separateCard: listNames(
-      ({ isCutOff, hasCardOnMap }) => !isCutOff && settings.cards === 'onMap' && !hasCardOnMap,
-    ),
+    cutOff: listNames('cutOff'),
+    fewerPerSheet: listNames('fewerPerSheet'),
+    separateCard: listNames('separateCard'),
   };
 }

@@ -1,4 +1,5 @@
-import { getDistanceToRect, isPointInRect } from '@/core/geometry/rect';
+import { doesPolylineEnterPolygon } from '@/core/geometry/polygon';
+import { getDistanceToRect, getRectCorners, isPointInRect } from '@/core/geometry/rect';
 import { buildMapPage } from '@/core/page/map-page';
 import { findCutOffControls } from '@/core/page/page-fit';
 import type { MapDocument } from '@/types/document';
@@ -42,12 +43,14 @@ function listScenes({ scene, extraScenes }: MapPage): [Scene, ...Scene[]] {
   return [scene, ...extraScenes];
 }
 
-/** Keys of the covered controls, and of the legs, texts and pieces that leave the page. */
+/** Keys of the covered controls and legs, and of the legs, texts and pieces that leave the page. */
 function listLostItems(document: MapDocument, { scene, regions }: MapPage): string[] {
   const pageRect = { x: 0, y: 0, width: scene.width, height: scene.height };
   const leavesPage = (points: readonly Point[]) =>
     points.some((point) => !isPointInRect(point, pageRect));
   const blocks = [regions.title, regions.descriptionPanel].filter((block) => block !== null);
+  const isUnderBlock = (points: readonly Point[]) =>
+    blocks.some((block) => doesPolylineEnterPolygon(points, getRectCorners(block)));
   // The master map's texts label places, so a course that is not near them does not need them.
   const requiredOverlayIds = new Set(
     document.overlays
@@ -61,7 +64,7 @@ function listLostItems(document: MapDocument, { scene, regions }: MapPage): stri
       )
       .map(({ controlId }) => `control/${controlId}`),
     ...regions.legs
-      .filter(({ points }) => leavesPage(points))
+      .filter(({ points }) => leavesPage(points) || isUnderBlock(points))
       .map(({ legIndex }) => `leg/${legIndex}`),
     ...regions.overlays
       .filter(({ overlayId, outline }) => requiredOverlayIds.has(overlayId) && leavesPage(outline))

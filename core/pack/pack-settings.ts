@@ -1,3 +1,4 @@
+import { resolveCourse } from '@/core/course/resolve-course';
 import { findControl } from '@/core/document/queries';
 import { findCommonPaper } from '@/core/export/sheet-paper';
 import { clampNumber } from '@/core/numbers';
@@ -35,7 +36,9 @@ export function createPackSettings(
     copyCount: 1,
     paperFormat: splitPaper(paper).format,
     mapsPerSheet: 1,
+    scaleDenominator: null,
     cards: 'onMap',
+    hideCodes: false,
     copierMode: false,
     includeAnswerKey: true,
     includeFlagList: true,
@@ -43,4 +46,26 @@ export function createPackSettings(
     teamCount: clampNumber(courses.length, MIN_DEFAULT_TEAM_COUNT, MAX_TEAM_COUNT),
     includeMarkers: false,
   };
+}
+
+/** A scale that was chosen for one slot size is dropped when that size changes. */
+export function updatePackSettings(
+  settings: PackSettings,
+  changes: Partial<PackSettings>,
+): PackSettings {
+  const updated = { ...settings, ...changes };
+  const isSameSlot =
+    updated.mapsPerSheet === settings.mapsPerSheet && updated.paperFormat === settings.paperFormat;
+  return isSameSlot ? updated : { ...updated, scaleDenominator: null };
+}
+
+/** False when the answer key would hold nothing that the blank cards do not already show. */
+export function canVerifyVisits(document: MapDocument, settings: PackSettings): boolean {
+  return (
+    settings.hideCodes ||
+    settings.courseIds.some((courseId) => {
+      const { course, visits } = resolveCourse(document, courseId);
+      return course?.hideCodes || visits.some(({ control, punch }) => punch || control.answer);
+    })
+  );
 }

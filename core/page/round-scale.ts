@@ -22,6 +22,11 @@ export function findLargestFittingScale(groundSizeMetres: Size, pageSizeMm: Size
   return Math.ceil(roundUpToSeries(exactDenominator, SCALE_MANTISSAS));
 }
 
+/** The denominator of the first round scale that is smaller than 1:`denominator`. */
+export function getNextSmallerScale(denominator: number): number {
+  return Math.ceil(roundUpToSeries(denominator + 1, SCALE_MANTISSAS));
+}
+
 function getDecade(value: number): number {
   return 10 ** Math.floor(Math.log10(value));
 }

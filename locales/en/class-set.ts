@@ -77,13 +77,13 @@ export const classSet = {
       other: '%{count} courses are the same as another.',
     },
   },
-  noStart:
-    'The map has no start, so each course is measured from its first control. Place a start first for fair lengths.',
+  noStart: 'The map has no start, so some teams would have further to go than others.',
+  placeStart: 'Place a start',
   cancelled: { title: 'Stopped', message: 'Change a setting or tap “Shuffle” to start again.' },
   empty: {
     title: 'Place some controls first',
     message: 'A class set is made from the controls on the master map. About 20 suit a class.',
-    action: 'Back to the map',
+    action: 'Place controls',
   },
   errors: {
     title: 'No courses yet',

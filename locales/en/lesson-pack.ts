@@ -19,6 +19,8 @@ export const lessonPack = {
     grid: 'Classic punch cards, several to a sheet',
     none: 'Maps only',
   },
+  hideCodes: 'Hide codes',
+  hideCodesHint: 'Pupils write down what they find',
   teacherPages: 'For the teacher',
   answerKey: 'Answer key',
   answerKeyHint: 'All courses together, and exercise solutions',
@@ -31,11 +33,14 @@ export const lessonPack = {
   markersHint: 'With code, answer and pin pattern',
   noneChosen: 'Choose at least one course.',
   exceptions: {
-    cutOff:
-      'Partly cut off or covered on %{paper}: %{names}. Choose a larger paper, or a smaller scale in “Layout”.',
-    fewerPerSheet: 'Printed fewer to a sheet, to keep the whole course at true scale: %{names}.',
+    cutOff: 'Courses that are partly cut off or covered: %{names}.',
+    fewerPerSheet: 'Courses printed fewer to a sheet, to keep the scale: %{names}.',
     separateCard: 'No room for the card beside the map, so it is printed separately: %{names}.',
   },
+  reducedScale: 'Every course fits at 1:%{scale}. Only this pack uses that scale.',
+  restoreScale: 'Keep the original scale',
+  emptyKey:
+    'These controls have no punches or answers to check. Hide the codes for pupils to write down, or add punches in “My kit”.',
   empty: {
     title: 'No courses yet',
     body: 'Add a course with controls, or a whole class set, with “+ Course”.',
@@ -56,7 +61,7 @@ export const lessonPack = {
       },
       {
         heading: 'Saving paper',
-        body: 'With 2 or 4 maps per sheet, each map is framed on its course and keeps its true scale. Cut along the dashed lines. A course that needs more room gets it.',
+        body: 'With 2 or 4 maps per sheet, each map is framed on its course and keeps its true scale. Cut along the dashed lines. If a course needs more room, you are offered a smaller scale.',
       },
       {
         heading: 'Who is out',

@@ -77,8 +77,8 @@ export const classSet: Catalogue['classSet'] = {
       other: '%{count} parcours sont identiques à un autre.',
     },
   },
-  noStart:
-    'La carte n’a pas de départ : chaque parcours est mesuré depuis sa première balise. Placez d’abord un départ pour des longueurs équitables.',
+  noStart: 'La carte n’a pas de départ, donc certaines équipes auraient plus de chemin à faire.',
+  placeStart: 'Placer un départ',
   cancelled: {
     title: 'Traçage interrompu',
     message: 'Changez un réglage ou touchez « Relancer ».',
@@ -86,7 +86,7 @@ export const classSet: Catalogue['classSet'] = {
   empty: {
     title: 'Placez d’abord des balises',
     message: 'Une série utilise les balises de la carte mère. Une vingtaine convient à une classe.',
-    action: 'Retour à la carte',
+    action: 'Placer des balises',
   },
   errors: {
     title: 'Aucun parcours',

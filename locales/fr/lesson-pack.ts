@@ -21,6 +21,8 @@ export const lessonPack: Catalogue['lessonPack'] = {
     grid: 'Des cartons classiques, plusieurs par feuille',
     none: 'Seulement les cartes',
   },
+  hideCodes: 'Masquer les codes',
+  hideCodesHint: 'Les élèves notent ce qu’ils trouvent',
   teacherPages: 'Pour l’enseignant',
   answerKey: 'Corrigé',
   answerKeyHint: 'Tous les parcours, exercices compris',
@@ -33,12 +35,14 @@ export const lessonPack: Catalogue['lessonPack'] = {
   markersHint: 'Avec le code, la réponse et le motif',
   noneChosen: 'Choisissez au moins un parcours.',
   exceptions: {
-    cutOff:
-      'En partie coupé ou recouvert en %{paper} : %{names}. Choisissez une feuille plus grande, ou une échelle plus petite dans « Mise en page ».',
-    fewerPerSheet:
-      'Moins de cartes par feuille, pour garder tout le parcours à l’échelle : %{names}.',
+    cutOff: 'Parcours en partie coupés ou recouverts : %{names}.',
+    fewerPerSheet: 'Parcours avec moins de cartes par feuille, pour garder l’échelle : %{names}.',
     separateCard: 'Pas de place pour le carton près de la carte, il est imprimé à part : %{names}.',
   },
+  reducedScale: 'Tous les parcours tiennent au 1:%{scale}. Seul ce dossier utilise cette échelle.',
+  restoreScale: 'Garder l’échelle d’origine',
+  emptyKey:
+    'Ces balises n’ont ni pince ni réponse à vérifier. Masquez les codes pour que les élèves les notent, ou ajoutez des pinces dans « Mon matériel ».',
   empty: {
     title: 'Aucun parcours',
     body: 'Ajoutez un parcours avec des balises, ou toute une série, avec « + Parcours ».',
@@ -59,7 +63,7 @@ export const lessonPack: Catalogue['lessonPack'] = {
       },
       {
         heading: 'Économiser le papier',
-        body: 'Avec 2 ou 4 cartes par feuille, chaque carte est cadrée sur son parcours et reste à l’échelle. Découpez le long des pointillés. Un parcours qui a besoin de plus de place l’obtient.',
+        body: 'Avec 2 ou 4 cartes par feuille, chaque carte est cadrée sur son parcours et reste à l’échelle. Découpez le long des pointillés. Si un parcours manque de place, une échelle plus petite est proposée.',
       },
       {
         heading: 'Suivi des équipes',

@@ -28,6 +28,31 @@ test('the page count follows the settings', async () => {
   expect(await screen.findByText('5 pages')).toBeOnTheScreen();
 });
 
+describe('courses that are too large for a quarter sheet', () => {
+  beforeEach(async () => {
+    await renderLessonPack(buildLessonDocument({ controlCount: 4, radiusMetres: 300 }));
+    await pressByRole('radio', '4');
+    await pressByRole('button', /^Use 1:/);
+    await screen.findByText(/^Every course fits/);
+  });
+
+  test('share one sheet at the offered scale', () => {
+    expect(screen.getByText('5 pages')).toBeOnTheScreen();
+  });
+
+  test('return to their own scale on whole sheets', async () => {
+    await pressByRole('radio', '1');
+    await screen.findByText('8 pages');
+    expect(screen.queryByText(/^Every course fits/)).toBeNull();
+  });
+});
+
+test('an answer key with nothing to check offers to hide the codes', async () => {
+  await renderLessonPack(buildLessonDocument({ getControlFields: () => ({ punchId: null }) }));
+  await pressByRole('button', 'Hide codes');
+  expect(screen.getByRole('switch', { name: /^Hide codes/ })).toBeChecked();
+});
+
 test('a map without courses says what to do', async () => {
   await renderLessonPack(buildLessonDocument({ courseCount: 0 }));
   expect(await screen.findByText('No courses yet')).toBeOnTheScreen();

@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, AppText, EmptyState, ProgressBar, Surface } from '@/components/ui';
 import { DISABLED_OPACITY, SPACING } from '@/constants/metrics';
+import { listUsableStarts } from '@/core/class-set/site';
 import { describeError } from '@/core/errors';
 import type { ClassSetForm } from '@/hooks/use-class-set';
+import { useReturnWithTool } from '@/hooks/use-return-with-tool';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { ThumbnailGrid } from './thumbnail-grid';
@@ -11,11 +13,18 @@ import { ThumbnailGrid } from './thumbnail-grid';
 export function SetResult({ form }: { form: ClassSetForm }) {
   const translator = useTranslator();
   const { t } = translator;
+  const returnWithTool = useReturnWithTool();
   const { generation, preview } = form;
 
   if (generation.status === 'failed') {
     const message = describeError(generation.error, translator);
-    return <EmptyState icon="flag-outline" title={t('classSet.errors.title')} message={message} />;
+    return (
+      <EmptyState icon="flag-outline" title={t('classSet.errors.title')} message={message}>
+        {listUsableStarts(form.document).length === 0 && (
+          <ActionButton label={t('classSet.placeStart')} onPress={() => returnWithTool('start')} />
+        )}
+      </EmptyState>
+    );
   }
   if (generation.status === 'cancelled') {
     return (

@@ -4,6 +4,7 @@ import { AppText, Banner, Icon } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { describeSet, type SetPreview } from '@/core/class-set/set-preview';
 import { usePalette } from '@/hooks/use-palette';
+import { useReturnWithTool } from '@/hooks/use-return-with-tool';
 import { useTranslator } from '@/hooks/use-translator';
 
 /** Says that the set is fair, or else what fell short. */
@@ -11,18 +12,18 @@ export function SetVerdict({ preview }: { preview: SetPreview }) {
   const translator = useTranslator();
   const { t } = translator;
   const palette = usePalette();
+  const returnWithTool = useReturnWithTool();
   const { kind, shortfalls, startId } = preview.generatedSet;
   const messages = shortfalls.map(({ kind, count }) => t(`classSet.shortfalls.${kind}`, { count }));
+  const isFair = messages.length === 0 && startId !== null;
 
   return (
     <View aria-live="polite" style={styles.verdict}>
       <View style={styles.summary}>
-        {messages.length === 0 && (
-          <Icon name="checkmark-circle" colour={palette.tones.success.foreground} />
-        )}
+        {isFair && <Icon name="checkmark-circle" colour={palette.tones.success.foreground} />}
         <View style={styles.text}>
           <AppText variant="labelStrong">{describeSet(preview, translator)}</AppText>
-          {messages.length === 0 && (
+          {isFair && (
             <AppText variant="caption" tone="secondary">
               {t(`classSet.qualities.${kind}`)}
             </AppText>
@@ -33,10 +34,19 @@ export function SetVerdict({ preview }: { preview: SetPreview }) {
         <Banner
           tone="warning"
           title={t('classSet.nearestResult')}
-          message={[...messages, t('classSet.shortfallAdvice')].join(' ')}
+          message={[
+            ...messages.map((message) => `• ${message}`),
+            t('classSet.shortfallAdvice'),
+          ].join('\n')}
         />
       )}
-      {startId === null && <Banner message={t('classSet.noStart')} />}
+      {startId === null && (
+        <Banner
+          tone="warning"
+          message={t('classSet.noStart')}
+          actions={[{ label: t('classSet.placeStart'), onPress: () => returnWithTool('start') }]}
+        />
+      )}
     </View>
   );
 }

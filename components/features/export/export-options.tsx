@@ -1,5 +1,6 @@
 import { ChoiceRow, PillGroup, RowGroup, SwitchRow } from '@/components/ui';
 import { CARD_STYLES } from '@/core/card/answer-card';
+import { useDocumentValue } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ExportSettings } from '@/types/export';
 
@@ -42,8 +43,12 @@ export function ExportOptions({
   const { content, card } = settings;
   const hasMap = content !== 'card';
   const hasCard = content !== 'map';
+  const isCalibrated = useDocumentValue((document) => document.metresPerPixel !== null);
   return (
-    <RowGroup title={t('exporting.options')} note={hasMap ? t('exporting.trueScale') : undefined}>
+    <RowGroup
+      title={t('exporting.options')}
+      note={hasMap && isCalibrated ? t('exporting.trueScale') : undefined}
+    >
       {hasCard && (
         <SwitchRow
           icon="key-outline"

@@ -29,16 +29,11 @@ function FlagTile({ control }: { control: Control }) {
   const punch = useDocumentValue((document) => findPunch(document, control.punchId));
   return (
     <Surface style={styles.tile}>
-      <AppText variant="bodyStrong">
-        {getDisplayCode(control) || '–'}
-        {control.label !== null && (
-          <AppText variant="caption" tone="secondary">
-            {' '}
-            {control.code}
-          </AppText>
-        )}
-      </AppText>
+      <AppText variant="bodyStrong">{getDisplayCode(control) || '–'}</AppText>
       <PunchPreview pins={punch?.pins ?? []} />
+      <AppText variant="caption" tone="secondary">
+        {control.code ?? '–'}
+      </AppText>
     </Surface>
   );
 }

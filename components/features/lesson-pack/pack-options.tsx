@@ -3,6 +3,7 @@ import { ChoiceRow, PillRow, RowGroup, StepperRow, SwitchRow } from '@/component
 import { MAPS_PER_SHEET_OPTIONS } from '@/core/pack/handout';
 import { MAX_COPY_COUNT, MAX_TEAM_COUNT } from '@/core/pack/pack-settings';
 import { PAPER_FORMATS } from '@/core/page/paper';
+import { useDocumentValue } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Course } from '@/types/course';
 import type { PackSettings } from '@/types/export';
@@ -11,19 +12,19 @@ import { CourseChooserRow } from './course-chooser';
 
 const CARD_OPTIONS: readonly PackSettings['cards'][] = ['onMap', 'table', 'grid', 'none'];
 
-interface OptionsProps {
+export interface PackOptionsProps {
   settings: PackSettings;
   onChange: (changes: Partial<PackSettings>) => void;
 }
 
-export function HandoutOptions({
+export function QuantityOptions({
   courses,
   settings,
   onChange,
-}: OptionsProps & { courses: readonly Course[] }) {
+}: PackOptionsProps & { courses: readonly Course[] }) {
   const { t } = useTranslator();
   return (
-    <RowGroup note={t('exporting.trueScale')}>
+    <RowGroup>
       <CourseChooserRow
         courses={courses}
         selectedIds={settings.courseIds}
@@ -44,6 +45,22 @@ export function HandoutOptions({
         options={MAPS_PER_SHEET_OPTIONS.map((value) => ({ value, label: String(value) }))}
         onChange={(mapsPerSheet) => onChange({ mapsPerSheet })}
       />
+    </RowGroup>
+  );
+}
+
+export function HandoutOptions({ settings, onChange }: PackOptionsProps) {
+  const { t } = useTranslator();
+  const isCalibrated = useDocumentValue((document) => document.metresPerPixel !== null);
+  return (
+    <RowGroup note={isCalibrated ? t('exporting.trueScale') : undefined}>
+      <ChoiceRow
+        icon="document-outline"
+        label={t('layout.paper')}
+        value={settings.paperFormat}
+        options={PAPER_FORMATS.map((value) => ({ value, label: value }))}
+        onChange={(paperFormat) => onChange({ paperFormat })}
+      />
       <ChoiceRow
         icon="grid-outline"
         label={t('lessonPack.cards')}
@@ -55,12 +72,12 @@ export function HandoutOptions({
         }))}
         onChange={(cards) => onChange({ cards })}
       />
-      <ChoiceRow
-        icon="document-outline"
-        label={t('layout.paper')}
-        value={settings.paperFormat}
-        options={PAPER_FORMATS.map((value) => ({ value, label: value }))}
-        onChange={(paperFormat) => onChange({ paperFormat })}
+      <SwitchRow
+        icon="eye-off-outline"
+        label={t('lessonPack.hideCodes')}
+        description={t('lessonPack.hideCodesHint')}
+        value={settings.hideCodes}
+        onChange={(hideCodes) => onChange({ hideCodes })}
       />
       <CopierModeRow
         value={settings.copierMode}
@@ -70,7 +87,7 @@ export function HandoutOptions({
   );
 }
 
-export function TeacherPageOptions({ settings, onChange }: OptionsProps) {
+export function TeacherPageOptions({ settings, onChange }: PackOptionsProps) {
   const { t } = useTranslator();
   return (
     <RowGroup title={t('lessonPack.teacherPages')}>

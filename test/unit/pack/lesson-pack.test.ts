@@ -1,5 +1,6 @@
 import { buildExportPages, DEFAULT_EXPORT_SETTINGS } from '@/core/export/export-pages';
 import { buildLessonPack } from '@/core/pack/lesson-pack';
+import { findPackScale } from '@/core/pack/pack-scale';
 import { createPackSettings } from '@/core/pack/pack-settings';
 import { PAPER_FORMATS } from '@/core/page/paper';
 import { paintScene } from '@/core/scene/svg-painter';
@@ -78,6 +79,46 @@ test('a course that is larger than the paper is reported and keeps its scale', (
   const [a, b] = pages[0].layers.find(({ kind }) => kind === 'image').transform;
   expect(exceptions.cutOff).toEqual(['Course 1']);
   expect(Math.hypot(a, b)).toBeCloseTo(0.2, 8);
+});
+
+describe('a course that is too large for a quarter sheet', () => {
+  const document = buildLessonDocument({ courseCount: 1, controlCount: 4, radiusMetres: 300 });
+  const findScale = (source) => {
+    const settings = { ...createPackSettings(source, null), mapsPerSheet: 4 };
+    return runToCompletion(findPackScale(settings, createPrintContext(source))).scaleDenominator;
+  };
+
+  test('fits at the suggested scale', () => {
+    const scaleDenominator = findScale(document);
+    const { exceptions } = buildPack(document, { mapsPerSheet: 4, scaleDenominator });
+    expect(Object.values(exceptions).flat()).toEqual([]);
+  });
+
+  test('is drawn at the scale that its page states', () => {
+    const [page] = buildPack(document, { mapsPerSheet: 4, scaleDenominator: 7500 }).pages;
+    const [a, b] = page.layers.find(({ kind }) => kind === 'image').transform;
+    expect(Math.hypot(a, b)).toBeCloseTo(1000 / 7500, 8);
+    expect(listPrintedTexts([page])).toContainEqual(expect.stringContaining('1:7500'));
+  });
+
+  test('gets no suggested scale on an uncalibrated map', () => {
+    expect(findScale({ ...document, metresPerPixel: null })).toBeNull();
+  });
+});
+
+test.each([
+  ['', 1],
+  ['Oak', 2],
+])('with the description "%s", a map with its card prints a code %i times', (text, expected) => {
+  const [page] = buildPack(buildLessonDocument({ getControlFields: () => ({ text }) })).pages;
+  expect(listPrintedTexts([page]).filter((printed) => printed === '31')).toHaveLength(expected);
+});
+
+test('hiding codes removes them from the pupils’ pages only', () => {
+  const { pages } = buildPack(buildLessonDocument({ courseCount: 1 }), { hideCodes: true });
+  const [handout, answerKey] = pages;
+  expect(listPrintedTexts([handout])).not.toContain('31');
+  expect(listPrintedTexts([answerKey])).toContain('31');
 });
 
 test.each(PAPER_FORMATS)('every label of a full pack on %s lies on its page', (paperFormat) => {

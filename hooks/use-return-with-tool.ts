@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { EditorTool } from '@/types/editor';
+
+import { useStores } from './use-app-context';
+
+/** Returns a function that goes back to the editor, showing the master map with `tool` armed. */
+export function useReturnWithTool() {
+  const navigation = useNavigation();
+  const { editorStore } = useStores();
+  return (tool: EditorTool) => {
+    const { showCourse, armTool } = editorStore.getState();
+    showCourse(null);
+    armTool(tool);
+    navigation.goBack();
+  };
+}
