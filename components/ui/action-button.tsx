@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.9 },
   edge: { ...StyleSheet.absoluteFill, top: EDGE_HEIGHT, borderRadius: RADII.md },
   face: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

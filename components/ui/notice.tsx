@@ -26,7 +26,7 @@ function getDurationMs({ message, action }: NoticeContent): number {
 /** The app's one toast. It lies below the top bar, and only its action receives touches. */
 export function Notice() {
   const { notice, dismissNotice } = useStore(useStores().noticeStore);
-  const { tones } = usePalette();
+  const { card, tones } = usePalette();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -54,7 +54,8 @@ export function Notice() {
         </View>
         {action && (
           <Tappable
-            style={styles.action}
+            // On Android only a background keeps the touch from also reaching a canvas below.
+            style={[styles.action, { backgroundColor: card }]}
             onPress={() => {
               dismissNotice();
               action.onPress();

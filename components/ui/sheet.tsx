@@ -1,5 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAndroidBack } from '@/hooks/use-android-back';
 
@@ -31,6 +32,9 @@ function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => voi
   const [swipeCount, setSwipeCount] = useState(0);
   const handleClosed = useEffectEvent(onClosed);
   useAndroidBack(isOpen, onClose);
+
+  // A sheet avoids only the keyboard of its own fields, and would open behind any other.
+  useEffect(() => Keyboard.dismiss(), []);
 
   // Runs after each swipe too, which brings back a sheet whose owner declined to close it.
   useEffect(() => {

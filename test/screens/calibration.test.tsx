@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildDocument } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
@@ -33,6 +34,16 @@ test('a third tap moves the nearer point', async () => {
   enterDistance('200');
 
   expect(screen.getByText('0.25 m per pixel')).toBeOnTheScreen();
+});
+
+test('opening a sheet dismisses the keyboard that would cover it', async () => {
+  await renderCalibration();
+  for (const x of [100, 600]) tapMap({ x, y: 100 });
+  enterDistance('250');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await pressButton(/Print scale and paper/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('a known scale and a paper calibrate the map', async () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Tappable } from '@/components/ui';
 import { MIN_TOUCH_TARGET, RADII } from '@/constants/metrics';
@@ -26,11 +26,6 @@ export function SymbolColumns({ description, onChange }: SymbolColumnsProps) {
   const styles = useStyles(createStyles);
   const [pickerColumn, setPickerColumn] = useState<DescriptionColumn | null>(null);
 
-  const openPicker = (column: DescriptionColumn) => {
-    Keyboard.dismiss();
-    setPickerColumn(column);
-  };
-
   return (
     <View style={styles.field}>
       <AppText variant="label">{t('control.symbols.title')}</AppText>
@@ -47,7 +42,7 @@ export function SymbolColumns({ description, onChange }: SymbolColumnsProps) {
               aria-label={[t(`control.symbols.columns.${column}`), valueName]
                 .filter(Boolean)
                 .join(', ')}
-              onPress={() => openPicker(column)}
+              onPress={() => setPickerColumn(column)}
               style={[styles.cell, index > 0 && styles.divided]}
             >
               {symbol ? (

@@ -27,17 +27,15 @@ export function DestinationBar({ format, canSaveToPhotos, onExport }: Destinatio
   const { t } = useTranslator();
   return (
     <View style={styles.bar}>
-      <View style={styles.secondaryButtons}>
-        {(canSaveToPhotos ? ALL_DESTINATIONS : PDF_DESTINATIONS).map((destination) => (
-          <ToolButton
-            key={destination}
-            icon={ICONS[destination]}
-            label={t(`exporting.destinations.${destination}`)}
-            aria-label={destination === 'photos' ? t('exporting.saveToPhotos') : undefined}
-            onPress={() => onExport(destination)}
-          />
-        ))}
-      </View>
+      {(canSaveToPhotos ? ALL_DESTINATIONS : PDF_DESTINATIONS).map((destination) => (
+        <ToolButton
+          key={destination}
+          icon={ICONS[destination]}
+          label={t(`exporting.destinations.${destination}`)}
+          aria-label={destination === 'photos' ? t('exporting.saveToPhotos') : undefined}
+          onPress={() => onExport(destination)}
+        />
+      ))}
       <ActionButton
         size="large"
         icon="share-outline"
@@ -50,7 +48,6 @@ export function DestinationBar({ format, canSaveToPhotos, onExport }: Destinatio
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  secondaryButtons: { flexGrow: 1, flexDirection: 'row' },
-  mainButton: { flexGrow: 1, maxWidth: '100%' },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  mainButton: { flexGrow: 3, maxWidth: '100%' },
 });
