@@ -48,6 +48,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a cold run also transpiles the modules that React Native loads lazily.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a CI machine.
+  maxWorkers: '100%',
   projects: process.env.SAMPLES_DIRECTORY
     ? [createNodeProject('samples')]
     : [createNodeProject('unit'), createPhoneProject('ios'), createPhoneProject('android')],
