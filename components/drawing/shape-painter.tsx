@@ -7,7 +7,7 @@ import type { GroupShape, PathShape, Shape, TextShape } from '@/types/scene';
 
 interface ShapeListProps {
   shapes: readonly Shape[];
-  /** Not applied inside groups, whose fine rules and glyphs it would clog. */
+  /** Reaches into clipped groups (placed pages) but no others, whose fine rules it would clog. */
   minStrokeWidth?: number;
   /** Applied per path, because group opacity allocates a second bitmap on Android. */
   fillOpacity?: number;
@@ -30,7 +30,14 @@ export function ShapeList({ shapes, minStrokeWidth = 0, fillOpacity }: ShapeList
       case 'text':
         return <TextPainter key={elementKey} {...shape} />;
       case 'group':
-        return <GroupPainter key={elementKey} {...shape} fillOpacity={fillOpacity} />;
+        return (
+          <GroupPainter
+            key={elementKey}
+            {...shape}
+            minStrokeWidth={shape.clip ? minStrokeWidth : 0}
+            fillOpacity={fillOpacity}
+          />
+        );
     }
   });
 }
@@ -100,11 +107,16 @@ const TextPainter = memo(function TextPainter(shape: TextShape) {
 });
 
 function GroupPainter(group: GroupShape & ShapeListProps) {
-  const { shapes, transform, clip, fillOpacity } = group;
+  const { shapes, transform, clip, minStrokeWidth = 0, fillOpacity } = group;
+  const scale = transform ? Math.hypot(transform[0], transform[1]) : 1;
   const clipId = useId();
   const content = (
     <G transform={transform && [...transform]}>
-      <ShapeList shapes={shapes} fillOpacity={fillOpacity} />
+      <ShapeList
+        shapes={shapes}
+        minStrokeWidth={minStrokeWidth / scale}
+        fillOpacity={fillOpacity}
+      />
     </G>
   );
   if (!clip) return content;

@@ -43,6 +43,8 @@ export const editor = {
     frameFits: 'The whole map already fits on the page',
   },
   hints: {
+    emptyMap: 'Choose Start or Control, then tap the map',
+    furtherStart: 'Start placed. Choose Control, or tap for another start',
     control: 'Tap the map to place controls',
     start: 'Tap the map to place a start',
     finish: 'Tap the map to place a finish',

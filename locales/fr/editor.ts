@@ -46,6 +46,8 @@ export const editor: Catalogue['editor'] = {
     frameFits: 'Toute la carte tient déjà sur la page',
   },
   hints: {
+    emptyMap: 'Choisissez Départ ou Balise, puis touchez la carte',
+    furtherStart: 'Départ posé. Choisissez Balise, ou posez un autre départ',
     control: 'Touchez la carte pour placer des balises',
     start: 'Touchez la carte pour placer un départ',
     finish: 'Touchez la carte pour placer une arrivée',

@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getMapFilePath } from '@/services/library/paths';
-import { buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
+import { buildDocument, buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
 import { buildMaskOverlay } from '@/test/fixtures/editor';
 import { renderApp } from '@/test/support/render-app';
 import { touchCanvas } from '@/test/support/touch-canvas';
@@ -22,6 +22,14 @@ test('places a control where the map is tapped', async () => {
     x: expect.closeTo(500),
     y: expect.closeTo(400),
   });
+});
+
+test('hints lead from an empty map to the Control tool', async () => {
+  await renderApp({ document: buildDocument() });
+  expect(await screen.findByText(/^Choose Start or Control/)).toBeOnTheScreen();
+  await pressButton('Start');
+  await touchCanvas([VIEW_CENTRE]);
+  expect(screen.getByText(/^Start placed/)).toBeOnTheScreen();
 });
 
 test('draws a mask by dragging', async () => {

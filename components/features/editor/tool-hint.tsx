@@ -4,7 +4,9 @@ import { AppText } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { getDraftShape, isAreaTool, MIN_POLYGON_VERTEX_COUNT } from '@/core/canvas/new-overlays';
+import { useActiveCourseId } from '@/hooks/use-active-course-id';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 import type { MessageKey } from '@/locales/translator';
@@ -13,10 +15,18 @@ import type { EditorViewState } from '@/types/editor';
 /** Says what the next touch on the canvas will do. Touches pass through it. */
 export function ToolHint() {
   const { t } = useTranslator();
-  const hintKey = useEditorStore(getHintKey);
+  const toolHintKey = useEditorStore(getToolHintKey);
+  const isMasterMap = useActiveCourseId() === null;
+  const hintKey = useDocumentValue(({ controls }): MessageKey | null => {
+    if (toolHintKey === null)
+      return isMasterMap && controls.length === 0 ? 'editor.hints.emptyMap' : null;
+    const isFurtherStart =
+      toolHintKey === 'editor.hints.start' && controls.some(({ kind }) => kind === 'start');
+    return isFurtherStart ? 'editor.hints.furtherStart' : toolHintKey;
+  });
   const cancelCurrentStep = useEditorStore((state) => state.cancelCurrentStep);
   // Back ends what the hint announces before it leaves the screen.
-  useAndroidBack(hintKey !== null, cancelCurrentStep);
+  useAndroidBack(toolHintKey !== null, cancelCurrentStep);
   if (!hintKey) return null;
   return (
     <View style={styles.hint}>
@@ -27,7 +37,7 @@ export function ToolHint() {
   );
 }
 
-function getHintKey(view: EditorViewState): MessageKey | null {
+function getToolHintKey(view: EditorViewState): MessageKey | null {
   const { tool, draftPoints, selection } = view;
   if (view.isAddingVisits) {
     return selection?.kind === 'leg' ? 'editor.hints.insertVisit' : 'editor.hints.addVisits';
