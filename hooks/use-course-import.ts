@@ -9,6 +9,7 @@ import { mergeControls } from '@/core/formats/merge-controls';
 import { mergeEvent } from '@/core/formats/merge-event';
 import { proposePlacement, type Placement } from '@/core/formats/placement';
 import { validateName } from '@/core/input/name-input';
+import { truncateText } from '@/core/text';
 import type { CourseEvent } from '@/types/course-event';
 import type { MapDocument } from '@/types/document';
 
@@ -65,7 +66,7 @@ export function useCourseImport({ event, fileName, isNewMap }: ImportSource) {
       scale: evaluateImportScale(destination.document, event, placement, scaleText, translator),
     };
   const name =
-    enteredName ?? (event.name || fileName.replace(/\.\w+$/, '')).slice(0, MAX_NAME_LENGTH);
+    enteredName ?? truncateText(event.name || fileName.replace(/\.\w+$/, ''), MAX_NAME_LENGTH);
   const nameVerdict = !isNewMap || validateName(name, translator);
 
   const findPendingStep = (): ImportStep => {

@@ -13,6 +13,7 @@ import { useNotices } from './use-notices';
 import { useTranslator } from './use-translator';
 
 const CHOICE_ICONS: Record<ConflictChoice, IconName> = {
+  keepLater: 'time-outline',
   keepBoth: 'copy-outline',
   replace: 'swap-horizontal-outline',
   skip: 'play-skip-forward-outline',
@@ -29,8 +30,9 @@ export function useFileOpening() {
   const { t } = translator;
 
   async function resolveConflict(conflict: MapConflict): Promise<ConflictChoice> {
-    const choices: ConflictChoice[] = ['keepBoth', 'replace'];
-    if (conflict.isBackup) choices.push('skip');
+    const choices: ConflictChoice[] = conflict.isBackup
+      ? ['keepLater', 'keepBoth', 'replace', 'skip']
+      : ['keepBoth', 'replace'];
     const choice = await dialogs.choose({
       ...describeConflict(conflict, translator),
       options: choices.map((value) => ({

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getMapName } from '@/core/document/summary-text';
 import { isNewerVersionError } from '@/core/document/map-file';
 import { describeError } from '@/core/errors';
+import { isDeviceFullError } from '@/services/library/storage-errors';
 import type { MapSummary, MapWarning } from '@/types/library';
 
 import { useStores } from './use-app-context';
@@ -55,8 +56,19 @@ export function useMapActions() {
   }
 
   async function duplicateMap(summary: MapSummary) {
-    const { name } = await library.duplicateMap(summary.id);
-    notices.showSuccess(t('home.duplicated', { name }));
+    const { document, warning } = await library.duplicateMap(summary.id);
+    notices.showSuccess(t('home.duplicated', { name: document.name }));
+    await reportWarning(warning, summary.name);
+  }
+
+  async function offerErasure(mapId: string, name: string) {
+    const isConfirmed = await dialogs.confirm({
+      title: t('trash.purgeTitle', { count: 1, name }),
+      message: `${t('home.delete.deviceFull')} ${t('trash.purgeMessage', { count: 1 })}`,
+      confirmLabel: t('trash.purge'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await library.eraseMap(mapId);
   }
 
   async function deleteMap(summary: MapSummary) {
@@ -71,7 +83,12 @@ export function useMapActions() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await library.deleteMap(summary.id);
+    try {
+      await library.deleteMap(summary.id);
+    } catch (error) {
+      if (isDeviceFullError(error)) return offerErasure(summary.id, name);
+      throw error;
+    }
     notices.showInfo(t('home.delete.done', { name }), {
       label: t('common.undo'),
       onPress: () => library.restoreMap(summary.id).catch(notices.showFailure),

@@ -1,6 +1,8 @@
 import type { DeliveryOutcome } from '@/services/ports';
+import type { ArchiveProblem } from '@/types/library';
 
 import { useStores } from './use-app-context';
+import { useDialogs } from './use-dialogs';
 import { useNotices } from './use-notices';
 import { useTranslator } from './use-translator';
 
@@ -8,9 +10,22 @@ import { useTranslator } from './use-translator';
 export function useMapSharing() {
   const { libraryStore } = useStores();
   const notices = useNotices();
+  const dialogs = useDialogs();
   const { t } = useTranslator();
 
-  const reportOutcome = (delivery: Promise<DeliveryOutcome>) =>
+  function describeProblem({ mapId, kind }: ArchiveProblem) {
+    const summary = libraryStore.getState().summaries.find(({ id }) => id === mapId);
+    return t(`archive.problems.${kind}`, { name: summary?.name || t('home.unnamedMap') });
+  }
+
+  const confirmProblems = (problems: ArchiveProblem[]) =>
+    dialogs.confirm({
+      title: t('archive.problems.title'),
+      message: problems.map(describeProblem).join('\n\n'),
+      confirmLabel: t('archive.problems.sendAnyway'),
+    });
+
+  const reportOutcome = (delivery: Promise<DeliveryOutcome | null>) =>
     delivery.then(
       (outcome) => {
         if (outcome === 'cancelled') notices.showError(t('archive.shareCancelled'));
@@ -19,7 +34,8 @@ export function useMapSharing() {
     );
 
   return {
-    shareMap: (mapId: string) => reportOutcome(libraryStore.getState().shareMap(mapId)),
-    backUpAllMaps: () => reportOutcome(libraryStore.getState().backUpAllMaps()),
+    shareMap: (mapId: string) =>
+      reportOutcome(libraryStore.getState().shareMap(mapId, confirmProblems)),
+    backUpAllMaps: () => reportOutcome(libraryStore.getState().backUpAllMaps(confirmProblems)),
   };
 }

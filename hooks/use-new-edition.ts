@@ -10,10 +10,11 @@ import { useAndroidBack } from './use-android-back';
 import { useStores } from './use-app-context';
 import { useDecodedMapImage } from './use-decoded-map-image';
 import { useDiscardGuard } from './use-discard-guard';
-import { useApplyEdit, useOpenDocument } from './use-document';
+import { useOpenDocument } from './use-document';
 import { useEditionImage } from './use-edition-image';
 import { useNotices } from './use-notices';
 import { useTranslator } from './use-translator';
+import { useUndoableEdit } from './use-undoable-edit';
 
 export const EDITION_STEPS = ['image', 'match', 'review'] as const;
 type EditionStep = (typeof EDITION_STEPS)[number];
@@ -22,9 +23,9 @@ export function useNewEdition() {
   const navigation = useNavigation();
   const { libraryStore } = useStores();
   const document = useOpenDocument();
-  const applyEdit = useApplyEdit();
+  const applyUndoableEdit = useUndoableEdit();
   const translator = useTranslator();
-  const { showSuccess, showFailure } = useNotices();
+  const { showFailure } = useNotices();
   const { decodedImage: currentImage } = useDecodedMapImage();
   const { image, selectFile, renderCrop, ...cropState } = useEditionImage();
   const [requestedStep, setStep] = useState<EditionStep>('image');
@@ -65,9 +66,11 @@ export function useNewEdition() {
 
   const replaceImage = async () => {
     if (!image) return;
-    const imageUri = await libraryStore.getState().storeImage(image.path);
-    applyEdit((current) => applyNewEdition(current, { ...image, imageUri, transform }));
-    showSuccess(translator.t('edition.replaced'));
+    const imageUri = await libraryStore.getState().prepareNewEdition(image.path);
+    applyUndoableEdit(
+      (current) => applyNewEdition(current, { ...image, imageUri, transform }),
+      translator.t('edition.replaced'),
+    );
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   };

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { assertValidDocument } from '@/core/document/map-file';
 import {
   createHistory,
   recordEdit,
@@ -13,11 +14,14 @@ import type { DocumentEdit, MapDocument } from '@/types/document';
 export interface DocumentState {
   /** Null until a map is opened. `history.present` is the open document. */
   history: EditHistory | null;
+  /** Why the latest refused edit was refused; null until one is. */
+  editError: unknown;
   /** Replaces the open document and clears the undo history. */
   loadDocument: (document: MapDocument | null) => void;
   /**
    * Returns whether the document changed. Consecutive edits with the same `mergeKey`, such as the
-   * nudges of one control, form one undo step.
+   * nudges of one control, form one undo step. An edit that fails the file's schema is refused,
+   * because it would block every later save.
    */
   applyEdit: (edit: DocumentEdit, mergeKey?: string) => boolean;
   /** Stores page hashes by course id, without an undo step or a new edit date. */
@@ -39,11 +43,19 @@ export function createDocumentStore(services: Pick<PlatformServices, 'getCurrent
 
     return {
       history: null,
+      editError: null,
       loadDocument: (document) => set({ history: document && createHistory(document) }),
       applyEdit: (edit, mergeKey) =>
         updateHistory((history) => {
           const edited = edit(history.present);
-          return edited === history.present ? history : recordEdit(history, edited, mergeKey);
+          if (edited === history.present) return history;
+          try {
+            assertValidDocument(edited);
+          } catch (editError) {
+            set({ editError });
+            return history;
+          }
+          return recordEdit(history, edited, mergeKey);
         }),
       recordExport: (pageHashes) => {
         const { history } = get();

@@ -3,19 +3,34 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createUniqueName } from '@/core/document/names';
 import { UserFacingError } from '@/core/errors';
-import { writeBackupArchive, writeMapArchive } from '@/services/library/archive-export';
+import {
+  writeBackupArchive,
+  writeMapArchive,
+  type WrittenArchive,
+} from '@/services/library/archive-export';
 import { importMapsFromFile } from '@/services/library/archive-import';
 import { deleteTemporaryFiles } from '@/services/library/cache-cleanup';
+import type { StoredMap } from '@/services/library/map-file-storage';
 import { findImagePath } from '@/services/library/map-images';
 import { createMapImporter } from '@/services/library/map-importer';
-import { createMapLibrary, type LibraryListing } from '@/services/library/map-library';
+import {
+  createMapLibrary,
+  type LibraryListing,
+  type MapLibrary,
+} from '@/services/library/map-library';
 import type { ImageReference } from '@/services/library/paths';
 import { createStorageError, ignoreError } from '@/services/library/storage-errors';
 import { createThumbnailLoader } from '@/services/library/thumbnails';
 import type { DeliveryOutcome, PlatformServices } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
 import type { FilePath, PickedFile } from '@/types/files';
-import type { ConflictResolver, ImportResult, MapWarning, TransferProgress } from '@/types/library';
+import type {
+  ConflictResolver,
+  ImportResult,
+  MapWarning,
+  ProblemConfirmer,
+  TransferProgress,
+} from '@/types/library';
 
 import type { DocumentState } from './document-store';
 import type { EditorState } from './editor-store';
@@ -35,17 +50,23 @@ export interface LibraryState extends LibraryListing, MapSessionState {
   openMap: (mapId: string) => Promise<MapWarning | null>;
   /** Stores and opens the map. `imagePath` ends in .png or .jpg; `imageUri` is assigned here. */
   createMap: (document: MapDocument, imagePath: FilePath) => Promise<void>;
-  /** Stores a further image for the open map and resolves to its `imageUri`. */
-  storeImage: (imagePath: FilePath) => Promise<string>;
+  /**
+   * Stores a further image for the open map and resolves to its `imageUri`. The current edition is
+   * copied to Recently deleted, because the undo history ends when the map is closed.
+   */
+  prepareNewEdition: (imagePath: FilePath) => Promise<string>;
   readMap: (mapId: string) => Promise<MapDocument>;
   renameMap: (mapId: string, name: string) => Promise<MapWarning | null>;
-  duplicateMap: (mapId: string) => Promise<MapDocument>;
+  duplicateMap: (mapId: string) => Promise<StoredMap>;
   /** Moves the map to Recently deleted. */
   deleteMap: (mapId: string) => Promise<void>;
   restoreMap: (mapId: string) => Promise<void>;
   purgeMaps: (mapIds: string[]) => Promise<void>;
-  shareMap: (mapId: string) => Promise<DeliveryOutcome>;
-  backUpAllMaps: () => Promise<DeliveryOutcome>;
+  /** Deletes a map permanently without writing anything, for a device too full for `deleteMap`. */
+  eraseMap: (mapId: string) => Promise<void>;
+  /** Both resolve to null when `confirmProblems` declines. */
+  shareMap: (mapId: string, confirmProblems: ProblemConfirmer) => Promise<DeliveryOutcome | null>;
+  backUpAllMaps: (confirmProblems: ProblemConfirmer) => Promise<DeliveryOutcome | null>;
   /** `file` is a `.pinpunch` archive or a bare map file. Never rejects; see `errors`. */
   importFile: (file: PickedFile, resolveConflict: ConflictResolver) => Promise<ImportResult>;
   getThumbnailUri: (image: ImageReference, signal: AbortSignal) => Promise<string | null>;
@@ -86,6 +107,21 @@ export function createLibraryStore(
       return transfer(onProgress).finally(() => set({ transfer: null }));
     }
 
+    async function shareArchive(
+      { file, problems }: WrittenArchive,
+      confirmProblems: ProblemConfirmer,
+    ) {
+      const shouldSend = problems.length === 0 || (await confirmProblems(problems));
+      return shouldSend ? shareSheet.shareFile(file) : null;
+    }
+
+    async function deletePermanently(mapIds: string[], deleteMap: MapLibrary['purgeMap']) {
+      mapIds.forEach(session.discardUnsavedDocument);
+      await Promise.all(mapIds.map((mapId) => deleteMap(mapId))).finally(refreshListing);
+      // The freed space may be what a failed save needs.
+      await session.flushSaves();
+    }
+
     return {
       ...INITIAL_SESSION_STATE,
       summaries: [],
@@ -94,7 +130,7 @@ export function createLibraryStore(
       transfer: null,
       refreshListing,
       flushSave: session.flushSaves,
-      readMap: session.readDocument,
+      readMap: async (mapId) => (await session.readMap(mapId)).document,
       getThumbnailUri: createThumbnailLoader(services),
 
       async finishPreviousLaunch() {
@@ -122,24 +158,23 @@ export function createLibraryStore(
         await session.openStoredMap({ document, warning: null });
       },
 
-      async storeImage(imagePath) {
+      async prepareNewEdition(imagePath) {
         const { history } = documentStore.getState();
-        if (!history) throw new Error('storeImage requires an open document');
-        return library.storeImage(history.present.id, imagePath);
+        if (!history) throw new Error('prepareNewEdition requires an open document');
+        await session.flushSaves();
+        const imageUri = await library.storeImage(history.present.id, imagePath);
+        await library.createDeletedCopy(history.present.id);
+        return imageUri;
       },
 
       async renameMap(mapId, name) {
-        await session.flushSaves();
-        const { document, warning } = await session.readMapForEditing(mapId);
-        const renamed = { ...document, name, updatedAt: getTimestamp() };
-        await library.saveMap(renamed);
-        session.adoptSavedDocument(renamed);
+        const warning = await session.updateStoredMap(mapId, { name, updatedAt: getTimestamp() });
         await refreshListing();
         return warning;
       },
 
       async duplicateMap(mapId) {
-        const original = await session.readDocument(mapId);
+        const { document: original, warning } = await session.readMap(mapId);
         const takenNames = get().summaries.map(({ name }) => name);
         const copy = {
           ...original,
@@ -148,25 +183,21 @@ export function createLibraryStore(
           updatedAt: getTimestamp(),
           exportedPageHashes: {},
         };
-        return library.addMap(copy, await findImagePath(files, original)).finally(refreshListing);
+        const imagePath = await findImagePath(files, original);
+        return { document: await library.addMap(copy, imagePath).finally(refreshListing), warning };
       },
 
       deleteMap: (mapId) => library.deleteMap(mapId).finally(refreshListing),
       restoreMap: (mapId) => library.restoreMap(mapId).finally(refreshListing),
-
-      async purgeMaps(mapIds) {
-        mapIds.forEach(session.discardUnsavedDocument);
-        await Promise.all(mapIds.map((mapId) => library.purgeMap(mapId))).finally(refreshListing);
-        // The freed space may be what a failed save needs.
-        await session.flushSaves();
-      },
+      purgeMaps: (mapIds) => deletePermanently(mapIds, library.purgeMap),
+      eraseMap: (mapId) => deletePermanently([mapId], library.eraseMap),
 
       importFile: (file, resolveConflict) =>
         runTransfer('import', async (onProgress) => {
           await session.flushSaves();
           try {
-            const onStored = session.adoptSavedDocument;
-            const importMap = await createMapImporter(files, library, resolveConflict, onStored);
+            const destination = { ...library, replaceMap: session.replaceMap };
+            const importMap = await createMapImporter(files, destination, resolveConflict);
             return await importMapsFromFile(files, file, importMap, onProgress);
           } catch (error) {
             return { importedMaps: [], errors: [await createStorageError(files, error)] };
@@ -175,20 +206,20 @@ export function createLibraryStore(
           }
         }),
 
-      async shareMap(mapId) {
-        const file = await runTransfer('export', async (onProgress) =>
-          writeMapArchive(services, await session.readDocument(mapId), onProgress),
+      async shareMap(mapId, confirmProblems) {
+        const archive = await runTransfer('export', async (onProgress) =>
+          writeMapArchive(services, await session.readMap(mapId), onProgress),
         );
-        return shareSheet.shareFile(file);
+        return shareArchive(archive, confirmProblems);
       },
 
-      async backUpAllMaps() {
-        const file = await runTransfer('export', async (onProgress) => {
+      async backUpAllMaps(confirmProblems) {
+        const archive = await runTransfer('export', async (onProgress) => {
           const mapIds = (await library.listMaps()).summaries.map(({ id }) => id);
           if (mapIds.length === 0) throw new UserFacingError('archive.errors.nothingToBackUp');
-          return writeBackupArchive(services, mapIds, session.readDocument, onProgress);
+          return writeBackupArchive(services, mapIds, session.readMap, onProgress);
         });
-        return shareSheet.shareFile(file);
+        return shareArchive(archive, confirmProblems);
       },
     };
   });

@@ -9,7 +9,7 @@ import { ignoreError } from '@/services/library/storage-errors';
 import type { FileStore } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
-import type { MapImage } from '@/types/library';
+import type { MapImage, MapWarning } from '@/types/library';
 
 import type { DocumentState } from './document-store';
 
@@ -45,7 +45,7 @@ export function createMapSession(
   }
 
   documentStore.subscribe(({ history }, { history: previousHistory }) => {
-    if (!history) return;
+    if (!history || history === previousHistory) return;
     const document = history.present;
     const isEdit = document !== loadedDocument && document.id === previousHistory?.present.id;
     if (isEdit) autosave.scheduleSave(document);
@@ -57,19 +57,23 @@ export function createMapSession(
     documentStore.getState().loadDocument(document);
   }
 
+  /** Edits that could not be saved take precedence over the file. */
+  async function readLatestMap(mapId: string, readFile: MapLibrary['readMap']): Promise<StoredMap> {
+    const document = autosave.findUnsavedDocument(mapId);
+    return document ? { document, warning: null } : readFile(mapId);
+  }
+
+  /** Call after saving a map directly, so that no older copy in memory can overwrite it. */
+  function adoptSavedDocument(document: MapDocument) {
+    autosave.discardUnsavedDocument(document.id);
+    if (documentStore.getState().history?.present.id === document.id) loadDocument(document);
+  }
+
   return {
     flushSaves: autosave.flushSaves,
     discardUnsavedDocument: autosave.discardUnsavedDocument,
-
-    /** Edits that could not be saved take precedence over the file. */
-    async readDocument(mapId: string): Promise<MapDocument> {
-      return autosave.findUnsavedDocument(mapId) ?? (await library.readMap(mapId)).document;
-    },
-
-    async readMapForEditing(mapId: string): Promise<StoredMap> {
-      const document = autosave.findUnsavedDocument(mapId);
-      return document ? { document, warning: null } : library.readMapForEditing(mapId);
-    },
+    readMap: (mapId: string) => readLatestMap(mapId, library.readMap),
+    readMapForEditing: (mapId: string) => readLatestMap(mapId, library.readMapForEditing),
 
     async openStoredMap({ document, warning }: StoredMap): Promise<void> {
       const mapImage = await resolveMapImage(files, document);
@@ -80,10 +84,23 @@ export function createMapSession(
       library.recordOpenedMap(document).catch(ignoreError);
     },
 
-    /** Call after saving a map directly, so that no older copy in memory can overwrite it. */
-    adoptSavedDocument(document: MapDocument): void {
-      autosave.discardUnsavedDocument(document.id);
-      if (documentStore.getState().history?.present.id === document.id) loadDocument(document);
-    },
+    updateStoredMap: (mapId: string, changes: Partial<MapDocument>): Promise<MapWarning | null> =>
+      autosave.runExclusively(async () => {
+        const { document, warning } = await readLatestMap(mapId, library.readMapForEditing);
+        const updatedDocument = { ...document, ...changes };
+        await library.saveMap(updatedDocument);
+        adoptSavedDocument(updatedDocument);
+        return warning;
+      }),
+
+    /** Unsaved edits are written first, so that the replaced map's deleted copy includes them. */
+    replaceMap: (document: MapDocument, sourcePath: FilePath | null): Promise<MapDocument> =>
+      autosave.runExclusively(async () => {
+        const unsavedDocument = autosave.findUnsavedDocument(document.id);
+        if (unsavedDocument) await library.saveMap(unsavedDocument);
+        const storedDocument = await library.replaceMap(document, sourcePath);
+        adoptSavedDocument(storedDocument);
+        return storedDocument;
+      }),
   };
 }

@@ -29,6 +29,15 @@ export interface TransferProgress {
   fraction: number;
 }
 
+/** A map that an outgoing archive does not hold as the user last left it. */
+export interface ArchiveProblem {
+  mapId: string;
+  kind: 'recovered' | 'unreadable' | 'missingImage';
+}
+
+/** Resolves to whether the archive is sent despite `problems`. */
+export type ProblemConfirmer = (problems: ArchiveProblem[]) => Promise<boolean>;
+
 /** A map in an opened file has the id of a map on the device. */
 export interface MapConflict {
   existing: MapSummary;
@@ -37,7 +46,7 @@ export interface MapConflict {
   isBackup: boolean;
 }
 
-export type ConflictChoice = 'keepBoth' | 'replace' | 'skip';
+export type ConflictChoice = 'keepLater' | 'keepBoth' | 'replace' | 'skip';
 export type ConflictResolver = (conflict: MapConflict) => Promise<ConflictChoice>;
 
 export interface ImportedMap {

@@ -89,7 +89,10 @@ function getNumberMovable(model: CanvasModel, controlId: string): Movable | null
       const dx = (preview.point.x + offset.x - control.x) * page.frame.mmPerPixel;
       const dy = (preview.point.y + offset.y - control.y) * page.frame.mmPerPixel;
       return updateCourse(updateLayout(document, course.id, { autoNumbers: false }), course.id, {
-        manualNumberPos: { ...otherPositions, [controlId]: { dx, dy } },
+        manualNumberPos: {
+          ...otherPositions,
+          [controlId]: { ...course.manualNumberPos[controlId], dx, dy },
+        },
       });
     },
   };
@@ -111,10 +114,7 @@ function getOverlayMovable(model: CanvasModel, overlayId: string): Movable | nul
       if (overlay.kind === 'puzzle') {
         return updatePuzzle(document, overlayId, { dest: addOffset(overlay.puzzle.dest, offset) });
       }
-      const points = overlay.geometry.points.map((point) => ({
-        ...point,
-        ...addOffset(point, offset),
-      }));
+      const points = overlay.geometry.points.map((point) => addOffset(point, offset));
       return setOverlayPoints(document, overlayId, points);
     },
   };

@@ -1,3 +1,4 @@
+import { DEFAULT_TEXT_PT } from '@/core/document/defaults';
 import { getBoxPoints } from '@/core/edits/overlay-edits';
 import { translatePoint } from '@/core/geometry/point';
 import {
@@ -16,7 +17,6 @@ import type { Overlay, OverlayGeometry, SymbolOverlay } from '@/types/overlay';
 
 export const MIN_POLYGON_VERTEX_COUNT = 3;
 const MIN_AREA_SIDE_PIXELS = 2;
-const DEFAULT_TEXT_PT = 14;
 const PIECE_GAP_MM = 5;
 
 export function isAreaTool(tool: EditorTool | null): tool is AreaTool {

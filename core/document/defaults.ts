@@ -7,6 +7,10 @@ export const CURRENT_SCHEMA_VERSION = 2;
 
 export const DEFAULT_OVERPRINT_COLOUR = '#A0289C';
 
+export const DEFAULT_TEXT_PT = 14;
+
+export const EMPTY_DESCRIPTION = { c: null, d: null, e: null, f: null, g: null, h: null };
+
 export const DEFAULT_LAYOUT: MapLayoutSettings = {
   circleMm: 6,
   numberPt: 16,
@@ -83,7 +87,7 @@ export function createControl(
 ): Control {
   return {
     code: null,
-    description: { c: null, d: null, e: null, f: null, g: null, h: null },
+    description: EMPTY_DESCRIPTION,
     colour: DEFAULT_OVERPRINT_COLOUR,
     punchId: null,
     ...VERSION_2_CONTROL_FIELDS,

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 
 import { UserFacingError } from '@/core/errors';
+import { isJsonObject } from '@/core/json';
+import { truncateText } from '@/core/text';
 import type { MapDocument } from '@/types/document';
 
 import { CURRENT_SCHEMA_VERSION } from './defaults';
-import { isJsonObject, migrateMapFile } from './migrations';
+import { migrateMapFile } from './migrations';
 import { removeDanglingReferences } from './references';
 import { mapDocumentSchema } from './schema';
 
@@ -16,7 +18,7 @@ const MAX_QUOTED_VALUE_LENGTH = 40;
 /** Many other formats have a `schemaVersion`, so it does not identify a map file. */
 const IDENTIFYING_FIELDS = ['imageUri', 'controls', 'courses'];
 
-/** Documents are immutable, so a save validates only the entities that an edit created. */
+/** Documents are immutable, so only the entities that an edit created need validation. */
 const validatedEntities = new WeakSet<object>();
 
 export interface MapFileContent {
@@ -46,6 +48,14 @@ export function parseMapFile(text: string): MapDocument {
 
 /** Throws for a document that `parseMapFile` would refuse, so it never replaces a readable file. */
 export function serialiseMapFile(document: MapDocument): string {
+  assertValidDocument(document);
+  const text = JSON.stringify(document);
+  assertMapFileSize(text.length);
+  return text;
+}
+
+/** Throws a `UserFacingError` when `document` fails the schema or repeats an id. */
+export function assertValidDocument(document: MapDocument): void {
   const isUnvalidated = (entity: object) => !validatedEntities.has(entity);
   const issue = findSchemaIssue({
     ...document,
@@ -63,9 +73,6 @@ export function serialiseMapFile(document: MapDocument): string {
     });
   }
   acceptEntities(document);
-  const text = JSON.stringify(document);
-  assertMapFileSize(text.length);
-  return text;
 }
 
 /** Lets a caller refuse a file before reading it. */
@@ -136,7 +143,7 @@ function acceptEntities({ controls, punches, courses, courseSets, overlays }: Ma
 }
 
 function createFieldError(path: string, input: unknown): UserFacingError {
-  const field = truncateText(path, 2 * MAX_QUOTED_VALUE_LENGTH);
+  const field = abbreviateText(path, 2 * MAX_QUOTED_VALUE_LENGTH);
   if (input === undefined) return new UserFacingError('storage.errors.missingField', { field });
   return new UserFacingError('storage.errors.invalidField', { field, value: quoteValue(input) });
 }
@@ -144,9 +151,9 @@ function createFieldError(path: string, input: unknown): UserFacingError {
 function quoteValue(value: unknown): string {
   // JSON has no notation for NaN, Infinity or undefined.
   const isJson = typeof value === 'string' || typeof value === 'object';
-  return truncateText(isJson ? JSON.stringify(value) : String(value), MAX_QUOTED_VALUE_LENGTH);
+  return abbreviateText(isJson ? JSON.stringify(value) : String(value), MAX_QUOTED_VALUE_LENGTH);
 }
 
-function truncateText(text: string, maxLength: number): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+function abbreviateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${truncateText(text, maxLength)}…` : text;
 }

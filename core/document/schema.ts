@@ -39,7 +39,7 @@ const paperSchema = v.picklist(Object.keys(PAPER_SIZES_PT) as Paper[]);
 const entityEntries = { id: idSchema, mapId: idSchema };
 const legEntries = { fromId: idSchema, toId: idSchema };
 
-const controlSchema: Schema<Control> = v.looseObject({
+export const controlSchema = v.looseObject({
   ...entityEntries,
   kind: v.picklist(['control', 'start', 'finish', 'crossing']),
   ...pointSchema.entries,
@@ -54,7 +54,7 @@ const controlSchema: Schema<Control> = v.looseObject({
   postState: v.picklist(['inPlace', 'needsRepair', 'outOfUse']),
   postNote: v.string(),
   lastCheckedAt: v.nullable(timestampSchema),
-});
+}) satisfies Schema<Control>;
 
 const punchSchema: Schema<Punch> = v.looseObject({
   ...entityEntries,
@@ -105,7 +105,7 @@ const exerciseSchema: Schema<Exercise> = v.variant('kind', [
   }),
 ]);
 
-const courseSchema: Schema<Course> = v.looseObject({
+export const courseSchema = v.looseObject({
   ...entityEntries,
   name: v.string(),
   type: v.picklist(['discovery', 'competition', 'score', 'star', 'butterfly', 'exercise']),
@@ -129,7 +129,7 @@ const courseSchema: Schema<Course> = v.looseObject({
   penaltyPointsPerMinute: v.nullable(numberSchema),
   setId: v.nullable(idSchema),
   exercise: v.nullable(exerciseSchema),
-});
+}) satisfies Schema<Course>;
 
 const courseSetSchema: Schema<CourseSet> = v.looseObject({
   id: idSchema,
@@ -192,7 +192,7 @@ const overlaySchema: Schema<Overlay> = v.variant('kind', [
 ]);
 
 /** The current schema version. It only validates: no value is transformed or defaulted. */
-export const mapDocumentSchema: Schema<MapDocument> = v.looseObject({
+export const mapDocumentSchema = v.looseObject({
   schemaVersion: v.literal(CURRENT_SCHEMA_VERSION),
   id: idSchema,
   name: v.string(),
@@ -221,4 +221,4 @@ export const mapDocumentSchema: Schema<MapDocument> = v.looseObject({
   legStyles: v.array(legStyleSchema),
   overlays: v.array(overlaySchema),
   exportedPageHashes: v.record(v.string(), v.string()),
-});
+}) satisfies Schema<MapDocument>;

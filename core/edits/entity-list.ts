@@ -1,3 +1,5 @@
+import { isJsonObject } from '@/core/json';
+
 /** Returns `target` itself when `changes` alters no value, so the edit records no undo step. */
 export function applyChanges<Target extends object>(
   target: Target,
@@ -5,6 +7,21 @@ export function applyChanges<Target extends object>(
 ): Target {
   const keys = Object.keys(changes) as (keyof Target)[];
   return keys.some((key) => changes[key] !== target[key]) ? { ...target, ...changes } : target;
+}
+
+/** Like `applyChanges`, but a replaced point or rectangle keeps its unknown fields. */
+export function mergeChanges<Target extends object>(
+  target: Target,
+  changes: Partial<Target>,
+): Target {
+  const mergedChanges = { ...changes };
+  for (const key of Object.keys(changes) as (keyof Target)[]) {
+    const [current, next] = [target[key], changes[key]];
+    if (current !== next && isJsonObject(current) && isJsonObject(next)) {
+      mergedChanges[key] = { ...current, ...next };
+    }
+  }
+  return applyChanges(target, mergedChanges);
 }
 
 /** Like `map`, but returns `items` itself when every item keeps its identity. */

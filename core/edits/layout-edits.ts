@@ -1,10 +1,13 @@
+import { DEFAULT_LAYOUT } from '@/core/document/defaults';
 import { findCourse } from '@/core/document/queries';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { LayoutSettings } from '@/types/layout';
 
 import { updateCourse } from './course-edits';
-import { applyChanges } from './entity-list';
+import { mergeChanges, omitKeys } from './entity-list';
+
+const LAYOUT_KEYS = [...Object.keys(DEFAULT_LAYOUT), 'titlePos'];
 
 export type PageSetup = Pick<MapDocument, 'paper' | 'scaleDenominator' | 'frameCentre'>;
 
@@ -16,9 +19,9 @@ export function updateLayout(
 ): MapDocument {
   const course = findCourse(document, courseId);
   if (course)
-    return updateCourse(document, course.id, { layout: applyChanges(course.layout, changes) });
+    return updateCourse(document, course.id, { layout: mergeChanges(course.layout, changes) });
   const { titlePos = document.titlePos, ...layoutChanges } = changes;
-  return applyChanges(document, { titlePos, layout: applyChanges(document.layout, layoutChanges) });
+  return mergeChanges(document, { titlePos, layout: mergeChanges(document.layout, layoutChanges) });
 }
 
 /** Changes a course's overrides, or the map's defaults when `courseId` is null. */
@@ -27,14 +30,18 @@ export function updatePageSetup(
   courseId: string | null,
   changes: Partial<PageSetup>,
 ): MapDocument {
-  return courseId === null
-    ? applyChanges<MapDocument>(document, changes)
-    : updateCourse(document, courseId, changes);
+  if (courseId === null) return mergeChanges<MapDocument>(document, changes);
+  const course = findCourse(document, courseId);
+  return course
+    ? updateCourse(document, courseId, mergeChanges<Course>(course, changes))
+    : document;
 }
 
 export function clearLayoutOverrides(document: MapDocument, courseId: string): MapDocument {
+  const course = findCourse(document, courseId);
+  if (!course) return document;
   return updateCourse(document, courseId, {
-    layout: {},
+    layout: omitKeys(course.layout, LAYOUT_KEYS),
     paper: null,
     scaleDenominator: null,
     frameCentre: null,
@@ -48,5 +55,5 @@ export function hasLayoutOverrides({
   frameCentre,
 }: Course): boolean {
   const hasPageSetup = [paper, scaleDenominator, frameCentre].some((value) => value !== null);
-  return hasPageSetup || Object.keys(layout).length > 0;
+  return hasPageSetup || LAYOUT_KEYS.some((key) => key in layout);
 }

@@ -1,5 +1,6 @@
 import type { LoopOrder } from '@/core/course/loop-orders';
 import { MAX_NAME_LENGTH } from '@/core/document/names';
+import { truncateText } from '@/core/text';
 import type { Course, CourseSet } from '@/types/course';
 import type { IdGenerator, MapDocument } from '@/types/document';
 
@@ -15,7 +16,7 @@ export function addLoopOrders(
   const courseSet: CourseSet = { id: generateId(), name: course.name, kind: 'variations' };
   let result = { ...document, courseSets: [...document.courseSets, courseSet] };
   for (const { letters, controlIds } of orders) {
-    const name = `${course.name.slice(0, MAX_NAME_LENGTH - letters.length - 1)} ${letters}`;
+    const name = `${truncateText(course.name, MAX_NAME_LENGTH - letters.length - 1)} ${letters}`;
     const changes = { id: generateId(), name, controlIds, setId: courseSet.id };
     result = duplicateCourse(result, course.id, changes, generateId);
   }

@@ -3,7 +3,7 @@ import type { MapDocument } from '@/types/document';
 import type { Rect } from '@/types/geometry';
 import type { Overlay, OverlayGeometry, PuzzleSettings } from '@/types/overlay';
 
-import { applyChanges, updateEntity } from './entity-list';
+import { applyChanges, mergeChanges, updateEntity } from './entity-list';
 
 export function findOverlay(document: MapDocument, overlayId: string): Overlay | null {
   return document.overlays.find((overlay) => overlay.id === overlayId) ?? null;
@@ -28,7 +28,7 @@ export function updatePuzzle(
 ): MapDocument {
   const overlay = findOverlay(document, overlayId);
   if (overlay?.kind !== 'puzzle') return document;
-  return updateOverlay(document, overlayId, { puzzle: applyChanges(overlay.puzzle, changes) });
+  return updateOverlay(document, overlayId, { puzzle: mergeChanges(overlay.puzzle, changes) });
 }
 
 export function setOverlayPoints(
@@ -38,7 +38,13 @@ export function setOverlayPoints(
 ): MapDocument {
   const overlay = findOverlay(document, overlayId);
   if (!overlay) return document;
-  return updateOverlay(document, overlayId, { geometry: { ...overlay.geometry, points } });
+  const { geometry } = overlay;
+  // A moved point keeps its unknown fields. Indexes correspond only while the count is the same.
+  const mergedPoints =
+    points.length === geometry.points.length
+      ? points.map((point, index) => ({ ...geometry.points[index], ...point }))
+      : points;
+  return updateOverlay(document, overlayId, { geometry: { ...geometry, points: mergedPoints } });
 }
 
 export function deleteOverlay(document: MapDocument, overlayId: string): MapDocument {

@@ -7,6 +7,7 @@ import { buildCourseScenes, buildSolutionScene } from '@/core/page/course-scenes
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
 import { fillSheetWithCopies } from '@/core/scene/imposition';
 import { createShapeScene } from '@/core/scene/place-scene';
+import { truncateText } from '@/core/text';
 import type { MapDocument } from '@/types/document';
 import type { ExportSettings } from '@/types/export';
 import type { Scene } from '@/types/scene';
@@ -55,8 +56,8 @@ export function doPagesShowImage(pages: readonly Scene[]): boolean {
 
 /** The file name and the e-mail subject: the map's title, then the non-empty `parts`. */
 export function formatExportTitle(document: MapDocument, ...parts: string[]): string {
-  const mapTitle = Array.from(document.titleText.trim() || document.name);
-  const shortTitle = mapTitle.slice(0, MAX_MAP_TITLE_LENGTH).join('').trim();
+  const mapTitle = document.titleText.trim() || document.name;
+  const shortTitle = truncateText(mapTitle, MAX_MAP_TITLE_LENGTH).trim();
   return [shortTitle, ...parts].filter(Boolean).join(' - ').replace(/\s+/g, ' ');
 }
 

@@ -4,6 +4,7 @@ import { createUniqueName, MAX_NAME_LENGTH } from '@/core/document/names';
 import { findLegStyle } from '@/core/document/queries';
 import { removeConsecutiveRepeats } from '@/core/edits/visit-edits';
 import { transformPoint } from '@/core/geometry/matrix';
+import { truncateText } from '@/core/text';
 import type { Control } from '@/types/control';
 import type { Course, CourseSet, LegStyle } from '@/types/course';
 import type { CourseEvent, EventCourse, EventOverlay } from '@/types/course-event';
@@ -66,7 +67,7 @@ function createFamilySets(event: CourseEvent, context: MergeContext): Map<string
   const sets = new Map<string, CourseSet>();
   for (const { family } of event.courses) {
     if (family && seenFamilies.has(family) && !sets.has(family)) {
-      const name = family.slice(0, MAX_NAME_LENGTH);
+      const name = truncateText(family, MAX_NAME_LENGTH);
       sets.set(family, { id: context.generateId(), name, kind: 'variations' });
     }
     seenFamilies.add(family);

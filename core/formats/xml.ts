@@ -3,6 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { UserFacingError } from '@/core/errors';
 import { getFileHeader } from '@/core/file-kind';
+import { truncateText } from '@/core/text';
 import type { Point } from '@/types/geometry';
 
 /** Names have no namespace prefix, and text and attribute values are trimmed. */
@@ -81,7 +82,7 @@ function parseXmlNumber(text: string | undefined, field: string): number | null 
   if (DECIMAL_NUMBER.test(text) && Math.abs(value) <= MAX_MAGNITUDE) return value;
   throw new UserFacingError('courseFile.errors.invalidNumber', {
     field,
-    value: text.slice(0, MAX_QUOTED_LENGTH),
+    value: truncateText(text, MAX_QUOTED_LENGTH),
   });
 }
 

@@ -2,6 +2,14 @@ export const archive = {
   progress: { export: 'Making the file…', import: 'Opening the file…' },
   shareCancelled: 'Sending was cancelled.',
   shareFailed: 'The file could not be sent. Please try again.',
+  problems: {
+    title: 'This file is not complete',
+    recovered:
+      '“%{name}” was damaged, so the file holds its last good copy. Your latest changes may be missing.',
+    unreadable: '“%{name}” cannot be opened on this device. It is included as it is.',
+    missingImage: '“%{name}” has lost its image. Only its controls and courses are included.',
+    sendAnyway: 'Send anyway',
+  },
   conflict: {
     title: '“%{name}” is already here',
     dates: 'Here: edited %{existingDate}.\nIn the file: edited %{incomingDate}.',
@@ -11,6 +19,8 @@ export const archive = {
     existingUnreadable: 'The map on this device cannot be opened.',
     backupTitle: 'Some of these maps are already here',
     backupMessage: 'Your choice applies to “%{name}” and to any other that is in both places.',
+    keepLater: 'Keep the later version',
+    keepLaterDescription: 'A map is replaced only if the file’s version was edited later.',
     keepBoth: 'Keep both',
     keepBothDescription: 'The file’s version is added as a copy.',
     replace: 'Replace',
@@ -21,7 +31,7 @@ export const archive = {
   result: {
     openedMap: '“%{name}” is in your maps.',
     openedMaps: { one: '%{count} map added', other: '%{count} maps added' },
-    nothingNew: 'Nothing was changed.',
+    nothingNew: 'Nothing was changed: you already have every map in this file.',
     failureTitle: 'This file cannot be opened',
     failedMaps: {
       one: '%{count} map could not be opened.',

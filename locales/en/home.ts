@@ -34,6 +34,7 @@ export const home = {
     },
     noCourses: 'It has no courses.',
     retention: 'You can restore the map from “Recently deleted” for 30 days.',
+    deviceFull: 'This device is too full to keep the map in Recently deleted.',
     done: '“%{name}” moved to Recently deleted.',
   },
   help: {

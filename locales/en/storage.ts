@@ -11,7 +11,7 @@ export const storage = {
     mapFileTooLarge:
       'This map file is too large. The limit is %{limit} MB, not counting the image.',
     nestedTooDeeply: 'This map file is nested too deeply. The limit is %{limit} levels.',
-    unsavable: '“%{field}” cannot be %{value}. Undo your latest changes until this message goes.',
+    unsavable: 'That change was not made: “%{field}” cannot be %{value}.',
     mapFileMissing: 'The file of this map is missing.',
     deviceFull: 'This device is full. Free some space, then try again.',
     storageFailed: 'The device’s storage did not respond. Please try again.',

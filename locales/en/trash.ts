@@ -19,7 +19,7 @@ export const trash = {
     tips: [
       {
         heading: 'Restore a map',
-        body: '“Restore” brings back the map with its image, controls and courses. A map that you replaced by opening a file is kept here too.',
+        body: '“Restore” brings back the map with its image, controls and courses. When you replace a map or its image, the earlier version is kept here too.',
       },
       {
         heading: 'Free some space',

@@ -4,6 +4,16 @@ export const archive: Catalogue['archive'] = {
   progress: { export: 'Création du fichier…', import: 'Ouverture du fichier…' },
   shareCancelled: 'L’envoi a été annulé.',
   shareFailed: 'Le fichier n’a pas pu être envoyé. Réessayez.',
+  problems: {
+    title: 'Ce fichier n’est pas complet',
+    recovered:
+      'La carte « %{name} » était endommagée : le fichier contient sa dernière copie intacte. Vos dernières modifications peuvent manquer.',
+    unreadable:
+      'La carte « %{name} » ne s’ouvre pas sur cet appareil. Elle est incluse telle quelle.',
+    missingImage:
+      'La carte « %{name} » a perdu son image. Seuls ses balises et ses parcours sont inclus.',
+    sendAnyway: 'Envoyer quand même',
+  },
   conflict: {
     title: '« %{name} » existe déjà',
     dates: 'Ici : modifiée le %{existingDate}.\nDans le fichier : modifiée le %{incomingDate}.',
@@ -13,6 +23,9 @@ export const archive: Catalogue['archive'] = {
     existingUnreadable: 'La carte de cet appareil ne peut pas être ouverte.',
     backupTitle: 'Certaines de ces cartes existent déjà',
     backupMessage: 'Votre choix vaut pour « %{name} » et pour toute autre carte déjà présente.',
+    keepLater: 'Garder la plus récente',
+    keepLaterDescription:
+      'Une carte n’est remplacée que si la version du fichier est plus récente.',
     keepBoth: 'Garder les deux',
     keepBothDescription: 'La version du fichier est ajoutée comme copie.',
     replace: 'Remplacer',
@@ -23,7 +36,7 @@ export const archive: Catalogue['archive'] = {
   result: {
     openedMap: '« %{name} » est dans vos cartes.',
     openedMaps: { one: '%{count} carte ajoutée', other: '%{count} cartes ajoutées' },
-    nothingNew: 'Rien n’a été modifié.',
+    nothingNew: 'Rien n’a été modifié : vous avez déjà toutes les cartes de ce fichier.',
     failureTitle: 'Impossible d’ouvrir ce fichier',
     failedMaps: {
       one: '%{count} carte n’a pas pu être ouverte.',

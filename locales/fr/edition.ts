@@ -66,7 +66,7 @@ export const edition: Catalogue['edition'] = {
       },
       {
         heading: 'Vous pouvez revenir en arrière',
-        body: 'Une seule annulation dans l’éditeur rétablit l’ancienne image et toutes les positions.',
+        body: 'Une seule annulation dans l’éditeur rétablit l’ancienne image et toutes les positions. L’ancienne édition reste aussi 30 jours dans « Supprimées récemment ».',
       },
     ],
   },

@@ -36,6 +36,7 @@ export const home: Catalogue['home'] = {
     },
     noCourses: 'Elle n’a aucun parcours.',
     retention: 'Vous pourrez restaurer la carte pendant 30 jours depuis « Supprimées récemment ».',
+    deviceFull: 'Cet appareil est trop plein pour garder la carte dans « Supprimées récemment ».',
     done: '« %{name} » est dans « Supprimées récemment ».',
   },
   help: {

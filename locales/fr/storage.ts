@@ -15,8 +15,7 @@ export const storage: Catalogue['storage'] = {
       'Ce fichier de carte est trop volumineux. La limite est de %{limit} Mo, sans compter l’image.',
     nestedTooDeeply:
       'Ce fichier de carte a trop de niveaux d’imbrication. La limite est de %{limit}.',
-    unsavable:
-      '« %{field} » ne peut pas valoir %{value}. Annulez vos dernières actions jusqu’à ce que ce message disparaisse.',
+    unsavable: 'Cette modification n’a pas été faite : « %{field} » ne peut pas valoir %{value}.',
     mapFileMissing: 'Le fichier de cette carte est introuvable.',
     deviceFull: 'Cet appareil est plein. Libérez de l’espace, puis réessayez.',
     storageFailed: 'Le stockage de l’appareil n’a pas répondu. Réessayez.',

@@ -24,7 +24,7 @@ export const trash: Catalogue['trash'] = {
     tips: [
       {
         heading: 'Restaurer une carte',
-        body: '« Restaurer » rétablit la carte avec son image, ses balises et ses parcours. Une carte remplacée à l’ouverture d’un fichier est aussi gardée ici.',
+        body: '« Restaurer » rétablit la carte avec son image, ses balises et ses parcours. Quand vous remplacez une carte ou son image, la version précédente est aussi gardée ici.',
       },
       {
         heading: 'Libérer de l’espace',

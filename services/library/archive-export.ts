@@ -7,10 +7,11 @@ import { serialiseMapFile } from '@/core/document/map-file';
 import { createSafeFileName } from '@/core/file-name';
 import { sumNumbers } from '@/core/numbers';
 import type { FileStore, OutgoingFile, PlatformServices } from '@/services/ports';
-import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
+import type { ArchiveProblem } from '@/types/library';
 
 import { assertFileSize, createFileSource } from './file-access';
+import type { StoredMap } from './map-file-storage';
 import { getMapDirectory, MAP_FILE_NAME } from './paths';
 import { createStorageError, ignoreError } from './storage-errors';
 
@@ -20,48 +21,68 @@ type ProgressListener = (fraction: number) => void;
 /** With a zip's own type, some receivers append ".zip" or unpack the file. */
 const ARCHIVE_MIME_TYPE = 'application/octet-stream';
 
+export interface WrittenArchive {
+  file: OutgoingFile;
+  problems: ArchiveProblem[];
+}
+
+interface MapContents {
+  inputs: ZipInput[];
+  problems: ArchiveProblem[];
+}
+
 export async function writeMapArchive(
   services: ExportServices,
-  document: MapDocument,
+  storedMap: StoredMap,
   onProgress: ProgressListener,
-): Promise<OutgoingFile> {
-  const inputs = await listMapInputs(services.files, document);
-  return writeArchive(services, document.name, inputs, onProgress);
+): Promise<WrittenArchive> {
+  const { inputs, problems } = await listMapContents(services.files, storedMap);
+  const file = await writeArchive(services, storedMap.document.name, inputs, onProgress);
+  return { file, problems };
 }
 
 /** An unreadable map's files are archived as they are, since a newer app may read them. */
 export async function writeBackupArchive(
   services: ExportServices,
   mapIds: string[],
-  readMap: (mapId: string) => Promise<MapDocument>,
+  readMap: (mapId: string) => Promise<StoredMap>,
   onProgress: ProgressListener,
-): Promise<OutgoingFile> {
+): Promise<WrittenArchive> {
   const inputs: ZipInput[] = [];
+  const problems: ArchiveProblem[] = [];
   for (const mapId of mapIds) {
-    const mapInputs = await readMap(mapId).then(
-      (document) => listMapInputs(services.files, document),
-      () => listUnreadableMapInputs(services.files, mapId),
+    const contents = await readMap(mapId).then(
+      (storedMap) => listMapContents(services.files, storedMap),
+      () => listUnreadableMapContents(services.files, mapId),
     );
-    inputs.push(...mapInputs.map((input) => ({ ...input, name: `${mapId}/${input.name}` })));
+    inputs.push(...contents.inputs.map((input) => ({ ...input, name: `${mapId}/${input.name}` })));
+    problems.push(...contents.problems);
   }
   const title = `Pinpunch ${formatLocalIsoDate(services.getCurrentDate())}`;
-  return writeArchive(services, title, inputs, onProgress);
+  return { file: await writeArchive(services, title, inputs, onProgress), problems };
 }
 
-async function listMapInputs(files: FileStore, document: MapDocument): Promise<ZipInput[]> {
-  return [
-    { name: MAP_FILE_NAME, source: createByteSource(strToU8(serialiseMapFile(document))) },
-    ...(await listFileInputs(files, document.id, [document.imageUri])),
-  ];
+async function listMapContents(
+  files: FileStore,
+  { document, warning }: StoredMap,
+): Promise<MapContents> {
+  const mapId = document.id;
+  const source = createByteSource(strToU8(serialiseMapFile(document)));
+  const imageInputs = await listFileInputs(files, mapId, [document.imageUri]);
+  const problems: ArchiveProblem[] = [];
+  if (warning === 'recovered') problems.push({ mapId, kind: 'recovered' });
+  if (imageInputs.length === 0) problems.push({ mapId, kind: 'missingImage' });
+  return { inputs: [{ name: MAP_FILE_NAME, source }, ...imageInputs], problems };
 }
 
-async function listUnreadableMapInputs(files: FileStore, mapId: string): Promise<ZipInput[]> {
+async function listUnreadableMapContents(files: FileStore, mapId: string): Promise<MapContents> {
   const fileNames = await files.listDirectory(getMapDirectory(mapId));
   // Any other JSON entry would be opened as a further map.
   const archivedNames = fileNames.filter(
     (name) => name === MAP_FILE_NAME || !name.endsWith('.json'),
   );
-  return listFileInputs(files, mapId, archivedNames);
+  const inputs = await listFileInputs(files, mapId, archivedNames);
+  return { inputs, problems: [{ mapId, kind: 'unreadable' }] };
 }
 
 /** Omits missing files. */

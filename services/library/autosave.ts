@@ -37,6 +37,8 @@ export function createAutosave(
 
   return {
     flushSaves,
+    /** No autosave starts until `task` ends, so none can overwrite what it writes. */
+    runExclusively: enqueueTask,
     scheduleSave(document: MapDocument): void {
       unsavedDocuments.set(document.id, document);
       timer ??= setTimeout(flushSaves, SAVE_DELAY_MS);

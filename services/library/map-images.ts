@@ -54,14 +54,22 @@ export async function resolveMapImage(files: FileStore, image: ImageReference): 
   return uri === null ? { status: 'missing', uri } : { status: 'ready', uri };
 }
 
-/** Call only while the map has no undo history, which may refer to a replaced image. */
-export async function deleteUnreferencedImages(files: FileStore, mapId: string): Promise<void> {
-  const directory = getMapDirectory(mapId);
+/**
+ * Call only while `openMap` has no undo history, which may refer to a replaced image. Its own image
+ * is always kept: after a failed save, no file names it yet.
+ */
+export async function deleteUnreferencedImages(
+  files: FileStore,
+  openMap: ImageReference,
+): Promise<void> {
+  const directory = getMapDirectory(openMap.id);
   const fileNames = await files.listDirectory(directory);
-  const imageNames = fileNames.filter(isGeneratedImageName);
+  const imageNames = fileNames.filter(
+    (name) => isGeneratedImageName(name) && name !== openMap.imageUri,
+  );
   // A damaged file may have lost the name of its image.
   const hasDamagedFile = fileNames.some((name) => name.startsWith(DAMAGED_FILE_PREFIX));
-  if (imageNames.length < 2 || hasDamagedFile) return;
+  if (imageNames.length === 0 || hasDamagedFile || !fileNames.includes(openMap.imageUri)) return;
   const mapFileTexts = await Promise.all(
     fileNames
       .filter((name) => name.endsWith('.json'))

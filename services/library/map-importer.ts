@@ -2,7 +2,7 @@ import { createUniqueName } from '@/core/document/names';
 import type { FileStore } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
-import type { ConflictChoice, ConflictResolver } from '@/types/library';
+import type { ConflictChoice, ConflictResolver, MapSummary } from '@/types/library';
 
 import type { MapImporter } from './archive-import';
 import { findImagePath } from './map-images';
@@ -12,9 +12,8 @@ import { summariseMap } from './map-summary';
 /** For the maps of one file. `resolveConflict` is called at most once. */
 export async function createMapImporter(
   files: FileStore,
-  library: MapLibrary,
+  library: Pick<MapLibrary, 'listMaps' | 'addMap' | 'replaceMap'>,
   resolveConflict: ConflictResolver,
-  onStored: (document: MapDocument) => void,
 ): Promise<MapImporter> {
   const { summaries, deletedMaps } = await library.listMaps();
   const takenNames = summaries.map(({ name }) => name);
@@ -30,7 +29,8 @@ export async function createMapImporter(
 
     choice ??= await resolveConflict({ existing, incoming: summariseMap(document), isBackup });
     if (choice === 'skip') return null;
-    if (choice === 'replace') return library.replaceMap(document, imagePath);
+    if (choice === 'keepLater' && !isLaterVersion(document, existing)) return null;
+    if (choice !== 'keepBoth') return library.replaceMap(document, imagePath);
     const copy = { ...document, name: createUniqueName(document.name, takenNames) };
     return library.addMap(copy, imagePath ?? (await findImagePath(files, document)));
   }
@@ -38,9 +38,14 @@ export async function createMapImporter(
   return async ({ document, hadDanglingReferences, imagePath, isBackup }) => {
     const storedDocument = await storeMap(document, imagePath, isBackup);
     if (!storedDocument) return null;
-    onStored(storedDocument);
     takenNames.push(storedDocument.name);
     const isImageMissing = (await findImagePath(files, storedDocument)) === null;
     return { name: storedDocument.name, isImageMissing, hadDanglingReferences };
   };
+}
+
+/** An unreadable map has no date: a damaged one counts as earlier, a newer app's as later. */
+function isLaterVersion(incoming: MapDocument, existing: MapSummary): boolean {
+  if (existing.updatedAt === null) return existing.status === 'damaged';
+  return Date.parse(incoming.updatedAt) > Date.parse(existing.updatedAt);
 }

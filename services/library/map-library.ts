@@ -21,6 +21,7 @@ import { createSummaryCache } from './summary-cache';
 import {
   addTombstone,
   createMapDirectory,
+  deleteMapFiles,
   findTombstone,
   getRemainingDayCount,
   listTombstones,
@@ -98,7 +99,7 @@ export function createMapLibrary(
   async function recordOpenedMap(document: MapDocument): Promise<void> {
     await summaryCache.markOpened(document.id);
     await summaryCache.recordSavedMap(document);
-    await deleteUnreferencedImages(files, document.id);
+    await deleteUnreferencedImages(files, document);
   }
 
   async function saveMap(document: MapDocument): Promise<void> {
@@ -127,19 +128,23 @@ export function createMapLibrary(
     );
   }
 
-  /** The replaced map stays restorable, as a deleted map with a new id. */
-  async function replaceMap(
-    document: MapDocument,
-    imagePath: FilePath | null,
-  ): Promise<MapDocument> {
+  /** Keeps the map's current state restorable, as a deleted map with a new id. */
+  async function createDeletedCopy(mapId: string): Promise<void> {
     const copyId = services.generateId();
     const copyFiles = async () => {
-      const [source, destination] = [getMapDirectory(document.id), getMapDirectory(copyId)];
+      const [source, destination] = [getMapDirectory(mapId), getMapDirectory(copyId)];
       for (const name of await files.listDirectory(source)) {
         await copyFileCompletely(files, `${source}/${name}`, `${destination}/${name}`);
       }
     };
     await createMapDirectory(files, copyId, copyFiles, services.getCurrentDate());
+  }
+
+  async function replaceMap(
+    document: MapDocument,
+    imagePath: FilePath | null,
+  ): Promise<MapDocument> {
+    await createDeletedCopy(document.id);
     const storedDocument = await saveMapWithImage(document, imagePath);
     await removeTombstone(files, document.id);
     return storedDocument;
@@ -162,10 +167,12 @@ export function createMapLibrary(
     storeImage: createOperation((mapId: string, imagePath: FilePath) =>
       storeImageFile(services, mapId, imagePath),
     ),
+    createDeletedCopy: createOperation(createDeletedCopy),
     deleteMap: createOperation((mapId: string) =>
       addTombstone(files, mapId, services.getCurrentDate()),
     ),
     restoreMap: createOperation((mapId: string) => removeTombstone(files, mapId)),
     purgeMap: createOperation(purgeMap),
+    eraseMap: createOperation((mapId: string) => deleteMapFiles(files, mapId)),
   };
 }

@@ -16,5 +16,9 @@ export async function createStorageError(
   return new UserFacingError(messageKey, {}, { cause });
 }
 
+export function isDeviceFullError(error: unknown): boolean {
+  return error instanceof UserFacingError && error.messageKey === 'storage.errors.deviceFull';
+}
+
 /** A rejection handler for work that a later launch repeats, such as cleanup and caching. */
 export function ignoreError(): void {}

@@ -51,6 +51,11 @@ export function getRemainingDayCount({ deletedAtMs }: Tombstone, date: Date): nu
   return Math.ceil(RETENTION_DAY_COUNT - elapsedDayCount);
 }
 
+export async function deleteMapFiles(files: FileStore, mapId: string): Promise<void> {
+  await files.deletePath(getMapDirectory(mapId));
+  await files.deletePath(getThumbnailDirectory(mapId));
+}
+
 /** Expires the tombstone first, so that a partly deleted directory can never be restored. */
 export async function purgeMapDirectory(files: FileStore, tombstone: Tombstone): Promise<void> {
   const { mapId, deletedAtMs } = tombstone;
@@ -58,8 +63,7 @@ export async function purgeMapDirectory(files: FileStore, tombstone: Tombstone):
   if (deletedAtMs !== EXPIRED_TIME_MS) {
     await files.renameFile(getTombstonePath(tombstone), expiredPath);
   }
-  await files.deletePath(getMapDirectory(mapId));
-  await files.deletePath(getThumbnailDirectory(mapId));
+  await deleteMapFiles(files, mapId);
   await files.deletePath(expiredPath);
 }
 

@@ -114,14 +114,33 @@ describe('a map', () => {
     expect(await screen.findByText(/newer version of Pinpunch/)).toBeOnTheScreen();
   });
 
-  test('that opens from its last good copy says so', async () => {
+  test('can be deleted for good when the device is too full to keep it', async () => {
+    const { services } = await renderHomeWithPark();
+    await chooseMapOption('Delete');
+    services.files.shouldFailWrites = true;
+    await pressButton('Delete');
+    await pressButton('Delete for good');
+    expect(await screen.findByText(/^No maps yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('a damaged map with a last good copy', () => {
+  beforeEach(async () => {
     const services = createServicesWithMaps(PARK);
     const mapPath = getMapFilePath(MAP_ID);
     await services.files.copyFile(mapPath, mapPath.replace('map.json', 'map.previous.json'));
     await services.files.writeText(mapPath, '{"id":');
     await renderApp({ services });
+  });
+
+  test('says so when it is opened', async () => {
     await pressButton(/^Park, /);
     expect(await screen.findByText('Opened the last good copy')).toBeOnTheScreen();
+  });
+
+  test.each(['Duplicate', 'Send as file'])('says so after %s', async (optionName) => {
+    await chooseMapOption(optionName);
+    expect(await screen.findByText(/“Park” was damaged/)).toBeOnTheScreen();
   });
 });
 

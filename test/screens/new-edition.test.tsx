@@ -58,7 +58,7 @@ test('one undo restores the old image and positions', async () => {
   const app = await renderMatchStep();
   await pressButton('Keep positions');
   await replaceImage(app);
-  await pressButton('Undo');
+  await userEvent.press(await screen.findByText('Undo'));
 
   expect(app.getDocument()).toEqual({ ...DOCUMENT, updatedAt: expect.any(String) });
   await waitFor(() =>

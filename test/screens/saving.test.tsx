@@ -49,3 +49,10 @@ test('a failed save stays visible until an automatic retry succeeds', async () =
   expect(screen.queryByText(FAILURE_TITLE)).toBeNull();
   expect(await readSavedTitle()).toBe('Spring');
 });
+
+test('an edit that could not be saved is refused with a message', async () => {
+  const { stores } = await renderApp({ document: buildDocument() });
+  const { applyEdit } = stores.documentStore.getState();
+  await act(async () => applyEdit((document) => ({ ...document, metresPerPixel: NaN })));
+  expect(screen.getByText(/^That change was not made/)).toBeOnTheScreen();
+});

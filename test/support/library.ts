@@ -91,8 +91,8 @@ export async function launchLibrary(services = createTestServices()) {
       editMap(changes);
       await library.flushSave();
     },
-    exportMap: (mapId) => library.shareMap(mapId).then(readSharedFile),
-    exportBackup: () => library.backUpAllMaps().then(readSharedFile),
+    exportMap: (mapId) => library.shareMap(mapId, async () => true).then(readSharedFile),
+    exportBackup: () => library.backUpAllMaps(async () => true).then(readSharedFile),
     async importContent(content, choice = 'keepBoth') {
       const file = await storePickedFile(services, 'picked file', content);
       return library.importFile(file, async () => choice);

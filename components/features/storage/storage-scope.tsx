@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useEditErrorNotice } from '@/hooks/use-edit-error-notice';
 import { useLibraryStore } from '@/hooks/use-library-store';
 import { useSaveTriggers } from '@/hooks/use-save-triggers';
 
@@ -10,6 +11,7 @@ import { TransferOverlay } from './transfer-overlay';
 /** Wraps the navigator. The banner takes its space from the screens, so it covers no control. */
 export function StorageScope({ children }: { children: ReactNode }) {
   useSaveTriggers();
+  useEditErrorNotice();
   const insets = useSafeAreaInsets();
   const hasSaveFailed = useLibraryStore((state) => state.saveError !== null);
 

@@ -16,6 +16,7 @@ import { storePickedFile } from '@/test/support/test-services';
 
 const PARK = buildDocumentWithCourse({}, { imageUri: 'image-1.png' });
 const SCHOOL = buildDocument({ id: 'school', name: 'School', imageUri: 'image-2.png' });
+const MAP_PATH = getMapFilePath(MAP_ID);
 const COMPLETE_MAP = JSON.parse(readFixture('version-2.json'));
 
 const launchWithMaps = (...documents) => launchLibrary(createServicesWithMaps(...documents));
@@ -134,6 +135,31 @@ describe('a backup', () => {
     };
     await app.exportBackup();
     expect([fractions[0], fractions.at(-1), app.getState().transfer]).toEqual([0, 1, null]);
+  });
+
+  test('replaces only the maps of which it has a later version', async () => {
+    const later = { titleText: 'Later', updatedAt: '2030-01-01T00:00:00Z' };
+    const backup = await (await launchWithMaps({ ...PARK, ...later }, SCHOOL)).exportBackup();
+    const app = await launchWithMaps(PARK, { ...SCHOOL, ...later });
+    await app.importContent(backup, 'keepLater');
+    expect(await app.library.readMap(PARK.id)).toMatchObject(later);
+    expect(await app.library.readMap(SCHOOL.id)).toMatchObject(later);
+  });
+
+  test.each([
+    [
+      'recovered',
+      (files) => files.renameFile(MAP_PATH, MAP_PATH.replace('.json', '.previous.json')),
+    ],
+    ['unreadable', (files) => files.writeText(MAP_PATH, '{')],
+    ['missingImage', (files) => files.deletePath(getImagePath(PARK))],
+  ])('with the problem %s is not sent without confirmation', async (kind, damageMap) => {
+    const app = await launchWithMaps(PARK, SCHOOL);
+    await damageMap(app.services.files);
+    const confirmProblems = jest.fn(async () => false);
+    await app.library.backUpAllMaps(confirmProblems);
+    expect(confirmProblems).toHaveBeenCalledWith([{ mapId: MAP_ID, kind }]);
+    expect(app.services.shareSheet.shareFile).not.toHaveBeenCalled();
   });
 
   test('asks once about all of its conflicts', async () => {

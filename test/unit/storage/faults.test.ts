@@ -72,10 +72,11 @@ const SCENARIOS = {
   'replacing the image': {
     prepare: openAndSavePark,
     async run(app) {
-      const imageUri = await app.library.storeImage(NEW_IMAGE_PATH);
+      const imageUri = await app.library.prepareNewEdition(NEW_IMAGE_PATH);
       await saveEdit(app, { imageUri, imageWidth: 2000 });
       await openPark(app);
     },
+    isReplacement: true,
   },
   'importing an archive': createImportScenario(BEACH, 'keepBoth'),
   'importing a second copy': createImportScenario(PARK, 'keepBoth'),

@@ -104,7 +104,7 @@ test('a document directory that moved, without its index and cache, loses nothin
 
 test('a duplicate has its own name, id and image', async () => {
   const app = await launchWithTwoMaps();
-  const copy = await app.library.duplicateMap(MAP_ID);
+  const { document: copy } = await app.library.duplicateMap(MAP_ID);
   await app.library.deleteMap(MAP_ID);
   await app.library.purgeMaps([MAP_ID]);
 
