@@ -8,7 +8,7 @@ export const COSTS = {
   outOfBounds: 30_000,
   dogLeg: 4000,
   sharedFirstControl: 9000,
-  crossing: 2000,
+  crossing: 3500,
   /** Each use of a leg beyond `MAX_COURSES_PER_LEG`. */
   overusedLeg: 600,
   /** Each visit that takes a control's load outside the allowed range. */

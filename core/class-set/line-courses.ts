@@ -35,14 +35,14 @@ const LEG_CAPACITIES = { first: 1, inner: MAX_COURSES_PER_LEG, last: Infinity };
 
 const FULL_PASS_COUNT = 2;
 /** Repairs may take as much work as this many full passes. */
-const REPAIR_PASS_COUNT = 6;
+const REPAIR_PASS_COUNT = 9;
 const MIN_REPAIR_COUNT = 125;
 /** A course that this many passes have not brought to the common length cannot get there. */
 const PASSES_PER_OUTLIER_CHECK = 5;
 /** A flawed course is often in a local minimum that only a fresh route escapes. */
 const RESTART_PROBABILITY = 0.6;
 /** Any one of a control's visitors can relieve it, so a pass tries only some of them. */
-const OVERLOAD_REPAIR_PROBABILITY = 0.3;
+const OVERLOAD_REPAIR_PROBABILITY = 0.6;
 /** Fractions of the length tolerance, which applies to the mean and not to the common length. */
 const GOAL_TOLERANCE_FRACTION = 0.5;
 const REPAIR_TOLERANCE_FRACTION = 0.7;
