@@ -8,7 +8,7 @@ import { ContentPills, ExportOptions } from '@/components/features/export/export
 import { ExportProgressFrame } from '@/components/features/export/export-progress-frame';
 import { FitWarning } from '@/components/features/export/fit-warning';
 import { MoreExports } from '@/components/features/export/more-exports';
-import { PillGroup, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
+import { Banner, PillGroup, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { useExport } from '@/hooks/use-export';
 import { useTranslator } from '@/hooks/use-translator';
@@ -25,6 +25,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
     pages,
     format,
     settings,
+    hasControls,
     isInSet,
     hasExercise,
     progress,
@@ -61,6 +62,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
               onChange={setFormat}
             />
           </View>
+          {!hasControls && <Banner tone="warning" message={t('exporting.noControls')} />}
           {hasMap && <MissingImageBanner />}
           <PageLimitBanner format={format} pageCount={pages.length} />
           {hasMap && <FitWarning courseId={courseId} />}

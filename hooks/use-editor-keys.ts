@@ -6,6 +6,7 @@ import type { Point } from '@/types/geometry';
 
 import { useServices, useStores } from './use-app-context';
 import { useEditorActions } from './use-editor-actions';
+import { useUndo } from './use-undo';
 
 const ARROW_DIRECTIONS: Record<string, Point> = {
   ArrowLeft: { x: -1, y: 0 },
@@ -20,10 +21,11 @@ export function useEditorKeys(): void {
   const { hardwareInput } = useServices();
   const { documentStore, editorStore } = useStores();
   const { nudgeSelection } = useEditorActions();
+  const undo = useUndo();
 
   const handleKeyPress = useEffectEvent(({ key, shiftKey, commandKey }: KeyPress) => {
     if (!navigation.isFocused()) return;
-    const { undo, redo } = documentStore.getState();
+    const { redo } = documentStore.getState();
     const direction = ARROW_DIRECTIONS[key];
     const command = commandKey ? key.toLowerCase() : null;
     const distance = shiftKey ? SHIFT_NUDGE_PIXELS : 1;

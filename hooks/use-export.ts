@@ -53,6 +53,7 @@ export function useExport({ courseId, card }: RouteParams['Export']) {
     pages,
     format,
     settings,
+    hasControls: visits.length > 0,
     isInSet: Boolean(course?.setId),
     hasExercise: getActiveExercise(resolved) !== null,
     progress,

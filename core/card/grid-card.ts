@@ -17,6 +17,7 @@ import { buildPunchBoxes } from './punch-boxes';
 import { ALL_EDGES, type Edge } from './rect-edges';
 import type { SheetOptions } from './sheet-heading';
 
+const SINGLE_ROW_EDGES: readonly Edge[] = ['bottom'];
 const ROW_EDGES: readonly Edge[] = ['top', 'bottom'];
 
 /**
@@ -30,14 +31,15 @@ export function buildGridCards(content: CardContent, options: SheetOptions): Sce
   const entriesPerCard = Math.ceil(entryCount / pageCount);
 
   const sideBoxCount = Math.ceil((entriesPerCard - getBoxCapacity(pageSize, ROW_EDGES)) / 2);
-  const edges = sideBoxCount > 0 ? ALL_EDGES : ROW_EDGES;
+  const edges = chooseEdges(pageSize, entriesPerCard);
   const getHeaderArea = (size: Size) =>
     inflateRect(getInteriorRect(size, edges), -UNPRINTABLE_MARGIN_MM);
   const interiorHeight = Math.max(
     measureCardHeader(content, getHeaderArea(pageSize).width) + 2 * UNPRINTABLE_MARGIN_MM,
     sideBoxCount * MIN_PUNCH_BOX_MM,
   );
-  const cardSize = { width: pageSize.width, height: interiorHeight + 2 * EDGE_STRIP_MM };
+  const rowCount = edges.filter((edge) => ROW_EDGES.includes(edge)).length;
+  const cardSize = { width: pageSize.width, height: interiorHeight + rowCount * EDGE_STRIP_MM };
   const boxes = layOutEdgeBoxes(cardSize, edges, entriesPerCard);
 
   return Array.from({ length: pageCount }, (_, pageIndex) => {
@@ -48,4 +50,11 @@ export function buildGridCards(content: CardContent, options: SheetOptions): Sce
       ...buildPunchBoxes(entries, boxes, translator),
     ]);
   });
+}
+
+/** A single row must leave at least one reserve box. */
+function chooseEdges(pageSize: Size, entryCount: number): readonly Edge[] {
+  const singleRow = layOutEdgeBoxes(pageSize, SINGLE_ROW_EDGES, entryCount);
+  if (entryCount < singleRow.length) return SINGLE_ROW_EDGES;
+  return entryCount <= getBoxCapacity(pageSize, ROW_EDGES) ? ROW_EDGES : ALL_EDGES;
 }

@@ -8,12 +8,14 @@ import type { PackSettings } from '@/types/export';
 export function applyPackSettings(document: MapDocument, settings: PackSettings): MapDocument {
   const courseIds = new Set(settings.courseIds);
   const overrideCourse = (course: Course): Course => {
-    const hidePanel = settings.cards === 'onMap' && isPanelRedundant(document, course);
+    const hideCodes = settings.hideCodes || course.hideCodes;
+    const panelNeedsCodes = !hideCodes && settings.cards !== 'onMap';
+    const isPanelUseful = panelNeedsCodes || hasDescriptions(document, course);
     return {
       ...course,
-      hideCodes: settings.hideCodes || course.hideCodes,
+      hideCodes,
       scaleDenominator: settings.scaleDenominator ?? course.scaleDenominator,
-      layout: hidePanel ? { ...course.layout, showDescPanel: false } : course.layout,
+      layout: isPanelUseful ? course.layout : { ...course.layout, showDescPanel: false },
     };
   };
   const courses = document.courses.map((course) =>
@@ -22,9 +24,8 @@ export function applyPackSettings(document: MapDocument, settings: PackSettings)
   return { ...document, courses };
 }
 
-/** Without descriptions, the panel covers part of the map only to repeat the card's codes. */
-function isPanelRedundant(document: MapDocument, course: Course): boolean {
-  return resolveCourse(document, course.id).route.every(
-    ({ text, description }) => text.trim() === '' && !hasSymbols(description),
+function hasDescriptions(document: MapDocument, course: Course): boolean {
+  return resolveCourse(document, course.id).route.some(
+    ({ text, description }) => text.trim() !== '' || hasSymbols(description),
   );
 }

@@ -11,6 +11,7 @@ export const calibration = {
   pointsCoincide: 'A and B are on the same spot. Move one of them away.',
   pointsMissing: 'Mark two points on the map first.',
   distance: 'Real distance from A to B',
+  distanceHint: 'Pace it out, or measure it on an online map.',
   mapScale: 'Map scale',
   mapScalePlaceholder: 'For example, 5000',
   printedWidth: 'Width of this picture on paper',
@@ -23,6 +24,7 @@ export const calibration = {
   printScale: 'Print scale',
   printScaleHint: 'Changes the size on paper, never the course lengths.',
   skip: 'Skip',
+  undone: 'Calibration undone. Tap “Redo” to get it back.',
   help: {
     title: 'Calibration tips',
     tips: [

@@ -10,6 +10,7 @@ export const exporting = {
   saveToPhotos: 'Save to Photos',
   backToMap: 'Back to the map',
   pageCount: { one: '%{count} page', other: '%{count} pages' },
+  noControls: 'There are no controls to print yet. Go back to add some.',
   trueScale: 'Print at 100%, not “fit to page”, to keep the scale.',
   options: 'Options',
   answerKeyHint: 'Fills in the punches and answers',

@@ -13,6 +13,7 @@ export const calibration: Catalogue['calibration'] = {
   pointsCoincide: 'A et B sont au même endroit. Éloignez l’un des deux.',
   pointsMissing: 'Marquez d’abord deux points sur la carte.',
   distance: 'Distance réelle de A à B',
+  distanceHint: 'Mesurez-la sur place ou sur une carte en ligne.',
   mapScale: 'Échelle de la carte',
   mapScalePlaceholder: 'Par exemple, 5000',
   printedWidth: 'Largeur de cette image sur papier',
@@ -25,6 +26,7 @@ export const calibration: Catalogue['calibration'] = {
   printScale: 'Échelle d’impression',
   printScaleHint: 'Change la taille sur le papier, jamais la longueur des parcours.',
   skip: 'Passer',
+  undone: 'Étalonnage annulé. Touchez « Rétablir » pour le retrouver.',
   help: {
     title: 'Conseils pour l’étalonnage',
     tips: [

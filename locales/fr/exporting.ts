@@ -12,6 +12,7 @@ export const exporting: Catalogue['exporting'] = {
   saveToPhotos: 'Enregistrer dans Photos',
   backToMap: 'Retour à la carte',
   pageCount: { one: '%{count} page', other: '%{count} pages' },
+  noControls: 'Il n’y a pas encore de balise à imprimer. Revenez en arrière pour en ajouter.',
   trueScale: 'Imprimez à 100 %, sans « ajuster à la page », pour garder l’échelle.',
   options: 'Options',
   answerKeyHint: 'Avec les poinçons et les réponses',

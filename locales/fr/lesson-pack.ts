@@ -35,14 +35,14 @@ export const lessonPack: Catalogue['lessonPack'] = {
   markersHint: 'Avec le code, la réponse et le motif',
   noneChosen: 'Choisissez au moins un parcours.',
   exceptions: {
-    cutOff: 'Parcours en partie coupés ou recouverts : %{names}.',
-    fewerPerSheet: 'Parcours avec moins de cartes par feuille, pour garder l’échelle : %{names}.',
+    cutOff: 'Parcours en partie coupés ou recouverts : %{names}.',
+    fewerPerSheet: 'Parcours avec moins de cartes par feuille, pour garder l’échelle : %{names}.',
     separateCard: 'Pas de place pour le carton près de la carte, il est imprimé à part : %{names}.',
   },
   reducedScale: 'Tous les parcours tiennent au 1:%{scale}. Seul ce dossier utilise cette échelle.',
   restoreScale: 'Garder l’échelle d’origine',
   emptyKey:
-    'Ces balises n’ont ni pince ni réponse à vérifier. Masquez les codes pour que les élèves les notent, ou ajoutez des pinces dans « Mon matériel ».',
+    'Ces balises n’ont ni pince ni réponse à vérifier. Masquez les codes pour que les élèves les notent, ou ajoutez des pinces dans « Mon matériel ».',
   empty: {
     title: 'Aucun parcours',
     body: 'Ajoutez un parcours avec des balises, ou toute une série, avec « + Parcours ».',

@@ -31,6 +31,15 @@ test('accepting the defaults opens the first of ten courses in the editor', asyn
   expect(stores.editorStore.getState().activeCourseId).toBe(getDocument().courses[0].id);
 });
 
+test('a map without a start leads to the Start tool', async () => {
+  const site = buildSite();
+  const controls = site.controls.filter(({ kind }) => kind !== 'start');
+  await renderClassSet({ ...site, controls });
+  await pressButton('Place a start');
+
+  expect(await screen.findByText('Tap the map to place a start')).toBeOnTheScreen();
+});
+
 test('one undo removes the whole set', async () => {
   const { getDocument, stores } = await renderClassSet();
   await pressButton('Add 10 courses');

@@ -32,6 +32,14 @@ test('hints lead from an empty map to the Control tool', async () => {
   expect(screen.getByText(/^Start placed/)).toBeOnTheScreen();
 });
 
+test('undoing a calibration is announced', async () => {
+  const { stores } = await renderApp({ document: buildDocument({ metresPerPixel: null }) });
+  const { applyEdit } = stores.documentStore.getState();
+  await act(async () => applyEdit((document) => ({ ...document, metresPerPixel: 0.5 })));
+  await pressButton('Undo');
+  expect(await screen.findByText(/^Calibration undone/)).toBeOnTheScreen();
+});
+
 test('draws a mask by dragging', async () => {
   const { getDocument } = await renderApp({ document: buildDocumentWithCourse() });
   await pressButton('Mask');

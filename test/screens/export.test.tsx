@@ -23,6 +23,11 @@ test('one tap shares map and card as a PDF and records the export', async () => 
   expect(services.shareSheet.shareFile).toHaveBeenCalledWith({ path, mimeType: 'application/pdf' });
 });
 
+test('a course without controls gets a warning', async () => {
+  await renderExport(buildLessonDocument({ controlsPerCourse: 0 }));
+  expect(await screen.findByText(/^There are no controls to print/)).toBeOnTheScreen();
+});
+
 test('the master map prints as the all-controls map', async () => {
   const { services } = await renderExport(buildLessonDocument(), null);
   await pressByRole('button', 'Print');

@@ -37,6 +37,7 @@ export function PointsForm({ calibration }: { calibration: Calibration }) {
       <TextField
         {...getFieldProps('distance')}
         label={t('calibration.distance')}
+        hint={t('calibration.distanceHint')}
         keyboardType="decimal-pad"
         suffix="m"
       />

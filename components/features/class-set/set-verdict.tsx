@@ -34,10 +34,7 @@ export function SetVerdict({ preview }: { preview: SetPreview }) {
         <Banner
           tone="warning"
           title={t('classSet.nearestResult')}
-          message={[
-            ...messages.map((message) => `• ${message}`),
-            t('classSet.shortfallAdvice'),
-          ].join('\n')}
+          message={[...messages, t('classSet.shortfallAdvice')].join('\n')}
         />
       )}
       {startId === null && (

@@ -8,6 +8,7 @@ import { findOverlay } from '@/core/edits/overlay-edits';
 import { useDocumentStore, useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
+import { useUndo } from '@/hooks/use-undo';
 
 export function EditorTopBar() {
   const { t } = useTranslator();
@@ -46,7 +47,7 @@ function HistoryButtons() {
   const { t } = useTranslator();
   const canUndo = useDocumentStore(({ history }) => !!history?.past.length);
   const canRedo = useDocumentStore(({ history }) => !!history?.future.length);
-  const undo = useDocumentStore((state) => state.undo);
+  const undo = useUndo();
   const redo = useDocumentStore((state) => state.redo);
   return (
     <>

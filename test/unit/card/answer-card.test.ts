@@ -117,6 +117,11 @@ describe.each([
   });
 });
 
+test('four blank grids of a short course share an A4 page', () => {
+  const texts = listPrintedTexts(buildCard(buildLessonDocument(), { style: 'grid' }));
+  expect(texts.filter((text) => text === 'Course 1')).toHaveLength(4);
+});
+
 test('the card follows a new visit order', () => {
   const document = setVisitOrder(buildLessonDocument(), 'course-1', ['C2', 'C0', 'C1']);
   const cells = listPrintedTexts(buildCard(document)).filter((text) => /^\d+$/.test(text));
