@@ -118,13 +118,16 @@ function ElasticBox({
   );
 }
 
+/** Outside the component, where React Compiler would outline the callback as a plain function. */
+function formatTrailPath(points: readonly Point[]): string {
+  'worklet';
+  return points
+    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(2)} ${y.toFixed(2)}`)
+    .join('');
+}
+
 function Trail({ frame, trail }: Pick<DragLayerProps, 'frame' | 'trail'>) {
-  const animatedProps = useAnimatedProps(() => ({
-    d: trail
-      .get()
-      .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(2)} ${y.toFixed(2)}`)
-      .join(''),
-  }));
+  const animatedProps = useAnimatedProps(() => ({ d: formatTrailPath(trail.get()) }));
   return (
     <ViewportSvg frame={frame}>
       <AnimatedPath
