@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
+import { outlineLayerText } from '@/core/canvas/text-outlines';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { ViewFrame } from '@/types/canvas';
 import type { ImageLayer, SceneLayer, ShapeLayer } from '@/types/scene';
@@ -23,7 +24,7 @@ interface ScenePainterProps {
 /** Paints at its parent's origin, with no background and no clipping to the page. */
 export function ScenePainter(props: ScenePainterProps) {
   const { layers, image, frame, maskOpacity, minStrokeWidths, onImageDisplay } = props;
-  return groupLayers(layers).map((group, index) =>
+  return groupLayers(layers.map(outlineLayerText)).map((group, index) =>
     Array.isArray(group) ? (
       <ViewportSvg key={index} frame={frame}>
         {group.map((layer) => (

@@ -5,7 +5,6 @@ import { ScenePainter } from '@/components/drawing/scene-painter';
 import { getRectStyle } from '@/components/drawing/view-styles';
 import { Icon } from '@/components/ui';
 import { LIGHT_PALETTE } from '@/constants/palette';
-import { outlineLayerText } from '@/core/canvas/text-outlines';
 import { toViewRect } from '@/core/canvas/viewport';
 import { getImageBounds } from '@/core/page/print-frame';
 import { useCanvasModel } from '@/hooks/use-canvas-model';
@@ -46,7 +45,7 @@ export function CanvasContent({ frame, image, isImageMissing }: CanvasContentPro
         </View>
       )}
       <ScenePainter
-        layers={page.scene.layers.map(outlineLayerText)}
+        layers={page.scene.layers}
         image={image}
         frame={paperFrame}
         maskOpacity={MASK_OPACITY}
