@@ -69,8 +69,8 @@ export function LessonPackScreen({ navigation, route }: ScreenProps<'LessonPack'
             }
           >
             <MissingImageBanner />
-            <PageLimitBanner format="pdf" pageCount={pageCount} />
             <QuantityOptions courses={courses} settings={settings} onChange={updateSettings} />
+            <PageLimitBanner format="pdf" pageCount={pageCount} />
             {pack && (
               <PackExceptions
                 exceptions={pack.exceptions}

@@ -7,6 +7,7 @@ import {
 import { buildPunchBoxes, measurePunchBoxWidth } from '@/core/card/punch-boxes';
 import type { SheetOptions } from '@/core/card/sheet-heading';
 import { buildCentredCell } from '@/core/card/table';
+import { splitIntoChunks } from '@/core/collections';
 import { clampNumber } from '@/core/numbers';
 import { INK_GREY } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
@@ -22,6 +23,7 @@ const MAX_BOX_WIDTH_MM = 70;
 const BOX_HEIGHT_MM = 15;
 const BOX_HEIGHT_WITH_ANSWER_MM = 18;
 const COURSE_GAP_MM = 3;
+const COLUMN_GAP_MM = 10;
 const MIN_LABEL_WIDTH_MM = 30;
 const LABEL_GAP_MM = 3;
 const LABEL_LINE_HEIGHT_MM = 5;
@@ -38,26 +40,37 @@ export function buildCompactKey(courseIds: readonly string[], options: SheetOpti
   const labelWidth = clampNumber(Math.max(...nameWidths), MIN_LABEL_WIDTH_MM, body.width / 3);
   const indent = labelWidth + LABEL_GAP_MM;
 
-  const bodies: Shape[][] = [];
+  const blocks = cards.map((card) => ({
+    card,
+    rows: wrapEntries(card.entries, body.width - indent, translator),
+  }));
+  const boxEnds = blocks.flatMap(({ rows }) => rows.flat().map(({ x, width }) => x + width));
+  const minColumnStride = indent + Math.max(...boxEnds) + COLUMN_GAP_MM;
+  const columnCount = Math.max(1, Math.floor((body.width + COLUMN_GAP_MM) / minColumnStride));
+  const columnStride = (body.width + COLUMN_GAP_MM) / columnCount;
+
+  const columns: Shape[][] = [];
   let y = Infinity;
-  for (const card of cards) {
+  for (const { card, rows } of blocks) {
     const height = card.hasAnswers || card.isScore ? BOX_HEIGHT_WITH_ANSWER_MM : BOX_HEIGHT_MM;
-    wrapEntries(card.entries, body.width - indent, translator).forEach((cells, rowIndex) => {
-      const startsPage = y + height > body.y + body.height;
-      if (startsPage) {
-        bodies.push([]);
+    rows.forEach((cells, rowIndex) => {
+      const startsColumn = y + height > body.y + body.height;
+      if (startsColumn) {
+        columns.push([]);
         y = body.y;
       }
+      const left = body.x + ((columns.length - 1) % columnCount) * columnStride;
       const boxShapes = cells.flatMap(({ entry, x, width }) =>
-        buildKeyBox(entry, { x: body.x + indent + x, y, width, height }, translator),
+        buildKeyBox(entry, { x: left + indent + x, y, width, height }, translator),
       );
-      const labelArea = { x: body.x, y, width: labelWidth, height: LABEL_LINE_HEIGHT_MM };
-      const label = rowIndex === 0 || startsPage ? buildCourseLabel(card, labelArea) : [];
-      bodies.at(-1)?.push(...label, ...boxShapes);
+      const labelArea = { x: left, y, width: labelWidth, height: LABEL_LINE_HEIGHT_MM };
+      const label = rowIndex === 0 || startsColumn ? buildCourseLabel(card, labelArea) : [];
+      columns.at(-1)?.push(...label, ...boxShapes);
       y += height;
     });
     y += COURSE_GAP_MM;
   }
+  const bodies = splitIntoChunks(columns, columnCount).map((pageColumns) => pageColumns.flat());
 
   const { t } = translator;
   const heading = {

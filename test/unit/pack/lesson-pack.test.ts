@@ -149,6 +149,14 @@ test('the answer key holds every course on one page', () => {
   expect(listPrintedTexts(pages)).toEqual(expect.arrayContaining(['Course 1', 'Course 4', '37']));
 });
 
+test('the answer key of twenty short courses takes two columns of one page', () => {
+  const document = buildLessonDocument({ courseCount: 20, controlsPerCourse: 6 });
+  const [page] = buildTeacherPages(document, { includeAnswerKey: true });
+  const names = listPrintedLabels(page).filter(({ text }) => text.startsWith('Course '));
+  expect(names).toHaveLength(20);
+  expect(new Set(names.map(({ x }) => x)).size).toBe(2);
+});
+
 test('the answer key is followed by the solution of each exercise', () => {
   const courseFields = { exercise: { kind: 'corridor', widthMetres: 20 } };
   const pages = buildTeacherPages(buildLessonDocument({ courseFields }), {
