@@ -1,0 +1,56 @@
+import { expect, test } from '@/test/support/browser';
+
+import { listAxeViolations, listControls, listOverflowingElements } from './tour/page-audits';
+import { TOUR_SEGMENTS } from './tour/segments';
+import { createTourDriver, waitUntilIdle } from './tour/tour-driver';
+
+const MIN_TARGET_SIZE = 44;
+
+async function setColourScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await waitUntilIdle(page);
+}
+
+function isAccessible({ hasRole, name, size }) {
+  return hasRole && name !== '' && size >= MIN_TARGET_SIZE;
+}
+
+for (const [segmentName, runSegment] of Object.entries(TOUR_SEGMENTS)) {
+  test.describe(segmentName, () => {
+    test('axe reports nothing serious, light or dark', async ({ page }) => {
+      const inspectStop = async (stopName) => {
+        expect.soft(await listAxeViolations(page), `${stopName}, light`).toEqual([]);
+        await setColourScheme(page, 'dark');
+        const darkViolations = await listAxeViolations(page, ['color-contrast']);
+        expect.soft(darkViolations, `${stopName}, dark`).toEqual([]);
+        await setColourScheme(page, 'light');
+      };
+      await runSegment(createTourDriver(page, { language: 'en', inspectStop }));
+    });
+
+    test('no request leaves the app', async ({ page, context, baseURL }) => {
+      const hosts = new Set();
+      const recordHost = (connection) => hosts.add(new URL(connection.url()).host);
+      context.on('request', recordHost);
+      page.on('websocket', recordHost);
+      await runSegment(createTourDriver(page, { language: 'en', inspectStop: () => {} }));
+      // Blob and data URLs have no host.
+      expect([...hosts].filter(Boolean)).toEqual([new URL(baseURL).host]);
+    });
+
+    test.describe('in French at 320 × 568', () => {
+      test.use({ locale: 'fr-FR', viewport: { width: 320, height: 568 } });
+
+      test('controls are labelled, large enough and inside the window', async ({ page }) => {
+        const inspectStop = async (stopName) => {
+          const controls = await listControls(page);
+          const inaccessibleControls = controls.filter((control) => !isAccessible(control));
+          expect(controls, stopName).not.toEqual([]);
+          expect.soft(inaccessibleControls, stopName).toEqual([]);
+          expect.soft(await listOverflowingElements(page), stopName).toEqual([]);
+        };
+        await runSegment(createTourDriver(page, { language: 'fr', inspectStop }));
+      });
+    });
+  });
+}
