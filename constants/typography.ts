@@ -35,3 +35,6 @@ export const INPUT_TEXT = { fontFamily: MEDIUM, fontSize: 16 };
 
 /** WCAG asks for text that scales to 200%. */
 export const MAX_FONT_SCALE = 2;
+
+/** Toolbars share the screen with the canvas, so their labels grow less than other text. */
+export const TOOLBAR_FONT_SCALE = 1.25;

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
@@ -10,6 +16,9 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 
+/** In a narrower window, three or more pills at their natural width rarely fit on one line. */
+const MIN_WIDTH_FOR_NATURAL_PILLS = 375;
+
 interface ChoicePillProps {
   label: string;
   isSelected: boolean;
@@ -19,6 +28,7 @@ interface ChoicePillProps {
   trailing?: ReactNode;
   disabled?: boolean;
   role?: 'radio' | 'checkbox' | 'tab' | 'button';
+  style?: StyleProp<ViewStyle>;
   'aria-label'?: string;
 }
 
@@ -29,6 +39,7 @@ export function ChoicePill({
   icon,
   trailing,
   role = 'radio',
+  style,
   ...tappableProps
 }: ChoicePillProps) {
   const styles = useStyles(createStyles);
@@ -39,7 +50,7 @@ export function ChoicePill({
       aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={() => onPress()}
-      style={[styles.pill, isSelected && styles.selected]}
+      style={[styles.pill, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} />}
       <AppText variant="labelStrong" numberOfLines={1} style={styles.label}>
@@ -71,10 +82,16 @@ export function PillGroup<Value>({
   onChange,
 }: PillGroupProps<Value>) {
   const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
+  const isCompact = options.length > 2 && width < MIN_WIDTH_FOR_NATURAL_PILLS;
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, isCompact && styles.compactGroup]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <View role="radiogroup" aria-label={label} style={styles.pills}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.pills, isCompact && styles.compactPills]}
+      >
         {options.map((option, index) => (
           <ChoicePill
             key={index}
@@ -83,6 +100,7 @@ export function PillGroup<Value>({
             disabled={disabled || option.disabled}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            style={isCompact && styles.compactPill}
           />
         ))}
       </View>
@@ -95,7 +113,7 @@ const createStyles = (palette: Palette) =>
     pill: {
       minHeight: MIN_TOUCH_TARGET,
       minWidth: MIN_TOUCH_TARGET,
-      maxWidth: 260,
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
@@ -110,4 +128,7 @@ const createStyles = (palette: Palette) =>
     label: { flexShrink: 1 },
     group: { gap: 6 },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    compactGroup: { width: '100%' },
+    compactPills: { gap: SPACING.xs },
+    compactPill: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   });

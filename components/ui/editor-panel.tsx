@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIDE_PANEL_SIZE, SPACING } from '@/constants/metrics';
+import { SIDE_PANEL_SIZE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
@@ -70,7 +70,6 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     sidePanel: {
       ...SIDE_PANEL_SIZE,
-      paddingTop: SPACING.xs,
       borderLeftWidth: StyleSheet.hairlineWidth,
       borderTopWidth: StyleSheet.hairlineWidth,
       borderColor: palette.hairline,

@@ -60,7 +60,7 @@ export function ListRow({
         )}
       </View>
       {!!value && (
-        <AppText tone="secondary" style={styles.value}>
+        <AppText tone="secondary" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>
       )}

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   fill: { flex: 1 },
   content: { paddingTop: SPACING.xs },

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useStepper, type StepperOptions } from '@/hooks/use-stepper';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
@@ -12,9 +13,10 @@ import { ListRow, type RowProps } from './list-row';
 import { FieldError } from './text-field';
 import { AppTextInput } from './text-input';
 
-/** The value box has a fixed width, so its text grows less than other text. */
-const VALUE_FONT_SCALE = 1.3;
-const MIN_LABEL_WIDTH = 130;
+const VALUE_BOX_WIDTH = 76;
+const BUTTONS_WIDTH = 2 * (MIN_TOUCH_TARGET + SPACING.xs);
+const MIN_LABEL_WIDTH = 112;
+const ICON_COLUMN_WIDTH = 44;
 
 interface StepperProps extends StepperOptions {
   /** The accessible name. It is not displayed. */
@@ -28,9 +30,11 @@ export function Stepper({ label, unit, emptyLabel, disabled, ...options }: Stepp
   const styles = useStyles(createStyles);
   const { t } = useTranslator();
   const stepper = useStepper(options);
+  const { fontScale } = useWindowDimensions();
+  const width = BUTTONS_WIDTH + VALUE_BOX_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, { width }]}>
       <View style={styles.controls}>
         <IconButton
           repeatsOnHold
@@ -49,7 +53,6 @@ export function Stepper({ label, unit, emptyLabel, disabled, ...options }: Stepp
             // Decimal pads have no minus sign.
             keyboardType={options.min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
             returnKeyType="done"
-            maxFontSizeMultiplier={VALUE_FONT_SCALE}
             placeholder={emptyLabel}
             value={stepper.text}
             onChangeText={stepper.changeText}
@@ -57,12 +60,7 @@ export function Stepper({ label, unit, emptyLabel, disabled, ...options }: Stepp
             style={styles.input}
           />
           {!!unit && stepper.text !== '' && (
-            <AppText
-              variant="caption"
-              tone="secondary"
-              maxFontSizeMultiplier={VALUE_FONT_SCALE}
-              style={styles.unit}
-            >
+            <AppText variant="caption" tone="secondary" style={styles.unit}>
               {unit}
             </AppText>
           )}
@@ -91,9 +89,10 @@ export function StepperRow({
 }: RowProps & StepperProps) {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
+  const labelWidth = MIN_LABEL_WIDTH * fontScale + (icon || leading ? ICON_COLUMN_WIDTH : 0);
   return (
     <View style={styles.row}>
-      <View style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale, maxWidth: '100%' }}>
+      <View style={[styles.rowLabel, { flexBasis: labelWidth }]}>
         <ListRow {...{ description, icon, tone, leading }} label={stepperProps.label} />
       </View>
       <View style={styles.rowStepper}>
@@ -105,7 +104,7 @@ export function StepperRow({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    stepper: { width: 172, gap: SPACING.xs },
+    stepper: { gap: SPACING.xs },
     controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     box: {
       flex: 1,
@@ -121,5 +120,6 @@ const createStyles = (palette: Palette) =>
     input: { flex: 1, minHeight: MIN_TOUCH_TARGET, textAlign: 'center' },
     unit: { paddingRight: 6 },
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    rowLabel: { flexGrow: 1, maxWidth: '100%', marginRight: -10 },
     rowStepper: { marginLeft: 'auto', paddingVertical: 6, paddingRight: SPACING.md },
   });

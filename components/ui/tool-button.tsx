@@ -3,15 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
+import { TOOLBAR_FONT_SCALE } from '@/constants/typography';
 import { useStyles } from '@/hooks/use-styles';
 import type { IconName } from '@/types/ui';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
-
-/** Toolbars share the screen with the canvas, so their labels grow less than other text. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface ToolButtonProps {
   label: string;
@@ -49,9 +47,10 @@ export function ToolButton({
     >
       {icon ? <Icon name={icon} /> : glyph}
       <AppText
+        adjustsFontSizeToFit
         variant="captionStrong"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -10,7 +10,7 @@ export const common: Catalogue['common'] = {
   delete: 'Supprimer',
   rename: 'Renommer',
   duplicate: 'Dupliquer',
-  undo: 'Annuler l’action',
+  undo: 'Annuler',
   redo: 'Rétablir',
   retry: 'Réessayer',
   help: 'Aide',

@@ -85,5 +85,11 @@ const createStyles = (palette: Palette) =>
     panes: { flex: 1, gap: SPACING.xs, backgroundColor: palette.page },
     sideBySide: { flexDirection: 'row' },
     pane: { flex: 1, backgroundColor: palette.inset },
-    caption: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, pointerEvents: 'none' },
+    caption: {
+      position: 'absolute',
+      bottom: SPACING.xs,
+      left: SPACING.xs,
+      right: SPACING.xs,
+      pointerEvents: 'none',
+    },
   });

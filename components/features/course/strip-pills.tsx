@@ -1,5 +1,5 @@
 import { memo, type Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoicePill, Icon, Tag } from '@/components/ui';
 import { usePalette } from '@/hooks/use-palette';
@@ -35,6 +35,7 @@ export const CoursePill = memo(function CoursePill({
         isSelected={isActive}
         trailing={isOutdated && <ReprintMark />}
         onPress={() => onShow(courseId)}
+        style={styles.pill}
       />
     </View>
   );
@@ -78,6 +79,7 @@ export function CourseSetPill({
       }
       onPress={() => (isExpanded ? onOpenMenu(courseSet) : onShow(courseIds[0] ?? null))}
       onLongPress={() => onOpenMenu(courseSet)}
+      style={styles.pill}
     />
   );
 }
@@ -86,3 +88,6 @@ function ReprintMark() {
   const palette = usePalette();
   return <Icon name="print" size={16} colour={palette.tones.warning.foreground} />;
 }
+
+// The longest name still fits in the strip of the narrowest phone.
+const styles = StyleSheet.create({ pill: { maxWidth: 180 } });
