@@ -6,7 +6,7 @@ import { EditorCanvas } from '@/components/features/editor/editor-canvas';
 import { BottomDock, SideDock } from '@/components/features/editor/editor-dock';
 import { EditorTopBar } from '@/components/features/editor/editor-top-bar';
 import { OverlayPanels } from '@/components/features/overlay/overlay-panels';
-import { ScreenFrame } from '@/components/ui';
+import { BarTextScope, ScreenFrame } from '@/components/ui';
 import { useEditor } from '@/hooks/use-editor';
 
 export function EditorScreen() {
@@ -21,9 +21,9 @@ export function EditorScreen() {
         <ControlPanels />
         <CoursePanels />
         <OverlayPanels />
-        {isDockBeside && <SideDock />}
+        <BarTextScope>{isDockBeside && <SideDock />}</BarTextScope>
       </View>
-      {!isDockBeside && <BottomDock />}
+      <BarTextScope>{!isDockBeside && <BottomDock />}</BarTextScope>
     </ScreenFrame>
   );
 }

@@ -36,5 +36,5 @@ export const INPUT_TEXT = { fontFamily: MEDIUM, fontSize: 16 };
 /** WCAG asks for text that scales to 200%. */
 export const MAX_FONT_SCALE = 2;
 
-/** Toolbars share the screen with the canvas, so their labels grow less than other text. */
-export const TOOLBAR_FONT_SCALE = 1.25;
+/** Bars do not scroll, so their text grows less than other text. */
+export const MAX_BAR_FONT_SCALE = 1.25;

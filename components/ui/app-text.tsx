@@ -1,8 +1,16 @@
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Palette, Tone } from '@/constants/palette';
-import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useStyles } from '@/hooks/use-styles';
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits every AppText in `children` to the font scale of a bar. */
+export function BarTextScope({ children }: { children: ReactNode }) {
+  return <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -18,9 +26,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const styles = useStyles(createStyles);
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[styles[variant], styles[tone], isCentred && styles.centred, style]}
     />

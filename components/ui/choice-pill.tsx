@@ -16,8 +16,7 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 
-/** In a narrower window, three or more pills at their natural width rarely fit on one line. */
-const MIN_WIDTH_FOR_NATURAL_PILLS = 375;
+const MIN_WIDTH_FOR_THREE_PILLS = 375;
 
 interface ChoicePillProps {
   label: string;
@@ -53,7 +52,7 @@ export function ChoicePill({
       style={[styles.pill, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} />}
-      <AppText variant="labelStrong" numberOfLines={1} style={styles.label}>
+      <AppText variant="labelStrong" numberOfLines={role === 'tab' ? 1 : 2} style={styles.label}>
         {label}
       </AppText>
       {trailing}
@@ -83,7 +82,8 @@ export function PillGroup<Value>({
 }: PillGroupProps<Value>) {
   const styles = useStyles(createStyles);
   const { width } = useWindowDimensions();
-  const isCompact = options.length > 2 && width < MIN_WIDTH_FOR_NATURAL_PILLS;
+  // More pills than fit at their usual padding share the line instead of wrapping.
+  const isCompact = options.length > (width < MIN_WIDTH_FOR_THREE_PILLS ? 2 : 3);
   return (
     <View style={[styles.group, isCompact && styles.compactGroup]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
@@ -130,5 +130,5 @@ const createStyles = (palette: Palette) =>
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     compactGroup: { width: '100%' },
     compactPills: { gap: SPACING.xs },
-    compactPill: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+    compactPill: { flexGrow: 1, paddingHorizontal: 5 },
   });

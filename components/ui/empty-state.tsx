@@ -3,6 +3,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Tone } from '@/constants/palette';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLowWindow } from '@/hooks/use-is-low-window';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslator } from '@/hooks/use-translator';
@@ -23,13 +24,14 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone = 'accent', title, message, children }: EmptyStateProps) {
   const { foreground, background } = usePalette().tones[tone];
   const isLowWindow = useIsLowWindow();
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      {!isLowWindow && (
+      {!isLowWindow && !hasLargeText && (
         <View style={[styles.disc, { backgroundColor: background }]}>
           <Icon name={icon} size={64} colour={foreground} />
         </View>

@@ -1,7 +1,7 @@
 export type { IconName } from '@/types/ui';
 
 export { ActionButton, ButtonRow } from './action-button';
-export { AppText } from './app-text';
+export { AppText, BarTextScope } from './app-text';
 export { Banner } from './banner';
 export { ChoicePill, PillGroup } from './choice-pill';
 export { ChoiceRow, PillRow } from './choice-rows';

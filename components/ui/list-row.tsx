@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SPACING } from '@/constants/metrics';
 import type { Palette, Tone } from '@/constants/palette';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
 import type { IconName } from '@/types/ui';
@@ -44,6 +45,7 @@ export function ListRow({
   ...tappableProps
 }: ListRowProps) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const rowStyle = [styles.row, isSelected && styles.selected];
   const content = (
     <>
@@ -53,13 +55,14 @@ export function ListRow({
         <AppText variant="bodyMedium" tone={isDestructive ? 'error' : 'primary'}>
           {label}
         </AppText>
+        {!!value && hasLargeText && <AppText tone="secondary">{value}</AppText>}
         {!!description && (
           <AppText variant="small" tone="secondary">
             {description}
           </AppText>
         )}
       </View>
-      {!!value && (
+      {!!value && !hasLargeText && (
         <AppText tone="secondary" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

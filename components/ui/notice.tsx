@@ -10,7 +10,7 @@ import type { NoticeContent } from '@/store/notice-store';
 
 import { AppText } from './app-text';
 import { Entrance } from './entrance';
-import { IconTile, TONE_ICONS } from './icon';
+import { Icon, TONE_ICONS } from './icon';
 import { Surface } from './surface';
 import { Tappable } from './tappable';
 
@@ -47,7 +47,7 @@ export function Notice() {
       <Surface role={tone === 'error' ? 'alert' : 'status'} style={styles.notice}>
         <View style={[styles.stripe, { backgroundColor: tones[tone].foreground }]} />
         <View style={styles.content}>
-          <IconTile icon={TONE_ICONS[tone]} tone={tone} />
+          <Icon name={TONE_ICONS[tone]} size={20} colour={tones[tone].foreground} />
           <AppText variant="label" style={styles.message}>
             {message}
           </AppText>
@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
+    minHeight: 52,
     padding: SPACING.md,
     pointerEvents: 'none',
   },

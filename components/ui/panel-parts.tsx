@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/metrics';
 import { useTranslator } from '@/hooks/use-translator';
 
+import { BarTextScope } from './app-text';
 import { IconButton } from './icon-button';
 import { ScrollBody, StickyFooter } from './scroll-body';
 import { BarTitle } from './top-bar';
@@ -34,7 +35,7 @@ export function PanelHeader({
       <View style={styles.fill}>
         <BarTitle title={title} subtitle={subtitle} />
       </View>
-      {headerAction}
+      <BarTextScope>{headerAction}</BarTextScope>
       <IconButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );

@@ -6,7 +6,7 @@ import type { Palette } from '@/constants/palette';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
 
-import { AppText } from './app-text';
+import { AppText, BarTextScope } from './app-text';
 
 /** `label` is the accessible name, and `fraction` runs from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
@@ -43,12 +43,14 @@ export function StepIndicator({ stepIndex, stepCount, title }: StepIndicatorProp
   return (
     <View style={styles.steps}>
       <View aria-live="polite" style={styles.stepText}>
-        <AppText role="heading" variant="bodyStrong" style={styles.stepTitle}>
-          {title}
-        </AppText>
-        <AppText variant="caption" tone="secondary">
-          {position}
-        </AppText>
+        <BarTextScope>
+          <AppText role="heading" variant="bodyStrong" style={styles.stepTitle}>
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="secondary">
+            {position}
+          </AppText>
+        </BarTextScope>
       </View>
       <ProgressBar label={position} fraction={(stepIndex + 1) / stepCount} />
     </View>

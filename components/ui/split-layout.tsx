@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIDE_PANEL_SIZE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
@@ -8,6 +8,9 @@ import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useStyles } from '@/hooks/use-styles';
 
 import { ScrollBody, StickyFooter } from './scroll-body';
+
+/** With less height above the keyboard, the stacked settings cover the preview. */
+const MIN_HEIGHT_FOR_PREVIEW = 480;
 
 interface SplitLayoutProps {
   preview: ReactNode;
@@ -22,9 +25,11 @@ interface SplitLayoutProps {
 export function SplitLayout({ preview, children, footer, hasFixedSplit }: SplitLayoutProps) {
   const styles = useStyles(createStyles);
   const isWide = useIsWideLayout();
-  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
+  const isPreviewCovered = keyboardHeight > 0 && height - keyboardHeight < MIN_HEIGHT_FOR_PREVIEW;
   const stackedStyle = [
-    isKeyboardVisible ? styles.settingsAboveKeyboard : styles.settingsBelow,
+    isPreviewCovered ? styles.settingsOverPreview : styles.settingsBelow,
     hasFixedSplit && styles.fullHeight,
   ];
 
@@ -45,7 +50,7 @@ const createStyles = (palette: Palette) =>
     sideBySide: { flexDirection: 'row' },
     preview: { flex: 1, backgroundColor: palette.inset, overflow: 'hidden' },
     settingsBelow: { maxHeight: '60%' },
-    settingsAboveKeyboard: { maxHeight: '85%' },
+    settingsOverPreview: { ...StyleSheet.absoluteFill, backgroundColor: palette.page },
     fullHeight: { height: '100%' },
     settingsBeside: SIDE_PANEL_SIZE,
   });

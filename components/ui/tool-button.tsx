@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { TOOLBAR_FONT_SCALE } from '@/constants/typography';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useStyles } from '@/hooks/use-styles';
 import type { IconName } from '@/types/ui';
 
@@ -50,7 +50,7 @@ export function ToolButton({
         adjustsFontSizeToFit
         variant="captionStrong"
         numberOfLines={1}
-        maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, SPACING, TOP_BAR_HEIGHT } from '@/constants/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useDialogs } from '@/hooks/use-dialogs';
 import { useTranslator } from '@/hooks/use-translator';
 import type { HelpKey } from '@/locales/translator';
@@ -11,9 +12,6 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Tappable } from './tappable';
-
-/** A title shares its line with buttons, so it grows less than other text. */
-const TITLE_FONT_SCALE = 1.4;
 
 interface TitleProps {
   title: string;
@@ -85,7 +83,7 @@ export function BarTitle({ title, subtitle, isCentred }: TitleProps & { isCentre
     <View style={styles.title}>
       <AppText
         isCentred={isCentred}
-        maxFontSizeMultiplier={TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         role="heading"
         variant="heading"
         numberOfLines={isCentred ? 1 : 2}
@@ -104,7 +102,7 @@ function BarSubtitle({ subtitle, isCentred }: { subtitle: string; isCentred?: bo
       variant="caption"
       tone="secondary"
       numberOfLines={1}
-      maxFontSizeMultiplier={TITLE_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
     >
       {subtitle}
     </AppText>

@@ -4,6 +4,7 @@ import { ImageChoice } from '@/components/features/image-import/image-choice';
 import { ScreenFrame, StepIndicator, TopBar } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { useCourseImport, type ImportSource, type ImportStep } from '@/hooks/use-course-import';
+import { useIsLowWindow } from '@/hooks/use-is-low-window';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { ClashList } from './clash-list';
@@ -24,25 +25,29 @@ export function ImportWizard(source: ImportSource) {
   const { t } = useTranslator();
   const wizard = useCourseImport(source);
   const { step, draft, event } = wizard;
+  const isLowWindow = useIsLowWindow();
+  const stepTitle = t(`courseFile.steps.${step}`);
   return (
     <ScreenFrame
       layout="fill"
       topBar={
         <TopBar
           title={t('courseFile.title')}
-          subtitle={source.fileName}
+          subtitle={isLowWindow ? stepTitle : source.fileName}
           helpKey="courseFile.help"
           onBack={wizard.goBack}
         />
       }
     >
-      <View style={styles.indicator}>
-        <StepIndicator
-          stepIndex={STEP_INDICES[step]}
-          stepCount={STEP_INDICES.review + 1}
-          title={t(`courseFile.steps.${step}`)}
-        />
-      </View>
+      {!isLowWindow && (
+        <View style={styles.indicator}>
+          <StepIndicator
+            stepIndex={STEP_INDICES[step]}
+            stepCount={STEP_INDICES.review + 1}
+            title={stepTitle}
+          />
+        </View>
+      )}
       {step === 'summary' && <EventContents event={event} onConfirm={wizard.confirmStep} />}
       {step === 'image' && (
         <ImageChoice

@@ -4,6 +4,7 @@ import { ChoicePill } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { useCourseStrip } from '@/hooks/use-course-strip';
 import { useOutdatedCourseIds } from '@/hooks/use-outdated-course-ids';
+import { usePalette } from '@/hooks/use-palette';
 import { useScrollToActive } from '@/hooks/use-scroll-to-active';
 import { useTranslator } from '@/hooks/use-translator';
 
@@ -13,6 +14,7 @@ import { CoursePill, CourseSetPill } from './strip-pills';
 
 export function CourseStrip() {
   const { t } = useTranslator();
+  const { hairline } = usePalette();
   const strip = useCourseStrip();
   const { activeCourseId, showCourse, setMenuSet, setNewCourseMenuOpen } = strip;
   const outdatedIds = useOutdatedCourseIds();
@@ -21,7 +23,11 @@ export function CourseStrip() {
 
   return (
     <View style={styles.strip}>
-      <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <View
+        ref={viewportRef}
+        collapsable={false}
+        style={[styles.viewport, { borderColor: hairline }]}
+      >
         <ScrollView
           horizontal
           ref={scrollViewRef}
@@ -85,10 +91,9 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    gap: SPACING.sm,
     paddingRight: SPACING.sm,
   },
-  viewport: { flex: 1 },
+  viewport: { flex: 1, paddingVertical: SPACING.xs, borderRightWidth: 1 },
   pills: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.sm },
 });

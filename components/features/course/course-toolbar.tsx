@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, Tappable } from '@/components/ui';
 import { ToolButton } from '@/components/ui/tool-button';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/metrics';
-import { TOOLBAR_FONT_SCALE } from '@/constants/typography';
 import { formatCourseSummary } from '@/core/course/course-summary';
 import { useStores } from '@/hooks/use-app-context';
 import { useOpenDocument } from '@/hooks/use-document';
@@ -46,7 +45,7 @@ export function CourseToolbar({ onShowTools }: { onShowTools: () => void }) {
         <ToolButton icon="shapes-outline" label={t('course.toolbar.tools')} onPress={onShowTools} />
         <ActionButton
           label={t('course.toolbar.export')}
-          maxFontScale={TOOLBAR_FONT_SCALE}
+
           onPress={() => navigate('Export', { courseId: editorStore.getState().activeCourseId })}
         />
       </View>
@@ -63,12 +62,12 @@ function CourseTotals() {
 
   return (
     <View style={styles.totals}>
-      <AppText variant="labelStrong" aria-live="polite" maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}>
+      <AppText variant="labelStrong" aria-live="polite">
         {formatCourseSummary(document, courseId, translator)}
       </AppText>
       {document.metresPerPixel === null && (
         <Tappable style={styles.calibrateLink} onPress={() => navigate('Calibration')}>
-          <AppText variant="labelStrong" tone="accent" maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}>
+          <AppText variant="labelStrong" tone="accent">
             {translator.t('course.calibrateMap')}
           </AppText>
         </Tappable>

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconTile, Tappable, type IconName } from '@/components/ui';
 import { RADII, SHADOWS, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ExerciseKind } from '@/types/exercise';
@@ -17,7 +18,6 @@ const CARDS: { kind: ExerciseKind; icon: IconName }[] = [
 ];
 
 /** Above this font scale, the longest name no longer fits a third of a phone's width. */
-const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 interface ExerciseCardsProps {
   selectedKind: ExerciseKind | undefined;
@@ -27,7 +27,7 @@ interface ExerciseCardsProps {
 export function ExerciseCards({ selectedKind, onChoose }: ExerciseCardsProps) {
   const { t } = useTranslator();
   const styles = useStyles(createStyles);
-  const hasLargeText = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <View role="radiogroup" aria-label={t('exercise.title')} style={styles.grid}>
       {CARDS.map(({ kind, icon }) => (

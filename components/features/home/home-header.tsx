@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
-
-/** The title is large already, and shares its line with buttons. */
-const TITLE_FONT_SCALE = 1.2;
 
 interface HomeHeaderProps {
   mapCount: number;
@@ -26,7 +24,7 @@ export function HomeHeader({ mapCount, children }: HomeHeaderProps) {
           role="heading"
           variant="display"
           numberOfLines={1}
-          maxFontSizeMultiplier={TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >
           {t('home.title')}
@@ -38,7 +36,7 @@ export function HomeHeader({ mapCount, children }: HomeHeaderProps) {
             aria-label={t('home.mapCount', { count: mapCount })}
             style={styles.pill}
           >
-            <AppText variant="labelStrong" tone="accent" maxFontSizeMultiplier={TITLE_FONT_SCALE}>
+            <AppText variant="labelStrong" tone="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {mapCount}
             </AppText>
           </View>
