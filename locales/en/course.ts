@@ -46,7 +46,6 @@ export const course = {
     pickerTitle: 'Add controls',
     noControlsOnMap: 'This map has no controls yet. Place them on the master map first.',
     addControl: 'Add %{name}',
-    visit: '%{number}: control %{name}',
     dragHandle: 'Drag %{name}',
     moveUp: 'Move up',
     moveDown: 'Move down',

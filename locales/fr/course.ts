@@ -48,7 +48,6 @@ export const course: Catalogue['course'] = {
     pickerTitle: 'Ajouter des balises',
     noControlsOnMap: 'Cette carte n’a pas encore de balises. Placez-les d’abord sur la carte mère.',
     addControl: 'Ajouter %{name}',
-    visit: '%{number} : balise %{name}',
     dragHandle: 'Faire glisser %{name}',
     moveUp: 'Monter',
     moveDown: 'Descendre',

@@ -40,7 +40,7 @@ test('acceptance 2: dragging C to first renumbers the course and its answer card
     },
   );
 
-  for (const name of ['1: control 33', '2: control 31', '3: control 32']) {
+  for (const name of [/^1, 33/, /^2, 31/, /^3, 32/]) {
     await expect(page.getByRole('button', { name })).toBeVisible();
   }
   const [card] = await exportPages(page, 'Card');

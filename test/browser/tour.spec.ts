@@ -6,11 +6,6 @@ import { createTourDriver, waitUntilIdle } from './tour/tour-driver';
 
 const MIN_TARGET_SIZE = 44;
 
-async function setColourScheme(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  await waitUntilIdle(page);
-}
-
 function isAccessible({ hasRole, name, size }) {
   return hasRole && name !== '' && size >= MIN_TARGET_SIZE;
 }
@@ -18,12 +13,15 @@ function isAccessible({ hasRole, name, size }) {
 for (const [segmentName, runSegment] of Object.entries(TOUR_SEGMENTS)) {
   test.describe(segmentName, () => {
     test('axe reports nothing serious, light or dark', async ({ page }) => {
+      // Switching is slow, so each stop begins in the scheme that the previous one ended in.
+      let colorScheme = 'light';
       const inspectStop = async (stopName) => {
-        expect.soft(await listAxeViolations(page), `${stopName}, light`).toEqual([]);
-        await setColourScheme(page, 'dark');
-        const darkViolations = await listAxeViolations(page, ['color-contrast']);
-        expect.soft(darkViolations, `${stopName}, dark`).toEqual([]);
-        await setColourScheme(page, 'light');
+        expect.soft(await listAxeViolations(page), `${stopName}, ${colorScheme}`).toEqual([]);
+        colorScheme = colorScheme === 'light' ? 'dark' : 'light';
+        await page.emulateMedia({ colorScheme });
+        await waitUntilIdle(page);
+        const contrastViolations = await listAxeViolations(page, ['color-contrast']);
+        expect.soft(contrastViolations, `${stopName}, ${colorScheme}`).toEqual([]);
       };
       await runSegment(createTourDriver(page, { language: 'en', inspectStop }));
     });

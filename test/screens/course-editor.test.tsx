@@ -35,7 +35,7 @@ test('a new star course starts in star mode', async () => {
 test('a control is reordered without dragging', async () => {
   const { getCourse } = await renderCourse();
   await pressControl('Control order');
-  await pressControl('3: control 33');
+  await pressControl(/^3, 33/);
   await pressControl('Move up');
   expect(getCourse().controlIds).toEqual([...'ACB']);
 });
@@ -43,7 +43,7 @@ test('a control is reordered without dragging', async () => {
 test('a move that would repeat a control twice in a row is refused with the reason', async () => {
   await renderCourse({ controlIds: [...'ABA'] });
   await pressControl('Control order');
-  await pressControl('2: control 32');
+  await pressControl(/^2, 32/);
   await pressControl('Move up');
   expect(await screen.findByText('A control cannot come twice in a row.')).toBeOnTheScreen();
 });
@@ -52,14 +52,14 @@ test('a control is added from the list', async () => {
   const { getCourse } = await renderCourse({ controlIds: ['A'] });
   await pressControl('Control order');
   await pressControl('Add from list');
-  await pressControl('Add 33');
+  await pressControl(/^Add 33/);
   expect(getCourse().controlIds).toEqual([...'AC']);
 });
 
 test('the control list shows leg lengths', async () => {
   await renderCourse();
   await pressControl('Control order');
-  expect(await screen.findByRole('button', { name: '2: control 32' })).toHaveTextContent(/400.m/);
+  expect(await screen.findByRole('button', { name: /^2, 32/ })).toHaveTextContent(/400.m/);
 });
 
 test('"Finish at start" ends the course at its start', async () => {

@@ -54,12 +54,14 @@ function ControlOption({ course, control }: { course: Course; control: Control }
       ? control.id !== (course.controlIds.at(-1) ?? course.startId)
       : visits.length === 0;
   const numbers = visits.map((visit) => visit.number).join('/');
+  const action = translator.t('course.list.addControl', { name });
+  const description = describeControl(control, translator);
 
   return (
     <ListRow
       label={name}
-      aria-label={translator.t('course.list.addControl', { name })}
-      description={describeControl(control, translator)}
+      aria-label={[action, description, numbers].filter(Boolean).join(', ')}
+      description={description}
       disabled={!canAdd}
       onPress={() => applyEdit((current) => insertVisit(current, course.id, control.id))}
       trailing={

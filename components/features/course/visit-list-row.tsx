@@ -26,6 +26,10 @@ export function VisitListRow({ row, isSelected, onPress, onRemove }: VisitListRo
   const { t, formatDistance } = translator;
   const { control, number, legMetres, isSkipped } = row;
   const name = useDocumentValue((document) => getControlName(document, control, translator));
+  const description = describeControl(control, translator);
+  const legLength = legMetres === null ? null : formatDistance(legMetres);
+  const skipReason = control.postState === 'outOfUse' ? 'outOfUse' : 'skipped';
+  const skipLabel = isSkipped ? t(`course.list.${skipReason}`) : null;
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
@@ -35,7 +39,7 @@ export function VisitListRow({ row, isSelected, onPress, onRemove }: VisitListRo
         </View>
       </Sortable.Handle>
       <Tappable
-        aria-label={number === null ? name : t('course.list.visit', { number, name })}
+        aria-label={[number, name, description, legLength, skipLabel].filter(Boolean).join(', ')}
         accessibilityState={{ selected: isSelected }}
         onPress={() => onPress(row)}
         style={styles.details}
@@ -49,21 +53,14 @@ export function VisitListRow({ row, isSelected, onPress, onRemove }: VisitListRo
           {name}
         </AppText>
         <AppText variant="small" tone="secondary" numberOfLines={1} style={styles.description}>
-          {describeControl(control, translator)}
+          {description}
         </AppText>
-        {legMetres !== null && (
+        {legLength !== null && (
           <AppText variant="small" tone="secondary">
-            {formatDistance(legMetres)}
+            {legLength}
           </AppText>
         )}
-        {isSkipped && (
-          <Tag
-            tone="warning"
-            label={t(
-              control.postState === 'outOfUse' ? 'course.list.outOfUse' : 'course.list.skipped',
-            )}
-          />
-        )}
+        {skipLabel !== null && <Tag tone="warning" label={skipLabel} />}
       </Tappable>
       <IconButton
         icon="remove-circle-outline"

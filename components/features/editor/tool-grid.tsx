@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   cell: { flex: 1 },
   // Fits "Descriptions" on the narrowest phone.
-  wideCell: { flex: 1.5, minWidth: 84 },
+  wideCell: { flex: 1.5 },
   sideColumn: { minWidth: 56 },
 });

@@ -17,8 +17,6 @@ const CARDS: { kind: ExerciseKind; icon: IconName }[] = [
   { kind: 'puzzle', icon: 'extension-puzzle-outline' },
 ];
 
-/** Above this font scale, the longest name no longer fits a third of a phone's width. */
-
 interface ExerciseCardsProps {
   selectedKind: ExerciseKind | undefined;
   onChoose: (kind: ExerciseKind) => void;

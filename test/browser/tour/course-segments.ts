@@ -20,7 +20,7 @@ export async function tourCourseEditor(tour) {
   await tour.openStop('course.list.title');
   await tour.openStop('course.list.addFromList');
   await tour.closeSheet();
-  await tour.tapLabel(tour.t('course.list.visit', { number: 2, name: '32' }));
+  await tour.tapLabel('32');
   await tour.recordStop('selected visit');
   await tour.closeSheet();
   await tour.openStop('course.settings.title');
