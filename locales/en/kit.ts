@@ -1,5 +1,6 @@
 export const kit = {
   title: 'My kit',
+  summary: 'Labels, codes and punches for all controls',
   emptyMessage:
     'Place your controls on the master map, then come back to match them to your flags.',
   copy: 'Copy from another map',

@@ -2,6 +2,7 @@ import type { Catalogue } from '../en';
 
 export const kit: Catalogue['kit'] = {
   title: 'Mon matériel',
+  summary: 'Libellés, codes et pinces de toutes les balises',
   emptyMessage:
     'Placez vos balises sur la carte mère, puis revenez les faire correspondre à votre matériel.',
   copy: 'Copier depuis une autre carte',

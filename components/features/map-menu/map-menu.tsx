@@ -60,11 +60,16 @@ export function MapMenu(props: { isOpen: boolean; onClose: () => void }) {
   ];
   const controlItems: MenuItem[] = [
     {
+      label: t('course.mapMenu.kit'),
+      description: t('kit.summary'),
+      icon: 'briefcase-outline',
+      onPress: () => navigate('Kit'),
+    },
+    {
       label: t('course.mapMenu.punchLibrary'),
       icon: 'keypad-outline',
       onPress: () => navigate('PunchLibrary', { controlId: null }),
     },
-    { label: t('course.mapMenu.kit'), icon: 'briefcase-outline', onPress: () => navigate('Kit') },
     {
       label: t('course.mapMenu.postRegister'),
       icon: 'walk-outline',
@@ -88,8 +93,8 @@ export function MapMenu(props: { isOpen: boolean; onClose: () => void }) {
       title={name}
       sections={[
         { title: t('course.mapMenu.printing'), items: printItems },
-        { title: t('course.mapMenu.map'), items: mapItems },
         { title: t('course.mapMenu.controls'), items: controlItems },
+        { title: t('course.mapMenu.map'), items: mapItems },
       ]}
     />
   );
