@@ -3,6 +3,11 @@ export function getConsecutivePairs<Item>(items: readonly Item[]): [Item, Item][
   return items.slice(1).map((item, index) => [items[index] as Item, item]);
 }
 
+/** Compares by identity and in order. */
+export function haveSameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
+
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
     items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),

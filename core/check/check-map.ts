@@ -1,9 +1,10 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { doesCourseUseControl, findCourse } from '@/core/document/queries';
-import { memoizeByIdentity } from '@/core/memoize';
+import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
 import type { Translator } from '@/locales/translator';
 import type { MapDocument } from '@/types/document';
 import type { Finding, FindingKind } from '@/types/finding';
+import type { ResolvedCourse } from '@/types/resolved-course';
 
 import { checkCompetition } from './competition-checks';
 import {
@@ -67,28 +68,52 @@ export function checkCourse(
   });
 }
 
+const getCachedCourseFindings = createDependencyCache<Finding[]>();
+
+/** After an edit of a control or a course, only the courses that it affects are checked again. */
 function runChecks(document: MapDocument, translator: Translator): Finding[] {
+  const { controls, courses, updatedAt, exportedPageHashes, ...sharedFields } = document;
+  const dependencies = [translator, ...Object.values(sharedFields)];
   const { visits } = resolveCourse(document, null);
-  const courses = document.courses.map(({ id }) => resolveCourse(document, id));
-  const pageIds = [...document.courses.map(({ id }) => id), null];
+  const resolvedCourses = courses.map(({ id }) => resolveCourse(document, id));
   return [
     ...checkCodes(visits),
     ...checkMissingDetails(visits),
-    ...checkUnusedControls(visits, courses),
-    ...checkCompetition(document, courses),
-    ...courses.flatMap(checkPunches),
-    ...courses.flatMap(checkMissingPoints),
-    ...courses.flatMap((resolved) => checkRoute(document, resolved)),
-    ...pageIds.flatMap((courseId) => checkPage(document, courseId, translator)),
+    ...checkUnusedControls(visits, resolvedCourses),
+    ...checkCompetition(document, resolvedCourses),
+    ...resolvedCourses.flatMap((resolved) =>
+      getCachedCourseFindings(resolved, dependencies, () =>
+        runCourseChecks(document, resolved, translator),
+      ),
+    ),
+    ...checkPage(document, null, translator),
   ];
 }
+
+function runCourseChecks(
+  document: MapDocument,
+  resolved: ResolvedCourse,
+  translator: Translator,
+): Finding[] {
+  return [
+    ...checkPunches(resolved),
+    ...checkMissingPoints(resolved),
+    ...checkRoute(document, resolved),
+    ...checkPage(document, resolved.course?.id ?? null, translator),
+  ];
+}
+
+const getMergeKey = memoizeByIdentity(
+  ({ kind, controlIds, measurement }: Finding) =>
+    `${kind}/${controlIds.slice().sort().join()}/${measurement?.value}`,
+);
 
 /** The same problem with the same controls is one finding that lists all of its courses. */
 function mergeFindings(findings: Finding[]): Finding[] {
   const groupsByKey = new Map<string, { first: Finding; courseIds: Finding['courseIds'] }>();
   for (const finding of findings) {
-    const { kind, controlIds, courseIds, measurement } = finding;
-    const key = `${kind}/${controlIds.slice().sort().join()}/${measurement?.value}`;
+    const { courseIds } = finding;
+    const key = getMergeKey(finding);
     const group = groupsByKey.get(key);
     if (group) group.courseIds = group.courseIds.concat(courseIds);
     else groupsByKey.set(key, { first: finding, courseIds });

@@ -8,7 +8,7 @@ import {
   getDisplayCode,
 } from '@/core/document/queries';
 import { getPolylineLength } from '@/core/geometry/polyline';
-import { memoizeByIdentity } from '@/core/memoize';
+import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
@@ -26,15 +26,32 @@ const getResolvedCourseCache = memoizeByIdentity(
   (_document: MapDocument) => new Map<string | null, ResolvedCourse>(),
 );
 
-/** A null or unknown `courseId` resolves the master map, as the course of all controls. */
+const getCachedCourse = createDependencyCache<ResolvedCourse>();
+
+/**
+ * A null or unknown `courseId` resolves the master map, as the course of all controls. The result
+ * for a course keeps its identity across edits of other courses and of controls that it does not use.
+ */
 export function resolveCourse(document: MapDocument, courseId: string | null): ResolvedCourse {
   const cache = getResolvedCourseCache(document);
   let resolved = cache.get(courseId);
   if (!resolved) {
-    resolved = buildResolvedCourse(document, findCourse(document, courseId));
+    const course = findCourse(document, courseId);
+    const build = () => buildResolvedCourse(document, course);
+    resolved = course
+      ? getCachedCourse(course, listDependencies(document, course), build)
+      : build();
     cache.set(courseId, resolved);
   }
   return resolved;
+}
+
+/** Everything that `buildResolvedCourse` reads from `document`. */
+function listDependencies(document: MapDocument, course: Course): unknown[] {
+  const { layout, titlePos, metresPerPixel, punches, legStyles } = document;
+  const controlIds = [course.startId, course.finishId, ...course.controlIds];
+  const controls = controlIds.map((controlId) => findControl(document, controlId));
+  return [layout, titlePos, metresPerPixel, punches, legStyles, ...controls];
 }
 
 function buildResolvedCourse(document: MapDocument, course: Course | null): ResolvedCourse {

@@ -34,13 +34,16 @@ export interface CourseGeometry {
   legs: PlacedLeg[];
 }
 
-/** An unchanged symbol keeps its identity, which makes later comparisons cheap. */
-const reuseEqualSymbol = memoizePerOwner((symbol: PlacedSymbol) => symbol);
+// An unchanged symbol keeps its identity, which makes later comparisons cheap. The master map has
+// its own cache, because building a course's page would otherwise replace its symbols.
+const reuseMasterMapSymbol = memoizePerOwner((symbol: PlacedSymbol) => symbol);
+const reuseCourseSymbol = memoizePerOwner((symbol: PlacedSymbol) => symbol);
 
 /** One symbol per control, however often the course visits it. */
 export function placeCourse(context: PageContext): CourseGeometry {
   const { resolved, frame } = context;
   const labels = getControlLabels(context);
+  const reuseEqualSymbol = resolved.course ? reuseCourseSymbol : reuseMasterMapSymbol;
   return {
     symbols: [...new Set(resolved.route)].map((control) =>
       reuseEqualSymbol(

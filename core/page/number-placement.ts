@@ -5,6 +5,7 @@ import type { Rect, Size } from '@/types/geometry';
 
 import type { CourseGeometry, PlacedSymbol } from './course-geometry';
 import { getSegmentClearance, type Segment } from './leg-paths';
+import { reuseUnaffectedNumbers } from './number-reuse';
 import { findNumberBounds, getSearchArea } from './number-search';
 import { createSpatialIndex, type SpatialIndex } from './spatial-index';
 import { memoizePerOwner } from './structural-sharing';
@@ -13,6 +14,8 @@ export interface PlacedNumber {
   symbol: PlacedSymbol;
   /** From the baseline to the top of the digits. */
   bounds: Rect;
+  /** Only obstacles that overlap this area affect `bounds`. */
+  searchArea: Rect;
   nearbySegments: Segment[];
 }
 
@@ -47,7 +50,7 @@ export function placeNumbers(
         translatePoint(centre, manualOffset.dx, manualOffset.dy),
         size,
       );
-      return { symbol, bounds, nearbySegments: segmentIndex.findItems(bounds) };
+      return { symbol, bounds, searchArea: bounds, nearbySegments: segmentIndex.findItems(bounds) };
     }
     const searchArea = getSearchArea(symbol, size, fontSize);
     const nearbySegments = segmentIndex
@@ -63,14 +66,22 @@ export function placeNumbers(
       segments: nearbySegments,
       rects: rectIndex.findItems(searchArea),
     });
-    return { symbol, bounds, nearbySegments };
+    return { symbol, bounds, searchArea, nearbySegments };
   };
+  // The pages with hundreds of numbers, the master map and score courses, have no legs.
+  const pageInput = {
+    symbols: geometry.symbols,
+    blockedAreas,
+    settings: { fontSize, pageSize, area },
+  };
+  const getNumber =
+    geometry.legs.length === 0 ? reuseUnaffectedNumbers(pageInput, placeNumber) : placeNumber;
 
   return [
     ...labelled.filter((symbol) => symbol.manualOffset),
     ...labelled.filter((symbol) => !symbol.manualOffset),
   ].map((symbol) => {
-    const number = placeNumber(symbol);
+    const number = getNumber(symbol);
     rectIndex.insertItem(number.bounds, number.bounds);
     return number;
   });

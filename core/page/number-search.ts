@@ -117,19 +117,31 @@ function getTangentRect(centre: Point, radius: number, direction: Point, size: S
 
 /** Stops adding once the sum reaches `limit`, since the caller then rejects `bounds`. */
 function getObstaclePenalty(bounds: Rect, search: NumberSearch, limit: number): number {
-  const { symbol, fontSize } = search;
+  const { symbol, fontSize, symbols, rects } = search;
+  const { x: left, y: top } = bounds;
+  const right = left + bounds.width;
+  const bottom = top + bounds.height;
   let penalty = 0;
-  for (const other of search.symbols) {
+  // Most obstacles are far from this position, and without a JIT comparisons cost less than calls.
+  const circleGap = OTHER_CIRCLE_GAP * fontSize;
+  for (const other of symbols) {
+    const { x, y } = other.centre;
+    const reach = other.radius + symbol.numberMargin + circleGap;
+    if (y + reach < top || y - reach > bottom || x + reach < left || x - reach > right) continue;
     if (other === symbol) continue;
     const gap = getDistanceToRect(other.centre, bounds) - other.radius - symbol.numberMargin;
-    penalty += getGapPenalty(gap, OTHER_CIRCLE_GAP * fontSize);
+    penalty += getGapPenalty(gap, circleGap);
     if (penalty >= limit) return penalty;
   }
-  const sideGap = NUMBER_SIDE_GAP * fontSize;
-  for (const rect of search.rects) {
-    const isOnSameLine = Math.abs(rect.y - bounds.y) < bounds.height / 2;
-    const requiredGap = NUMBER_GAP * fontSize + (isOnSameLine ? sideGap : 0);
-    penalty += getGapPenalty(getRectClearance(rect, bounds), requiredGap);
+  const numberGap = NUMBER_GAP * fontSize;
+  const sameLineGap = numberGap + NUMBER_SIDE_GAP * fontSize;
+  for (const rect of rects) {
+    if (rect.y - bottom > sameLineGap || top - rect.y - rect.height > sameLineGap) continue;
+    const isOnSameLine = Math.abs(rect.y - top) < bounds.height / 2;
+    penalty += getGapPenalty(
+      getRectClearance(rect, bounds),
+      isOnSameLine ? sameLineGap : numberGap,
+    );
     if (penalty >= limit) return penalty;
   }
   for (const segment of search.segments) {

@@ -59,7 +59,9 @@ export function createSpatialIndex<Item>(
       const bottom = top + height;
       queryId++;
       for (const cell of getCells(left, top, right, bottom)) {
-        for (const entry of cell) {
+        // Without a JIT, the iterator of `for…of` costs as much as this loop's body.
+        for (let index = 0; index < cell.length; index++) {
+          const entry = cell[index] as Entry<Item>;
           const overlaps =
             entry.left <= right &&
             entry.right >= left &&

@@ -26,7 +26,7 @@ export function memoizePerOwner<Input, Result>(compute: (input: Input) => Result
   };
 }
 
-function isDeepEqual(a: unknown, b: unknown): boolean {
+export function isDeepEqual(a: unknown, b: unknown): boolean {
   if (!isObject(a) || !isObject(b)) return a === b;
   if (Array.isArray(a) && Array.isArray(b)) {
     return (

@@ -1,0 +1,80 @@
+import { haveSameItems } from '@/core/collections';
+import { inflateRect } from '@/core/geometry/rect';
+import type { Rect, Size } from '@/types/geometry';
+
+import type { PlacedSymbol } from './course-geometry';
+import type { PlacedNumber } from './number-placement';
+import { createSpatialIndex } from './spatial-index';
+import { isDeepEqual } from './structural-sharing';
+
+/** Everything that the numbers of a page without legs depend on. */
+interface PageInput {
+  symbols: readonly PlacedSymbol[];
+  blockedAreas: readonly Rect[];
+  settings: { fontSize: number; pageSize: Size; area: Rect };
+}
+
+interface NumberedPage extends PageInput {
+  numbers: Map<PlacedSymbol, PlacedNumber>;
+}
+
+type NumberPlacer = (symbol: PlacedSymbol) => PlacedNumber;
+
+/** Affects only how many numbers the next page places anew, never their positions. */
+let latestPage: NumberedPage | null = null;
+
+/**
+ * Wraps `placeNumber`, which is then skipped for each number of the previous page that has no change
+ * in its search area. A number that moves is itself a change for the numbers placed after it.
+ */
+export function reuseUnaffectedNumbers(input: PageInput, placeNumber: NumberPlacer): NumberPlacer {
+  const previousPage = latestPage && canReusePage(latestPage, input) ? latestPage : null;
+  const changedAreas = previousPage ? listChangedAreas(previousPage, input) : [];
+  const changeIndex = createSpatialIndex<Rect>(input.settings.pageSize, changedAreas.length, 0);
+  const recordChange = (area: Rect) => changeIndex.insertItem(area, area);
+  changedAreas.forEach(recordChange);
+
+  const numbers = new Map<PlacedSymbol, PlacedNumber>();
+  latestPage = { ...input, numbers };
+  return (symbol) => {
+    const previous = previousPage?.numbers.get(symbol);
+    const isUnaffected = previous && changeIndex.findItems(previous.searchArea).length === 0;
+    const number = isUnaffected ? previous : placeNumber(symbol);
+    if (!isUnaffected && !isDeepEqual(previous?.bounds, number.bounds)) {
+      if (previous) recordChange(previous.bounds);
+      recordChange(number.bounds);
+    }
+    numbers.set(symbol, number);
+    return number;
+  };
+}
+
+/** Earlier numbers take precedence, so the symbols on both pages must be in the same order. */
+function canReusePage(previous: PageInput, next: PageInput): boolean {
+  const previousSymbols = new Set(previous.symbols);
+  const nextSymbols = new Set(next.symbols);
+  return (
+    isDeepEqual(previous.settings, next.settings) &&
+    haveSameItems(
+      previous.symbols.filter((symbol) => nextSymbols.has(symbol)),
+      next.symbols.filter((symbol) => previousSymbols.has(symbol)),
+    )
+  );
+}
+
+/** The bounds of the obstacles that are on only one of the two pages. */
+function listChangedAreas(previous: NumberedPage, next: PageInput): Rect[] {
+  const changedSymbols = new Set(previous.symbols);
+  for (const symbol of next.symbols) {
+    if (!changedSymbols.delete(symbol)) changedSymbols.add(symbol);
+  }
+  const areas = isDeepEqual(previous.blockedAreas, next.blockedAreas)
+    ? []
+    : [...previous.blockedAreas, ...next.blockedAreas];
+  for (const symbol of changedSymbols) {
+    areas.push(inflateRect({ ...symbol.centre, width: 0, height: 0 }, symbol.radius));
+    const removedNumber = previous.numbers.get(symbol);
+    if (removedNumber) areas.push(removedNumber.bounds);
+  }
+  return areas;
+}
