@@ -35,6 +35,8 @@ export function PostRegisterScreen({ navigation }: ScreenProps<'PostRegister'>) 
       ) : (
         <FlashList
           data={register.posts}
+          // Index 0 would scroll past the header.
+          initialScrollIndex={register.resumeIndex || undefined}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <PostRow

@@ -58,13 +58,16 @@ export function ReprintScreen({ navigation }: ScreenProps<'Reprint'>) {
         }
       >
         <MissingImageBanner />
+        {rows.every((row) => row.isExported) && (
+          <Banner tone="success" message={t('exporting.reprint.upToDate.title')} />
+        )}
         <RowGroup title={t('exporting.reprint.changedCourses')}>
-          {rows.map(({ id, name, summary, isCutOff, isSelected }) => (
+          {rows.map(({ id, name, summary, isCutOff, isExported, isSelected }) => (
             <CheckboxRow
               key={id}
               label={name}
               description={summary}
-              trailing={isCutOff && <Tag tone="error" label={t('exporting.reprint.cutOff')} />}
+              trailing={<CourseTag isCutOff={isCutOff} isExported={isExported} />}
               value={isSelected}
               onChange={(value) => reprint.setCourseSelected(id, value)}
             />
@@ -75,4 +78,10 @@ export function ReprintScreen({ navigation }: ScreenProps<'Reprint'>) {
       </ScreenFrame>
     </ExportProgressFrame>
   );
+}
+
+function CourseTag({ isCutOff, isExported }: { isCutOff: boolean; isExported: boolean }) {
+  const { t } = useTranslator();
+  if (isCutOff) return <Tag tone="error" label={t('exporting.reprint.cutOff')} />;
+  return isExported && <Tag tone="success" label={t('exporting.reprint.exported')} />;
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { findControl } from '@/core/document/queries';
 import { updateControl } from '@/core/edits/control-edits';
 import {
+  findResumeIndex,
   listPosts,
   setPostState,
   sortPostsByCode,
@@ -66,6 +67,7 @@ export function usePostRegister() {
       checked: allPosts.filter((post) => wasCheckedOn(post, today)).length,
       problems: problemPosts.length,
     },
+    resumeIndex: findResumeIndex(initialPosts, today),
     listKind,
     selectedPost: findControl(document, selectedPostId),
     isSheetOpen,

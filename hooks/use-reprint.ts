@@ -17,8 +17,13 @@ export function useReprint() {
   const { progress, startExport, cancelExport } = useExportRunner();
   const [settings, setSettings] = useState(DEFAULT_EXPORT_SETTINGS);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  // The share sheet reports no cancellation, so an exported course stays listed for another try.
+  const [exportedPageHashes] = useState(document.exportedPageHashes);
   const { result: outdatedIds } = useSlicedResult(
-    useCallback(() => findOutdatedCourseIds(document), [document]),
+    useCallback(
+      () => findOutdatedCourseIds({ ...document, exportedPageHashes }),
+      [document, exportedPageHashes],
+    ),
   );
 
   const outdatedCourses = document.courses.filter(({ id }) => outdatedIds?.includes(id));
@@ -34,6 +39,7 @@ export function useReprint() {
       name,
       summary: formatCourseSummary(document, id, translator),
       isCutOff: findCutOffControls(document, id).length > 0,
+      isExported: document.exportedPageHashes[id] !== exportedPageHashes[id],
       isSelected: courseIds.includes(id),
     })),
     settings,

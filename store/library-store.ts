@@ -200,7 +200,8 @@ export function createLibraryStore(
             const importMap = await createMapImporter(files, destination, resolveConflict);
             return await importMapsFromFile(files, file, importMap, onProgress);
           } catch (error) {
-            return { importedMaps: [], errors: [await createStorageError(files, error)] };
+            const errors = [await createStorageError(files, error)];
+            return { importedMaps: [], skippedCount: 0, errors };
           } finally {
             await refreshListing();
           }

@@ -57,6 +57,8 @@ export interface ImportedMap {
 
 export interface ImportResult {
   importedMaps: ImportedMap[];
+  /** Readable maps that were not imported, because the device has them already. */
+  skippedCount: number;
   /** One for each map that could not be imported. */
   errors: unknown[];
 }

@@ -31,12 +31,12 @@ export function describeConflict(
 
 /** Null when every map of the file was imported whole or skipped. */
 export function describeImportProblems(
-  { importedMaps, errors }: ImportResult,
+  { importedMaps, skippedCount, errors }: ImportResult,
   translator: Translator,
 ): DialogText | null {
   const { t } = translator;
   const causes = [...new Set(errors.map((error) => describeError(error, translator)))];
-  if (importedMaps.length === 0 && errors.length > 0) {
+  if (importedMaps.length + skippedCount === 0 && errors.length > 0) {
     return { title: t('archive.result.failureTitle'), message: causes.join('\n\n') };
   }
   const paragraphs: string[] = [];

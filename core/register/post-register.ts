@@ -19,7 +19,11 @@ export function sortPostsForWalking(posts: readonly Control[]): Control[] {
   const start = posts.find(({ kind }) => kind === 'start') ?? null;
   const otherPosts = posts.filter((post) => post !== start);
   // The tour consists of the objects passed in, with the start at both ends.
-  return [...new Set(findShortTour(start, otherPosts, start) as Control[])];
+  const tour = findShortTour(start, otherPosts, start) as Control[];
+  // Both directions are equally long, so take the one that reaches the finish later.
+  const finishIndex = tour.findIndex(({ kind }) => kind === 'finish');
+  const isFinishEarly = finishIndex >= 0 && finishIndex < tour.length / 2;
+  return [...new Set(isFinishEarly ? [...tour].reverse() : tour)];
 }
 
 export function sortPostsByCode(posts: readonly Control[]): Control[] {
@@ -31,6 +35,12 @@ export function sortPostsByCode(posts: readonly Control[]): Control[] {
 /** Compares calendar days in the device's time zone. */
 export function wasCheckedOn({ lastCheckedAt }: Control, date: Date): boolean {
   return lastCheckedAt !== null && new Date(lastCheckedAt).toDateString() === date.toDateString();
+}
+
+/** The index of the post at which a round that was interrupted on `date` continues. */
+export function findResumeIndex(posts: readonly Control[], date: Date): number {
+  const isChecked = posts.map((post) => wasCheckedOn(post, date));
+  return isChecked.includes(false) ? Math.max(0, isChecked.lastIndexOf(true)) : 0;
 }
 
 export function describeLastCheck(

@@ -1,21 +1,27 @@
 import { getCardContent } from '@/core/card/card-content';
 import { resolveCourse } from '@/core/course/resolve-course';
+import { omitKeys } from '@/core/edits/entity-list';
+import { memoizeByIdentity } from '@/core/memoize';
 import { buildCourseScenes } from '@/core/page/course-scenes';
 import { paintScene } from '@/core/scene/svg-painter';
 import { createTranslator, type Translator } from '@/locales/translator';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 
-const hashCache = new WeakMap<Course, { inputs: unknown[]; hash: string }>();
+/** A round of the post register changes these on every control, and no page shows them. */
+const UNPRINTED_FIELDS = ['postState', 'postNote', 'lastCheckedAt'];
+
+const hashCache = new WeakMap<Course, { inputHash: string; pageHash: string }>();
 
 /** Hashed pages are always in English. Created on first use, to keep it out of the app's start. */
 let translator: Translator | undefined;
 
-/** Yields after each course, and returns the hashes by course id. */
+/** Yields after each course, and returns `inputHash:pageHash` by course id. */
 export function* hashCourses(document: MapDocument, courses: readonly Course[]) {
   const hashes: Record<string, string> = {};
   for (const course of courses) {
-    hashes[course.id] = getCourseHash(document, course);
+    const inputHash = hashPageInputs(document, course);
+    hashes[course.id] = `${inputHash}:${getPageHash(document, course, inputHash)}`;
     yield;
   }
   return hashes;
@@ -23,39 +29,60 @@ export function* hashCourses(document: MapDocument, courses: readonly Course[]) 
 
 /** Yields after each course. A course that was never exported is not outdated. */
 export function* findOutdatedCourseIds(document: MapDocument) {
-  const courses = listExportedCourses(document);
-  const hashes = yield* hashCourses(document, courses);
-  return courses.map(({ id }) => id).filter((id) => hashes[id] !== document.exportedPageHashes[id]);
+  const outdatedIds: string[] = [];
+  for (const course of listExportedCourses(document)) {
+    if (isCourseOutdated(document, course)) outdatedIds.push(course.id);
+    yield;
+  }
+  return outdatedIds;
 }
 
 export function listExportedCourses({ courses, exportedPageHashes }: MapDocument): Course[] {
   return courses.filter(({ id }) => Object.hasOwn(exportedPageHashes, id));
 }
 
-/** Draws the pages again only when one of their inputs has a new identity. */
-function getCourseHash(document: MapDocument, course: Course): string {
-  const inputs = listPageInputs(document, course);
-  const cached = hashCache.get(course);
-  const isCurrent =
-    cached?.inputs.length === inputs.length &&
-    inputs.every((input, index) => input === cached.inputs[index]);
-  if (isCurrent) return cached.hash;
-  const hash = hashText(serialisePages(document, course));
-  hashCache.set(course, { inputs, hash });
-  return hash;
+/**
+ * Both hashes must differ. The page hash alone would change with a release that draws differently,
+ * and the input hash alone with an edit that no page shows.
+ */
+function isCourseOutdated(document: MapDocument, course: Course): boolean {
+  const [exportedInputHash, exportedPageHash] =
+    document.exportedPageHashes[course.id]?.split(':') ?? [];
+  const inputHash = hashPageInputs(document, course);
+  if (inputHash === exportedInputHash) return false;
+  return getPageHash(document, course, inputHash) !== exportedPageHash;
 }
 
-/** The course's own entities, and every other field of the document that can reach a page. */
-function listPageInputs(document: MapDocument, course: Course): unknown[] {
-  const { controls, punches, courses, overlays, updatedAt, exportedPageHashes, ...sharedFields } =
-    document;
+/** Draws the pages again only when `inputHash` has changed. */
+function getPageHash(document: MapDocument, course: Course, inputHash: string): string {
+  const cached = hashCache.get(course);
+  if (cached?.inputHash === inputHash) return cached.pageHash;
+  const pageHash = hashText(serialisePages(document, course));
+  hashCache.set(course, { inputHash, pageHash });
+  return pageHash;
+}
+
+const hashEntity = memoizeByIdentity((entity: object) =>
+  hashText(JSON.stringify(omitKeys(entity, UNPRINTED_FIELDS))),
+);
+
+/** Every field of the document that can reach the pages of any course. */
+const hashSharedFields = memoizeByIdentity((document: MapDocument) => {
+  const { controls, punches, courses, overlays, ...mapFields } = document;
+  const { id, createdAt, updatedAt, locked, courseSets, exportedPageHashes, ...printedFields } =
+    mapFields;
+  return hashText(JSON.stringify(printedFields));
+});
+
+function hashPageInputs(document: MapDocument, course: Course): string {
   const { route, visits } = resolveCourse(document, course.id);
-  return [
-    ...Object.values(sharedFields),
+  const entities = [
+    course,
     ...route,
-    ...visits.map((visit) => visit.punch),
-    ...overlays.filter(({ courseId }) => courseId === null || courseId === course.id),
+    ...visits.flatMap((visit) => visit.punch ?? []),
+    ...document.overlays.filter(({ courseId }) => courseId === null || courseId === course.id),
   ];
+  return hashText(hashSharedFields(document) + entities.map(hashEntity).join(''));
 }
 
 /** The undated map pages and the answer key's content, from which every card is derived. */

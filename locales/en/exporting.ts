@@ -89,6 +89,7 @@ export const exporting = {
     checking: 'Comparing with your last exports…',
     changedCourses: 'Changed since their last export',
     cutOff: 'Off the page',
+    exported: 'Exported',
     fileTitle: 'Reprint',
     upToDate: {
       title: 'Everything is up to date',

@@ -19,6 +19,8 @@ export const register = {
   showOnMap: 'Show on map',
   leftOut: { one: 'Left out of %{count} course', other: 'Left out of %{count} courses' },
   leftOutDetail: '%{courses}. The post returns to its place once it is back in use.',
+  startLeftOutDetail:
+    '%{courses} will print without a start. Choose another in Course settings, or set Needs repair to keep it on the map.',
   empty: {
     title: 'No posts yet',
     message: 'Every control that you place on the master map is listed here.',

@@ -2,6 +2,7 @@ export const trash = {
   title: 'Recently deleted',
   empty: 'No deleted maps',
   retention: 'A deleted map can be restored from here for 30 days.',
+  editedOn: 'Edited %{date}',
   remainingDays: { one: '%{count} day left', other: '%{count} days left' },
   restore: 'Restore',
   restoreNamed: 'Restore %{name}',

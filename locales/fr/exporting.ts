@@ -92,6 +92,7 @@ export const exporting: Catalogue['exporting'] = {
     checking: 'Comparaison avec vos derniers exports…',
     changedCourses: 'Modifiés depuis leur dernier export',
     cutOff: 'Hors de la page',
+    exported: 'Exporté',
     fileTitle: 'Réimpression',
     upToDate: {
       title: 'Tout est à jour',

@@ -21,6 +21,8 @@ export const register: Catalogue['register'] = {
   showOnMap: 'Voir sur la carte',
   leftOut: { one: 'Retirée de %{count} parcours', other: 'Retirée de %{count} parcours' },
   leftOutDetail: '%{courses}. La balise reprend sa place dès sa remise en service.',
+  startLeftOutDetail:
+    '%{courses} : aucun départ ne sera imprimé. Choisissez-en un autre dans les réglages du parcours, ou « À réparer » pour le garder sur la carte.',
   empty: {
     title: 'Aucune balise',
     message: 'Chaque balise placée sur la carte mère apparaît ici.',

@@ -4,6 +4,7 @@ export const trash: Catalogue['trash'] = {
   title: 'Supprimées récemment',
   empty: 'Aucune carte supprimée',
   retention: 'Une carte supprimée peut être restaurée ici pendant 30 jours.',
+  editedOn: 'Modifiée le %{date}',
   remainingDays: { one: 'Encore %{count} jour', other: 'Encore %{count} jours' },
   restore: 'Restaurer',
   restoreNamed: 'Restaurer %{name}',

@@ -42,13 +42,15 @@ export async function importMapsFromFile(
   assertMapFileSize(file.byteCount);
   const content = readMapFile(await readPossiblyInvalidText(files, file.path));
   const importedMap = await importMap({ ...content, imagePath: null, isBackup: false });
-  return { importedMaps: importedMap ? [importedMap] : [], errors: [] };
+  return importedMap
+    ? { importedMaps: [importedMap], skippedCount: 0, errors: [] }
+    : { importedMaps: [], skippedCount: 1, errors: [] };
 }
 
 async function importArchive(files: FileStore, source: ByteSource, importMap: MapImporter) {
   const archive = await openMapArchive(source);
   const isBackup = archive.mapEntries.length > 1;
-  const result: ImportResult = { importedMaps: [], errors: [] };
+  const result: ImportResult = { importedMaps: [], skippedCount: 0, errors: [] };
   for (const mapEntry of archive.mapEntries) {
     try {
       const { imageEntry, ...content } = await archive.readMap(mapEntry);
@@ -56,6 +58,7 @@ async function importArchive(files: FileStore, source: ByteSource, importMap: Ma
         imageEntry && (await extractImage(files, source, imageEntry, content.document.name));
       const importedMap = await importMap({ ...content, imagePath, isBackup });
       if (importedMap) result.importedMaps.push(importedMap);
+      else result.skippedCount++;
     } catch (error) {
       result.errors.push(await createStorageError(files, error));
     }

@@ -63,7 +63,7 @@ test('Reprint is empty before any export', async () => {
   expect(await screen.findByText('Nothing exported yet')).toBeOnTheScreen();
 });
 
-test('Reprint exports the courses that changed since the pack, and is then up to date', async () => {
+async function reprintMovedPost() {
   const { services, stores, navigate, getDocument } = await renderLessonPack();
   await pressByRole('button', 'Share PDF');
   await waitFor(() => expect(Object.keys(getDocument().exportedPageHashes)).toHaveLength(4));
@@ -73,6 +73,15 @@ test('Reprint exports the courses that changed since the pack, and is then up to
   await navigate('Reprint');
   await screen.findByRole('checkbox', { name: /^Course 2/ });
   await pressByRole('button', 'Share PDF');
-  expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
-  expect(listPrintedCourses(services)).toEqual(['Course 1', 'Course 2']);
+  await screen.findByText('Everything is up to date');
+  return services;
+}
+
+test('Reprint exports the courses that changed since the pack', async () => {
+  expect(listPrintedCourses(await reprintMovedPost())).toEqual(['Course 1', 'Course 2']);
+});
+
+test('Reprint keeps exported courses listed, in case the share sheet was dismissed', async () => {
+  await reprintMovedPost();
+  expect(screen.getAllByText('Exported')).toHaveLength(2);
 });

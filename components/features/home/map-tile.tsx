@@ -13,6 +13,9 @@ import { MapThumbnail } from './map-thumbnail';
 /** Half of the gap between two tiles. */
 export const TILE_MARGIN = SPACING.md / 2;
 
+/** Enough for the longest name, since copies differ only in its last characters. */
+const MAX_NAME_LINE_COUNT = 5;
+
 interface MapTileProps {
   summary: MapSummary;
   onOpen: (summary: MapSummary) => void;
@@ -40,7 +43,7 @@ export function MapTile({ summary, onOpen, onShowMenu }: MapTileProps) {
         style={styles.tile}
       >
         <MapThumbnail summary={summary} style={styles.thumbnail} />
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <AppText variant="bodyStrong" numberOfLines={MAX_NAME_LINE_COUNT} style={styles.name}>
           {name}
         </AppText>
         <View style={styles.details}>

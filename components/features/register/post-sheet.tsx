@@ -59,7 +59,10 @@ export function PostSheet({
         <Banner
           tone="warning"
           title={t('register.leftOut', { count: courseNames.length })}
-          message={t('register.leftOutDetail', { courses: courseNames.join(', ') })}
+          message={t(
+            post.kind === 'start' ? 'register.startLeftOutDetail' : 'register.leftOutDetail',
+            { courses: courseNames.join(', ') },
+          )}
         />
       )}
     </Sheet>

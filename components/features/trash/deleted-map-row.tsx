@@ -35,6 +35,11 @@ export function DeletedMapRow({
           <AppText variant="small" tone="secondary">
             {describeMapContents(summary, translator)}
           </AppText>
+          {summary.updatedAt && (
+            <AppText variant="small" tone="secondary">
+              {t('trash.editedOn', { date: translator.formatDate(new Date(summary.updatedAt)) })}
+            </AppText>
+          )}
           <Tag
             icon="time-outline"
             label={t('trash.remainingDays', { count: remainingDayCount })}

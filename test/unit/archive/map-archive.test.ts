@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 
+import { describeImportProblems } from '@/core/archive/import-messages';
 import { buildMapPage } from '@/core/page/map-page';
 import { createTranslator } from '@/locales/translator';
 import { getImagePath, getMapFilePath } from '@/services/library/paths';
@@ -123,6 +124,13 @@ describe('a backup', () => {
     const { errors } = await newPhone.importContent(await oldPhone.exportBackup());
     expect(newPhone.getMapNames()).toEqual(['School']);
     expect(errors.map(describeInEnglish)).toEqual([expect.stringMatching(/newer version/)]);
+  });
+
+  test('is not called unreadable when its readable maps were only skipped', async () => {
+    const app = await launchWithMaps({ ...PARK, schemaVersion: 99 }, SCHOOL);
+    const result = await app.importContent(await app.exportBackup(), 'skip');
+    const { message } = describeImportProblems(result, createTranslator('en'));
+    expect(message).toMatch(/^1 map could not be opened/);
   });
 
   test('reports progress from 0 to 1', async () => {

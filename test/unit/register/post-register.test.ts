@@ -2,6 +2,7 @@ import { resolveCourse } from '@/core/course/resolve-course';
 import { findControl } from '@/core/document/queries';
 import { buildMapPage } from '@/core/page/map-page';
 import {
+  findResumeIndex,
   listPosts,
   setPostState,
   sortPostsByCode,
@@ -74,6 +75,22 @@ describe('the list of posts', () => {
       'far',
       'finish',
     ]);
+  });
+
+  test('in walking order ends at a finish that is beside the start', () => {
+    const movedPosts = posts.map((post) => (post.kind === 'finish' ? { ...post, y: 10 } : post));
+    expect(sortPostsForWalking(movedPosts).at(-1).id).toBe('finish');
+  });
+
+  test.each([
+    [0, 0],
+    [3, 2],
+    [5, 0],
+  ])('with %i posts checked today resumes at index %i', (checkedCount, expectedIndex) => {
+    const walkedPosts = posts.map((post, index) =>
+      index < checkedCount ? { ...post, lastCheckedAt: TODAY.toISOString() } : post,
+    );
+    expect(findResumeIndex(walkedPosts, TODAY)).toBe(expectedIndex);
   });
 
   test('by code lies between the start and the finish', () => {

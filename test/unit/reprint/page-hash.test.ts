@@ -58,6 +58,29 @@ test('a reloaded document has the same hashes', () => {
   expect(listOutdatedIds(reloadDocument(buildExportedDocument()))).toEqual([]);
 });
 
+describe('after a release that draws every page differently', () => {
+  let document;
+
+  beforeEach(() => {
+    document = reloadDocument(buildExportedDocument());
+    jest.spyOn(courseScenes, 'buildCourseScenes').mockReturnValue([]);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('no course is marked', () => {
+    expect(listOutdatedIds(document)).toEqual([]);
+  });
+
+  test('checking a post marks no course', () => {
+    const check = { postState: 'needsRepair', lastCheckedAt: '2027-03-15T10:00:00Z' };
+    expect(listOutdatedIds(updateControl(document, 'C1', check))).toEqual([]);
+  });
+
+  test('moving a post marks only its courses', () => {
+    expect(listOutdatedIds(moveControl(document, 'C1', { x: 9, y: 9 }))).toEqual(COURSES_WITH_C1);
+  });
+});
+
 test('cached hashes equal fresh ones after any sequence of edits', () => {
   const edits = fc.array(fc.constantFrom(...EDITS.map(([, edit]) => edit)), { maxLength: 4 });
   const property = fc.property(edits, (sequence) => {
