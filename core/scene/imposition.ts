@@ -6,6 +6,8 @@ import { composeScenes, type ScenePlacement } from './place-scene';
 
 /** Paper sizes are whole points, so two A5 pages exceed an A4 sheet by a third of a millimetre. */
 const FIT_TOLERANCE_MM = 1;
+/** Upright pieces are easier to check, so rotation has to raise a sheet's capacity by this factor. */
+const MIN_ROTATION_GAIN = 1.25;
 const CUT_LINE_DASH_MM = [2, 1.5];
 
 export function transposeSize({ width, height }: Size): Size {
@@ -61,10 +63,9 @@ function countUprightPieces(sheetSize: Size, { width, height }: Size): number {
   return columnCount * Math.floor((sheetSize.height + FIT_TOLERANCE_MM) / height);
 }
 
-/** Upright pieces are easier to check, so rotation must at least halve the paper used. */
 function shouldRotate(sheetSize: Size, pieceSize: Size): boolean {
   const rotatedCount = countUprightPieces(sheetSize, transposeSize(pieceSize));
-  return rotatedCount > 0 && rotatedCount >= 2 * countUprightPieces(sheetSize, pieceSize);
+  return rotatedCount > MIN_ROTATION_GAIN * countUprightPieces(sheetSize, pieceSize);
 }
 
 function buildSheet(sheetSize: Size, placements: readonly ScenePlacement[]): Scene {
