@@ -7,6 +7,8 @@ import { getSimilarityScale, solveSimilarity, type PointPair } from './similarit
 /** A point with a known name, usually a control. */
 export interface NamedPoint extends Point {
   name: string;
+  /** The control's description in words. */
+  feature?: string;
 }
 
 export interface PointMatch {

@@ -1,4 +1,5 @@
 import type { NamedPoint } from '@/core/alignment/point-matching';
+import { describeControl } from '@/core/descriptions/description-words';
 import { hasSymbols } from '@/core/descriptions/symbols';
 import type { Catalogue } from '@/locales/en';
 import { courseFile } from '@/locales/en/course-file';
@@ -47,18 +48,15 @@ export function groupOmissions({ omissions }: CourseEvent, { t }: Translator): O
   });
 }
 
-const KIND_NAME_KEYS = {
-  start: 'common.start',
-  finish: 'common.finish',
-  crossing: 'common.crossingPoint',
-} as const;
-
-/** Controls are named by code, and other points by kind: "Start", "Start 2". */
-export function listNamedPoints({ controls }: CourseEvent, { t }: Translator): NamedPoint[] {
-  const counts = { start: 0, finish: 0, crossing: 0 };
-  return controls.map(({ kind, code, position }) => {
-    if (kind === 'control') return { ...position, name: code };
+/** The points that the user can find on the image. A crossing point has no code to know it by. */
+export function listNamedPoints({ controls }: CourseEvent, translator: Translator): NamedPoint[] {
+  const counts = { start: 0, finish: 0 };
+  return controls.flatMap(({ kind, code, position, description, text = '' }) => {
+    if (kind === 'crossing') return [];
+    const feature = description ? describeControl({ text, description }, translator) : text;
+    if (kind === 'control') return { ...position, feature, name: code };
     const ordinal = ++counts[kind];
-    return { ...position, name: t(KIND_NAME_KEYS[kind]) + (ordinal > 1 ? ` ${ordinal}` : '') };
+    const name = translator.t(`common.${kind}`) + (ordinal > 1 ? ` ${ordinal}` : '');
+    return { ...position, feature, name };
   });
 }

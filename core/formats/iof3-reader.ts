@@ -35,7 +35,7 @@ export function readIof3Event(root: XmlElement): CourseEvent {
   const races = selectRaces(getChildren(root, 'RaceCourseData'), omissions);
   const map = findChild(races[0], 'Map');
   const controlElements = races.flatMap((race) => getChildren(race, 'Control'));
-  const courseElements = races.flatMap((race) => getChildren(race, 'Course'));
+  const courseElements = races.flatMap(getCourseElements);
   const isYUpward = isMapYUpward(map);
 
   const courses = courseElements.map((course) => {
@@ -50,7 +50,7 @@ export function readIof3Event(root: XmlElement): CourseEvent {
     }
     return {
       name,
-      family: getChildText(course, 'CourseFamily'),
+      family: getChildText(course, 'CourseFamily') || getChildText(course, 'CourseGroup'),
       mode,
       visits: visitElements.map((visit) => readVisit(visit, isYUpward)),
       climbMetres: readChildNumber(course, 'Climb'),
@@ -78,13 +78,19 @@ export function readIof3Event(root: XmlElement): CourseEvent {
   };
 }
 
+/** OCAD 11.0 follows a draft schema: Course is inside CourseAssignment, and has a CourseGroup. */
+function getCourseElements(race: XmlElement): XmlElement[] {
+  const parents = [race, ...getChildren(race, 'CourseAssignment')];
+  return parents.flatMap((parent) => getChildren(parent, 'Course'));
+}
+
 /** The races that are set on the same map as the first race with controls. */
 function selectRaces(races: XmlElement[], omissions: Omission[]): XmlElement[] {
   const getMapSignature = (race?: XmlElement) => JSON.stringify(findChild(race, 'Map'));
   const mapSignature = getMapSignature(races.find((race) => findChild(race, 'Control')));
   return races.filter((race) => {
     if (getMapSignature(race) === mapSignature) return true;
-    for (const course of getChildren(race, 'Course')) {
+    for (const course of getCourseElements(race)) {
       omissions.push({ kind: 'otherRace', subject: getChildText(course, 'Name') });
     }
     return false;

@@ -43,7 +43,10 @@ function removeUnknownVisits(
 ): EventCourse {
   const visits = course.visits.filter(({ controlKey }) => {
     if (controls.has(controlKey)) return true;
-    omissions.push({ kind: 'unknownVisit', subject: `${course.name} (${controlKey})` });
+    omissions.push({
+      kind: 'unknownVisit',
+      subject: `${course.family || course.name} (${controlKey})`,
+    });
     return false;
   });
   return { ...course, visits };

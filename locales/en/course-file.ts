@@ -86,6 +86,12 @@ export const courseFile = {
     groundWidth: 'Width of the image on the ground',
     scaleHint: 'Files can be wrong: check the scale bar against the map.',
     recalibrates: 'This also changes the lengths of the courses already on the map.',
+    reshapesLegs:
+      'The file bends or marks legs that your own courses use too. This changes %{courses}.',
+    addsOverlays: {
+      one: '%{count} text, symbol or area from the file will also print on your own courses.',
+      other: '%{count} texts, symbols or areas from the file will also print on your own courses.',
+    },
     fileDiffers: {
       mapScale: `The file gives 1:%{value}. ${calibrationKept}`,
       groundWidth: `The file gives %{value} m. ${calibrationKept}`,

@@ -100,6 +100,12 @@ export const courseFile: Catalogue['courseFile'] = {
     groundWidth: 'Largeur de l’image sur le terrain',
     scaleHint: 'Un fichier peut se tromper : comparez l’échelle graphique à la carte.',
     recalibrates: 'Cela change aussi la longueur des parcours déjà sur la carte.',
+    reshapesLegs:
+      'Le fichier coude ou jalonne des interpostes que vos parcours empruntent aussi. Cela modifie %{courses}.',
+    addsOverlays: {
+      one: '%{count} texte, symbole ou zone du fichier s’imprimera aussi sur vos parcours.',
+      other: '%{count} textes, symboles ou zones du fichier s’imprimeront aussi sur vos parcours.',
+    },
     fileDiffers: {
       mapScale: `Le fichier indique 1:%{value}. ${calibrationKept}`,
       groundWidth: `Le fichier indique %{value} m. ${calibrationKept}`,

@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPpenXml, encodeText, IOF3_XML } from '@/test/fixtures/course-files';
-import { buildControl, buildDocument } from '@/test/fixtures/documents';
+import { buildControl, buildCourse, buildDocument } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
 import { createTestServices, storePickedFile } from '@/test/support/test-services';
 import { enterText, pressButton } from '@/test/support/user-actions';
@@ -61,6 +61,22 @@ test('a code clash is resolved as the user chooses', async () => {
   await pressButton('Add to map');
 
   await waitFor(() => expect(getDocument().controls[0]).toMatchObject({ id: 'A', x: 405, y: 200 }));
+});
+
+test('the review names an existing course whose leg the file marks', async () => {
+  const document = buildDocument({
+    controls: [
+      buildControl('A', 405, 200, { code: 31 }),
+      buildControl('B', 405, 600, { code: 32 }),
+    ],
+    courses: [buildCourse('Blue', ['B', 'A']), buildCourse('Red', ['A'])],
+  });
+  const xml = IOF3_XML.replace('><Control>32<', ' specialInstruction="TapedRoute"><Control>32<');
+  await renderImport(xml, document);
+  await pressButton('Next');
+  await pressButton('Next');
+
+  expect(await screen.findByText(/This changes Blue\.$/)).toBeOnTheScreen();
 });
 
 test('after a refusal another file can be chosen', async () => {

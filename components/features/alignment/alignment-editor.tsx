@@ -56,8 +56,13 @@ export function AlignmentEditor({
         <RowGroup>
           <ChoiceRow
             label={t('edition.match.controlToMatch')}
+            description={knownPoints[activeKnownIndex]?.feature}
             value={activeKnownIndex}
-            options={knownPoints.map(({ name }, index) => ({ value: index, label: name }))}
+            options={knownPoints.map(({ name, feature }, index) => ({
+              value: index,
+              label: name,
+              description: feature,
+            }))}
             onChange={chooseKnownPoint}
           />
         </RowGroup>

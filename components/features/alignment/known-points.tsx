@@ -2,16 +2,19 @@ import { ScreenShapes } from '@/components/drawing/screen-shapes';
 import type { NamedPoint } from '@/core/alignment/point-matching';
 import { toViewPoint } from '@/core/canvas/viewport';
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
+import { getDistance } from '@/core/geometry/point';
+import { isPointInRect } from '@/core/geometry/rect';
 import { formatCirclePath } from '@/core/scene/path-data';
 import type { ViewFrame } from '@/types/canvas';
 import type { Shape } from '@/types/scene';
 
-const CIRCLE_RADIUS = 6;
-/** Clears the ring of a PointMarker on the same point. */
-const NAME_OFFSET = 9;
+const CIRCLE_RADIUS = 5;
 const FONT_SIZE = 11;
+/** From the circle's centre to the name's baseline. */
+const NAME_OFFSET = CIRCLE_RADIUS + FONT_SIZE;
+const MIN_NAME_SPACING = 20;
 
-/** Named circles that keep their size on screen at every zoom. */
+/** Named circles that keep their size on screen. Zooming in reveals the names of crowded ones. */
 export function KnownPoints({
   points,
   frame,
@@ -26,13 +29,26 @@ export function KnownPoints({
     stroke: DEFAULT_OVERPRINT_COLOUR,
     strokeWidth: 1.5,
   };
-  const names = viewPoints.map(({ name, x, y }): Shape => ({
+  const names = selectSpacedPoints(viewPoints, frame).map(({ name, x, y }): Shape => ({
     kind: 'text',
     text: name,
-    x: x + NAME_OFFSET,
-    y: y + NAME_OFFSET + FONT_SIZE,
+    x,
+    y: y + NAME_OFFSET,
+    anchor: 'middle',
+    haloWidth: 1.5,
     fontSize: FONT_SIZE,
     fill: DEFAULT_OVERPRINT_COLOUR,
   }));
   return <ScreenShapes shapes={[circles, ...names]} size={frame.size} />;
+}
+
+/** The points in view, less those whose name would overlap that of an earlier one. */
+function selectSpacedPoints(viewPoints: readonly NamedPoint[], { size }: ViewFrame): NamedPoint[] {
+  const selected: NamedPoint[] = [];
+  for (const point of viewPoints) {
+    if (!isPointInRect(point, { x: 0, y: 0, ...size })) continue;
+    const isClear = selected.every((other) => getDistance(point, other) >= MIN_NAME_SPACING);
+    if (isClear) selected.push(point);
+  }
+  return selected;
 }

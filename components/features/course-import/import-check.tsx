@@ -11,6 +11,7 @@ import { countControlsOutside } from '@/core/formats/placement';
 import type { CourseImport, ImportDraft } from '@/hooks/use-course-import';
 import { useTranslator } from '@/hooks/use-translator';
 
+import { ImportEffects } from './import-effects';
 import { PlacementPreview } from './placement-preview';
 
 export function ImportCheck({ wizard, draft }: { wizard: CourseImport; draft: ImportDraft }) {
@@ -42,6 +43,7 @@ export function ImportCheck({ wizard, draft }: { wizard: CourseImport; draft: Im
       {outsideCount > 0 && (
         <Banner tone="warning" message={t('courseFile.review.outside', { count: outsideCount })} />
       )}
+      {document.courses.length > 0 && <ImportEffects wizard={wizard} draft={draft} />}
       {placement.basis !== 'singlePoint' && (
         <RowGroup>
           <NavigationRow

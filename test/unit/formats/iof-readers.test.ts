@@ -76,6 +76,14 @@ test('a visit to an undefined control is reported', () => {
   expect(omissions).toEqual([{ kind: 'unknownVisit', subject: 'Été (99)' }]);
 });
 
+test('a course inside a CourseAssignment, as OCAD 11.0 writes it, is read with its group', () => {
+  const xml = IOF3_XML.replace(
+    '<Course>',
+    '<CourseAssignment><Course><CourseGroup>H21</CourseGroup>',
+  ).replace('</Course>', '</Course></CourseAssignment>');
+  expect(readEvent(xml).courses).toMatchObject([{ name: 'Été', family: 'H21' }]);
+});
+
 describe('a second race', () => {
   const [race] = /<RaceCourseData>[^]*<\/RaceCourseData>/.exec(IOF3_XML);
   const secondRace = race.replace('Été', 'Day 2');
