@@ -8,6 +8,7 @@ import {
   undoEdit,
   type EditHistory,
 } from '@/core/edits/history';
+import { updateSavedFrames } from '@/core/page/saved-frames';
 import type { PlatformServices } from '@/services/ports';
 import type { DocumentEdit, MapDocument } from '@/types/document';
 
@@ -55,7 +56,7 @@ export function createDocumentStore(services: Pick<PlatformServices, 'getCurrent
             set({ editError });
             return history;
           }
-          return recordEdit(history, edited, mergeKey);
+          return recordEdit(history, updateSavedFrames(history.present, edited), mergeKey);
         }),
       recordExport: (pageHashes) => {
         const { history } = get();

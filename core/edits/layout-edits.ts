@@ -48,12 +48,7 @@ export function clearLayoutOverrides(document: MapDocument, courseId: string): M
   });
 }
 
-export function hasLayoutOverrides({
-  layout,
-  paper,
-  scaleDenominator,
-  frameCentre,
-}: Course): boolean {
-  const hasPageSetup = [paper, scaleDenominator, frameCentre].some((value) => value !== null);
-  return hasPageSetup || LAYOUT_KEYS.some((key) => key in layout);
+/** The frame does not count, because ordinary edits save it too. */
+export function hasLayoutOverrides({ layout, paper, scaleDenominator }: Course): boolean {
+  return paper !== null || scaleDenominator !== null || LAYOUT_KEYS.some((key) => key in layout);
 }

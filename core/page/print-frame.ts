@@ -18,12 +18,6 @@ import { findLargestFittingScale, FIT_TOLERANCE_MM } from './round-scale';
 
 /** An automatic frame keeps control centres this far from the page's edge when it can. */
 const COURSE_MARGIN_MM = 20;
-const MAX_BISECTION_COUNT = 8;
-
-interface Interval {
-  min: number;
-  max: number;
-}
 
 export function getImageBounds({ imageWidth, imageHeight }: MapDocument): Rect {
   return { x: 0, y: 0, width: imageWidth, height: imageHeight };
@@ -71,10 +65,10 @@ export function getPrintFrame(
   const frameSize = { width: pageSize.width / mmPerPixel, height: pageSize.height / mmPerPixel };
   let centre = getRectCentre(getImageBounds(document));
   if (!imageFits) {
-    centre = slotSize
-      ? chooseAutomaticCentre(document, resolved, frameSize, mmPerPixel, chooseNearestToMiddle)
-      : (findSavedCentre(document, resolved, frameSize, mmPerPixel) ??
-        chooseAutomaticCentre(document, resolved, frameSize, mmPerPixel, chooseByBisection));
+    const savedCentre = slotSize
+      ? null
+      : findSavedCentre(document, resolved, frameSize, mmPerPixel);
+    centre = savedCentre ?? chooseAutomaticCentre(document, resolved, frameSize, mmPerPixel);
   }
 
   const imageRect = createCentredRect(centre, frameSize);
@@ -83,68 +77,56 @@ export function getPrintFrame(
   return { paper, scaleDenominator, mmPerPixel, imageRect, imageToPaper, imageFits };
 }
 
+/** Whether the course keeps a circle's diameter away from the unprintable margin. */
+export function isCourseInFrame(
+  resolved: ResolvedCourse,
+  { imageRect, mmPerPixel }: Pick<PrintFrame, 'imageRect' | 'mmPerPixel'>,
+): boolean {
+  const margin = (UNPRINTABLE_MARGIN_MM + resolved.layout.circleMm) / mmPerPixel;
+  const usableArea = inflateRect(imageRect, -margin);
+  const bounds = getCourseBounds(resolved);
+  return !bounds || getRectCorners(bounds).every((corner) => isPointInRect(corner, usableArea));
+}
+
 /** A course inherits the master map's frame only while it lies inside that frame. */
 function findSavedCentre(
-  document: MapDocument,
+  { frameCentre }: MapDocument,
   resolved: ResolvedCourse,
   frameSize: Size,
   mmPerPixel: number,
 ): Point | null {
-  const { course, layout } = resolved;
+  const { course } = resolved;
   if (course?.frameCentre) return course.frameCentre;
-  if (!course || !document.frameCentre) return document.frameCentre;
-  const margin = (UNPRINTABLE_MARGIN_MM + layout.circleMm) / mmPerPixel;
-  const usableArea = inflateRect(createCentredRect(document.frameCentre, frameSize), -margin);
-  const bounds = getCourseBounds(resolved);
-  const isInside =
-    !bounds || getRectCorners(bounds).every((corner) => isPointInRect(corner, usableArea));
-  return isInside ? document.frameCentre : null;
+  if (!course || !frameCentre) return frameCentre;
+  const imageRect = createCentredRect(frameCentre, frameSize);
+  return isCourseInFrame(resolved, { imageRect, mmPerPixel }) ? frameCentre : null;
 }
 
+/**
+ * The centre of the course, shifted to keep the frame on the image. The master map prefers the
+ * image's centre, so that its frame does not follow each control that is placed.
+ */
 function chooseAutomaticCentre(
   document: MapDocument,
   resolved: ResolvedCourse,
   frameSize: Size,
   mmPerPixel: number,
-  chooseCoordinate: (showsCourse: Interval, staysOnImage: Interval) => number,
 ): Point {
   const image = getImageBounds(document);
   const bounds = getCourseBounds(resolved) ?? image;
+  const preferredCentre = getRectCentre(resolved.course ? bounds : image);
   const chooseOnAxis = (axis: 'x' | 'y', extent: 'width' | 'height') => {
     const spareRoom = (frameSize[extent] - bounds[extent]) / 2;
     // When the course is larger than the frame, any frame within the course serves.
     const courseSlack = spareRoom < 0 ? -spareRoom : spareRoom - COURSE_MARGIN_MM / mmPerPixel;
-    const showsCourse = createInterval(getRectCentre(bounds)[axis], courseSlack);
     const imageSlack = (image[extent] - frameSize[extent]) / 2;
-    const staysOnImage = createInterval(image[extent] / 2, imageSlack);
-    const coordinate = chooseCoordinate(showsCourse, staysOnImage);
-    return clampNumber(coordinate, showsCourse.min, showsCourse.max);
+    const onImage = clampToRadius(preferredCentre[axis], image[extent] / 2, imageSlack);
+    return clampToRadius(onImage, getRectCentre(bounds)[axis], courseSlack);
   };
   return { x: chooseOnAxis('x', 'width'), y: chooseOnAxis('y', 'height') };
 }
 
-function createInterval(middle: number, radius: number): Interval {
-  return { min: middle - Math.max(radius, 0), max: middle + Math.max(radius, 0) };
-}
-
-function chooseNearestToMiddle(target: Interval, range: Interval): number {
-  return clampNumber((target.min + target.max) / 2, range.min, range.max);
-}
-
-/**
- * Bisects `range` until its middle lies in `target`. The result comes from a fixed set of values, so
- * the frame stays still during most edits without any stored state.
- */
-function chooseByBisection(target: Interval, range: Interval): number {
-  if (target.max <= range.min || target.min >= range.max) {
-    return chooseNearestToMiddle(target, range);
-  }
-  let { min, max } = range;
-  for (let count = 0; count < MAX_BISECTION_COUNT; count++) {
-    const middle = (min + max) / 2;
-    if (middle < target.min) min = middle;
-    else if (middle > target.max) max = middle;
-    else break;
-  }
-  return (min + max) / 2;
+/** A negative `radius` gives `middle`. */
+function clampToRadius(value: number, middle: number, radius: number): number {
+  return radius < 0 ? middle : clampNumber(value, middle - radius, middle + radius);
 }
