@@ -2,10 +2,11 @@ import { invertMatrix, transformPoint } from '@/core/geometry/matrix';
 import { getPolygonEdges, isPointInPolygon } from '@/core/geometry/polygon';
 import { getDistanceToSegment } from '@/core/geometry/polyline';
 import { getBoundingRect, getRectCorners, inflateRect, isPointInRect } from '@/core/geometry/rect';
+import type { PlacedBlock } from '@/core/page/blocks';
 import { getSymbolRadius } from '@/core/page/control-symbols';
 import { createPageContext, type PageContext } from '@/core/page/page-context';
 import { findCutOffControls } from '@/core/page/page-fit';
-import { layOutPage, placeFixedItems } from '@/core/page/page-layout';
+import { layOutPriorityItems } from '@/core/page/page-layout';
 import type { Translator } from '@/locales/translator';
 import type { Control, ControlKind } from '@/types/control';
 import type { MapDocument } from '@/types/document';
@@ -16,19 +17,12 @@ const MM_PER_INCH = 25.4;
 /** Below this resolution single pixels show at reading distance. */
 const MIN_DOTS_PER_INCH = 100;
 
-/**
- * An automatic panel never covers a symbol, and an automatic title does only when all of its
- * candidate positions are taken. The costly search is therefore run on crowded pages alone.
- */
-const MIN_CROWDED_SYMBOL_COUNT = 48;
-
 export function checkPage(
   document: MapDocument,
   courseId: string | null,
   translator: Translator,
 ): Finding[] {
-  const options = { translator, date: null };
-  const context = createPageContext(document, courseId, options);
+  const context = createPageContext(document, courseId, { translator, date: null });
   const findings: Finding[] = [];
   const addFinding = (kind: FindingKind, controls: Control[]) => {
     if (controls.length === 0) return;
@@ -45,14 +39,14 @@ export function checkPage(
     }
   }
 
-  const { title, descriptionPanel, pieces } =
-    context.resolved.route.length >= MIN_CROWDED_SYMBOL_COUNT
-      ? layOutPage(document, courseId, options)
-      : placeFixedItems(context);
-  if (descriptionPanel) {
-    addFinding('underPanel', findCoveredControls(context, getRectCorners(descriptionPanel.bounds)));
+  const findControlsUnder = (placed: PlacedBlock | null) =>
+    placed ? findCoveredControls(context, getRectCorners(placed.bounds)) : [];
+  // Legs are costly to place. They affect which controls a title covers, but not whether it does.
+  const { title, descriptionPanel, pieces } = layOutPriorityItems(context, []);
+  if (findControlsUnder(title).length > 0) {
+    addFinding('underTitle', findControlsUnder(layOutPriorityItems(context).title));
   }
-  if (title) addFinding('underTitle', findCoveredControls(context, getRectCorners(title.bounds)));
+  addFinding('underPanel', findControlsUnder(descriptionPanel));
   for (const { outline, source } of pieces) {
     // A piece repeats the circles of its own source area, so it does not hide them.
     const isHidden = (control: Control) => !isPointInRect(control, source);

@@ -1,3 +1,4 @@
+import { compareControlCodes } from '@/core/document/queries';
 import { memoizeByIdentity } from '@/core/memoize';
 import type { Control } from '@/types/control';
 import type { Leg, ResolvedCourse, Visit } from '@/types/resolved-course';
@@ -29,7 +30,13 @@ export const listSheetRows = memoizeByIdentity((resolved: ResolvedCourse): Sheet
 ]);
 
 /** Score, star and all-controls sheets have no last leg, so their finish row has no distance. */
-function listUnorderedRows({ mode, route, start, visits, finish }: ResolvedCourse): SheetRow[] {
+function listUnorderedRows(resolved: ResolvedCourse): SheetRow[] {
+  const { course, mode, route, start, finish } = resolved;
+  const visits = [...resolved.visits];
+  // A score runner looks a control up by its code. The letters that hide codes are in order already.
+  if (mode === 'score' && !course?.hideCodes) {
+    visits.sort((a, b) => compareControlCodes(a.control, b.control));
+  }
   const starts = mode === 'allControls' ? route.filter(({ kind }) => kind === 'start') : [start];
   const rows: SheetRow[] = [];
   for (const control of starts) if (control) rows.push({ kind: 'start', control });

@@ -7,8 +7,9 @@ import { getSegmentClearance, type Segment } from './leg-paths';
 
 /** What a position costs for each thing that the block would cover there. */
 export const PLACEMENT_COSTS = {
-  block: 1000,
-  control: 100,
+  block: 100_000,
+  /** Outweighs all the lesser costs of a position together. */
+  control: 10_000,
   leg: 10,
   controlSurroundings: 4,
   detail: 2,

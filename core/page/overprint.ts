@@ -21,6 +21,8 @@ import { memoizePerOwner } from './structural-sharing';
 
 const MARKED_LEG_DASH_MM = [2, 0.75];
 const NUMBER_TO_LEG_GAP_MM = 0.5;
+/** A digit needs a wider white edge than a line to be read over trees in a photo. */
+const MIN_NUMBER_EDGE_MM = 0.25;
 
 interface SegmentedLeg {
   isMarked: boolean;
@@ -180,6 +182,6 @@ function buildNumberShape(
     anchor: 'middle',
     fontSize,
     fill: getInkColour(context, symbol.control.colour),
-    haloWidth: getEdgeWidth(context),
+    haloWidth: Math.max(getEdgeWidth(context), MIN_NUMBER_EDGE_MM),
   };
 }

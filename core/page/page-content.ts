@@ -2,6 +2,7 @@ import { getExerciseMasks } from '@/core/exercise/exercise-masks';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getBoundingRect } from '@/core/geometry/rect';
 import type { Rect } from '@/types/geometry';
+import type { Leg } from '@/types/resolved-course';
 
 import type { PageContent } from './block-placement';
 import { getSymbolRadius } from './control-symbols';
@@ -12,7 +13,11 @@ import { getCircleBounds } from './overprint';
 import { convertToPaper, type PageContext } from './page-context';
 
 /** Everything that automatically placed blocks avoid. `blocks` are those already placed. */
-export function collectPageContent(context: PageContext, blocks: Rect[]): PageContent {
+export function collectPageContent(
+  context: PageContext,
+  legs: readonly Leg[],
+  blocks: Rect[],
+): PageContent {
   const { resolved, frame, printableArea, imageArea } = context;
   return {
     printableArea,
@@ -24,7 +29,7 @@ export function collectPageContent(context: PageContext, blocks: Rect[]): PageCo
         radius: getSymbolRadius(control.kind, resolved.layout.circleMm),
       }),
     ),
-    segments: resolved.legs.flatMap((leg) => getLegSegments(placeLeg(leg, frame.imageToPaper))),
+    segments: legs.flatMap((leg) => getLegSegments(placeLeg(leg, frame.imageToPaper))),
     details: collectDetails(context),
   };
 }

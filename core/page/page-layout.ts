@@ -13,71 +13,76 @@ import { placeOverlayPieces, type Piece } from './pieces';
 import { createScaleBlock } from './scale-block';
 import { createTitleBlock, placeTextOverlays } from './text-blocks';
 
-interface PageItems {
+export interface PageLayout {
+  context: PageContext;
   pieces: Piece[];
+  texts: PlacedBlock[];
   title: PlacedBlock | null;
   descriptionPanel: PlacedBlock | null;
-}
-
-export interface PageLayout extends PageItems {
-  context: PageContext;
-  texts: PlacedBlock[];
   /** All blocks, from bottom to top. */
   blocks: PlacedBlock[];
   content: PageContent;
 }
 
-/** What the user positioned. The title and the panel are null when hidden or automatic. */
-export function placeFixedItems(context: PageContext): PageItems {
+/**
+ * The first stage of `layOutPage`: whatever the user positioned, then the title. The course check
+ * needs no more, because an automatic panel never covers a control.
+ */
+export function layOutPriorityItems(
+  context: PageContext,
+  legsToAvoid = context.resolved.legs,
+): PageLayout {
   const { showTitle, titlePos, descPanelPos } = context.resolved.layout;
   const pieces = placeOverlayPieces(context);
+  const pieceBounds = pieces.map((piece) => getBoundingRect(piece.outline));
+  const content = collectPageContent(context, legsToAvoid, pieceBounds);
+  const page: PlacedBlocks = { blocks: [], content };
+  const texts = placeTextOverlays(context).map((text) => addBlock(page, text));
+
   // Stored positions refer to the full paper, so a slot ignores them.
-  if (context.pageSize) return { pieces, title: null, descriptionPanel: null };
-  return {
-    pieces,
-    title:
-      showTitle && titlePos
-        ? placeBlockAt(createTitleBlock(context), titlePos, context.printableArea)
-        : null,
-    descriptionPanel: descPanelPos && placePanelAt(context, descPanelPos),
-  };
+  const isFullPage = !context.pageSize;
+  const descriptionPanel = isFullPage && descPanelPos ? placePanelAt(context, descPanelPos) : null;
+  if (descriptionPanel) addBlock(page, descriptionPanel);
+
+  let title: PlacedBlock | null = null;
+  if (showTitle) {
+    const block = createTitleBlock(context);
+    title =
+      isFullPage && titlePos
+        ? addBlock(page, placeBlockAt(block, titlePos, context.printableArea))
+        : addAutomaticBlock(page, block, CORNERS.topLeft);
+  }
+  return { ...page, context, pieces, texts, title, descriptionPanel };
 }
 
-/**
- * Positions everything but the numbers, and draws nothing. Whatever the user positioned comes
- * first, then the automatic blocks from the largest to the smallest.
- */
+/** Positions everything but the numbers, and draws nothing. */
 export function layOutPage(
   document: MapDocument,
   courseId: string | null,
   options: MapPageOptions,
 ): PageLayout {
   const context = createPageContext(document, courseId, options);
-  const fixed = placeFixedItems(context);
-  const pieceBounds = fixed.pieces.map((piece) => getBoundingRect(piece.outline));
-  const content = collectPageContent(context, pieceBounds);
-
-  const blocks: PlacedBlock[] = [];
-  const addBlock = (placed: PlacedBlock) => {
-    blocks.push(placed);
-    content.blocks.push(placed.bounds);
-    return placed;
-  };
-  const addAutomaticBlock = (block: Block, preferredCorner: Point) => {
-    const size = scaleToFit(block.size, 1, context.printableArea);
-    return addBlock({ block, bounds: findPlacement(size, preferredCorner, content).bounds });
-  };
-
-  const texts = placeTextOverlays(context).map(addBlock);
-  let title = fixed.title && addBlock(fixed.title);
-  const descriptionPanel = fixed.descriptionPanel ?? findAutomaticPanel(context, content);
-  if (descriptionPanel) addBlock(descriptionPanel);
-  if (context.resolved.layout.showTitle) {
-    title ??= addAutomaticBlock(createTitleBlock(context), CORNERS.topLeft);
+  const layout = layOutPriorityItems(context);
+  if (!layout.descriptionPanel) {
+    const panel = findAutomaticPanel(context, layout.content);
+    layout.descriptionPanel = panel && addBlock(layout, panel);
   }
-  addAutomaticBlock(createScaleBlock(context), CORNERS.bottomLeft);
+  addAutomaticBlock(layout, createScaleBlock(context), CORNERS.bottomLeft);
   const northArrow = createNorthArrowBlock(context);
-  if (northArrow) addAutomaticBlock(northArrow, CORNERS.topRight);
+  if (northArrow) addAutomaticBlock(layout, northArrow, CORNERS.topRight);
+  return layout;
+}
 
-  return { context, pieces: fixed.pieces, texts, title, descriptionPanel, blocks, content };
+type PlacedBlocks = Pick<PageLayout, 'blocks' | 'content'>;
+
+function addBlock({ blocks, content }: PlacedBlocks, placed: PlacedBlock): PlacedBlock {
+  blocks.push(placed);
+  content.blocks.push(placed.bounds);
+  return placed;
+}
+
+function addAutomaticBlock(page: PlacedBlocks, block: Block, preferredCorner: Point): PlacedBlock {
+  const size = scaleToFit(block.size, 1, page.content.printableArea);
+  const { bounds } = findPlacement(size, preferredCorner, page.content);
+  return addBlock(page, { block, bounds });
 }

@@ -22,6 +22,9 @@ const MIN_CELL_MM = 4;
 /** Of the printable height. A lower panel has more columns. */
 const HEIGHT_FRACTIONS = [1, 0.5, 0.25];
 
+/** Rules out any position on a control or on ten legs. */
+const MAX_PANEL_COST = 10 * PLACEMENT_COSTS.leg;
+
 /** Null when the panel is hidden. */
 export function placePanelAt(context: PageContext, position: Point): PlacedBlock | null {
   const { resolved, printableArea } = context;
@@ -51,7 +54,7 @@ export function findAutomaticPanel(context: PageContext, content: PageContent): 
   const needsBlankPaper = course === null;
   if (!isPanelEnabled(context) || visits.length === 0) return null;
   let best: PlacedBlock | null = null;
-  let costLimit = PLACEMENT_COSTS.control;
+  let costLimit = MAX_PANEL_COST;
   for (const block of generatePanelVariants(context)) {
     if (needsBlankPaper && !fitsBesideImage(context, block.size)) continue;
     const { bounds, cost } = findPlacement(block.size, CORNERS.topRight, content, costLimit);

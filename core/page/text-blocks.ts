@@ -57,10 +57,10 @@ function listCourseDetails(context: PageContext): string[] {
   if (!resolved.course) return [t('page.allControls')];
   const details = [resolved.course.name];
   const { lengthMetres, minutes, isApproximate } = getCourseTotals(document, resolved);
-  const prefix = isApproximate ? '~' : '';
-  if (lengthMetres) details.push(prefix + formatSheetDistance(lengthMetres, translator));
+  const formatTotal = (value: string) => (isApproximate ? t('page.approximate', { value }) : value);
+  if (lengthMetres) details.push(formatTotal(formatSheetDistance(lengthMetres, translator)));
   if (minutes && resolved.layout.showTime) {
-    details.push(prefix + t('common.minutes', { value: roundMinutes(minutes) }));
+    details.push(formatTotal(t('common.minutes', { value: roundMinutes(minutes) })));
   }
   const { timeLimitMinutes } = resolved.course;
   if (resolved.mode === 'score' && timeLimitMinutes !== null) {

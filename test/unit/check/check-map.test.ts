@@ -5,6 +5,7 @@ import { buildVisitTable } from '@/core/check/visit-table';
 import { createTranslator } from '@/locales/translator';
 import { createIdGenerator, withControlFields } from '@/test/fixtures/control-details';
 import { buildCourse, buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { buildDocumentFromPositions } from '@/test/support/map-page';
 
 import { CHECK_CASES } from './check-cases';
 
@@ -39,6 +40,15 @@ test.each(CHECK_CASES.filter(({ fixLabel }) => fixLabel))(
     expect(getFindings(fix.edit(document), kind)).toEqual([]);
   },
 );
+
+test('an automatic title with no free position is reported on a course of four controls', () => {
+  const document = buildDocumentFromPositions(
+    [100, 400, 650, 950].map((y) => [740, y]),
+    { layout: { titlePt: 72 } },
+    { imageWidth: 1485, imageHeight: 1050, titleText: 'Regional Schools Championship' },
+  );
+  expect(getFindings(document, 'underTitle')[0].courseIds).toContain('Blue');
+});
 
 test.each([
   ['an empty map', buildDocument()],

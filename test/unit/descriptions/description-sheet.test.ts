@@ -71,6 +71,11 @@ describe('texts', () => {
     );
   });
 
+  test('a score course lists its controls by code', () => {
+    const document = buildDocumentWithCourse({ mode: 'score', controlIds: ['C', 'A', 'B'] });
+    expect(getTexts(buildSheet(document)).slice(-3)).toEqual(['31', '32', '33']);
+  });
+
   test('hidden codes are printed for the setter only', () => {
     const document = buildDocumentWithCourse({ hideCodes: true });
     expect(getTexts(buildSheet(document, { audience: 'setter' }))).toContain('31');

@@ -54,6 +54,19 @@ describe('title', () => {
     expect(listTexts(scene, 'title')[1]).toBe('Blue · 1.2 km · 14 min');
   });
 
+  test('rounds the length as the description panel does', () => {
+    const positions = [
+      [50, 500],
+      [1420, 500],
+    ];
+    const { scene } = buildPage(buildDocumentFromPositions(positions, {}, FULL_PAGE_IMAGE));
+    expect(
+      listTexts(scene)
+        .join(' ')
+        .match(/[\d.]+(?=\skm)/g),
+    ).toEqual(['1.4', '1.4']);
+  });
+
   test('leaves its corner when a control is there', () => {
     const { regions } = buildPage(buildDocumentFromPositions([[80, 60]], {}, FULL_PAGE_IMAGE));
     expect(getDistanceToRect(regions.controls[0].centre, regions.title)).toBeGreaterThan(10);
