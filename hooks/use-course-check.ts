@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { checkCourse, checkMap } from '@/core/check/check-map';
 import { getFindingControls } from '@/core/check/describe-finding';
 import type { FindingFix } from '@/core/check/finding-fixes';
+import { resolveCourse } from '@/core/course/resolve-course';
 import { describeControl } from '@/core/descriptions/description-words';
 import { getControlName } from '@/core/document/control-name';
 import { doesCourseUseControl, findCourse } from '@/core/document/queries';
+import { interpolatePoint } from '@/core/geometry/point';
 import type { Control } from '@/types/control';
 import type { Finding, FindingKind } from '@/types/finding';
 import type { ScreenProps } from '@/types/navigation';
@@ -27,6 +29,9 @@ const DETAIL_KINDS: FindingKind[] = [
   'missingPoints',
   'missingDescription',
 ];
+
+/** Their `controlIds` are the two ends of a leg. */
+const LEG_KINDS: FindingKind[] = ['outOfBounds', 'opposingLegs'];
 
 /** The chooser is not virtualised. Later controls move up as the first ones are corrected. */
 const MAX_CHOICE_COUNT = 30;
@@ -60,6 +65,15 @@ export function useCourseCheck({ navigation, route }: ScreenProps<'CourseCheck'>
       );
     }) ?? null;
 
+  const showLeg = (courseId: string | null, endIds: string[]) => {
+    const { legs } = resolveCourse(document, courseId);
+    const leg = legs.find(({ from, to }) => endIds.includes(from.id) && endIds.includes(to.id));
+    if (!leg) return;
+    const { selectItem, focusOnPoint } = editorStore.getState();
+    selectItem({ kind: 'leg', legIndex: legs.indexOf(leg) });
+    focusOnPoint(interpolatePoint(leg.from, leg.to, 0.5));
+  };
+
   const showFinding = async (finding: Finding) => {
     const courseId = getCourseToShow(finding);
     if (finding.kind === 'coarseImage') return navigation.navigate('Layout', { courseId });
@@ -72,7 +86,8 @@ export function useCourseCheck({ navigation, route }: ScreenProps<'CourseCheck'>
     if (control === null) return;
 
     editorStore.getState().showCourse(courseId);
-    if (control) showControl(control, { opensDetail });
+    if (LEG_KINDS.includes(finding.kind)) showLeg(courseId, finding.controlIds);
+    else if (control) showControl(control, { opensDetail });
     navigation.popTo('Editor');
   };
 

@@ -1,7 +1,9 @@
+import { getCourseViewRect } from '@/core/canvas/canvas-model';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { mergeDrawnLegs, splitTrailIntoLegs } from '@/core/exercise/drawn-route';
 import { setExercise } from '@/core/exercise/exercise-settings';
 import { invertMatrix, transformPoint } from '@/core/geometry/matrix';
+import { getBoundingRect, getRectCorners } from '@/core/geometry/rect';
 import { buildMapPage } from '@/core/page/map-page';
 import type { Drag } from '@/types/canvas';
 import type { Point } from '@/types/geometry';
@@ -51,5 +53,10 @@ export function useRouteDrawing(courseId: string) {
     onDrop: (_offset, trail) => addTrail(trail, viewScale),
   });
 
-  return { scene, findDrag };
+  const courseCorners = getRectCorners(getCourseViewRect(document, courseId));
+  const courseRect = getBoundingRect(
+    courseCorners.map((corner) => transformPoint(frame.imageToPaper, corner)),
+  );
+
+  return { scene, courseRect, findDrag };
 }

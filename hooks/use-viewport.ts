@@ -19,9 +19,12 @@ import { useServices } from './use-app-context';
 /** `coveredHeight` is the part of the view, from its bottom edge, that something else hides. */
 export interface ViewportCommands {
   zoomBy: (zoomFactor: number) => void;
-  fitContent: (coveredHeight?: number) => void;
+  fitContent: () => void;
+  fitRect: (rect: Rect) => void;
+  /** Like `fitRect`, but does not count as the user's zoom. */
+  previewRect: (rect: Rect, coveredHeight: number) => void;
   /** Like `fitContent`, but does nothing once the user has panned or zoomed. */
-  refitContent: (coveredHeight: number) => void;
+  refitContent: () => void;
   centreOnPoint: (point: Point, coveredHeight?: number) => void;
   /** Pans as little as brings `rect` into the uncovered area. */
   revealRect: (rect: Rect, coveredHeight?: number) => void;
@@ -86,9 +89,12 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
     moveContent(toViewPoint(frame.viewport, point), centre, 1);
   };
 
-  const fitContent = (coveredHeight = 0) => {
-    if (!size) return;
-    animateViewport(fitViewport(contentRect, getUncoveredRect(size, coveredHeight)));
+  const fitRect = (rect: Rect, coveredHeight = 0) => {
+    if (size) animateViewport(fitViewport(rect, getUncoveredRect(size, coveredHeight)));
+  };
+
+  const fitContent = () => {
+    fitRect(contentRect);
     isFitted.current = true;
   };
 
@@ -106,8 +112,14 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
       moveContent(centre, centre, zoomFactor);
     },
     fitContent,
-    refitContent: (coveredHeight) => {
-      if (isFitted.current) fitContent(coveredHeight);
+    fitRect,
+    previewRect: (rect, coveredHeight) => {
+      const wasFitted = isFitted.current;
+      fitRect(rect, coveredHeight);
+      isFitted.current = wasFitted;
+    },
+    refitContent: () => {
+      if (isFitted.current) fitContent();
     },
   };
 

@@ -8,12 +8,14 @@ import type { Course } from '@/types/course';
 import { useStores } from './use-app-context';
 import { useApplyEdit, useOpenDocument } from './use-document';
 import { useNotices } from './use-notices';
+import { useShowControl } from './use-show-control';
 import { useTranslator } from './use-translator';
 
 export function useVisitList(course: Course) {
   const { t } = useTranslator();
   const { showWarning } = useNotices();
   const { setPanel, setAddingVisits, focusOnPoint } = useStores().editorStore.getState();
+  const showControl = useShowControl();
   const document = useOpenDocument();
   const applyEdit = useApplyEdit();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -55,7 +57,6 @@ export function useVisitList(course: Course) {
     toggleRow,
     removeRow,
     startAddingOnMap,
-    editControl: ({ control }: VisitRow) =>
-      setPanel({ kind: 'controlDetail', controlId: control.id }),
+    editControl: ({ control }: VisitRow) => showControl(control, { opensDetail: true }),
   };
 }

@@ -2,8 +2,8 @@ import type { Point } from './geometry';
 
 /** Settings only: the masks and pieces are derived from the course whenever a page is built. */
 export type Exercise =
-  | { kind: 'corridor'; widthMetres: number }
-  | { kind: 'windows'; sizeMetres: number; shape: 'circle' | 'square' }
+  | { kind: 'corridor'; widthMetres: number; showNorthLines?: boolean }
+  | { kind: 'windows'; sizeMetres: number; shape: 'circle' | 'square'; showNorthLines?: boolean }
   | { kind: 'blindCircles'; diameterMm: number }
   | { kind: 'memory'; marginMetres: number }
   | { kind: 'line'; drawnLegs: DrawnLeg[] }

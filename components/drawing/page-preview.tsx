@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ViewportCommands } from '@/hooks/use-viewport';
+import type { Rect } from '@/types/geometry';
 import type { Scene } from '@/types/scene';
 
 import { PaperSheet, PaperSurround } from './paper-sheet';
@@ -20,13 +21,15 @@ import { ZoomableView } from './zoomable-view';
 
 interface PagePreviewProps extends Pick<CanvasHandlers, 'findDrag'> {
   scenes: readonly Scene[];
+  /** The part of the page to fit in the view, in paper millimetres. The default is all of it. */
+  focusRect?: Rect;
 }
 
 /** At true width, a course on a page that fits a phone is under half a point and disappears. */
 const MIN_STROKE_WIDTHS = { course: 1, 'cut-out-contents': 1 };
 
 /** Fills its parent with zoomable pages of the open map, one at a time. */
-export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
+export function PagePreview({ scenes, focusRect, findDrag }: PagePreviewProps) {
   const { t } = useTranslator();
   const palette = usePalette();
   const styles = useStyles(createStyles);
@@ -44,7 +47,7 @@ export function PagePreview({ scenes, findDrag }: PagePreviewProps) {
       <ZoomableView
         key={`${scene.width}x${scene.height}`}
         label={t('editor.preview.label')}
-        contentRect={pageRect}
+        contentRect={focusRect ?? pageRect}
         ref={commandsRef}
         hasZoomButtons={false}
         findDrag={findDrag}

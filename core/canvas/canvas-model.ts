@@ -1,12 +1,15 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { getBoundingRect, getRectCorners } from '@/core/geometry/rect';
+import { getBoundingRect, getRectCorners, inflateRect } from '@/core/geometry/rect';
 import { buildMapPage } from '@/core/page/map-page';
-import { getImageBounds, getPrintFrame } from '@/core/page/print-frame';
+import { getCourseBounds, getImageBounds, getPrintFrame } from '@/core/page/print-frame';
 import type { Translator } from '@/locales/translator';
 import type { Control, ControlKind } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { CanvasModel, EditorTool, EditorViewState } from '@/types/editor';
 import type { Point, Rect } from '@/types/geometry';
+
+/** Paper millimetres: room for a number and some map round the outermost controls. */
+const COURSE_VIEW_MARGIN_MM = 20;
 
 export function isControlTool(tool: EditorTool | null): tool is ControlKind {
   return tool === 'control' || tool === 'start' || tool === 'finish' || tool === 'crossing';
@@ -32,6 +35,14 @@ export function buildCanvasModel(
 export function getCanvasBounds(document: MapDocument, courseId: string | null): Rect {
   const { imageRect } = getPrintFrame(document, courseId);
   return getBoundingRect([getImageBounds(document), imageRect].flatMap(getRectCorners));
+}
+
+/** Image pixels: the course and its surroundings, or the image when the course is empty. */
+export function getCourseViewRect(document: MapDocument, courseId: string | null): Rect {
+  const resolved = resolveCourse(document, courseId);
+  const bounds = getCourseBounds(resolved);
+  if (!bounds || resolved.visits.length === 0) return getImageBounds(document);
+  return inflateRect(bounds, COURSE_VIEW_MARGIN_MM / getPrintFrame(document, courseId).mmPerPixel);
 }
 
 export function toImagePoint({ page: { frame } }: CanvasModel, paperPoint: Point): Point {

@@ -1,21 +1,28 @@
 import { updateCourse } from '@/core/edits/course-edits';
 import { insertVisit } from '@/core/edits/visit-edits';
+import { getDistanceToPolyline } from '@/core/geometry/polyline';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 
+import { findNearest } from './hit-test';
 import { createSelection, type EditorContext, type EditorOutcome } from './outcome';
 
 /** Adds `control` to `course`. `document` differs from the model's when the control is new. */
 export function resolveVisitTap(
-  { model, view: { selection } }: EditorContext,
+  { model, view: { selection, tool } }: EditorContext,
   document: MapDocument,
   course: Course,
   control: Control,
 ): EditorOutcome {
   const { legs } = model.resolved;
   const selectedLeg = selection?.kind === 'leg' ? legs[selection.legIndex] : undefined;
-  const index = selectedLeg?.insertionIndex ?? course.controlIds.length;
+  // The crossing tool routes an existing leg, whereas other taps extend the course.
+  const leg =
+    tool === 'crossing' && control.kind === 'crossing'
+      ? findNearest(legs, ({ points }) => getDistanceToPolyline(control, points))
+      : selectedLeg;
+  const index = leg?.insertionIndex ?? course.controlIds.length;
 
   if (control.kind === 'finish') {
     return {

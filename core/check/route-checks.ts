@@ -5,12 +5,11 @@ import {
   getGeometryOutline,
   isPointInPolygon,
 } from '@/core/geometry/polygon';
-import { getDistanceToSegment } from '@/core/geometry/polyline';
+import { getDistanceToPolyline } from '@/core/geometry/polyline';
 import { getBoundingRect, getRectCentre } from '@/core/geometry/rect';
 import { memoizeByIdentity } from '@/core/memoize';
 import type { MapDocument } from '@/types/document';
 import type { Finding } from '@/types/finding';
-import type { Point } from '@/types/geometry';
 import type { OverlayGeometry } from '@/types/overlay';
 import type { Leg, ResolvedCourse } from '@/types/resolved-course';
 
@@ -54,17 +53,4 @@ function doesLegViolateArea(leg: Leg, area: ReturnType<typeof getArea>): boolean
   return ![leg.from, leg.to].some(
     (end) => end.kind === 'crossing' && isPointInPolygon(end, area.outline),
   );
-}
-
-function getDistanceToPolyline(point: Point, polyline: readonly Point[]): number {
-  let minDistance = Infinity;
-  for (let index = 1; index < polyline.length; index++) {
-    const distance = getDistanceToSegment(
-      point,
-      polyline[index - 1] as Point,
-      polyline[index] as Point,
-    );
-    if (distance < minDistance) minDistance = distance;
-  }
-  return minDistance;
 }

@@ -27,7 +27,7 @@ const CAPTION = { fontSize: 4.5, height: 4.5, baseline: 5.1 };
 const NOTE = { fontSize: 2.6, height: 3 };
 const CUT_LINE = { stroke: INK_GREY, strokeWidth: 0.1 };
 
-/** A captioned cut-out of the map: a memory cutOut or a lettered puzzle piece. */
+/** A captioned cut-out of the map: a memory card or a lettered puzzle piece. */
 export interface CutOut {
   key: string;
   /** Printed above the map. */
@@ -63,7 +63,10 @@ export function getCutOutArea(context: PageContext): Rect {
   return { ...area, y: area.y + offset, height: area.height - offset };
 }
 
-/** Fills sheets row by row, edge to edge so that one cut serves two. Each of `cutOuts` must fit in `getCutOutArea`. */
+/**
+ * Fills sheets row by row, edge to edge so that one cut serves two. Each of `cutOuts` must fit in
+ * `getCutOutArea`.
+ */
 export function buildCutOutSheets(context: PageContext, cutOuts: readonly CutOut[]): Scene[] {
   const shapes = placeHeader(context).map((block) => buildBlockShape(block, false));
   return arrangeOnSheets(cutOuts, getCutOutArea(context)).map((placedCutOuts) => ({

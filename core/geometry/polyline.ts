@@ -17,6 +17,19 @@ export function getDistanceToSegment(point: Point, from: Point, to: Point): numb
   return getDistance(point, interpolatePoint(from, to, clampNumber(fraction, 0, 1)));
 }
 
+export function getDistanceToPolyline(point: Point, polyline: readonly Point[]): number {
+  let minDistance = Infinity;
+  for (let index = 1; index < polyline.length; index++) {
+    const distance = getDistanceToSegment(
+      point,
+      polyline[index - 1] as Point,
+      polyline[index] as Point,
+    );
+    if (distance < minDistance) minDistance = distance;
+  }
+  return minDistance;
+}
+
 /** The fraction along a→b at which it crosses c→d, or null. Touching endpoints do not cross. */
 export function findCrossingFraction(a: Point, b: Point, c: Point, d: Point): number | null {
   const denominator = (b.x - a.x) * (d.y - c.y) - (b.y - a.y) * (d.x - c.x);

@@ -10,6 +10,7 @@ import { INK_BLACK } from '@/core/scene/colours';
 import { formatCirclePath, formatPolygonPath } from '@/core/scene/path-data';
 import { CAP_HEIGHT_RATIO } from '@/core/scene/text-metrics';
 import type { Point } from '@/types/geometry';
+import type { NorthSettings } from '@/types/layout';
 import type { Shape } from '@/types/scene';
 
 import { BACKGROUND_PAINT, type Block } from './blocks';
@@ -34,10 +35,16 @@ const ARROW_OUTLINE: Point[] = [
 const LETTER_CENTRE: Point = { x: 0, y: -4.3 };
 const LETTER_SIZE_MM = 3.8;
 
+/** Corridors and windows hide the image's own north lines, so they may add ours to one course. */
+function getNorthStyle({ document, exercise }: PageContext): NorthSettings['style'] {
+  const hidesImage = exercise?.kind === 'corridor' || exercise?.kind === 'windows';
+  return hidesImage && exercise.showNorthLines ? 'lines' : document.north.style;
+}
+
 /** The lines are a round ground distance apart: 300 m at 1:15000, 100 m at 1:5000. */
 export function buildNorthLines(context: PageContext): Shape[] {
   const { document, frame, imageArea, printableArea } = context;
-  if (document.north.style !== 'lines') return [];
+  if (getNorthStyle(context) !== 'lines') return [];
   const metresPerMm = (frame.scaleDenominator ?? 1000) / 1000;
   const spacing =
     roundUpToSeries(MIN_LINE_SPACING_MM * metresPerMm, SPACING_MANTISSAS) / metresPerMm;
@@ -48,8 +55,9 @@ export function buildNorthLines(context: PageContext): Shape[] {
 }
 
 /** North lines get the arrow too, since lines alone do not say which end is north. */
-export function createNorthArrowBlock({ document, translator }: PageContext): Block | null {
-  if (document.north.style === 'none') return null;
+export function createNorthArrowBlock(context: PageContext): Block | null {
+  const { document, translator } = context;
+  if (getNorthStyle(context) === 'none') return null;
   const centre = { x: DISC_RADIUS_MM, y: DISC_RADIUS_MM };
   const transform = composeMatrices(
     createRotation(document.north.angleDegrees),

@@ -37,6 +37,7 @@ export const exercise = {
     },
   },
   view: { label: 'Page shown', participant: 'Participant', solution: 'Solution' },
+  northLines: 'Add north lines',
   shape: { label: 'Window shape', circle: 'Round', square: 'Square' },
   puzzle: { rotate: 'Turn', mirror: 'Mirror', zoom: 'Zoom', shuffle: 'Shuffle' },
   route: {
@@ -73,7 +74,7 @@ export const exercise = {
       },
       {
         heading: 'Give runners north',
-        body: 'Corridors and windows hide most of the map’s own north lines. For compass work, tap “Tools” in the editor, then “More” and “North arrow or lines”.',
+        body: 'Corridors and windows hide most of the map’s own north lines. For compass work, turn on “Add north lines”. If north is not at the top, set its angle under “Tools”, “More”, “North arrow or lines”.',
       },
       {
         heading: 'Line orienteering',

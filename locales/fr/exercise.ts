@@ -41,6 +41,7 @@ export const exercise: Catalogue['exercise'] = {
     },
   },
   view: { label: 'Page affichée', participant: 'Participant', solution: 'Corrigé' },
+  northLines: 'Ajouter les lignes du nord',
   shape: { label: 'Forme des fenêtres', circle: 'Rondes', square: 'Carrées' },
   puzzle: { rotate: 'Rotation', mirror: 'Miroir', zoom: 'Zoom', shuffle: 'Mélanger' },
   route: {
@@ -78,7 +79,7 @@ export const exercise: Catalogue['exercise'] = {
       },
       {
         heading: 'Indiquez le nord',
-        body: 'Couloirs et fenêtres masquent presque toutes les lignes du nord de la carte. Pour le travail à la boussole, touchez « Outils » dans l’éditeur, puis « Plus » et « Flèche ou lignes du nord ».',
+        body: 'Couloirs et fenêtres masquent presque toutes les lignes du nord de la carte. Pour le travail à la boussole, activez « Ajouter les lignes du nord ». Si le nord n’est pas en haut, réglez son angle sous « Outils », « Plus », « Flèche ou lignes du nord ».',
       },
       {
         heading: 'Suivi d’itinéraire',

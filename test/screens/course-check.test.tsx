@@ -43,6 +43,15 @@ test('tapping a finding shows its control on its course', async () => {
   });
 });
 
+test('tapping a finding about a leg selects that leg', async () => {
+  await openCourseCheck(
+    buildDocumentWithCourse({ type: 'competition', controlIds: ['A', 'B', 'A'] }),
+  );
+  await pressButton(/is run in both directions/);
+
+  expect(await screen.findByText('Leg 31 – 32')).toBeOnTheScreen();
+});
+
 test('a finding with several controls opens the chosen one', async () => {
   await openCourseCheck(withControlFields(buildDocumentWithCourse(), { A: { text: 'Gate' } }));
   await pressButton(/32 and 33 have no description/);

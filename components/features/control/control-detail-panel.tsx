@@ -41,12 +41,13 @@ export function ControlDetailPanel() {
     >
       {control && (
         <>
-          {hasDescription && <ControlTextFields control={control} formControl={formControl} />}
           {hasDescription && (
-            <SymbolColumns
-              description={control.description}
-              onChange={(description) => changeControl({ description })}
-            />
+            <ControlTextFields control={control} formControl={formControl}>
+              <SymbolColumns
+                description={control.description}
+                onChange={(description) => changeControl({ description })}
+              />
+            </ControlTextFields>
           )}
           <ColourSwatches
             label={t('control.colour')}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { Control as FormControl } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,21 +12,26 @@ import type { Control } from '@/types/control';
 interface ControlTextFieldsProps {
   control: Control;
   formControl: FormControl<ControlInput>;
+  /** The symbol columns, which belong with the description's text. */
+  children: ReactNode;
 }
 
-export function ControlTextFields({ control, formControl }: ControlTextFieldsProps) {
+export function ControlTextFields({ control, formControl, children }: ControlTextFieldsProps) {
   const translator = useTranslator();
   const { t } = translator;
   const symbolWording = describeControl({ text: '', description: control.description }, translator);
-  const descriptionField = (
-    <FormTextField
-      control={formControl}
-      name="text"
-      label={t('control.text')}
-      placeholder={symbolWording}
-    />
+  const descriptionFields = (
+    <>
+      {children}
+      <FormTextField
+        control={formControl}
+        name="text"
+        label={t('control.text')}
+        placeholder={symbolWording}
+      />
+    </>
   );
-  if (control.kind === 'start') return descriptionField;
+  if (control.kind === 'start') return descriptionFields;
 
   return (
     <>
@@ -52,7 +58,7 @@ export function ControlTextFields({ control, formControl }: ControlTextFieldsPro
           />
         </View>
       </View>
-      {descriptionField}
+      {descriptionFields}
       <View style={styles.row}>
         <View style={styles.column}>
           <FormTextField

@@ -1,9 +1,13 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useCoveredHeight } from '@/components/ui';
+import { getCourseViewRect } from '@/core/canvas/canvas-model';
 import { getSelectedMovable } from '@/core/canvas/outcome';
 import { getBoundingRect } from '@/core/geometry/rect';
+import { useActiveCourseId } from '@/hooks/use-active-course-id';
+import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import type { ViewportCommands } from '@/hooks/use-viewport';
@@ -56,16 +60,22 @@ export function CanvasFocus({ viewWidth, cardHeight, viewRef, commandsRef }: Can
     ({ panel }) =>
       sheetHeight > 0 && (panel?.kind === 'courseControls' || panel?.kind === 'courseSettings'),
   );
-  const refitAbove = useEffectEvent((windowY: number) =>
-    viewRef.current?.measureInWindow((_x, y, _width, height) =>
-      commandsRef.current?.refitContent(Math.max(y + height - windowY, 0)),
-    ),
+  const courseId = useActiveCourseId();
+  const courseRect = useDocumentValue(
+    useShallow((document) => (isCourseCovered ? getCourseViewRect(document, courseId) : null)),
   );
   useEffect(() => {
-    if (!isCourseCovered) return;
-    refitAbove(windowHeight - sheetHeight);
-    return () => refitAbove(windowHeight);
-  }, [isCourseCovered, windowHeight, sheetHeight]);
+    if (!courseRect) return;
+    viewRef.current?.measureInWindow((_x, y, _width, height) => {
+      const coveredHeight = Math.max(y + height + sheetHeight - windowHeight, 0);
+      commandsRef.current?.previewRect(courseRect, coveredHeight);
+    });
+  }, [courseRect, windowHeight, sheetHeight, viewRef, commandsRef]);
+
+  const refitContent = useEffectEvent(() => commandsRef.current?.refitContent());
+  useEffect(() => {
+    if (isCourseCovered) return () => refitContent();
+  }, [isCourseCovered]);
 
   return null;
 }

@@ -23,6 +23,7 @@ import { CanvasFocus } from './canvas-focus';
 import { CanvasMarks } from './canvas-marks';
 import { SELECTION_CARD_CLEARANCE, SelectionCard } from './selection-card';
 import { ToolHint } from './tool-hint';
+import { ZoomToControlsButton } from './zoom-to-controls-button';
 
 /** `hasPrompts` puts the tool hint and the selection card over the bottom of the canvas. */
 export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
@@ -69,6 +70,7 @@ export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
           onPress={() => setPanel({ kind: 'controlList' })}
         />
         <CheckButton kind="floating" courseId={courseId} />
+        <ZoomToControlsButton commandsRef={commandsRef} />
       </View>
       {isMissing && <MissingImageBanner />}
       {hasPrompts && (

@@ -4,19 +4,25 @@ import { AppText } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { getDraftShape, isAreaTool, MIN_POLYGON_VERTEX_COUNT } from '@/core/canvas/new-overlays';
+import { findCourse } from '@/core/document/queries';
 import { useActiveCourseId } from '@/hooks/use-active-course-id';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 import type { MessageKey } from '@/locales/translator';
+import type { Course } from '@/types/course';
 import type { EditorViewState } from '@/types/editor';
 
 /** Says what the next touch on the canvas will do. Touches pass through it. */
 export function ToolHint() {
   const { t } = useTranslator();
-  const toolHintKey = useEditorStore(getToolHintKey);
-  const isMasterMap = useActiveCourseId() === null;
+  const courseId = useActiveCourseId();
+  const isMasterMap = courseId === null;
+  const addingHintKey = useDocumentValue((document) =>
+    getAddingHintKey(findCourse(document, courseId)),
+  );
+  const toolHintKey = useEditorStore((view) => getToolHintKey(view, addingHintKey));
   const hintKey = useDocumentValue(({ controls }): MessageKey | null => {
     if (toolHintKey === null)
       return isMasterMap && controls.length === 0 ? 'editor.hints.emptyMap' : null;
@@ -37,10 +43,16 @@ export function ToolHint() {
   );
 }
 
-function getToolHintKey(view: EditorViewState): MessageKey | null {
+function getAddingHintKey(course: Course | null): MessageKey {
+  if (course?.mode === 'score') return 'editor.hints.addScoreVisits';
+  const hasLoops = course?.mode === 'line' && course.type === 'butterfly';
+  return hasLoops ? 'editor.hints.addLoopVisits' : 'editor.hints.addVisits';
+}
+
+function getToolHintKey(view: EditorViewState, addingHintKey: MessageKey): MessageKey | null {
   const { tool, draftPoints, selection } = view;
   if (view.isAddingVisits) {
-    return selection?.kind === 'leg' ? 'editor.hints.insertVisit' : 'editor.hints.addVisits';
+    return selection?.kind === 'leg' ? 'editor.hints.insertVisit' : addingHintKey;
   }
   if (tool === null) return selection?.kind === 'frame' ? 'editor.hints.frame' : null;
   if (!isAreaTool(tool)) return `editor.hints.${tool}`;

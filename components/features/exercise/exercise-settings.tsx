@@ -5,6 +5,7 @@ import {
   RowContent,
   RowGroup,
   StepperRow,
+  SwitchRow,
 } from '@/components/ui';
 import type { SizeSetting } from '@/core/exercise/exercise-settings';
 import { useTranslator } from '@/hooks/use-translator';
@@ -58,6 +59,13 @@ export function ExerciseSettings(props: ExerciseSettingsProps) {
             onChange={(shape) => onChange({ ...exercise, shape })}
           />
         </RowContent>
+      )}
+      {(exercise.kind === 'corridor' || exercise.kind === 'windows') && (
+        <SwitchRow
+          label={t('exercise.northLines')}
+          value={exercise.showNorthLines ?? false}
+          onChange={(showNorthLines) => onChange({ ...exercise, showNorthLines })}
+        />
       )}
       {exercise.kind === 'puzzle' && <PuzzleOptions puzzle={exercise} onChange={onChange} />}
       {exercise.kind === 'line' && (

@@ -20,10 +20,10 @@ export function RouteDrawing({
   onDone,
 }: RouteDrawingProps) {
   const { t } = useTranslator();
-  const { scene, findDrag } = useRouteDrawing(courseId);
+  const { scene, courseRect, findDrag } = useRouteDrawing(courseId);
   return (
     <SplitLayout
-      preview={<PagePreview scenes={[scene]} findDrag={findDrag} />}
+      preview={<PagePreview scenes={[scene]} focusRect={courseRect} findDrag={findDrag} />}
       footer={
         <ButtonRow>
           <ActionButton

@@ -169,6 +169,12 @@ describe('area tools', () => {
   });
 });
 
+test('a new crossing point goes into the nearest leg of the course', () => {
+  const view = { tool: 'crossing', activeCourseId: 'Blue' };
+  const { document } = applyTaps(buildDocumentWithCourse(), view, [450, 400]);
+  expect(document.courses[0].controlIds).toEqual(['A', NEW_ID, 'B', 'C']);
+});
+
 test('the text tool opens the new box for typing', () => {
   const { view } = applyTaps(buildDocument(), { tool: 'text' }, [300, 300]);
   expect(view.panel).toEqual({ kind: 'overlay', overlayId: NEW_ID });

@@ -274,3 +274,9 @@ test.each([
     }
   },
 );
+
+test('north lines that a corridor adds show on its course only', () => {
+  const document = addExercise(buildDocumentWithCourse(), 'corridor', { showNorthLines: true });
+  expect(findByKey(buildPage(document).scene, 'north-lines')).toBeDefined();
+  expect(findByKey(buildPage(document, {}, null).scene, 'north-lines')).toBeUndefined();
+});
