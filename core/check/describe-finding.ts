@@ -21,9 +21,11 @@ export function describeFinding(
   const controlNames = getFindingControls(document, finding).map((control) =>
     getControlName(document, control, translator),
   );
-  const courseNames = courseIds.map(
-    (id) => findCourse(document, id)?.name ?? t('check.allControlsMap'),
-  );
+  const courseNames = courseIds.map((id) => {
+    const name = findCourse(document, id)?.name ?? t('check.allControlsMap');
+    // A bare number would read as one more control code.
+    return /^\d+$/.test(name) ? t('course.defaultName', { number: name }) : name;
+  });
   return t(`check.findings.${kind}.message`, {
     // A finding without controls is about its courses, so they select the plural form.
     count: controlNames.length || courseNames.length,

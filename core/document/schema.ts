@@ -83,11 +83,16 @@ const mapLayoutSchema = v.looseObject({
 });
 
 const exerciseSchema: Schema<Exercise> = v.variant('kind', [
-  v.looseObject({ kind: v.literal('corridor'), widthMetres: positiveNumberSchema }),
+  v.looseObject({
+    kind: v.literal('corridor'),
+    widthMetres: positiveNumberSchema,
+    showNorthLines: v.optional(v.boolean()),
+  }),
   v.looseObject({
     kind: v.literal('windows'),
     sizeMetres: positiveNumberSchema,
     shape: v.picklist(['circle', 'square']),
+    showNorthLines: v.optional(v.boolean()),
   }),
   v.looseObject({ kind: v.literal('blindCircles'), diameterMm: printSizeSchema }),
   v.looseObject({ kind: v.literal('memory'), marginMetres: nonNegativeNumberSchema }),
