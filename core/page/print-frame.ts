@@ -1,4 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
+import { findCourse } from '@/core/document/queries';
 import {
   createCentredRect,
   getBoundingRect,
@@ -40,8 +41,8 @@ export function getPrintFrame(
   courseId: string | null,
   slotSize?: Size,
 ): PrintFrame {
-  const resolved = resolveCourse(document, courseId);
-  const paper = resolved.course?.paper ?? document.paper;
+  const course = findCourse(document, courseId);
+  const paper = course?.paper ?? document.paper;
   const pageSize = slotSize ?? getPaperSizeMm(paper);
   const { imageWidth, imageHeight, metresPerPixel } = document;
 
@@ -53,7 +54,7 @@ export function getPrintFrame(
   } else {
     const groundSize = { width: imageWidth * metresPerPixel, height: imageHeight * metresPerPixel };
     scaleDenominator =
-      resolved.course?.scaleDenominator ??
+      course?.scaleDenominator ??
       document.scaleDenominator ??
       findLargestFittingScale(groundSize, getPaperSizeMm(paper));
     mmPerPixel = (metresPerPixel * 1000) / scaleDenominator;
@@ -65,6 +66,7 @@ export function getPrintFrame(
   const frameSize = { width: pageSize.width / mmPerPixel, height: pageSize.height / mmPerPixel };
   let centre = getRectCentre(getImageBounds(document));
   if (!imageFits) {
+    const resolved = resolveCourse(document, courseId);
     const savedCentre = slotSize
       ? null
       : findSavedCentre(document, resolved, frameSize, mmPerPixel);
