@@ -31,6 +31,7 @@ export const editor = {
     title: 'Title',
     descriptionPanel: 'Descriptions',
     more: 'More',
+    stop: 'Stop',
     moreTitle: 'More tools',
     outOfBounds: 'Out-of-bounds area',
     crossing: 'Crossing point',

@@ -34,6 +34,7 @@ export const editor: Catalogue['editor'] = {
     title: 'Titre',
     descriptionPanel: 'Définitions',
     more: 'Plus',
+    stop: 'Arrêter',
     moreTitle: 'Plus d’outils',
     outOfBounds: 'Zone interdite',
     crossing: 'Point de passage',

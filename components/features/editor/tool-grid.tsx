@@ -52,13 +52,21 @@ export function ToolGrid({ onClose }: { onClose?: () => void }) {
         ))}
       </View>
       <View style={styles.sideColumn}>
-        <ToolButton
-          icon="ellipsis-horizontal"
-          label={t('editor.tools.more')}
-          aria-label={t('editor.tools.moreTitle')}
-          isSelected={hasMenuTool}
-          onPress={() => (hasMenuTool ? armTool(null) : setMenuOpen(true))}
-        />
+        {hasMenuTool ? (
+          <ToolButton
+            icon="close"
+            label={t('editor.tools.stop')}
+            isSelected
+            onPress={() => armTool(null)}
+          />
+        ) : (
+          <ToolButton
+            icon="ellipsis-horizontal"
+            label={t('editor.tools.more')}
+            aria-label={t('editor.tools.moreTitle')}
+            onPress={() => setMenuOpen(true)}
+          />
+        )}
         {onClose && <ToolButton icon="checkmark" label={t('common.done')} onPress={onClose} />}
       </View>
       <MoreToolsMenu isOpen={isMenuOpen} onClose={() => setMenuOpen(false)} />
