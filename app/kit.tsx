@@ -10,8 +10,8 @@ import {
   StepperRow,
   TopBar,
 } from '@/components/ui';
-import { formatLetterIndex } from '@/core/course/letters';
 import { MIN_CONTROL_CODE } from '@/core/document/codes';
+import { formatLetterIndex } from '@/core/text';
 import { useKit } from '@/hooks/use-kit';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';

@@ -27,3 +27,24 @@ export function listPermutations<Item>(items: readonly Item[], maxCount: number)
   }
   return permutations;
 }
+
+export function removeConsecutiveRepeats(controlIds: readonly string[]): string[] {
+  return controlIds.filter((controlId, index) => controlId !== controlIds[index - 1]);
+}
+
+/** The item with the lowest value that is at most `maxValue`. A tie selects the later item. */
+export function findMinItem<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+  maxValue = Infinity,
+): Item | null {
+  let minItem: Item | null = null;
+  let minValue = maxValue;
+  for (const item of items) {
+    const value = getValue(item);
+    if (value > minValue) continue;
+    minItem = item;
+    minValue = value;
+  }
+  return minItem;
+}

@@ -1,4 +1,5 @@
 import { haveSameItems } from './collections';
+import { isDeepEqual } from './structural-sharing';
 
 /** Caches `compute` per argument identity, which is sound because documents are immutable. */
 export function memoizeByIdentity<Key extends object, Value>(
@@ -24,5 +25,19 @@ export function createDependencyCache<Value>() {
     const value = compute();
     cache.set(owner, { dependencies, value });
     return value;
+  };
+}
+
+/**
+ * Remembers the latest result for each `owner`, and returns it while `input` stays deeply equal. An
+ * edit then recomputes only the controls near the one that changed.
+ */
+export function memoizePerOwner<Input, Result>(compute: (input: Input) => Result) {
+  const cache = new WeakMap<object, { input: Input; result: Result }>();
+  return (owner: object, input: Input): Result => {
+    const entry = cache.get(owner);
+    const result = entry && isDeepEqual(entry.input, input) ? entry.result : compute(input);
+    cache.set(owner, { input, result });
+    return result;
   };
 }

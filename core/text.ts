@@ -4,3 +4,14 @@ const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
 }
+
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** 0 is "A", 25 is "Z" and 26 is "AA". */
+export function formatLetterIndex(index: number): string {
+  const prefixIndex = Math.floor(index / ALPHABET.length) - 1;
+  const prefix = prefixIndex >= 0 ? formatLetterIndex(prefixIndex) : '';
+  return prefix + ALPHABET.charAt(index % ALPHABET.length);
+}
+
+export const DETAIL_SEPARATOR = ' · ';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { formatCourseSummary } from '@/core/course/course-summary';
-import { formatLetterIndex } from '@/core/course/letters';
 import { buildLoopOrders } from '@/core/course/loop-orders';
 import { findLoopGroup } from '@/core/course/loops';
 import { getControlName } from '@/core/document/control-name';
 import { findControl, findCourse } from '@/core/document/queries';
 import { addLoopOrders } from '@/core/edits/loop-order-edits';
 import { buildMapPage } from '@/core/page/map-page';
+import { formatLetterIndex } from '@/core/text';
 
 import { useServices, useStores } from './use-app-context';
 import { useOpenDocument } from './use-document';

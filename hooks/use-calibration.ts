@@ -8,7 +8,7 @@ import {
   type CalibrationField,
   type CalibrationInput,
 } from '@/core/calibration/calibration';
-import { applyChanges } from '@/core/edits/entity-list';
+import { applyChanges } from '@/core/immutable';
 import type { Point } from '@/types/geometry';
 
 import { useDiscardGuard } from './use-discard-guard';

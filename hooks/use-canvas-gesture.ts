@@ -3,7 +3,7 @@ import { Gesture, State } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { followTouches, toContentPoint, type ViewportLimits } from '@/core/canvas/viewport';
+import { followTouches, convertToContentPoint, type ViewportLimits } from '@/core/canvas/viewport';
 import type { Drag, DragPreview, Viewport } from '@/types/canvas';
 import type { Point } from '@/types/geometry';
 
@@ -53,13 +53,13 @@ export function useCanvasGesture({
     const { x, y } = press.get();
     dragOffset.set({ x: (touch.x - x) / viewport.scale, y: (touch.y - y) / viewport.scale });
     if (hitTest.get().hasTrail)
-      dragTrail.set([...dragTrail.get(), toContentPoint(viewport, touch)]);
+      dragTrail.set([...dragTrail.get(), convertToContentPoint(viewport, touch)]);
   };
 
   const leavePressedPhase = () => {
     'worklet';
     const viewport = liveViewport.get();
-    const origin = toContentPoint(viewport, press.get());
+    const origin = convertToContentPoint(viewport, press.get());
     if (hitTest.get().isDraggable) {
       phase.set('dragging');
       dragTrail.set(hitTest.get().hasTrail ? [origin] : []);
@@ -85,7 +85,7 @@ export function useCanvasGesture({
         const viewport = liveViewport.get();
         press.set({ id, x: touch.x, y: touch.y });
         phase.set('pressed');
-        scheduleOnRN(runHitTest, id, toContentPoint(viewport, touch), viewport.scale);
+        scheduleOnRN(runHitTest, id, convertToContentPoint(viewport, touch), viewport.scale);
         return;
       }
       if (phase.get() === 'dragging') scheduleOnRN(cancelDrag);
@@ -120,7 +120,7 @@ export function useCanvasGesture({
       if (!touch || numberOfTouches > 0) return;
       const viewport = liveViewport.get();
       if (phase.get() === 'pressed' && isWithinTapSlop(touch)) {
-        scheduleOnRN(reportTap, toContentPoint(viewport, press.get()), viewport.scale);
+        scheduleOnRN(reportTap, convertToContentPoint(viewport, press.get()), viewport.scale);
       } else if (phase.get() === 'dragging') {
         phase.set('idle');
         scheduleOnRN(dropDrag, dragOffset.get(), dragTrail.get());

@@ -1,6 +1,7 @@
 import { getOverlayNameKey } from '@/core/canvas/item-names';
 import { createSelection } from '@/core/canvas/outcome';
-import { deleteOverlay, findOverlay } from '@/core/edits/overlay-edits';
+import { findOverlay } from '@/core/document/queries';
+import { deleteOverlay } from '@/core/edits/overlay-edits';
 
 import { useStores } from './use-app-context';
 import { useTranslator } from './use-translator';

@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { ignoreError } from '@/services/library/storage-errors';
 import { createSamplePark } from '@/services/sample-park';
+import { ignoreError } from '@/services/storage-errors';
 import type { MapSummary } from '@/types/library';
 
 import { useServices, useStores } from './use-app-context';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { MIN_CONTROL_CODE } from '@/core/document/codes';
+import { getPunchedControls } from '@/core/document/queries';
 import { copyKit } from '@/core/kit/copy-kit';
 import { assignDistinctPunches } from '@/core/kit/distinct-punches';
 import {
   getMaxFirstCode,
-  getPunchedControls,
   labelControls,
   renumberCodes,
   type LabelScheme,

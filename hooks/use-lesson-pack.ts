@@ -1,13 +1,13 @@
 import { useCallback, useState } from 'react';
 
-import { formatExportTitle, type PrintContext } from '@/core/export/export-pages';
+import { formatExportTitle } from '@/core/export/export-pages';
 import { buildLessonPack } from '@/core/pack/lesson-pack';
 import {
   createPackSettings,
   listPrintableCourses,
   updatePackSettings,
 } from '@/core/pack/pack-settings';
-import type { ExportDestination, PackSettings } from '@/types/export';
+import type { ExportDestination, PackSettings, PrintContext } from '@/types/export';
 
 import { useExportRunner } from './use-export-runner';
 import { usePrintContext } from './use-print-context';

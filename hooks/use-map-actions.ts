@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getMapName } from '@/core/document/summary-text';
 import { isNewerVersionError } from '@/core/document/map-file';
+import { getMapName } from '@/core/document/summary-text';
 import { describeError } from '@/core/errors';
-import { isDeviceFullError } from '@/services/library/storage-errors';
+import { isDeviceFullError } from '@/services/storage-errors';
 import type { MapSummary, MapWarning } from '@/types/library';
 
 import { useStores } from './use-app-context';

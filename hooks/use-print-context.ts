@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { PrintContext } from '@/core/export/export-pages';
+import type { PrintContext } from '@/types/export';
 
 import { useServices } from './use-app-context';
 import { useOpenDocument } from './use-document';

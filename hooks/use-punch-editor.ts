@@ -3,9 +3,9 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { createUniqueName } from '@/core/document/names';
 import { findPunch } from '@/core/document/queries';
 import { updateControl } from '@/core/edits/control-edits';
+import { addPunch, deletePunch, updatePunch } from '@/core/edits/punch-edits';
 import { formatNameList } from '@/core/name-list';
 import { createEmptyPins, getLookAlikeKey } from '@/core/punch/pins';
-import { addPunch, deletePunch, updatePunch } from '@/core/punch/punch-edits';
 import { getControlNamesByPunchId } from '@/core/punch/punch-usage';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -6,8 +6,8 @@ import {
   fitViewport,
   getRevealOffset,
   moveViewport,
-  toViewPoint,
-  toViewRect,
+  convertToViewPoint,
+  convertToViewRect,
   type ViewportLimits,
 } from '@/core/canvas/viewport';
 import { getRectCentre, inflateRect } from '@/core/geometry/rect';
@@ -86,7 +86,7 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
   const centreOnPoint = (point: Point, coveredHeight = 0) => {
     if (!frame) return;
     const centre = getRectCentre(getUncoveredRect(frame.size, coveredHeight));
-    moveContent(toViewPoint(frame.viewport, point), centre, 1);
+    moveContent(convertToViewPoint(frame.viewport, point), centre, 1);
   };
 
   const fitRect = (rect: Rect, coveredHeight = 0) => {
@@ -103,7 +103,7 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
     revealRect: (rect, coveredHeight = 0) => {
       if (!frame) return;
       const area = inflateRect(getUncoveredRect(frame.size, coveredHeight), -REVEAL_MARGIN);
-      const offset = getRevealOffset(toViewRect(frame.viewport, rect), area);
+      const offset = getRevealOffset(convertToViewRect(frame.viewport, rect), area);
       if (offset.x !== 0 || offset.y !== 0) moveContent({ x: 0, y: 0 }, offset, 1);
     },
     zoomBy: (zoomFactor) => {

@@ -1,6 +1,6 @@
 import { FILE_HEADER_BYTE_COUNT } from '@/core/file-kind';
 import { rejectForeignSignature } from '@/core/formats/foreign-file';
-import { enforceFileSizeLimit } from '@/core/formats/limits';
+import { assertCourseFileSize } from '@/core/formats/limits';
 import { readCourseFile } from '@/core/formats/read-course-file';
 import type { CourseEvent } from '@/types/course-event';
 import type { PickedFile } from '@/types/files';
@@ -11,6 +11,6 @@ import type { FileStore } from './ports';
 export async function loadCourseFile(files: FileStore, file: PickedFile): Promise<CourseEvent> {
   const headerLength = Math.min(file.byteCount, FILE_HEADER_BYTE_COUNT);
   rejectForeignSignature(await files.readByteRange(file.path, 0, headerLength));
-  enforceFileSizeLimit(file.byteCount);
+  assertCourseFileSize(file.byteCount);
   return readCourseFile(await files.readBytes(file.path));
 }

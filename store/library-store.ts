@@ -19,9 +19,9 @@ import {
   type MapLibrary,
 } from '@/services/library/map-library';
 import type { ImageReference } from '@/services/library/paths';
-import { createStorageError, ignoreError } from '@/services/library/storage-errors';
 import { createThumbnailLoader } from '@/services/library/thumbnails';
 import type { DeliveryOutcome, PlatformServices } from '@/services/ports';
+import { createStorageError, ignoreError } from '@/services/storage-errors';
 import type { MapDocument } from '@/types/document';
 import type { FilePath, PickedFile } from '@/types/files';
 import type {

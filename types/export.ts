@@ -1,3 +1,9 @@
+import type { Translator } from '@/locales/translator';
+
+import type { MapDocument } from './document';
+import type { Size } from './geometry';
+import type { PaperFormat } from './layout';
+
 export interface CardSettings {
   style: 'table' | 'grid';
   /** An answer key shows punch patterns, answers and hidden codes; a blank card shows none. */
@@ -15,8 +21,6 @@ export interface ExportSettings {
 export type ExportFormat = 'pdf' | 'png';
 
 export type ExportDestination = 'share' | 'print' | 'mail' | 'photos';
-
-export type PaperFormat = 'A5' | 'A4' | 'A3' | 'Letter';
 
 export type MapsPerSheet = 1 | 2 | 4;
 
@@ -38,3 +42,13 @@ export interface PackSettings {
   teamCount: number;
   includeMarkers: boolean;
 }
+
+/** What every card, list and key of one export has in common. */
+export interface SheetOptions {
+  document: MapDocument;
+  translator: Translator;
+  date: Date | null;
+  pageSize: Size;
+}
+
+export type PrintContext = Omit<SheetOptions, 'pageSize'>;

@@ -13,3 +13,8 @@ export interface Rect extends Point, Size {}
 
 /** Affine transform in SVG order: x' = a·x + c·y + e, y' = b·x + d·y + f. */
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
+
+export interface Circle {
+  centre: Point;
+  radius: number;
+}

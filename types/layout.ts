@@ -1,6 +1,9 @@
 import type { Point } from './geometry';
 
-export type Paper = 'A4P' | 'A4L' | 'A3P' | 'A3L' | 'A5P' | 'A5L' | 'LetterP' | 'LetterL';
+export type PaperFormat = 'A5' | 'A4' | 'A3' | 'Letter';
+
+/** The suffix is the orientation: portrait or landscape. */
+export type Paper = `${PaperFormat}${'P' | 'L'}`;
 
 export type DescriptionStyle = 'symbols' | 'words' | 'both';
 

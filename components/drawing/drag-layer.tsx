@@ -7,7 +7,7 @@ import Animated, {
 import { Path } from 'react-native-svg';
 
 import { CANVAS_COLOURS } from '@/constants/palette';
-import { toDraggedViewPoint, toViewPoint } from '@/core/canvas/viewport';
+import { getDraggedViewPoint, convertToViewPoint } from '@/core/canvas/viewport';
 import { formatPolygonPath } from '@/core/scene/path-data';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { DragPreview, ViewFrame, Viewport } from '@/types/canvas';
@@ -45,11 +45,11 @@ export function DragLayer({ preview, frame, offset, trail, magnifierImage }: Dra
   return (
     <View style={layerStyles.passive}>
       {anchors?.map((anchor, index) => (
-        <ElasticLine key={index} from={toViewPoint(viewport, anchor)} {...motion} />
+        <ElasticLine key={index} from={convertToViewPoint(viewport, anchor)} {...motion} />
       ))}
       {box && (
         <ElasticBox
-          from={toViewPoint(viewport, box.corner)}
+          from={convertToViewPoint(viewport, box.corner)}
           {...motion}
           isEllipse={box.shape === 'ellipse'}
         />
@@ -80,7 +80,7 @@ interface ElasticProps {
 
 function ElasticLine({ from, viewport, point, offset }: ElasticProps) {
   const animatedStyle = useAnimatedStyle(() => {
-    const to = toDraggedViewPoint(viewport, point, offset.get());
+    const to = getDraggedViewPoint(viewport, point, offset.get());
     const dx = to.x - from.x;
     const dy = to.y - from.y;
     return {
@@ -103,7 +103,7 @@ function ElasticBox({
   isEllipse,
 }: ElasticProps & { isEllipse: boolean }) {
   const animatedStyle = useAnimatedStyle(() => {
-    const to = toDraggedViewPoint(viewport, point, offset.get());
+    const to = getDraggedViewPoint(viewport, point, offset.get());
     return {
       left: Math.min(from.x, to.x),
       top: Math.min(from.y, to.y),

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { getViewportMatrix, toViewRect } from '@/core/canvas/viewport';
+import { getViewportMatrix, convertToViewRect } from '@/core/canvas/viewport';
 import { composeMatrices, createTranslation, IDENTITY_MATRIX } from '@/core/geometry/matrix';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { Viewport } from '@/types/canvas';
@@ -20,7 +20,7 @@ interface ImageLayerViewProps {
 /** react-native-svg's Image is downsampled on Android and decoded once per copy on iOS. */
 export function ImageLayerView({ image, viewport, layer, onDisplay }: ImageLayerViewProps) {
   const source = layer?.source ?? { x: 0, y: 0, width: image.width, height: image.height };
-  const clip = layer?.clip && toViewRect(viewport, layer.clip);
+  const clip = layer?.clip && convertToViewRect(viewport, layer.clip);
   const sourceToParent = composeMatrices(
     createTranslation(source.x, source.y),
     layer?.transform ?? IDENTITY_MATRIX,

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import Svg from 'react-native-svg';
 
 import { CANVAS_COLOURS } from '@/constants/palette';
-import { toDraggedViewPoint } from '@/core/canvas/viewport';
+import { getDraggedViewPoint } from '@/core/canvas/viewport';
 import { PAPER_WHITE } from '@/core/scene/colours';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { ViewFrame } from '@/types/canvas';
@@ -31,7 +31,7 @@ export function Magnifier({ image, frame: { viewport, size }, point, offset }: M
   const scale = viewport.scale * MAGNIFICATION;
 
   const lensStyle = useAnimatedStyle(() => {
-    const { x, y } = toDraggedViewPoint(viewport, point, offset.get());
+    const { x, y } = getDraggedViewPoint(viewport, point, offset.get());
     // Near the top edge the lens swings round the finger, towards the middle of the view.
     const rise = Math.max(Math.min(y - RADIUS, LENS_DISTANCE), 0);
     const swing = Math.sqrt(LENS_DISTANCE ** 2 - rise ** 2) * (x > size.width / 2 ? -1 : 1);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { toViewRect } from '@/core/canvas/viewport';
+import { convertToViewRect } from '@/core/canvas/viewport';
 import type { CanvasHandlers } from '@/hooks/use-canvas-gesture';
 import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
 import { usePalette } from '@/hooks/use-palette';
@@ -53,7 +53,7 @@ export function PagePreview({ scenes, focusRect, findDrag }: PagePreviewProps) {
         findDrag={findDrag}
       >
         {(frame) => {
-          const paperRect = toViewRect(frame.viewport, pageRect);
+          const paperRect = convertToViewRect(frame.viewport, pageRect);
           return (
             <>
               <PaperSheet rect={paperRect} />

@@ -10,7 +10,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-import { omitKeys } from '@/core/edits/entity-list';
+import { omitKeys } from '@/core/immutable';
 
 interface HostedSheet {
   /** `modal` covers the whole screen, and `panel` its lower half. */

@@ -1,5 +1,7 @@
+import { addAngles } from '@/core/geometry/angle';
 import { createRotation, createScaling, transformPoint } from '@/core/geometry/matrix';
 import { isPointInRect } from '@/core/geometry/rect';
+import { getSimilarityRotation, getSimilarityScale } from '@/core/geometry/similarity';
 import { turnPaper } from '@/core/page/paper';
 import { getImageBounds } from '@/core/page/print-frame';
 import type { Control } from '@/types/control';
@@ -9,13 +11,7 @@ import type { Exercise } from '@/types/exercise';
 import type { Matrix, Size } from '@/types/geometry';
 import type { Paper } from '@/types/layout';
 
-import { getSimilarityRotation, getSimilarityScale } from './similarity';
-import {
-  addAngles,
-  transformOverlay,
-  transformPosition,
-  transformPositions,
-} from './transform-overlay';
+import { transformOverlay, transformPosition, transformPositions } from './transform-overlay';
 
 /** Allows for the rounding of pixel sizes when the same sheet is exported at another resolution. */
 const PROPORTION_TOLERANCE = 0.005;

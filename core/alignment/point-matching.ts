@@ -1,8 +1,7 @@
 import { transformPoint } from '@/core/geometry/matrix';
 import { getDistance } from '@/core/geometry/point';
+import { getSimilarityScale, solveSimilarity, type PointPair } from '@/core/geometry/similarity';
 import type { Matrix, Point, Size } from '@/types/geometry';
-
-import { getSimilarityScale, solveSimilarity, type PointPair } from './similarity';
 
 /** A point with a known name, usually a control. */
 export interface NamedPoint extends Point {

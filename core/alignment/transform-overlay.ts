@@ -1,10 +1,10 @@
+import { addAngles } from '@/core/geometry/angle';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getGeometryOutline } from '@/core/geometry/polygon';
 import { getBoundingRect, getRectCorners } from '@/core/geometry/rect';
+import { getSimilarityRotation } from '@/core/geometry/similarity';
 import type { Matrix, Point } from '@/types/geometry';
 import type { Overlay, OverlayGeometry, PuzzleSettings } from '@/types/overlay';
-
-import { getSimilarityRotation } from './similarity';
 
 /** A rectangle or ellipse keeps its shape when a rotation displaces no corner by more than this. */
 const MAX_SKEW_PIXELS = 1;
@@ -16,11 +16,6 @@ export function transformPosition<Item extends Point>(item: Item, transform: Mat
 
 export function transformPositions<Item extends Point>(items: Item[], transform: Matrix): Item[] {
   return items.map((item) => transformPosition(item, transform));
-}
-
-/** Whole degrees from 0 to 359. */
-export function addAngles(first: number, second: number): number {
-  return ((Math.round(first + second) % 360) + 360) % 360;
 }
 
 /** `transform` is a similarity. */

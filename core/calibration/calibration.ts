@@ -1,4 +1,5 @@
 import { classifySpacing, type PointSpacing } from '@/core/alignment/point-matching';
+import { getGroundSize } from '@/core/document/image-extent';
 import { getDistance } from '@/core/geometry/point';
 import { parseDecimal } from '@/core/input/number-input';
 import { checkRange, checkScale, type CheckedNumber } from '@/core/input/range-input';
@@ -44,13 +45,6 @@ interface CalibrationResult extends Pick<
   spacing: PointSpacing | null;
   /** The fields that the result depends on, with proposals filled in. */
   fields: Partial<Record<CalibrationField, CheckedNumber & { text: string }>>;
-}
-
-export function getGroundSize(document: MapDocument, metresPerPixel: number): Size {
-  return {
-    width: document.imageWidth * metresPerPixel,
-    height: document.imageHeight * metresPerPixel,
-  };
 }
 
 /** The result can be saved once `metresPerPixel` and `scaleDenominator` are both non-null. */

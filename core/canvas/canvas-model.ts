@@ -45,7 +45,7 @@ export function getCourseViewRect(document: MapDocument, courseId: string | null
   return inflateRect(bounds, COURSE_VIEW_MARGIN_MM / getPrintFrame(document, courseId).mmPerPixel);
 }
 
-export function toImagePoint({ page: { frame } }: CanvasModel, paperPoint: Point): Point {
+export function convertToImagePoint({ page: { frame } }: CanvasModel, paperPoint: Point): Point {
   return {
     x: frame.imageRect.x + paperPoint.x / frame.mmPerPixel,
     y: frame.imageRect.y + paperPoint.y / frame.mmPerPixel,

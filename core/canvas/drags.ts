@@ -1,6 +1,6 @@
-import { doesCourseUseControl } from '@/core/document/queries';
-import { findOverlay } from '@/core/edits/overlay-edits';
-import { getDistance } from '@/core/geometry/point';
+import { findMinItem } from '@/core/collections';
+import { doesCourseUseControl, findOverlay } from '@/core/document/queries';
+import { addOffset, getDistance } from '@/core/geometry/point';
 import { isPointInPolygon } from '@/core/geometry/polygon';
 import type { DragPreview } from '@/types/canvas';
 import type { CanvasModel, EditorViewState } from '@/types/editor';
@@ -8,8 +8,8 @@ import type { Point } from '@/types/geometry';
 import type { PageItem } from '@/types/map-page';
 
 import { getHandles, getNewVertexHandle, type Handle } from './handles';
-import { findItemAt, findNearest, TOUCH_RADIUS, type CanvasTouch } from './hit-test';
-import { addOffset, getItemMovable, type Movable } from './movables';
+import { findItemAt, TOUCH_RADIUS, type CanvasTouch } from './hit-test';
+import { getItemMovable, type Movable } from './movables';
 import { getDraftShape, isAreaTool } from './new-overlays';
 import { createSelection, resolveNewArea, type EditorContext, type EditorOutcome } from './outcome';
 
@@ -61,7 +61,7 @@ export function findHandleAt(
     TOUCH_RADIUS / scale,
     centre ? getDistance(centre, point) : Infinity,
   );
-  const handle = findNearest(
+  const handle = findMinItem(
     handles,
     ({ preview }) => getDistance(preview.point, point),
     maxDistance,

@@ -1,13 +1,9 @@
-import { getConsecutivePairs } from '@/core/collections';
+import { findMinItem, getConsecutivePairs } from '@/core/collections';
+import { findOverlay } from '@/core/document/queries';
 import { updateLegStyle } from '@/core/edits/leg-edits';
-import {
-  findOverlay,
-  getBoxPoints,
-  setOverlayPoints,
-  updatePuzzle,
-} from '@/core/edits/overlay-edits';
-import { getDistance, interpolatePoint } from '@/core/geometry/point';
-import { getPolygonEdges } from '@/core/geometry/polygon';
+import { setOverlayPoints, updatePuzzle } from '@/core/edits/overlay-edits';
+import { addOffset, getDistance, interpolatePoint } from '@/core/geometry/point';
+import { getBoxPoints, getPolygonEdges } from '@/core/geometry/polygon';
 import { getDistanceToSegment } from '@/core/geometry/polyline';
 import { getBoundingRect, getRectCentre, getRectCorners } from '@/core/geometry/rect';
 import { clampNumber } from '@/core/numbers';
@@ -17,8 +13,7 @@ import type { Point, Rect } from '@/types/geometry';
 import type { PageItem } from '@/types/map-page';
 import type { PuzzleOverlay } from '@/types/overlay';
 
-import { findNearest } from './hit-test';
-import { addOffset, type Movable } from './movables';
+import type { Movable } from './movables';
 import { clipToImage, hasUsableSize, MIN_POLYGON_VERTEX_COUNT } from './new-overlays';
 
 export interface Handle extends Movable {
@@ -57,7 +52,7 @@ export function splitLongestEdge(
   item: PageItem,
 ): { document: MapDocument; handleIndex: number } | null {
   const chain = getVertexChain(model, item);
-  const edge = chain && findNearest(chain.edges, ([from, to]) => -getDistance(from, to));
+  const edge = chain && findMinItem(chain.edges, ([from, to]) => -getDistance(from, to));
   if (!chain || !edge) return null;
   const handleIndex = chain.edges.indexOf(edge);
   return {
@@ -73,7 +68,7 @@ export function getNewVertexHandle(
   point: Point,
 ): Handle | null {
   const chain = getVertexChain(model, item);
-  const edge = chain && findNearest(chain.edges, (ends) => getDistanceToSegment(point, ...ends));
+  const edge = chain && findMinItem(chain.edges, (ends) => getDistanceToSegment(point, ...ends));
   if (!chain || !edge) return null;
   return {
     preview: { point, anchors: edge, isMagnified: true },

@@ -1,5 +1,5 @@
-import { getConsecutivePairs } from '@/core/collections';
-import { findOverlay } from '@/core/edits/overlay-edits';
+import { findMinItem, getConsecutivePairs } from '@/core/collections';
+import { findOverlay } from '@/core/document/queries';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getDistance } from '@/core/geometry/point';
 import { getPolygonEdges, isPointInPolygon } from '@/core/geometry/polygon';
@@ -24,30 +24,13 @@ export const TOUCH_RADIUS = 22;
 /** View points. Used where a miss is the intent, such as placing a control beside another. */
 export const PRECISE_TOUCH_RADIUS = 10;
 
-/** The nearest candidate within `maxDistance`. A tie goes to the later one, which is drawn on top. */
-export function findNearest<Candidate>(
-  candidates: readonly Candidate[],
-  measureDistance: (candidate: Candidate) => number,
-  maxDistance = Infinity,
-): Candidate | null {
-  let nearest: Candidate | null = null;
-  let nearestDistance = maxDistance;
-  for (const candidate of candidates) {
-    const distance = measureDistance(candidate);
-    if (distance > nearestDistance) continue;
-    nearest = candidate;
-    nearestDistance = distance;
-  }
-  return nearest;
-}
-
 /** The control whose symbol contains the touch, or whose centre is within `touchRadius` points. */
 export function findControlAt(
   model: CanvasModel,
   touch: CanvasTouch,
   touchRadius: number,
 ): Extract<PageItem, { kind: 'control' }> | null {
-  const { point, tolerance } = toPaperTouch(model, touch, touchRadius);
+  const { point, tolerance } = convertToPaperTouch(model, touch, touchRadius);
   const outOfUseRegions = getOutOfUseControls(model).map((control) => ({
     controlId: control.id,
     centre: transformPoint(model.page.frame.imageToPaper, control),
@@ -56,13 +39,13 @@ export function findControlAt(
   const regions = [...outOfUseRegions, ...model.page.regions.controls].filter(
     ({ centre, radius }) => getDistance(point, centre) <= Math.max(radius, tolerance),
   );
-  const region = findNearest(regions, ({ centre }) => getDistance(point, centre));
+  const region = findMinItem(regions, ({ centre }) => getDistance(point, centre));
   return region && { kind: 'control', controlId: region.controlId };
 }
 
 export function findLegAt(model: CanvasModel, touch: CanvasTouch): PageItem | null {
-  const { point, tolerance } = toPaperTouch(model, touch, PRECISE_TOUCH_RADIUS);
-  const region = findNearest(
+  const { point, tolerance } = convertToPaperTouch(model, touch, PRECISE_TOUCH_RADIUS);
+  const region = findMinItem(
     model.page.regions.legs,
     ({ points }) => getDistanceToEdges(point, getConsecutivePairs(points)),
     tolerance,
@@ -85,7 +68,7 @@ export function findItemAt(model: CanvasModel, touch: CanvasTouch): PageItem | n
 
 /** Numbers, text boxes, point symbols, the title and the description panel. */
 function findLabelAt(model: CanvasModel, touch: CanvasTouch, touchRadius: number): PageItem | null {
-  const { point, tolerance } = toPaperTouch(model, touch, touchRadius);
+  const { point, tolerance } = convertToPaperTouch(model, touch, touchRadius);
   const { numbers, title, descriptionPanel } = model.page.regions;
   const labels: { item: PageItem; bounds: Rect }[] = [];
   for (const { overlayId, outline } of getOverlayRegions(model, ['text', 'symbol'])) {
@@ -97,7 +80,7 @@ function findLabelAt(model: CanvasModel, touch: CanvasTouch, touchRadius: number
   if (title) labels.push({ item: { kind: 'title' }, bounds: title });
   if (descriptionPanel)
     labels.push({ item: { kind: 'descriptionPanel' }, bounds: descriptionPanel });
-  const label = findNearest(labels, ({ bounds }) => getDistanceToRect(point, bounds), tolerance);
+  const label = findMinItem(labels, ({ bounds }) => getDistanceToRect(point, bounds), tolerance);
   return label?.item ?? null;
 }
 
@@ -107,13 +90,13 @@ function findAreaAt(
   touch: CanvasTouch,
   kinds: Overlay['kind'][],
 ): PageItem | null {
-  const { point, tolerance } = toPaperTouch(model, touch, PRECISE_TOUCH_RADIUS);
+  const { point, tolerance } = convertToPaperTouch(model, touch, PRECISE_TOUCH_RADIUS);
   const regions = getOverlayRegions(model, kinds).filter(
     ({ outline }) =>
       isPointInPolygon(point, outline) ||
       getDistanceToEdges(point, getPolygonEdges(outline)) <= tolerance,
   );
-  const region = findNearest(regions, ({ outline }) => {
+  const region = findMinItem(regions, ({ outline }) => {
     const { width, height } = getBoundingRect(outline);
     return width * height;
   });
@@ -132,7 +115,11 @@ function getDistanceToEdges(point: Point, edges: [Point, Point][]): number {
 }
 
 /** Page regions are in paper millimetres. */
-function toPaperTouch({ page: { frame } }: CanvasModel, touch: CanvasTouch, touchRadius: number) {
+function convertToPaperTouch(
+  { page: { frame } }: CanvasModel,
+  touch: CanvasTouch,
+  touchRadius: number,
+) {
   return {
     point: transformPoint(frame.imageToPaper, touch.point),
     tolerance: (touchRadius / touch.scale) * frame.mmPerPixel,

@@ -1,6 +1,6 @@
+import { getDisplayCode } from '@/core/document/codes';
 import { getControlName } from '@/core/document/control-name';
-import { findControl, getDisplayCode } from '@/core/document/queries';
-import { findOverlay } from '@/core/edits/overlay-edits';
+import { findControl, findOverlay } from '@/core/document/queries';
 import type { MessageKey, Translator } from '@/locales/translator';
 import type { CanvasModel } from '@/types/editor';
 import type { PageItem } from '@/types/map-page';

@@ -1,5 +1,5 @@
-import { getDisplayCode } from '@/core/document/queries';
-import { findOverlay } from '@/core/edits/overlay-edits';
+import { getDisplayCode } from '@/core/document/codes';
+import { findOverlay } from '@/core/document/queries';
 import { translatePoint } from '@/core/geometry/point';
 import { getBoundingRect, getRectCentre, getRectCorners } from '@/core/geometry/rect';
 import { INK_GREY } from '@/core/scene/colours';

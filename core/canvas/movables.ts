@@ -1,9 +1,9 @@
-import { findControl } from '@/core/document/queries';
+import { findControl, findOverlay } from '@/core/document/queries';
 import { moveControl } from '@/core/edits/control-edits';
 import { updateCourse } from '@/core/edits/course-edits';
 import { updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
-import { findOverlay, setOverlayPoints, updatePuzzle } from '@/core/edits/overlay-edits';
-import { translatePoint } from '@/core/geometry/point';
+import { setOverlayPoints, updatePuzzle } from '@/core/edits/overlay-edits';
+import { addOffset, translatePoint } from '@/core/geometry/point';
 import { getGeometryOutline } from '@/core/geometry/polygon';
 import { getBoundingRect, getRectCentre, getRectCorners, inflateRect } from '@/core/geometry/rect';
 import type { DragPreview } from '@/types/canvas';
@@ -12,7 +12,7 @@ import type { CanvasModel } from '@/types/editor';
 import type { Point, Rect } from '@/types/geometry';
 import type { PageItem } from '@/types/map-page';
 
-import { getCircleRadius, toImagePoint } from './canvas-model';
+import { getCircleRadius, convertToImagePoint } from './canvas-model';
 
 /** Anything that a drag, a nudge or the move tool can move. All coordinates are image pixels. */
 export interface Movable {
@@ -47,10 +47,6 @@ export function getItemMovable(model: CanvasModel, item: PageItem): Movable | nu
     case 'leg':
       return null;
   }
-}
-
-export function addOffset(point: Point, offset: Point): Point {
-  return translatePoint(point, offset.x, offset.y);
 }
 
 function getControlMovable(model: CanvasModel, controlId: string): Movable | null {
@@ -103,7 +99,7 @@ function getOverlayMovable(model: CanvasModel, overlayId: string): Movable | nul
   const overlay = findOverlay(document, overlayId);
   const region = page.regions.overlays.find((candidate) => candidate.overlayId === overlayId);
   if (!overlay || !region) return null;
-  const outline = region.outline.map((point) => toImagePoint(model, point));
+  const outline = region.outline.map((point) => convertToImagePoint(model, point));
   return {
     preview: {
       point: getRectCentre(getBoundingRect(outline)),
@@ -147,7 +143,7 @@ function getFrameMovable({ document, courseId, page }: CanvasModel): Movable {
 function getLabelPreview(model: CanvasModel, paperBounds: Rect): DragPreview {
   const corners = getRectCorners(inflateRect(paperBounds, LABEL_OUTLINE_MARGIN_MM));
   return {
-    point: toImagePoint(model, getRectCentre(paperBounds)),
-    outline: corners.map((corner) => toImagePoint(model, corner)),
+    point: convertToImagePoint(model, getRectCentre(paperBounds)),
+    outline: corners.map((corner) => convertToImagePoint(model, corner)),
   };
 }

@@ -1,14 +1,14 @@
 import { DEFAULT_TEXT_PT } from '@/core/document/defaults';
-import { getBoxPoints } from '@/core/edits/overlay-edits';
 import { translatePoint } from '@/core/geometry/point';
+import { getBoxPoints } from '@/core/geometry/polygon';
 import {
   createCentredRect,
   getBoundingRect,
   getRectCentre,
   getRectCorners,
+  intersectRects,
   isPointInRect,
 } from '@/core/geometry/rect';
-import { intersectRects } from '@/core/geometry/rect-overlap';
 import { getImageBounds } from '@/core/page/print-frame';
 import type { MapDocument } from '@/types/document';
 import type { AreaShape, AreaTool, CanvasModel, EditorTool, EditorViewState } from '@/types/editor';

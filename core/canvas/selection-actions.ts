@@ -1,7 +1,7 @@
 import { updateCourse } from '@/core/edits/course-edits';
-import { omitKeys } from '@/core/edits/entity-list';
 import { updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
 import { updateLegStyle } from '@/core/edits/leg-edits';
+import { omitKeys } from '@/core/immutable';
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
 import type { MessageKey } from '@/locales/translator';
 import type { MapDocument } from '@/types/document';

@@ -1,6 +1,5 @@
-import { doesCourseUseControl, findControl } from '@/core/document/queries';
+import { doesCourseUseControl, findControl, findOverlay } from '@/core/document/queries';
 import { addControl } from '@/core/edits/control-edits';
-import { findOverlay } from '@/core/edits/overlay-edits';
 import { getDistance } from '@/core/geometry/point';
 import { isPointInRect } from '@/core/geometry/rect';
 import { getImageBounds } from '@/core/page/print-frame';

@@ -15,25 +15,29 @@ const FIT_PADDING = 12;
 /** Points of content that stay in view however far the user pans. */
 const MIN_VISIBLE_LENGTH = 64;
 
-export function toViewPoint({ x, y, scale }: Viewport, point: Point): Point {
+export function convertToViewPoint({ x, y, scale }: Viewport, point: Point): Point {
   'worklet';
   return { x: point.x * scale + x, y: point.y * scale + y };
 }
 
 /** The view position of `point` after a drag by `offset`. Both are in content coordinates. */
-export function toDraggedViewPoint(viewport: Viewport, point: Point, offset: Point): Point {
+export function getDraggedViewPoint(viewport: Viewport, point: Point, offset: Point): Point {
   'worklet';
-  return toViewPoint(viewport, { x: point.x + offset.x, y: point.y + offset.y });
+  return convertToViewPoint(viewport, { x: point.x + offset.x, y: point.y + offset.y });
 }
 
-export function toContentPoint({ x, y, scale }: Viewport, point: Point): Point {
+export function convertToContentPoint({ x, y, scale }: Viewport, point: Point): Point {
   'worklet';
   return { x: (point.x - x) / scale, y: (point.y - y) / scale };
 }
 
-export function toViewRect(viewport: Viewport, rect: Rect): Rect {
+export function convertToViewRect(viewport: Viewport, rect: Rect): Rect {
   const { scale } = viewport;
-  return { ...toViewPoint(viewport, rect), width: rect.width * scale, height: rect.height * scale };
+  return {
+    ...convertToViewPoint(viewport, rect),
+    width: rect.width * scale,
+    height: rect.height * scale,
+  };
 }
 
 export function getViewportMatrix({ x, y, scale }: Viewport): Matrix {
@@ -80,7 +84,7 @@ export function moveViewport(
 ): Viewport {
   'worklet';
   const scale = Math.min(Math.max(viewport.scale * zoomFactor, minScale), maxScale);
-  const anchor = toContentPoint(viewport, from);
+  const anchor = convertToContentPoint(viewport, from);
   const { x, y, width, height } = contentRect;
   return {
     scale,

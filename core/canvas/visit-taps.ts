@@ -1,3 +1,4 @@
+import { findMinItem } from '@/core/collections';
 import { updateCourse } from '@/core/edits/course-edits';
 import { insertVisit } from '@/core/edits/visit-edits';
 import { getDistanceToPolyline } from '@/core/geometry/polyline';
@@ -5,7 +6,6 @@ import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 
-import { findNearest } from './hit-test';
 import { createSelection, type EditorContext, type EditorOutcome } from './outcome';
 
 /** Adds `control` to `course`. `document` differs from the model's when the control is new. */
@@ -20,7 +20,7 @@ export function resolveVisitTap(
   // The crossing tool routes an existing leg, whereas other taps extend the course.
   const leg =
     tool === 'crossing' && control.kind === 'crossing'
-      ? findNearest(legs, ({ points }) => getDistanceToPolyline(control, points))
+      ? findMinItem(legs, ({ points }) => getDistanceToPolyline(control, points))
       : selectedLeg;
   const index = leg?.insertionIndex ?? course.controlIds.length;
 

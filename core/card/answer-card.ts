@@ -1,10 +1,9 @@
 import { fillSheetWithCopies, imposeScenes } from '@/core/scene/imposition';
-import type { CardSettings } from '@/types/export';
+import type { CardSettings, SheetOptions } from '@/types/export';
 import type { Scene } from '@/types/scene';
 
 import { getCardContent } from './card-content';
 import { buildGridCards } from './grid-card';
-import type { SheetOptions } from './sheet-heading';
 import { buildTableCard } from './table-card';
 
 export const CARD_STYLES: readonly CardSettings['style'][] = ['table', 'grid'];

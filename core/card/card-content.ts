@@ -9,8 +9,6 @@ import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { ResolvedCourse, Visit } from '@/types/resolved-course';
 
-export const FACT_SEPARATOR = ' · ';
-
 /** One visit. An empty string is a value that the visit lacks or that the card must not show. */
 export interface CardEntry {
   /** The visit's number, or the neutral letter of a score course with hidden codes. */

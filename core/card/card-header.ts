@@ -1,18 +1,15 @@
+import { insetEdges } from '@/core/geometry/rect-edges';
 import { sumNumbers } from '@/core/numbers';
 import { buildLabel, buildRules, formatRulePath } from '@/core/scene/form-shapes';
 import { measureText } from '@/core/scene/text-metrics';
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { MessageKey, Translator } from '@/locales/translator';
+import type { SheetOptions } from '@/types/export';
 import type { Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
-import { FACT_SEPARATOR, type CardContent } from './card-content';
-import { insetEdges } from './rect-edges';
-import {
-  buildSheetHeading,
-  HEADING_HEIGHT_MM,
-  type PagePosition,
-  type SheetOptions,
-} from './sheet-heading';
+import type { CardContent } from './card-content';
+import { buildSheetHeading, HEADING_HEIGHT_MM, type PagePosition } from './sheet-heading';
 
 /** A labelled line to write on. A row's fields share its width in proportion to `minWidth`. */
 interface Field {
@@ -67,7 +64,7 @@ export function measureCardFields(content: CardContent, width: number): number {
 /** A score course's rules and the lines to write on, at the top of `area`. */
 export function buildCardFields(content: CardContent, area: Rect, translator: Translator): Shape[] {
   const rulesBox = { ...area, height: measureScoreRules(content) };
-  const rulesText = content.scoreRules.join(FACT_SEPARATOR);
+  const rulesText = content.scoreRules.join(DETAIL_SEPARATOR);
   return [
     ...buildLabel(rulesText, rulesBox, { fontSize: FONT_SIZE, bold: true }),
     ...getFieldRows(content, area.width).flatMap((fields, rowIndex) => {

@@ -1,9 +1,8 @@
+import { ALL_EDGES, insetEdges, type Edge } from '@/core/geometry/rect-edges';
 import { clampNumber, sumNumbers } from '@/core/numbers';
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
 import { getPrintableArea } from '@/core/page/print-frame';
 import type { Rect, Size } from '@/types/geometry';
-
-import { ALL_EDGES, insetEdges, type Edge } from './rect-edges';
 
 /** The IOF's minimum for a pin punch. */
 export const MIN_PUNCH_BOX_MM = 18;

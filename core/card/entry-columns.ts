@@ -1,6 +1,7 @@
 import { buildDescriptionCells } from '@/core/descriptions/description-cells';
 import { DESCRIPTION_COLUMNS } from '@/core/descriptions/symbols';
 import { inflateRect } from '@/core/geometry/rect';
+import { insetEdges } from '@/core/geometry/rect-edges';
 import { buildPunchShape } from '@/core/punch/punch-shape';
 import { buildParagraph, buildRules, THICK_RULE_MM } from '@/core/scene/form-shapes';
 import { formatRectPath } from '@/core/scene/path-data';
@@ -10,7 +11,6 @@ import type { Point, Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
 import type { CardEntry } from './card-content';
-import { insetEdges } from './rect-edges';
 import { buildCentredCell, CELL_PADDING_MM, type TableColumn } from './table';
 
 const SYMBOL_CELL_MM = 6;

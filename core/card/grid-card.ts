@@ -1,6 +1,8 @@
 import { inflateRect } from '@/core/geometry/rect';
+import { ALL_EDGES, type Edge } from '@/core/geometry/rect-edges';
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
 import { createShapeScene } from '@/core/scene/place-scene';
+import type { SheetOptions } from '@/types/export';
 import type { Size } from '@/types/geometry';
 import type { Scene } from '@/types/scene';
 
@@ -14,8 +16,6 @@ import {
   MIN_PUNCH_BOX_MM,
 } from './edge-boxes';
 import { buildPunchBoxes } from './punch-boxes';
-import { ALL_EDGES, type Edge } from './rect-edges';
-import type { SheetOptions } from './sheet-heading';
 
 const SINGLE_ROW_EDGES: readonly Edge[] = ['bottom'];
 const ROW_EDGES: readonly Edge[] = ['top', 'bottom'];

@@ -1,3 +1,4 @@
+import { ALL_EDGES, insetEdges, type Edge } from '@/core/geometry/rect-edges';
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
 import { composeScenes } from '@/core/scene/place-scene';
 import type { Translator } from '@/locales/translator';
@@ -8,7 +9,6 @@ import type { CardContent } from './card-content';
 import { buildCardFields, measureCardFields } from './card-header';
 import { getBoxCapacity, getInteriorRect, layOutEdgeBoxes } from './edge-boxes';
 import { buildPunchBoxes } from './punch-boxes';
-import { ALL_EDGES, insetEdges, type Edge } from './rect-edges';
 
 /** A card in the margin of its map: the boxes follow the sheet's edges. */
 interface MarginCardLayout {

@@ -1,4 +1,5 @@
 import { inflateRect } from '@/core/geometry/rect';
+import { insetEdges } from '@/core/geometry/rect-edges';
 import { buildPunchShape } from '@/core/punch/punch-shape';
 import { INK_GREY } from '@/core/scene/colours';
 import { buildLabel, buildRules, THICK_RULE_MM } from '@/core/scene/form-shapes';
@@ -9,7 +10,6 @@ import type { Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
 import type { CardEntry } from './card-content';
-import { insetEdges } from './rect-edges';
 
 const RESERVE_BOX_COUNT = 3;
 const PADDING_MM = 1;

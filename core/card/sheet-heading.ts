@@ -3,20 +3,10 @@ import { INK_BLACK, INK_GREY, PAPER_WHITE } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
 import { formatRectPath } from '@/core/scene/path-data';
 import { measureText } from '@/core/scene/text-metrics';
-import type { Translator } from '@/locales/translator';
-import type { MapDocument } from '@/types/document';
+import { DETAIL_SEPARATOR } from '@/core/text';
+import type { SheetOptions } from '@/types/export';
 import type { Rect, Size } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
-
-import { FACT_SEPARATOR } from './card-content';
-
-/** What every card, list and key of one export has in common. */
-export interface SheetOptions {
-  document: MapDocument;
-  translator: Translator;
-  date: Date | null;
-  pageSize: Size;
-}
 
 export interface PagePosition {
   pageIndex: number;
@@ -65,10 +55,10 @@ export function buildSheetHeading(
   const imprint = [
     ...(date ? [translator.formatDate(date)] : []),
     ...(pageCount > 1 ? [`${pageIndex + 1}/${pageCount}`] : []),
-  ].join(FACT_SEPARATOR);
+  ].join(DETAIL_SEPARATOR);
   const factsRow = { ...area, y: area.y + TITLE_HEIGHT_MM, height: FACTS_HEIGHT_MM };
   const factsWidth = area.width - measureText(imprint, FACTS_FONT_SIZE) - GAP_MM;
-  const factsText = [document.titleText || document.name, ...facts].join(FACT_SEPARATOR);
+  const factsText = [document.titleText || document.name, ...facts].join(DETAIL_SEPARATOR);
   const factsStyle = { fontSize: FACTS_FONT_SIZE, fill: INK_GREY };
 
   return [

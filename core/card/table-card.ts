@@ -1,14 +1,15 @@
 import { splitIntoChunks } from '@/core/collections';
+import { insetEdges } from '@/core/geometry/rect-edges';
 import { createShapeScene } from '@/core/scene/place-scene';
 import type { Translator } from '@/locales/translator';
+import type { SheetOptions } from '@/types/export';
 import type { Scene } from '@/types/scene';
 
 import type { CardContent, CardEntry } from './card-content';
 import { buildCardHeader, measureCardHeader } from './card-header';
 import { MIN_PUNCH_BOX_MM } from './edge-boxes';
 import { createEntryColumns } from './entry-columns';
-import { insetEdges } from './rect-edges';
-import { getSheetContentRect, type SheetOptions } from './sheet-heading';
+import { getSheetContentRect } from './sheet-heading';
 import { buildTable, sumFixedWidths, TABLE_HEADER_HEIGHT_MM, type TableColumn } from './table';
 
 const MAX_ROW_HEIGHT_MM = 22;

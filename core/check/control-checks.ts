@@ -1,5 +1,5 @@
-import { getComparableCode } from '@/core/document/control-identity';
 import { hasDescription } from '@/core/descriptions/symbols';
+import { getComparableCode } from '@/core/document/codes';
 import { getLookAlikeKey } from '@/core/punch/pins';
 import type { Finding, FindingKind } from '@/types/finding';
 import type { ResolvedCourse, Visit } from '@/types/resolved-course';

@@ -1,10 +1,9 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { MAX_CONTROL_CODE, MIN_CONTROL_CODE } from '@/core/document/codes';
-import { deleteControl, updateControl } from '@/core/edits/control-edits';
+import { deleteControl, updateControl, updateControls } from '@/core/edits/control-edits';
 import { updateCourse } from '@/core/edits/course-edits';
 import { updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
 import { assignUnusedPunches } from '@/core/kit/distinct-punches';
-import { updateControls } from '@/core/kit/numbering';
 import { findCutOffControls, getPageFit } from '@/core/page/page-fit';
 import type { MessageKey, Translator } from '@/locales/translator';
 import type { DocumentEdit, IdGenerator, MapDocument } from '@/types/document';

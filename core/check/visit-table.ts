@@ -1,5 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { getPunchedControls } from '@/core/kit/numbering';
+import { getPunchedControls } from '@/core/document/queries';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 

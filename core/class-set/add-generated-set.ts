@@ -1,5 +1,5 @@
-import { formatLetterIndex } from '@/core/course/letters';
 import { addCourseSet } from '@/core/edits/course-edits';
+import { formatLetterIndex } from '@/core/text';
 import type { Translator } from '@/locales/translator';
 import type { GeneratedSet } from '@/types/class-set';
 import type { CourseLevel } from '@/types/course';

@@ -1,4 +1,4 @@
-import { findShortTour } from '@/core/course/short-tour';
+import { findShortTour } from '@/core/geometry/short-tour';
 import { shuffleItems, type RandomSource } from '@/core/random';
 import type { Point } from '@/types/geometry';
 

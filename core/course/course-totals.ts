@@ -1,11 +1,10 @@
 import { getPolylineLength } from '@/core/geometry/polyline';
+import { findShortTour } from '@/core/geometry/short-tour';
 import { memoizeByIdentity } from '@/core/memoize';
 import { sumNumbers } from '@/core/numbers';
 import type { CourseDifficulty, CourseLevel } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { ResolvedCourse } from '@/types/resolved-course';
-
-import { findShortTour } from './short-tour';
 
 const MINUTES_PER_KM: Record<CourseLevel, number> = { beginner: 12, intermediate: 9, advanced: 6 };
 const DIFFICULTY_FACTORS: Record<CourseDifficulty, number> = { easy: 1, medium: 1.2, hard: 1.4 };

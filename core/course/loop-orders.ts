@@ -1,7 +1,7 @@
 import { listPermutations } from '@/core/collections';
+import { formatLetterIndex } from '@/core/text';
 import type { Course } from '@/types/course';
 
-import { formatLetterIndex } from './letters';
 import type { Loop } from './loops';
 
 /** Four loops have 24 orders; six would have 720. */

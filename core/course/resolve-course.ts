@@ -1,20 +1,13 @@
 import { getConsecutivePairs } from '@/core/collections';
-import {
-  compareControlCodes,
-  findControl,
-  findCourse,
-  findLegStyle,
-  findPunch,
-  getDisplayCode,
-} from '@/core/document/queries';
+import { compareControlCodes, getDisplayCode } from '@/core/document/codes';
+import { findControl, findCourse, findLegStyle, findPunch } from '@/core/document/queries';
 import { getPolylineLength } from '@/core/geometry/polyline';
 import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
+import { formatLetterIndex } from '@/core/text';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { Leg, ResolvedCourse, Visit } from '@/types/resolved-course';
-
-import { formatLetterIndex } from './letters';
 
 /** A route node with its index in `Course.controlIds`: -1 for the start, the length for the finish. */
 interface RouteEntry {

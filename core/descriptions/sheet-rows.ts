@@ -1,4 +1,4 @@
-import { compareControlCodes } from '@/core/document/queries';
+import { compareControlCodes } from '@/core/document/codes';
 import { memoizeByIdentity } from '@/core/memoize';
 import type { Control } from '@/types/control';
 import type { Leg, ResolvedCourse, Visit } from '@/types/resolved-course';

@@ -1,3 +1,4 @@
+import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 
 export const MIN_CONTROL_CODE = 31;
@@ -10,4 +11,19 @@ export function findNextFreeCode(document: MapDocument): number | null {
     if (!usedCodes.has(code)) return code;
   }
   return null;
+}
+
+/** The label, or else the code, or else an empty string. */
+export function getDisplayCode(control: Control): string {
+  return control.label ?? (control.code === null ? '' : String(control.code));
+}
+
+/** Ascending, with the controls that have no code last. */
+export function compareControlCodes(a: Control, b: Control): number {
+  return (a.code ?? Number.MAX_SAFE_INTEGER) - (b.code ?? Number.MAX_SAFE_INTEGER);
+}
+
+/** The printed label or code, normalised so that "a" and "A" compare equal. */
+export function getComparableCode(control: Control): string {
+  return getDisplayCode(control).normalize().toUpperCase();
 }

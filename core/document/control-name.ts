@@ -2,7 +2,7 @@ import type { MessageKey, Translator } from '@/locales/translator';
 import type { Control, ControlKind } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 
-import { getDisplayCode } from './queries';
+import { getDisplayCode } from './codes';
 
 const KIND_NAME_KEYS: Record<ControlKind, MessageKey> = {
   control: 'control.noCode',

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { omitKeys } from '@/core/edits/entity-list';
-import { getBoxPoints } from '@/core/edits/overlay-edits';
+import { getBoxPoints } from '@/core/geometry/polygon';
 import { getBoundingRect } from '@/core/geometry/rect';
+import { omitKeys } from '@/core/immutable';
 import { isJsonObject, type JsonObject } from '@/core/json';
 
 import {

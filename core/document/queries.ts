@@ -2,6 +2,9 @@ import { memoizeByIdentity } from '@/core/memoize';
 import type { Control, Punch } from '@/types/control';
 import type { Course, LegStyle } from '@/types/course';
 import type { MapDocument } from '@/types/document';
+import type { Overlay } from '@/types/overlay';
+
+import { compareControlCodes } from './codes';
 
 function indexById<Entity extends { id: string }>(entities: Entity[]): Map<string, Entity> {
   const index = new Map<string, Entity>();
@@ -37,16 +40,6 @@ export function getCoursesUsingControl(document: MapDocument, controlId: string)
   return document.courses.filter((course) => doesCourseUseControl(course, controlId));
 }
 
-/** The label, or else the code, or else an empty string. */
-export function getDisplayCode(control: Control): string {
-  return control.label ?? (control.code === null ? '' : String(control.code));
-}
-
-/** Ascending, with the controls that have no code last. */
-export function compareControlCodes(a: Control, b: Control): number {
-  return (a.code ?? Number.MAX_SAFE_INTEGER) - (b.code ?? Number.MAX_SAFE_INTEGER);
-}
-
 const getLegStyleIndex = memoizeByIdentity((legStyles: LegStyle[]) => {
   const index = new Map<string, LegStyle>();
   for (const style of legStyles) {
@@ -66,4 +59,13 @@ const getLegStyleIndex = memoizeByIdentity((legStyles: LegStyle[]) => {
 export function findLegStyle(document: MapDocument, fromId: string, toId: string): LegStyle | null {
   if (document.legStyles.length === 0) return null;
   return getLegStyleIndex(document.legStyles).get(`${fromId}/${toId}`) ?? null;
+}
+
+export function findOverlay(document: MapDocument, overlayId: string): Overlay | null {
+  return document.overlays.find((overlay) => overlay.id === overlayId) ?? null;
+}
+
+/** The controls that have a flag and a punch, by ascending code. */
+export function getPunchedControls(controls: readonly Control[]): Control[] {
+  return controls.filter(({ kind }) => kind === 'control').sort(compareControlCodes);
 }

@@ -1,5 +1,10 @@
-import { applyChanges, mapPreservingIdentity, omitKeys } from '@/core/edits/entity-list';
-import { removeConsecutiveRepeats } from '@/core/edits/visit-edits';
+import { removeConsecutiveRepeats } from '@/core/collections';
+import {
+  applyChanges,
+  filterPreservingIdentity,
+  mapPreservingIdentity,
+  omitKeys,
+} from '@/core/immutable';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 
@@ -67,8 +72,4 @@ function removeDanglingLegs<Leg extends { fromId: string; toId: string }>(
     ({ fromId, toId }) =>
       findControl(document, fromId) !== null && findControl(document, toId) !== null,
   );
-}
-
-function filterPreservingIdentity<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
-  return items.every(predicate) ? items : items.filter(predicate);
 }

@@ -1,14 +1,13 @@
+import { removeConsecutiveRepeats } from '@/core/collections';
 import { findNextFreeCode } from '@/core/document/codes';
 import { createControl } from '@/core/document/defaults';
 import { doesCourseUseControl } from '@/core/document/queries';
+import { applyChanges, mapPreservingIdentity, omitKeys, updateEntity } from '@/core/immutable';
 import { clampNumber } from '@/core/numbers';
 import type { Control, ControlKind } from '@/types/control';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { Point } from '@/types/geometry';
-
-import { applyChanges, mapPreservingIdentity, omitKeys, updateEntity } from './entity-list';
-import { removeConsecutiveRepeats } from './visit-edits';
 
 export function addControl(
   document: MapDocument,
@@ -103,4 +102,15 @@ function removeLegsOfControl<Leg extends { fromId: string; toId: string }>(
   controlId: string,
 ): Leg[] {
   return legs.filter((leg) => leg.fromId !== controlId && leg.toId !== controlId);
+}
+
+export function updateControls(
+  document: MapDocument,
+  changesById: ReadonlyMap<string, Partial<Control>>,
+): MapDocument {
+  return applyChanges(document, {
+    controls: mapPreservingIdentity(document.controls, (control) =>
+      applyChanges(control, changesById.get(control.id) ?? {}),
+    ),
+  });
 }

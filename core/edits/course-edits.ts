@@ -1,11 +1,10 @@
 import { createCourse } from '@/core/document/defaults';
 import { createUniqueName } from '@/core/document/names';
 import { findCourse } from '@/core/document/queries';
+import { applyChanges, updateEntity } from '@/core/immutable';
 import type { ControlKind } from '@/types/control';
 import type { Course, CourseMode, CourseSet, CourseType } from '@/types/course';
 import type { IdGenerator, MapDocument } from '@/types/document';
-
-import { applyChanges, updateEntity } from './entity-list';
 
 export type NewCourseFields = Pick<Course, 'id' | 'name'> & Partial<Course>;
 

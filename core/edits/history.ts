@@ -1,6 +1,5 @@
+import { applyChanges } from '@/core/immutable';
 import type { MapDocument } from '@/types/document';
-
-import { applyChanges } from './entity-list';
 
 /** Bounds memory use. Snapshots share all unchanged objects, so each one is small. */
 const MAX_UNDO_STEP_COUNT = 200;

@@ -1,11 +1,11 @@
 import { DEFAULT_LAYOUT } from '@/core/document/defaults';
 import { findCourse } from '@/core/document/queries';
+import { mergeChanges, omitKeys } from '@/core/immutable';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { LayoutSettings } from '@/types/layout';
 
 import { updateCourse } from './course-edits';
-import { mergeChanges, omitKeys } from './entity-list';
 
 const LAYOUT_KEYS = [...Object.keys(DEFAULT_LAYOUT), 'titlePos'];
 

@@ -1,8 +1,7 @@
 import { findLegStyle } from '@/core/document/queries';
+import { applyChanges } from '@/core/immutable';
 import type { LegStyle } from '@/types/course';
 import type { MapDocument } from '@/types/document';
-
-import { applyChanges } from './entity-list';
 
 /** `changes.bends` runs from `fromId` to `toId`. A straight, unmarked leg stores no style. */
 export function updateLegStyle(

@@ -1,13 +1,7 @@
-import { getRectCorners } from '@/core/geometry/rect';
+import { findOverlay } from '@/core/document/queries';
+import { applyChanges, mergeChanges, updateEntity } from '@/core/immutable';
 import type { MapDocument } from '@/types/document';
-import type { Rect } from '@/types/geometry';
 import type { Overlay, OverlayGeometry, PuzzleSettings } from '@/types/overlay';
-
-import { applyChanges, mergeChanges, updateEntity } from './entity-list';
-
-export function findOverlay(document: MapDocument, overlayId: string): Overlay | null {
-  return document.overlays.find((overlay) => overlay.id === overlayId) ?? null;
-}
 
 export function addOverlay(document: MapDocument, overlay: Overlay): MapDocument {
   return { ...document, overlays: [...document.overlays, overlay] };
@@ -50,10 +44,4 @@ export function setOverlayPoints(
 export function deleteOverlay(document: MapDocument, overlayId: string): MapDocument {
   if (!findOverlay(document, overlayId)) return document;
   return { ...document, overlays: document.overlays.filter(({ id }) => id !== overlayId) };
-}
-
-/** The `geometry.points` of a rectangle or ellipse that fills `rect`. */
-export function getBoxPoints(rect: Rect): OverlayGeometry['points'] {
-  const [topLeft, , bottomRight] = getRectCorners(rect);
-  return [topLeft, bottomRight];
 }

@@ -1,11 +1,8 @@
+import { removeConsecutiveRepeats } from '@/core/collections';
 import { findCourse } from '@/core/document/queries';
 import type { MapDocument } from '@/types/document';
 
 import { updateCourse } from './course-edits';
-
-export function removeConsecutiveRepeats(controlIds: readonly string[]): string[] {
-  return controlIds.filter((controlId, index) => controlId !== controlIds[index - 1]);
-}
 
 function hasConsecutiveRepeat(controlIds: readonly string[]): boolean {
   return removeConsecutiveRepeats(controlIds).length < controlIds.length;

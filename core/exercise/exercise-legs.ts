@@ -1,5 +1,5 @@
 import { getConsecutivePairs } from '@/core/collections';
-import { findShortTour } from '@/core/course/short-tour';
+import { findShortTour } from '@/core/geometry/short-tour';
 import type { Control } from '@/types/control';
 import type { Leg, ResolvedCourse } from '@/types/resolved-course';
 

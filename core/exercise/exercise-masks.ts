@@ -1,17 +1,13 @@
 import { getPolarPoint } from '@/core/geometry/point';
+import { inflatePolylines, unitePolygonSets, type PolygonSet } from '@/core/geometry/polygon-set';
 import { createCentredRect, getRectCorners } from '@/core/geometry/rect';
 import { memoizeByIdentity } from '@/core/memoize';
 import { getSymbolRadius } from '@/core/page/control-symbols';
 import type { Masks } from '@/core/page/masks';
 import { buildStrokeShapes } from '@/core/page/overprint-paint';
 import { convertToPaper, type PageContext } from '@/core/page/page-context';
-import {
-  formatPolygonSetPath,
-  inflatePolylines,
-  unitePolygonSets,
-  type PolygonSet,
-} from '@/core/page/polygon-set';
 import { INK_GREY } from '@/core/scene/colours';
+import { formatPolygonSetPath } from '@/core/scene/path-data';
 import type { Point } from '@/types/geometry';
 import type { Paint, Shape } from '@/types/scene';
 

@@ -3,7 +3,7 @@ import { formatVisitLabel } from '@/core/page/control-labels';
 import type { PageContext } from '@/core/page/page-context';
 import { findLargestFittingScale } from '@/core/page/round-scale';
 import { formatScaleCaption } from '@/core/page/scale-block';
-import { DETAIL_SEPARATOR } from '@/core/page/text-blocks';
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { Control } from '@/types/control';
 import type { ExerciseOfKind } from '@/types/exercise';
 import type { Size } from '@/types/geometry';

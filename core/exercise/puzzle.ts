@@ -1,4 +1,3 @@
-import { formatLetterIndex } from '@/core/course/letters';
 import { createCentredRect, inflateRect } from '@/core/geometry/rect';
 import {
   CORNERS,
@@ -8,6 +7,7 @@ import {
 } from '@/core/page/block-placement';
 import type { PageContext } from '@/core/page/page-context';
 import { createRandomSource, shuffleItems } from '@/core/random';
+import { formatLetterIndex } from '@/core/text';
 import type { Control } from '@/types/control';
 import type { ExerciseOfKind } from '@/types/exercise';
 import type { ResolvedCourse } from '@/types/resolved-course';

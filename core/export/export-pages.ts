@@ -1,5 +1,4 @@
 import { buildAnswerCardPages } from '@/core/card/answer-card';
-import type { SheetOptions } from '@/core/card/sheet-heading';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { buildDescriptionColumns } from '@/core/descriptions/description-sheet';
 import { createTranslation } from '@/core/geometry/matrix';
@@ -9,12 +8,10 @@ import { fillSheetWithCopies } from '@/core/scene/imposition';
 import { createShapeScene } from '@/core/scene/place-scene';
 import { truncateText } from '@/core/text';
 import type { MapDocument } from '@/types/document';
-import type { ExportSettings } from '@/types/export';
+import type { ExportSettings, PrintContext, SheetOptions } from '@/types/export';
 import type { Scene } from '@/types/scene';
 
 import { getCardPageSize, getMapPageSize } from './sheet-paper';
-
-export type PrintContext = Omit<SheetOptions, 'pageSize'>;
 
 /** Leaves room for the course's name in a file name, which is truncated at its end. */
 const MAX_MAP_TITLE_LENGTH = 32;

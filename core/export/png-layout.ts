@@ -1,7 +1,6 @@
+import { isLandscape } from '@/core/geometry/size';
 import { imposeScenes } from '@/core/scene/imposition';
 import type { Scene } from '@/types/scene';
-
-import { isLandscape } from './sheet-paper';
 
 const MM_PER_INCH = 25.4;
 const MAX_DPI = 300;

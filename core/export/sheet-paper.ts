@@ -1,16 +1,12 @@
+import { isLandscape } from '@/core/geometry/size';
 import { getPaperSizeMm, splitPaper } from '@/core/page/paper';
 import { getPrintFrame } from '@/core/page/print-frame';
 import { getSheetCapacity } from '@/core/scene/imposition';
 import type { MapDocument } from '@/types/document';
-import type { PaperFormat } from '@/types/export';
 import type { Size } from '@/types/geometry';
-import type { Paper } from '@/types/layout';
+import type { Paper, PaperFormat } from '@/types/layout';
 
 const FORMATS_BY_AREA: readonly PaperFormat[] = ['A5', 'Letter', 'A4', 'A3'];
-
-export function isLandscape({ width, height }: Size): boolean {
-  return width > height;
-}
 
 export function getMapPageSize(document: MapDocument, courseId: string | null): Size {
   return getPaperSizeMm(getPrintFrame(document, courseId).paper);

@@ -1,5 +1,5 @@
-import { getSimilarityScale } from '@/core/alignment/similarity';
-import { getGroundSize } from '@/core/calibration/calibration';
+import { getGroundSize } from '@/core/document/image-extent';
+import { getSimilarityScale } from '@/core/geometry/similarity';
 import { parseDecimal } from '@/core/input/number-input';
 import { checkRange, checkScale } from '@/core/input/range-input';
 import { getPageFit } from '@/core/page/page-fit';

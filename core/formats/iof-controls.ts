@@ -1,5 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { getDisplayCode } from '@/core/document/queries';
+import { getDisplayCode } from '@/core/document/codes';
 import type { Control, ControlKind } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { ResolvedCourse } from '@/types/resolved-course';

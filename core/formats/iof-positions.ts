@@ -1,5 +1,6 @@
 import { getConsecutivePairs } from '@/core/collections';
-import { getDistance, toRadians } from '@/core/geometry/point';
+import { convertToRadians } from '@/core/geometry/angle';
+import { getDistance } from '@/core/geometry/point';
 import { sumNumbers } from '@/core/numbers';
 import type { EventControl, EventFrame, EventVisit, Omission } from '@/types/course-event';
 import type { Point } from '@/types/geometry';
@@ -39,12 +40,12 @@ const GROUND_FRAME: EventFrame = {
 
 /** Metres east and south of `origin`, in the plane tangent to the ellipsoid there. */
 export function projectGeoPosition(position: GeoPosition, origin: GeoPosition): Point {
-  const longitude = toRadians(position.longitude - origin.longitude);
+  const longitude = convertToRadians(position.longitude - origin.longitude);
   const target = getMeridianCoordinates(position.latitude);
   const centre = getMeridianCoordinates(origin.latitude);
   const outward = target.axisDistance * Math.cos(longitude) - centre.axisDistance;
   const upward = target.equatorDistance - centre.equatorDistance;
-  const tilt = toRadians(origin.latitude);
+  const tilt = convertToRadians(origin.latitude);
   return {
     x: target.axisDistance * Math.sin(longitude),
     y: outward * Math.sin(tilt) - upward * Math.cos(tilt),
@@ -122,7 +123,7 @@ function measureStatedLegs(
 }
 
 function getMeridianCoordinates(latitudeDegrees: number) {
-  const latitude = toRadians(latitudeDegrees);
+  const latitude = convertToRadians(latitudeDegrees);
   const sine = Math.sin(latitude);
   const radius = WGS84_EQUATORIAL_RADIUS / Math.sqrt(1 - WGS84_SQUARED_ECCENTRICITY * sine * sine);
   return {

@@ -1,4 +1,4 @@
-import { formatLetterIndex } from '@/core/course/letters';
+import { formatLetterIndex } from '@/core/text';
 import type { ControlKind } from '@/types/control';
 import type { CourseEvent, EventCourse, Omission } from '@/types/course-event';
 

@@ -14,11 +14,11 @@ export const COURSE_FILE_LIMITS = {
   forkDepth: 20,
 };
 
-export function enforceLimit(name: keyof typeof COURSE_FILE_LIMITS, value: number): void {
+export function assertWithinLimit(name: keyof typeof COURSE_FILE_LIMITS, value: number): void {
   const limit = COURSE_FILE_LIMITS[name];
   if (value > limit) throw new UserFacingError(`courseFile.limits.${name}`, { limit });
 }
 
-export function enforceFileSizeLimit(byteCount: number): void {
-  enforceLimit('megabytes', byteCount / BYTES_PER_MEGABYTE);
+export function assertCourseFileSize(byteCount: number): void {
+  assertWithinLimit('megabytes', byteCount / BYTES_PER_MEGABYTE);
 }

@@ -1,9 +1,9 @@
-import { getSimilarityScale } from '@/core/alignment/similarity';
+import { removeConsecutiveRepeats } from '@/core/collections';
 import { createCourse } from '@/core/document/defaults';
 import { createUniqueName, MAX_NAME_LENGTH } from '@/core/document/names';
 import { findLegStyle } from '@/core/document/queries';
-import { removeConsecutiveRepeats } from '@/core/edits/visit-edits';
 import { transformPoint } from '@/core/geometry/matrix';
+import { getSimilarityScale } from '@/core/geometry/similarity';
 import { truncateText } from '@/core/text';
 import type { Control } from '@/types/control';
 import type { Course, CourseSet, LegStyle } from '@/types/course';

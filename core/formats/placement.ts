@@ -1,5 +1,4 @@
 import { createInitialMatches } from '@/core/alignment/point-matching';
-import { solveSimilarity } from '@/core/alignment/similarity';
 import {
   composeMatrices,
   createScaling,
@@ -7,6 +6,7 @@ import {
   transformPoint,
 } from '@/core/geometry/matrix';
 import { getBoundingRect, isPointInRect } from '@/core/geometry/rect';
+import { solveSimilarity } from '@/core/geometry/similarity';
 import { getImageBounds } from '@/core/page/print-frame';
 import type { CourseEvent } from '@/types/course-event';
 import type { MapDocument } from '@/types/document';

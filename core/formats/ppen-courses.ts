@@ -2,7 +2,7 @@ import type { EventCourse, EventVisit, Omission } from '@/types/course-event';
 import type { DescriptionStyle } from '@/types/layout';
 
 import { isPlausibleScale } from './event-frame';
-import { enforceLimit } from './limits';
+import { assertWithinLimit } from './limits';
 import type { PpenOverlay } from './ppen-overlays';
 import { countNodes, expandVariations } from './ppen-variations';
 import {
@@ -39,8 +39,8 @@ export function readPpenCourses(
     const name = getChildText(course, 'name');
     const variations = expandVariations(findChild(course, 'first'), nodesById, name);
     visitCount += countNodes(variations);
-    enforceLimit('visits', visitCount);
-    enforceLimit('courses', courses.length + variations.length);
+    assertWithinLimit('visits', visitCount);
+    assertWithinLimit('courses', courses.length + variations.length);
 
     const settings = readSettings(course, mapScale, overlays);
     const enlargement = mapScale ? mapScale / (settings.printScaleDenominator ?? mapScale) : 1;

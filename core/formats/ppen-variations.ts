@@ -1,9 +1,9 @@
 import { listPermutations } from '@/core/collections';
-import { formatLetterIndex } from '@/core/course/letters';
 import { UserFacingError } from '@/core/errors';
 import { sumNumbers } from '@/core/numbers';
+import { formatLetterIndex } from '@/core/text';
 
-import { enforceLimit } from './limits';
+import { assertWithinLimit } from './limits';
 import { findChild, getChildren, type XmlElement } from './xml';
 
 /** One way through a course, or through a part of it. */
@@ -41,7 +41,7 @@ function expandSection(
   endNode: XmlElement | undefined,
   depth: number,
 ): Variation[] {
-  enforceLimit('forkDepth', depth);
+  assertWithinLimit('forkDepth', depth);
   let variations: Variation[] = [{ label: '', nodes: [] }];
   let sharedNodes: XmlElement[] = [];
   let node = firstNode;
@@ -72,7 +72,7 @@ function expandFork(traversal: Traversal, node: XmlElement, depth: number) {
   const alternatives: Variation[] = [];
   for (const branch of orderedBranches) {
     alternatives.push(...expandBranch(traversal, branch, joinNode, depth));
-    enforceLimit('courses', alternatives.length);
+    assertWithinLimit('courses', alternatives.length);
   }
   alternatives.sort((a, b) => (a.label < b.label ? -1 : 1));
   return { alternatives, nextNode: joinNode };
@@ -88,7 +88,7 @@ function expandLoops(traversal: Traversal, node: XmlElement, depth: number) {
     loops.push(loop);
     // The nth loop multiplies the orders by n.
     variationCount *= loop.length * loops.length;
-    enforceLimit('courses', variationCount);
+    assertWithinLimit('courses', variationCount);
   }
   const orders = listPermutations(loops, Infinity).flatMap((order) =>
     order.reduce(joinVariations, [{ label: '', nodes: [] }]),
@@ -116,8 +116,8 @@ function expandBranch(
 
 /** Every head followed by every tail. The limits are checked before anything is allocated. */
 function joinVariations(heads: Variation[], tails: Variation[]): Variation[] {
-  enforceLimit('courses', heads.length * tails.length);
-  enforceLimit('visits', countNodes(heads) * tails.length + countNodes(tails) * heads.length);
+  assertWithinLimit('courses', heads.length * tails.length);
+  assertWithinLimit('visits', countNodes(heads) * tails.length + countNodes(tails) * heads.length);
   return heads.flatMap((head) =>
     tails.map((tail) => ({ label: head.label + tail.label, nodes: head.nodes.concat(tail.nodes) })),
   );

@@ -5,7 +5,7 @@ import type { CourseEvent } from '@/types/course-event';
 import { createForeignXmlError, rejectForeignSignature } from './foreign-file';
 import { readIof2Event } from './iof2-reader';
 import { readIof3Event } from './iof3-reader';
-import { enforceFileSizeLimit, enforceLimit } from './limits';
+import { assertCourseFileSize, assertWithinLimit } from './limits';
 import { normaliseEvent } from './normalise-event';
 import { readPpenEvent } from './ppen-reader';
 import { findChild, parseXml, type XmlElement } from './xml';
@@ -13,13 +13,13 @@ import { findChild, parseXml, type XmlElement } from './xml';
 /** Recognises the format by content alone. Throws `UserFacingError` for a file that it refuses. */
 export function readCourseFile(bytes: Uint8Array): CourseEvent {
   rejectForeignSignature(bytes);
-  enforceFileSizeLimit(bytes.length);
+  assertCourseFileSize(bytes.length);
   const event = normaliseEvent(readEvent(parseXml(bytes)));
   const { controls, courses, overlays, omissions } = event;
-  enforceLimit('controls', controls.length);
-  enforceLimit('courses', courses.length);
-  enforceLimit('visits', sumNumbers(courses.map(({ visits }) => visits.length)));
-  enforceLimit(
+  assertWithinLimit('controls', controls.length);
+  assertWithinLimit('courses', courses.length);
+  assertWithinLimit('visits', sumNumbers(courses.map(({ visits }) => visits.length)));
+  assertWithinLimit(
     'overlays',
     overlays.length + sumNumbers(courses.map((course) => course.overlays?.length ?? 0)),
   );

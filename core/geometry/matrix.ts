@@ -1,6 +1,6 @@
 import type { Matrix, Point } from '@/types/geometry';
 
-import { toRadians } from './point';
+import { convertToRadians } from './angle';
 
 export const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
@@ -14,8 +14,8 @@ export function createScaling(scaleX: number, scaleY = scaleX): Matrix {
 
 /** Clockwise about the origin. */
 export function createRotation(degrees: number): Matrix {
-  const cos = Math.cos(toRadians(degrees));
-  const sin = Math.sin(toRadians(degrees));
+  const cos = Math.cos(convertToRadians(degrees));
+  const sin = Math.sin(convertToRadians(degrees));
   return [cos, sin, -sin, cos, 0, 0];
 }
 

@@ -24,10 +24,6 @@ export function getPolarPoint(origin: Point, direction: number, distance: number
   return translatePoint(origin, Math.cos(direction) * distance, Math.sin(direction) * distance);
 }
 
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
-export function toDegrees(radians: number): number {
-  return (radians * 180) / Math.PI;
+export function addOffset(point: Point, offset: Point): Point {
+  return translatePoint(point, offset.x, offset.y);
 }

@@ -1,6 +1,6 @@
 import { getConsecutivePairs } from '@/core/collections';
 import { memoizeByIdentity } from '@/core/memoize';
-import type { Point } from '@/types/geometry';
+import type { Point, Rect } from '@/types/geometry';
 import type { OverlayGeometry } from '@/types/overlay';
 
 import { findCrossingFraction } from './polyline';
@@ -51,4 +51,10 @@ export function doesPolylineEnterPolygon(
   return getConsecutivePairs(polyline).some(([from, to]) =>
     edges.some((edge) => findCrossingFraction(from, to, edge[0], edge[1]) !== null),
   );
+}
+
+/** The `geometry.points` of a rectangle or ellipse that fills `rect`. */
+export function getBoxPoints(rect: Rect): OverlayGeometry['points'] {
+  const [topLeft, , bottomRight] = getRectCorners(rect);
+  return [topLeft, bottomRight];
 }

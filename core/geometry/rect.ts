@@ -1,4 +1,4 @@
-import type { Point, Rect, Size } from '@/types/geometry';
+import type { Circle, Point, Rect, Size } from '@/types/geometry';
 
 /** An empty `points` gives an empty rectangle at the origin. */
 export function getBoundingRect(points: readonly Point[]): Rect {
@@ -50,4 +50,27 @@ export function getDistanceToRect(point: Point, rect: Rect): number {
   const dx = Math.max(rect.x - point.x, 0, point.x - rect.x - rect.width);
   const dy = Math.max(rect.y - point.y, 0, point.y - rect.y - rect.height);
   return Math.sqrt(dx * dx + dy * dy);
+}
+
+/** The width or height of the result is zero when the rectangles do not overlap. */
+export function intersectRects(a: Rect, b: Rect): Rect {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  const width = Math.max(0, Math.min(a.x + a.width, b.x + b.width) - x);
+  const height = Math.max(0, Math.min(a.y + a.height, b.y + b.height) - y);
+  return { x, y, width, height };
+}
+
+/** The larger of the horizontal and vertical gaps; negative on overlap. */
+export function getRectClearance(a: Rect, b: Rect): number {
+  return Math.max(
+    a.x - b.x - b.width,
+    b.x - a.x - a.width,
+    a.y - b.y - b.height,
+    b.y - a.y - a.height,
+  );
+}
+
+export function getCircleBounds({ centre, radius }: Circle): Rect {
+  return createCentredRect(centre, { width: 2 * radius, height: 2 * radius });
 }

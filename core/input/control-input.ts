@@ -1,5 +1,4 @@
-import { MAX_CONTROL_CODE, MIN_CONTROL_CODE } from '@/core/document/codes';
-import { getComparableCode } from '@/core/document/control-identity';
+import { getComparableCode, MAX_CONTROL_CODE, MIN_CONTROL_CODE } from '@/core/document/codes';
 import type { Translator } from '@/locales/translator';
 import type { Control } from '@/types/control';
 

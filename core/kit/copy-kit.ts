@@ -1,9 +1,9 @@
-import { getComparableCode } from '@/core/document/control-identity';
+import { getComparableCode } from '@/core/document/codes';
 import { createUniqueName } from '@/core/document/names';
+import { getPunchedControls } from '@/core/document/queries';
+import { updateControls } from '@/core/edits/control-edits';
 import type { Control, Punch } from '@/types/control';
 import type { IdGenerator, MapDocument } from '@/types/document';
-
-import { getPunchedControls, updateControls } from './numbering';
 
 /**
  * Gives the controls of `document` the codes, labels and punches of the controls of `source`. Each

@@ -1,11 +1,10 @@
-import { findPunch } from '@/core/document/queries';
+import { findPunch, getPunchedControls } from '@/core/document/queries';
+import { updateControls } from '@/core/edits/control-edits';
 import { getLookAlikeKey } from '@/core/punch/pins';
 import { generateDistinctPatterns } from '@/core/punch/presets';
 import type { Translator } from '@/locales/translator';
 import type { Punch } from '@/types/control';
 import type { IdGenerator, MapDocument } from '@/types/document';
-
-import { getPunchedControls, updateControls } from './numbering';
 
 /** A control keeps its punch unless a control with a lower code has the same one or a look-alike. */
 export function assignDistinctPunches(

@@ -1,8 +1,7 @@
-import { formatLetterIndex } from '@/core/course/letters';
 import { MAX_CONTROL_CODE, MIN_CONTROL_CODE } from '@/core/document/codes';
-import { compareControlCodes } from '@/core/document/queries';
-import { applyChanges, mapPreservingIdentity } from '@/core/edits/entity-list';
-import type { Control } from '@/types/control';
+import { getPunchedControls } from '@/core/document/queries';
+import { updateControls } from '@/core/edits/control-edits';
+import { formatLetterIndex } from '@/core/text';
 import type { MapDocument } from '@/types/document';
 
 const LABEL_FORMATTERS = {
@@ -12,22 +11,6 @@ const LABEL_FORMATTERS = {
 };
 
 export type LabelScheme = keyof typeof LABEL_FORMATTERS;
-
-/** The controls that have a flag and a punch, by ascending code. */
-export function getPunchedControls(controls: readonly Control[]): Control[] {
-  return controls.filter(({ kind }) => kind === 'control').sort(compareControlCodes);
-}
-
-export function updateControls(
-  document: MapDocument,
-  changesById: ReadonlyMap<string, Partial<Control>>,
-): MapDocument {
-  return applyChanges(document, {
-    controls: mapPreservingIdentity(document.controls, (control) =>
-      applyChanges(control, changesById.get(control.id) ?? {}),
-    ),
-  });
-}
 
 /** The highest first code that leaves a valid code for each of `controlCount` controls. */
 export function getMaxFirstCode(controlCount: number): number {

@@ -1,18 +1,14 @@
-import {
-  FACT_SEPARATOR,
-  getCardContent,
-  type CardContent,
-  type CardEntry,
-} from '@/core/card/card-content';
+import { getCardContent, type CardContent, type CardEntry } from '@/core/card/card-content';
 import { buildPunchBoxes, measurePunchBoxWidth } from '@/core/card/punch-boxes';
-import type { SheetOptions } from '@/core/card/sheet-heading';
 import { buildCentredCell } from '@/core/card/table';
 import { splitIntoChunks } from '@/core/collections';
 import { clampNumber } from '@/core/numbers';
 import { INK_GREY } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
 import { measureText } from '@/core/scene/text-metrics';
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { Translator } from '@/locales/translator';
+import type { SheetOptions } from '@/types/export';
 import type { Rect } from '@/types/geometry';
 import type { Scene, Shape } from '@/types/scene';
 
@@ -112,6 +108,6 @@ function buildCourseLabel({ title, facts }: CardContent, firstLine: Rect): Shape
   const factsStyle = { fontSize: FACTS_FONT_SIZE, fill: INK_GREY };
   return [
     ...buildLabel(title, firstLine, { fontSize: NAME_FONT_SIZE, bold: true }),
-    ...buildLabel(facts.join(FACT_SEPARATOR), secondLine, factsStyle),
+    ...buildLabel(facts.join(DETAIL_SEPARATOR), secondLine, factsStyle),
   ];
 }

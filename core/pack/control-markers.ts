@@ -1,13 +1,12 @@
 import { getCardContent, type CardEntry } from '@/core/card/card-content';
-import { insetEdges } from '@/core/card/rect-edges';
 import { getSheetContentRect } from '@/core/card/sheet-heading';
-import type { PrintContext } from '@/core/export/export-pages';
 import {
   createCentredRect,
   getRectCentre,
   getRectCorners,
   inflateRect,
 } from '@/core/geometry/rect';
+import { insetEdges } from '@/core/geometry/rect-edges';
 import { buildPunchShape } from '@/core/punch/punch-shape';
 import { INK_BLACK, INK_GREY, PAPER_WHITE } from '@/core/scene/colours';
 import { buildLabel, buildParagraph, buildRules, THICK_RULE_MM } from '@/core/scene/form-shapes';
@@ -15,6 +14,7 @@ import { formatPolygonPath, formatRectPath } from '@/core/scene/path-data';
 import { createShapeScene } from '@/core/scene/place-scene';
 import { measureText } from '@/core/scene/text-metrics';
 import type { Translator } from '@/locales/translator';
+import type { PrintContext } from '@/types/export';
 import type { Rect, Size } from '@/types/geometry';
 import type { Scene, Shape } from '@/types/scene';
 

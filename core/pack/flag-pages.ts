@@ -1,13 +1,12 @@
 import { getCardContent } from '@/core/card/card-content';
 import { createEntryColumns, ONE_LINE_DESCRIPTION_WIDTH_MM } from '@/core/card/entry-columns';
-import type { SheetOptions } from '@/core/card/sheet-heading';
 import { sumFixedWidths } from '@/core/card/table';
 import { updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
 import { buildMapPage } from '@/core/page/map-page';
 import { getPageFit } from '@/core/page/page-fit';
 import { splitPaper } from '@/core/page/paper';
 import type { MapDocument } from '@/types/document';
-import type { PackSettings } from '@/types/export';
+import type { PackSettings, SheetOptions } from '@/types/export';
 import type { Scene } from '@/types/scene';
 
 import { buildSetterPages, getBodyRect, paginateTable } from './setter-pages';

@@ -1,11 +1,11 @@
 import { getCardContent, type CardContent } from '@/core/card/card-content';
 import { addMarginCard, listMarginCardLayouts } from '@/core/card/margin-card';
-import type { PrintContext } from '@/core/export/export-pages';
-import { getMapPageSize, isLandscape } from '@/core/export/sheet-paper';
+import { getMapPageSize } from '@/core/export/sheet-paper';
+import { isLandscape, transposeSize } from '@/core/geometry/size';
 import { getPaperSizeMm } from '@/core/page/paper';
-import { transposeSize } from '@/core/scene/imposition';
-import type { MapsPerSheet, PackSettings, PaperFormat } from '@/types/export';
+import type { MapsPerSheet, PackSettings, PrintContext } from '@/types/export';
 import type { Size } from '@/types/geometry';
+import type { PaperFormat } from '@/types/layout';
 import type { Scene } from '@/types/scene';
 
 import { createSlotBuilder } from './map-slot';

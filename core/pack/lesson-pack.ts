@@ -1,14 +1,13 @@
 import { buildGridCards } from '@/core/card/grid-card';
-import type { SheetOptions } from '@/core/card/sheet-heading';
 import { buildTableCard } from '@/core/card/table-card';
 import { resolveCourse } from '@/core/course/resolve-course';
-import type { PrintContext } from '@/core/export/export-pages';
-import { areMostLandscape, getMapPageSize, isLandscape } from '@/core/export/sheet-paper';
+import { areMostLandscape, getMapPageSize } from '@/core/export/sheet-paper';
+import { isLandscape, transposeSize } from '@/core/geometry/size';
 import { buildSolutionScene } from '@/core/page/course-scenes';
 import { getPaperSizeMm } from '@/core/page/paper';
-import { imposeScenes, repeatScenes, transposeSize } from '@/core/scene/imposition';
+import { imposeScenes, repeatScenes } from '@/core/scene/imposition';
 import type { MapDocument } from '@/types/document';
-import type { PackSettings } from '@/types/export';
+import type { PackSettings, PrintContext, SheetOptions } from '@/types/export';
 import type { Scene } from '@/types/scene';
 
 import { buildCompactKey } from './compact-key';

@@ -1,7 +1,6 @@
-import type { PrintContext } from '@/core/export/export-pages';
 import { getPrintFrame } from '@/core/page/print-frame';
 import { getNextSmallerScale } from '@/core/page/round-scale';
-import type { PackSettings } from '@/types/export';
+import type { PackSettings, PrintContext } from '@/types/export';
 
 import { buildHandout, listHandoutExceptions } from './handout';
 import { applyPackSettings } from './pack-document';

@@ -1,14 +1,14 @@
-import { splitIntoChunks } from '@/core/collections';
-import { insetEdges } from '@/core/card/rect-edges';
 import {
   buildSheetHeading,
   getSheetContentRect,
   HEADING_HEIGHT_MM,
   type SheetHeading,
-  type SheetOptions,
 } from '@/core/card/sheet-heading';
 import { buildTable, TABLE_HEADER_HEIGHT_MM, type TableColumn } from '@/core/card/table';
+import { splitIntoChunks } from '@/core/collections';
+import { insetEdges } from '@/core/geometry/rect-edges';
 import { createShapeScene } from '@/core/scene/place-scene';
+import type { SheetOptions } from '@/types/export';
 import type { Rect } from '@/types/geometry';
 import type { Scene, Shape } from '@/types/scene';
 

@@ -1,9 +1,9 @@
-import type { SheetOptions } from '@/core/card/sheet-heading';
 import { buildCentredCell, CELL_PADDING_MM, type TableColumn } from '@/core/card/table';
 import { splitIntoChunks } from '@/core/collections';
 import { clampNumber } from '@/core/numbers';
 import { buildRules, formatRulePath } from '@/core/scene/form-shapes';
 import { measureText } from '@/core/scene/text-metrics';
+import type { SheetOptions } from '@/types/export';
 import type { Rect } from '@/types/geometry';
 import type { Scene, Shape } from '@/types/scene';
 

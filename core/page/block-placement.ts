@@ -1,6 +1,10 @@
 import { getDistance } from '@/core/geometry/point';
-import { doRectsOverlap, inflateRect } from '@/core/geometry/rect';
-import { getRectClearance, intersectRects } from '@/core/geometry/rect-overlap';
+import {
+  doRectsOverlap,
+  getRectClearance,
+  inflateRect,
+  intersectRects,
+} from '@/core/geometry/rect';
 import type { Point, Rect, Size } from '@/types/geometry';
 
 import { getSegmentClearance, type Segment } from './leg-paths';

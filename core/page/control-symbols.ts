@@ -7,7 +7,7 @@ import {
   roundCoordinate,
 } from '@/core/scene/path-data';
 import type { ControlKind } from '@/types/control';
-import type { Point } from '@/types/geometry';
+import type { Circle, Point } from '@/types/geometry';
 
 import { subtractGaps, type Span } from './spans';
 
@@ -22,11 +22,6 @@ const CROSSING_MM = { halfLength: 1.5, endOffset: 1.25, waistOffset: 0.75 };
 
 /** Circles closer than this fraction of the radius stay whole, or they would read as one. */
 const MIN_CUT_DISTANCE_RATIO = 0.5;
-
-export interface Circle {
-  centre: Point;
-  radius: number;
-}
 
 /** The radius of the circle through the symbol's outermost points, to the middle of the stroke. */
 export function getSymbolRadius(kind: ControlKind, circleMm: number): number {

@@ -1,14 +1,14 @@
 import { transformPoint } from '@/core/geometry/matrix';
 import { getDirection, getPolarPoint } from '@/core/geometry/point';
+import { memoizePerOwner } from '@/core/memoize';
 import type { Control } from '@/types/control';
 import type { NumberOffset } from '@/types/course';
-import type { Matrix, Point } from '@/types/geometry';
+import type { Circle, Matrix, Point } from '@/types/geometry';
 import type { Leg, ResolvedCourse } from '@/types/resolved-course';
 
 import { getControlLabels } from './control-labels';
-import { getSymbolRadius, UP_DIRECTION, type Circle } from './control-symbols';
+import { getSymbolRadius, UP_DIRECTION } from './control-symbols';
 import type { PageContext } from './page-context';
-import { memoizePerOwner } from './structural-sharing';
 
 /** A control's symbol in paper millimetres. `radius` reaches the outer edge of the stroke. */
 export interface PlacedSymbol extends Circle {

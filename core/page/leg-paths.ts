@@ -1,8 +1,9 @@
 import { getConsecutivePairs } from '@/core/collections';
 import { getDistance, interpolatePoint } from '@/core/geometry/point';
 import { findCrossingFraction } from '@/core/geometry/polyline';
-import { getBoundingRect, inflateRect } from '@/core/geometry/rect';
-import { getRectClearance } from '@/core/geometry/rect-overlap';
+import { getBoundingRect, getRectClearance, inflateRect } from '@/core/geometry/rect';
+import type { SpatialIndex } from '@/core/geometry/spatial-index';
+import { memoizePerOwner } from '@/core/memoize';
 import { formatPolylinePath } from '@/core/scene/path-data';
 import type { Point, Rect } from '@/types/geometry';
 import type { LayoutSettings } from '@/types/layout';
@@ -10,8 +11,6 @@ import type { LayoutSettings } from '@/types/layout';
 import { REFERENCE_CIRCLE_MM } from './control-symbols';
 import type { PlacedLeg, PlacedSymbol } from './course-geometry';
 import { subtractGaps, type Span } from './spans';
-import type { SpatialIndex } from './spatial-index';
-import { memoizePerOwner } from './structural-sharing';
 
 const CROSSING_GAP_MM = 3.5;
 

@@ -4,6 +4,7 @@ import { buildExerciseOutline, getExerciseMasks } from '@/core/exercise/exercise
 import { createMemoryCards } from '@/core/exercise/memory-cards';
 import { createPuzzleCutOuts, placeBesideCourse } from '@/core/exercise/puzzle';
 import { doRectsOverlap, inflateRect } from '@/core/geometry/rect';
+import { reuseEqualParts } from '@/core/structural-sharing';
 import type { MapDocument } from '@/types/document';
 import type { MapPage, MapPageOptions, PageRegions } from '@/types/map-page';
 import type { SceneLayer, Shape } from '@/types/scene';
@@ -22,7 +23,6 @@ import { buildPageRegions } from './page-regions';
 import { buildOverflowPanelScenes } from './panel-placement';
 import { buildPieceLayers, repeatSymbolsOnPiece } from './pieces';
 import { getImageBounds } from './print-frame';
-import { reuseEqualParts } from './structural-sharing';
 
 /** The editor shows the map round the page. The limit bounds the hatching of a miscalibrated map. */
 const OFF_PAGE_RANGE_MM = 500;

@@ -1,3 +1,4 @@
+import { convertToRadians } from '@/core/geometry/angle';
 import {
   composeMatrices,
   createRotation,
@@ -5,21 +6,19 @@ import {
   createTranslation,
   transformPoint,
 } from '@/core/geometry/matrix';
-import { toRadians } from '@/core/geometry/point';
 import { getGeometryOutline } from '@/core/geometry/polygon';
-import { getRectCorners, isPointInRect } from '@/core/geometry/rect';
+import { createPolygonSet, intersectPolygonSets } from '@/core/geometry/polygon-set';
+import { getCircleBounds, getRectCorners, isPointInRect } from '@/core/geometry/rect';
+import { memoizePerOwner } from '@/core/memoize';
+import { formatHatchPath } from '@/core/scene/hatching';
 import { formatPolygonPath, formatPolylinePath } from '@/core/scene/path-data';
 import type { Matrix, Point, Rect } from '@/types/geometry';
 import type { OverlayGeometry, SymbolOverlay } from '@/types/overlay';
 import type { Shape } from '@/types/scene';
 
 import { formatSymbolPath, REFERENCE_CIRCLE_MM, UP_DIRECTION } from './control-symbols';
-import { formatHatchPath } from './hatching';
-import { getCircleBounds } from './overprint';
 import { buildStrokeShapes, getInkColour } from './overprint-paint';
 import type { PageContext } from './page-context';
-import { createPolygonSet, intersectPolygonSets } from './polygon-set';
-import { memoizePerOwner } from './structural-sharing';
 
 const HATCH_LINE_MM = 0.25;
 const HATCH_PITCH_MM = 0.8;
@@ -106,7 +105,12 @@ function formatOverlaySymbolPath(
     case 'water':
       return formatPolygonPath(toPaper(CUP_RIM)) + formatPolylinePath(toPaper(CUP_BODY));
     case 'optionalCrossing':
-      return formatSymbolPath('crossing', centre, circleMm, UP_DIRECTION + toRadians(rotation));
+      return formatSymbolPath(
+        'crossing',
+        centre,
+        circleMm,
+        UP_DIRECTION + convertToRadians(rotation),
+      );
   }
 }
 

@@ -1,19 +1,19 @@
 import { getGeometryOutline } from '@/core/geometry/polygon';
+import {
+  createPolygonSet,
+  subtractPolygonSets,
+  unitePolygonSets,
+  type PolygonSet,
+} from '@/core/geometry/polygon-set';
 import { getRectCorners, inflateRect } from '@/core/geometry/rect';
 import { memoizeByIdentity } from '@/core/memoize';
 import { PAPER_WHITE } from '@/core/scene/colours';
+import { formatPolygonSetPath } from '@/core/scene/path-data';
 import type { MapDocument } from '@/types/document';
 import type { Matrix } from '@/types/geometry';
 import type { Overlay } from '@/types/overlay';
 import type { PathShape, Shape } from '@/types/scene';
 
-import {
-  createPolygonSet,
-  formatPolygonSetPath,
-  subtractPolygonSets,
-  unitePolygonSets,
-  type PolygonSet,
-} from './polygon-set';
 import { getImageBounds } from './print-frame';
 
 /** Of the image's longer side. A mask that ends exactly at the image's edge leaks a hairline. */

@@ -4,9 +4,9 @@ import {
   createTranslation,
   transformPoint,
 } from '@/core/geometry/matrix';
-import { getRectCorners } from '@/core/geometry/rect';
-import { intersectRects } from '@/core/geometry/rect-overlap';
+import { getRectCorners, intersectRects } from '@/core/geometry/rect';
 import { INK_BLACK } from '@/core/scene/colours';
+import { formatHatchPath } from '@/core/scene/hatching';
 import { formatCirclePath, formatPolygonPath } from '@/core/scene/path-data';
 import { CAP_HEIGHT_RATIO } from '@/core/scene/text-metrics';
 import type { Point } from '@/types/geometry';
@@ -14,7 +14,6 @@ import type { NorthSettings } from '@/types/layout';
 import type { Shape } from '@/types/scene';
 
 import { BACKGROUND_PAINT, type Block } from './blocks';
-import { formatHatchPath } from './hatching';
 import { getInkColour } from './overprint-paint';
 import type { PageContext } from './page-context';
 import { roundUpToSeries } from './round-scale';

@@ -1,5 +1,7 @@
 import { getDirection, translatePoint } from '@/core/geometry/point';
 import { createCentredRect } from '@/core/geometry/rect';
+import { createSpatialIndex, type SpatialIndex } from '@/core/geometry/spatial-index';
+import { memoizePerOwner } from '@/core/memoize';
 import { CAP_HEIGHT_RATIO, measureText } from '@/core/scene/text-metrics';
 import type { Rect, Size } from '@/types/geometry';
 
@@ -7,8 +9,6 @@ import type { CourseGeometry, PlacedSymbol } from './course-geometry';
 import { getSegmentClearance, type Segment } from './leg-paths';
 import { reuseUnaffectedNumbers } from './number-reuse';
 import { findNumberBounds, getSearchArea } from './number-search';
-import { createSpatialIndex, type SpatialIndex } from './spatial-index';
-import { memoizePerOwner } from './structural-sharing';
 
 export interface PlacedNumber {
   symbol: PlacedSymbol;

@@ -1,11 +1,11 @@
 import { haveSameItems } from '@/core/collections';
 import { inflateRect } from '@/core/geometry/rect';
+import { createSpatialIndex } from '@/core/geometry/spatial-index';
+import { isDeepEqual } from '@/core/structural-sharing';
 import type { Rect, Size } from '@/types/geometry';
 
 import type { PlacedSymbol } from './course-geometry';
 import type { PlacedNumber } from './number-placement';
-import { createSpatialIndex } from './spatial-index';
-import { isDeepEqual } from './structural-sharing';
 
 /** Everything that the numbers of a page without legs depend on. */
 interface PageInput {

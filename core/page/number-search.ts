@@ -1,6 +1,10 @@
-import { toRadians } from '@/core/geometry/point';
-import { createCentredRect, getDistanceToRect, isPointInRect } from '@/core/geometry/rect';
-import { getRectClearance } from '@/core/geometry/rect-overlap';
+import { convertToRadians } from '@/core/geometry/angle';
+import {
+  createCentredRect,
+  getDistanceToRect,
+  getRectClearance,
+  isPointInRect,
+} from '@/core/geometry/rect';
 import type { Point, Rect, Size } from '@/types/geometry';
 
 import type { PlacedSymbol } from './course-geometry';
@@ -27,7 +31,7 @@ const TIE_TOLERANCE = 1e-9;
 /** Unit vectors, alternating to both sides of the preferred direction. */
 const DIRECTIONS: Point[] = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
   const stepCount = Math.ceil(index / 2) * (index % 2 === 0 ? 1 : -1);
-  const angle = toRadians(PREFERRED_DIRECTION_DEGREES + (stepCount * 360) / DIRECTION_COUNT);
+  const angle = convertToRadians(PREFERRED_DIRECTION_DEGREES + (stepCount * 360) / DIRECTION_COUNT);
   return { x: Math.cos(angle), y: Math.sin(angle) };
 });
 

@@ -1,5 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { getDisplayCode } from '@/core/document/queries';
+import { getDisplayCode } from '@/core/document/codes';
 import type { Shape, TextShape } from '@/types/scene';
 
 import { formatSymbolPath } from './control-symbols';

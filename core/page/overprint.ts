@@ -1,9 +1,11 @@
-import { createCentredRect, inflateRect } from '@/core/geometry/rect';
+import { getCircleBounds, inflateRect } from '@/core/geometry/rect';
+import { createSpatialIndex, type SpatialIndex } from '@/core/geometry/spatial-index';
+import { memoizePerOwner } from '@/core/memoize';
 import { sumNumbers } from '@/core/numbers';
 import type { Rect, Size } from '@/types/geometry';
 import type { Shape, TextShape } from '@/types/scene';
 
-import { formatSymbolPath, getSymbolRadius, type Circle } from './control-symbols';
+import { formatSymbolPath, getSymbolRadius } from './control-symbols';
 import type { CourseGeometry, PlacedSymbol } from './course-geometry';
 import {
   formatLegPath,
@@ -16,8 +18,6 @@ import { placeNumbers, type PlacedNumber } from './number-placement';
 import { buildStrokeShapes, getInkColour, getEdgeWidth, type Stroke } from './overprint-paint';
 import type { PageContext } from './page-context';
 import { MM_PER_POINT } from './paper';
-import { createSpatialIndex, type SpatialIndex } from './spatial-index';
-import { memoizePerOwner } from './structural-sharing';
 
 const MARKED_LEG_DASH_MM = [2, 0.75];
 const NUMBER_TO_LEG_GAP_MM = 0.5;
@@ -67,10 +67,6 @@ export function buildOverprint(
     ],
     numbers,
   };
-}
-
-export function getCircleBounds({ centre, radius }: Circle): Rect {
-  return createCentredRect(centre, { width: 2 * radius, height: 2 * radius });
 }
 
 /** An empty index whose cells suit the segments of `legs`. */

@@ -1,6 +1,6 @@
 import { getExerciseMasks } from '@/core/exercise/exercise-masks';
 import { transformPoint } from '@/core/geometry/matrix';
-import { getBoundingRect } from '@/core/geometry/rect';
+import { getBoundingRect, getCircleBounds } from '@/core/geometry/rect';
 import type { Rect } from '@/types/geometry';
 import type { Leg } from '@/types/resolved-course';
 
@@ -9,7 +9,6 @@ import { getSymbolRadius } from './control-symbols';
 import { placeLeg } from './course-geometry';
 import { getLegSegments } from './leg-paths';
 import { getOverlaySymbolBounds } from './map-symbols';
-import { getCircleBounds } from './overprint';
 import { convertToPaper, type PageContext } from './page-context';
 
 /** Everything that automatically placed blocks avoid. `blocks` are those already placed. */

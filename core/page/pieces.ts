@@ -5,10 +5,10 @@ import {
   createTranslation,
   transformPoint,
 } from '@/core/geometry/matrix';
-import { getRectCentre, getRectCorners, isPointInRect } from '@/core/geometry/rect';
-import { intersectRects } from '@/core/geometry/rect-overlap';
+import { intersectPolygonSets } from '@/core/geometry/polygon-set';
+import { getRectCentre, getRectCorners, intersectRects, isPointInRect } from '@/core/geometry/rect';
 import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
-import { formatPolygonPath } from '@/core/scene/path-data';
+import { formatPolygonPath, formatPolygonSetPath } from '@/core/scene/path-data';
 import type { Matrix, Point, Rect } from '@/types/geometry';
 import type { PuzzleSettings } from '@/types/overlay';
 import type { SceneLayer, Shape } from '@/types/scene';
@@ -17,7 +17,6 @@ import { placeSymbol, type PlacedSymbol } from './course-geometry';
 import { buildMaskShapes, getHiddenArea } from './masks';
 import { buildImageLayer } from './overprint-paint';
 import type { PageContext } from './page-context';
-import { formatPolygonSetPath, intersectPolygonSets } from './polygon-set';
 import { getImageBounds } from './print-frame';
 
 const EDGE_WIDTH_MM = 0.25;

@@ -1,6 +1,7 @@
 import { INK_BLACK } from '@/core/scene/colours';
 import { formatRectPath } from '@/core/scene/path-data';
 import { measureText } from '@/core/scene/text-metrics';
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { Translator } from '@/locales/translator';
 import type { Rect } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
@@ -8,7 +9,6 @@ import type { Shape } from '@/types/scene';
 import { BLOCK_PADDING_MM, buildBackground, createTextBlock, type Block } from './blocks';
 import type { PageContext } from './page-context';
 import { roundUpToSeries } from './round-scale';
-import { DETAIL_SEPARATOR } from './text-blocks';
 
 const FONT_SIZE_MM = 3;
 const BLOCK_HEIGHT_MM = 9;

@@ -2,6 +2,7 @@ import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
 import { formatSheetDistance } from '@/core/descriptions/sheet-header';
 import { doRectsOverlap } from '@/core/geometry/rect';
 import { wrapText } from '@/core/scene/text-metrics';
+import { DETAIL_SEPARATOR } from '@/core/text';
 
 import {
   BLOCK_PADDING_MM,
@@ -20,8 +21,6 @@ const SUBTITLE_SIZE_RATIO = 0.65;
 const MIN_SUBTITLE_SIZE_MM = 3.2;
 /** In multiples of the font size: about 45 characters. */
 const MAX_LINE_LENGTH_EM = 22;
-
-export const DETAIL_SEPARATOR = ' · ';
 
 /** The map's title over the course's name, length and time. */
 export function createTitleBlock(context: PageContext): Block {

@@ -1,5 +1,5 @@
 import { getControlName } from '@/core/document/control-name';
-import { getPunchedControls } from '@/core/kit/numbering';
+import { getPunchedControls } from '@/core/document/queries';
 import type { Translator } from '@/locales/translator';
 import type { MapDocument } from '@/types/document';
 

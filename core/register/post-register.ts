@@ -1,6 +1,6 @@
-import { findShortTour } from '@/core/course/short-tour';
-import { compareControlCodes } from '@/core/document/queries';
+import { compareControlCodes } from '@/core/document/codes';
 import { updateControl } from '@/core/edits/control-edits';
+import { findShortTour } from '@/core/geometry/short-tour';
 import type { Translator } from '@/locales/translator';
 import type { Control, ControlKind, PostState } from '@/types/control';
 import type { MapDocument } from '@/types/document';

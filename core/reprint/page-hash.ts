@@ -1,6 +1,6 @@
 import { getCardContent } from '@/core/card/card-content';
 import { resolveCourse } from '@/core/course/resolve-course';
-import { omitKeys } from '@/core/edits/entity-list';
+import { omitKeys } from '@/core/immutable';
 import { memoizeByIdentity } from '@/core/memoize';
 import { buildCourseScenes } from '@/core/page/course-scenes';
 import { paintScene } from '@/core/scene/svg-painter';

@@ -1,8 +1,8 @@
-import { buildExportPages, type PrintContext } from '@/core/export/export-pages';
+import { buildExportPages } from '@/core/export/export-pages';
 import { findCommonPaper } from '@/core/export/sheet-paper';
 import { getPaperSizeMm } from '@/core/page/paper';
 import { imposeScenes } from '@/core/scene/imposition';
-import type { ExportSettings } from '@/types/export';
+import type { ExportSettings, PrintContext } from '@/types/export';
 import type { Scene } from '@/types/scene';
 
 /** Yields after each course. Pages on a smaller paper share sheets of the largest one. */

@@ -1,3 +1,4 @@
+import { transposeSize } from '@/core/geometry/size';
 import type { Size } from '@/types/geometry';
 import type { Scene, ShapeLayer } from '@/types/scene';
 
@@ -9,10 +10,6 @@ const FIT_TOLERANCE_MM = 1;
 /** Upright pieces are easier to check, so rotation has to raise a sheet's capacity by this factor. */
 const MIN_ROTATION_GAIN = 1.25;
 const CUT_LINE_DASH_MM = [2, 1.5];
-
-export function transposeSize({ width, height }: Size): Size {
-  return { width: height, height: width };
-}
 
 /** How many pieces of `pieceSize` go on one sheet, in the orientation that `imposeScenes` uses. */
 export function getSheetCapacity(sheetSize: Size, pieceSize: Size): number {

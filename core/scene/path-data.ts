@@ -1,3 +1,4 @@
+import type { PolygonSet } from '@/core/geometry/polygon-set';
 import { getRectCorners } from '@/core/geometry/rect';
 import type { Point, Rect } from '@/types/geometry';
 
@@ -34,4 +35,8 @@ export function formatCirclePath({ x, y }: Point, radius: number): string {
     `M${formatPoint({ x: x - radius, y })}c0 -${handle} ${inset} -${r} ${r} -${r}` +
     `s${r} ${inset} ${r} ${r}s-${inset} ${r} -${r} ${r}s-${r} -${inset} -${r} -${r}Z`
   );
+}
+
+export function formatPolygonSetPath(polygons: PolygonSet): string {
+  return polygons.map(formatPolygonPath).join('');
 }

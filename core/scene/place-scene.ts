@@ -1,6 +1,10 @@
 import { composeMatrices, createTranslation, transformPoint } from '@/core/geometry/matrix';
-import { getBoundingRect, getRectCentre, getRectCorners } from '@/core/geometry/rect';
-import { intersectRects } from '@/core/geometry/rect-overlap';
+import {
+  getBoundingRect,
+  getRectCentre,
+  getRectCorners,
+  intersectRects,
+} from '@/core/geometry/rect';
 import type { Matrix, Rect, Size } from '@/types/geometry';
 import type { Scene, SceneLayer, Shape } from '@/types/scene';
 

@@ -1,10 +1,11 @@
+import { convertToRadians } from '@/core/geometry/angle';
 import {
   composeMatrices,
   createRotation,
   createTranslation,
   transformPoint,
 } from '@/core/geometry/matrix';
-import { getPolarPoint, toRadians } from '@/core/geometry/point';
+import { getPolarPoint } from '@/core/geometry/point';
 import type { Point } from '@/types/geometry';
 
 import { createBox, createCurve, createLoop, parsePoints } from './outlines';
@@ -33,7 +34,7 @@ function createStadium({ x, y }: Point, radius: number, straightLength: number):
     Array.from({ length: 19 }, (_, step) =>
       getPolarPoint(
         { x: x + (side * straightLength) / 2, y },
-        toRadians(step * 10 - side * 90),
+        convertToRadians(step * 10 - side * 90),
         radius,
       ),
     ),

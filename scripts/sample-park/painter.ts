@@ -1,7 +1,7 @@
 import { createCanvas, GlobalFonts, Path2D } from '@napi-rs/canvas';
 
 import { SAMPLE_SHEET } from '@/core/document/sample-sites';
-import { toRadians } from '@/core/geometry/point';
+import { convertToRadians } from '@/core/geometry/angle';
 import type { Point } from '@/types/geometry';
 
 const { widthMm, heightMm, pixelsPerMm } = SAMPLE_SHEET;
@@ -52,7 +52,7 @@ export function withClip(pathData: string, draw: () => void): void {
 export function withOrigin({ x, y }: Point, rotationDegrees: number, draw: () => void): void {
   context.save();
   context.translate(x, y);
-  context.rotate(toRadians(rotationDegrees));
+  context.rotate(convertToRadians(rotationDegrees));
   draw();
   context.restore();
 }

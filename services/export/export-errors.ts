@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/core/errors';
-import { createStorageError } from '@/services/library/storage-errors';
 import type { FileStore } from '@/services/ports';
+import { createStorageError } from '@/services/storage-errors';
 
 /** Names a full device when that is the likely cause. */
 export async function explainExportError(

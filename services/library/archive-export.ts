@@ -6,14 +6,14 @@ import { writeZip, type ZipInput } from '@/core/archive/zip-writer';
 import { serialiseMapFile } from '@/core/document/map-file';
 import { createSafeFileName } from '@/core/file-name';
 import { sumNumbers } from '@/core/numbers';
+import { assertFileSize, createFileSource } from '@/services/file-access';
 import type { FileStore, OutgoingFile, PlatformServices } from '@/services/ports';
+import { createStorageError, ignoreError } from '@/services/storage-errors';
 import type { FilePath } from '@/types/files';
 import type { ArchiveProblem } from '@/types/library';
 
-import { assertFileSize, createFileSource } from './file-access';
 import type { StoredMap } from './map-file-storage';
 import { getMapDirectory, MAP_FILE_NAME } from './paths';
-import { createStorageError, ignoreError } from './storage-errors';
 
 type ExportServices = Pick<PlatformServices, 'files' | 'getCurrentDate'>;
 type ProgressListener = (fraction: number) => void;

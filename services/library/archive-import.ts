@@ -4,12 +4,11 @@ import { openMapArchive } from '@/core/archive/map-archive';
 import { extractZipEntry, type ZipEntry } from '@/core/archive/zip-reader';
 import { assertMapFileSize, readMapFile, type MapFileContent } from '@/core/document/map-file';
 import { detectFileKind, FILE_HEADER_BYTE_COUNT, type FileKind } from '@/core/file-kind';
+import { assertFileSize, createFileSource, readPossiblyInvalidText } from '@/services/file-access';
 import type { FileStore } from '@/services/ports';
+import { createStorageError, ignoreError } from '@/services/storage-errors';
 import type { FilePath, PickedFile } from '@/types/files';
 import type { ImportedMap, ImportResult } from '@/types/library';
-
-import { assertFileSize, createFileSource, readPossiblyInvalidText } from './file-access';
-import { createStorageError, ignoreError } from './storage-errors';
 
 const EXTRACTION_DIRECTORY: FilePath = 'cache/extracted';
 const IMAGE_HEADER_BYTE_COUNT = 4 * 1024 * 1024;

@@ -7,12 +7,12 @@ import {
 } from '@/core/document/map-file';
 import { assignMapId } from '@/core/document/references';
 import { UserFacingError } from '@/core/errors';
+import { readPossiblyInvalidText } from '@/services/file-access';
 import type { FileStore } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
 import type { MapWarning } from '@/types/library';
 
-import { readPossiblyInvalidText } from './file-access';
 import { getMapDirectory, getMapFilePath } from './paths';
 
 export const DAMAGED_FILE_PREFIX = 'map.damaged-';

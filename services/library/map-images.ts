@@ -1,8 +1,8 @@
+import { copyFileCompletely, haveSameContent } from '@/services/file-access';
 import type { FileStore, PlatformServices } from '@/services/ports';
 import type { FilePath } from '@/types/files';
 import type { MapImage } from '@/types/library';
 
-import { copyFileCompletely, haveSameContent } from './file-access';
 import { DAMAGED_FILE_PREFIX } from './map-file-storage';
 import { getImagePath, getMapDirectory, type ImageReference } from './paths';
 

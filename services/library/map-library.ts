@@ -1,12 +1,13 @@
 import { assignMapId } from '@/core/document/references';
 import { isValidId } from '@/core/document/schema-values';
+import { copyFileCompletely } from '@/services/file-access';
 import type { PlatformServices } from '@/services/ports';
+import { createStorageError, ignoreError } from '@/services/storage-errors';
 import { createTaskQueue } from '@/services/task-queue';
 import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
 import type { DeletedMap, MapSummary } from '@/types/library';
 
-import { copyFileCompletely } from './file-access';
 import {
   loadMapFile,
   quarantineDamagedFile,
@@ -16,7 +17,6 @@ import {
 import { deleteUnreferencedImages, storeImageFile } from './map-images';
 import { sortSummaries } from './map-summary';
 import { getMapDirectory, MAPS_DIRECTORY } from './paths';
-import { createStorageError, ignoreError } from './storage-errors';
 import { createSummaryCache } from './summary-cache';
 import {
   addTombstone,

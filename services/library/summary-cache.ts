@@ -2,12 +2,12 @@ import * as v from 'valibot';
 
 import { imageNameSchema, timestampSchema } from '@/core/document/schema-values';
 import type { PlatformServices } from '@/services/ports';
+import { ignoreError } from '@/services/storage-errors';
 import type { MapDocument } from '@/types/document';
 import type { MapSummary } from '@/types/library';
 
 import { readMapSummary, summariseMap } from './map-summary';
 import { SUMMARIES_PATH } from './paths';
-import { ignoreError } from './storage-errors';
 
 const INDEX_KEY = 'libraryIndex';
 

@@ -1,4 +1,4 @@
-import { buildPunch, withControlFields } from '@/test/fixtures/control-details';
+import { buildPunch, applyControlFields } from '@/test/fixtures/control-details';
 import { buildCourse, buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
   catchDownload,
@@ -18,7 +18,7 @@ function buildSharedControlMap(courseNames) {
     buildCourse(name, ['A', 'B', 'C'], { startId: 'S', finishId: 'F' }),
   );
   const document = buildDocumentWithCourse({}, { courses, punches: [buildPunch('P', [[0, 0]])] });
-  return withControlFields(document, { A: { code: 45, punchId: 'P' } });
+  return applyControlFields(document, { A: { code: 45, punchId: 'P' } });
 }
 
 /** Starts and ends in the editor. */

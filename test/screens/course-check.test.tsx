@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { deleteControl } from '@/core/edits/control-edits';
-import { withControlFields } from '@/test/fixtures/control-details';
+import { applyControlFields } from '@/test/fixtures/control-details';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
 import { pressButton } from '@/test/support/user-actions';
@@ -31,7 +31,7 @@ test('a fix clears its finding', async () => {
 
 test('tapping a finding shows its control on its course', async () => {
   const { stores, getRoute } = await openCourseCheck(
-    withControlFields(buildDocumentWithCourse(), { C: { x: 380, y: 400 } }),
+    applyControlFields(buildDocumentWithCourse(), { C: { x: 380, y: 400 } }),
   );
   await pressButton(/Dog-leg at 32 on Blue/);
 
@@ -53,7 +53,7 @@ test('tapping a finding about a leg selects that leg', async () => {
 });
 
 test('a finding with several controls opens the chosen one', async () => {
-  await openCourseCheck(withControlFields(buildDocumentWithCourse(), { A: { text: 'Gate' } }));
+  await openCourseCheck(applyControlFields(buildDocumentWithCourse(), { A: { text: 'Gate' } }));
   await pressButton(/32 and 33 have no description/);
   await pressButton('33');
 

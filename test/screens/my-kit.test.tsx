@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPunchedControls } from '@/core/kit/numbering';
-import { withControlFields } from '@/test/fixtures/control-details';
+import { getPunchedControls } from '@/core/document/queries';
+import { applyControlFields } from '@/test/fixtures/control-details';
 import { buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp, storeMap } from '@/test/support/render-app';
 import { createTestServices } from '@/test/support/test-services';
@@ -52,7 +52,7 @@ test('the kit of another map is copied', async () => {
     {},
     { id: '00000000-0000-4000-8000-000000000099', name: 'School' },
   );
-  await storeMap(services, withControlFields(source, { C: { code: 77 } }));
+  await storeMap(services, applyControlFields(source, { C: { code: 77 } }));
   const { getValues } = await openKit(services);
   await pressButton(/^Copy from another map/);
   await pressButton(/^School/);

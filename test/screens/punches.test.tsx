@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { findControl, findPunch } from '@/core/document/queries';
-import { buildPins, buildPunch, withControlFields } from '@/test/fixtures/control-details';
+import { buildPins, buildPunch, applyControlFields } from '@/test/fixtures/control-details';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
 import { enterText, pressButton } from '@/test/support/user-actions';
 
-const document = withControlFields(
+const document = applyControlFields(
   buildDocumentWithCourse({}, { punches: [buildPunch('Dot', [[3, 3]])] }),
   {
     A: { punchId: 'Dot' },

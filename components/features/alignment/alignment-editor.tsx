@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChoiceRow, PillGroup, RowGroup, SplitLayout } from '@/components/ui';
 import { isMatchComplete } from '@/core/alignment/point-matching';
-import { formatLetterIndex } from '@/core/course/letters';
+import { formatLetterIndex } from '@/core/text';
 import type { Alignment } from '@/hooks/use-alignment';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Translator } from '@/locales/translator';

@@ -1,6 +1,6 @@
 import { ScreenShapes } from '@/components/drawing/screen-shapes';
 import type { NamedPoint } from '@/core/alignment/point-matching';
-import { toViewPoint } from '@/core/canvas/viewport';
+import { convertToViewPoint } from '@/core/canvas/viewport';
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
 import { getDistance } from '@/core/geometry/point';
 import { isPointInRect } from '@/core/geometry/rect';
@@ -22,7 +22,10 @@ export function KnownPoints({
   points: readonly NamedPoint[];
   frame: ViewFrame;
 }) {
-  const viewPoints = points.map((point) => ({ ...point, ...toViewPoint(frame.viewport, point) }));
+  const viewPoints = points.map((point) => ({
+    ...point,
+    ...convertToViewPoint(frame.viewport, point),
+  }));
   const circles: Shape = {
     kind: 'path',
     data: viewPoints.map((point) => formatCirclePath(point, CIRCLE_RADIUS)).join(''),

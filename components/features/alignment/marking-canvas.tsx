@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { ImageLayerView } from '@/components/drawing/image-layer-view';
 import { PaperSheet } from '@/components/drawing/paper-sheet';
 import { ZoomableView } from '@/components/drawing/zoomable-view';
-import { toViewPoint, toViewRect } from '@/core/canvas/viewport';
-import { formatLetterIndex } from '@/core/course/letters';
+import { convertToViewPoint, convertToViewRect } from '@/core/canvas/viewport';
 import { getDistance, translatePoint } from '@/core/geometry/point';
 import { clampNumber } from '@/core/numbers';
+import { formatLetterIndex } from '@/core/text';
 import { useServices } from '@/hooks/use-app-context';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { Drag, ViewFrame } from '@/types/canvas';
@@ -71,7 +71,7 @@ export function MarkingCanvas({
     >
       {(frame) => (
         <>
-          <PaperSheet rect={toViewRect(frame.viewport, bounds)} />
+          <PaperSheet rect={convertToViewRect(frame.viewport, bounds)} />
           {image && <ImageLayerView image={image} viewport={frame.viewport} />}
           {children?.(frame)}
           {markers.map(
@@ -79,7 +79,7 @@ export function MarkingCanvas({
               marker && (
                 <PointMarker
                   key={index}
-                  centre={toViewPoint(frame.viewport, marker)}
+                  centre={convertToViewPoint(frame.viewport, marker)}
                   letter={formatLetterIndex(index)}
                 />
               ),

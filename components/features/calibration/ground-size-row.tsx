@@ -1,5 +1,5 @@
 import { ListRow } from '@/components/ui';
-import { getGroundSize } from '@/core/calibration/calibration';
+import { getGroundSize } from '@/core/document/image-extent';
 import type { Calibration } from '@/hooks/use-calibration';
 import { useTranslator } from '@/hooks/use-translator';
 

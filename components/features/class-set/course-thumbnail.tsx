@@ -5,7 +5,7 @@ import { ScreenShapes } from '@/components/drawing/screen-shapes';
 import { AppText, Tappable } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS, type Palette } from '@/constants/palette';
-import { getViewportMatrix, toViewRect } from '@/core/canvas/viewport';
+import { getViewportMatrix, convertToViewRect } from '@/core/canvas/viewport';
 import { buildRouteSketch } from '@/core/course/course-sketch';
 import { getCourseTotals } from '@/core/course/course-totals';
 import { resolveCourse } from '@/core/course/resolve-course';
@@ -41,7 +41,11 @@ export function CourseThumbnail({
     lengthMetres === null
       ? t('common.controlCount', { count: resolved.visits.length })
       : t('common.metres', { value: formatNumber(lengthMetres) });
-  const { x: left, y: top, ...imageSize } = toViewRect(frame.viewport, getImageBounds(document));
+  const {
+    x: left,
+    y: top,
+    ...imageSize
+  } = convertToViewRect(frame.viewport, getImageBounds(document));
 
   return (
     <Tappable aria-label={`${course.name}, ${detail}`} onPress={onPress} style={styles.card}>

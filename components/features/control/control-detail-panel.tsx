@@ -1,7 +1,7 @@
 import { PostStatePills } from '@/components/features/register/post-state-pills';
 import { ActionButton, ColourSwatches, EditorPanel, Section } from '@/components/ui';
+import { getDisplayCode } from '@/core/document/codes';
 import { getControlName } from '@/core/document/control-name';
-import { getDisplayCode } from '@/core/document/queries';
 import { updateControl } from '@/core/edits/control-edits';
 import { useControlForm } from '@/hooks/use-control-form';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';

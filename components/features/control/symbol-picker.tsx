@@ -7,7 +7,7 @@ import {
   serialiseFeatureSize,
 } from '@/core/descriptions/feature-size';
 import { findCellSymbol } from '@/core/descriptions/symbols';
-import { applyChanges } from '@/core/edits/entity-list';
+import { applyChanges } from '@/core/immutable';
 import { useDialogs } from '@/hooks/use-dialogs';
 import { useSettings } from '@/hooks/use-settings';
 import { useTranslator } from '@/hooks/use-translator';

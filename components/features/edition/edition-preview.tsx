@@ -1,7 +1,7 @@
 import { PaperSheet } from '@/components/drawing/paper-sheet';
 import { ScenePainter } from '@/components/drawing/scene-painter';
 import { ZoomableView } from '@/components/drawing/zoomable-view';
-import { toViewRect } from '@/core/canvas/viewport';
+import { convertToViewRect } from '@/core/canvas/viewport';
 import { updateLayout } from '@/core/edits/layout-edits';
 import { buildMapPage } from '@/core/page/map-page';
 import { useDecodedImage } from '@/hooks/use-decoded-image';
@@ -34,7 +34,7 @@ export function EditionPreview({ document, image }: EditionPreviewProps) {
     <ZoomableView label={translator.t('edition.review.preview')} contentRect={pageRect}>
       {(frame) => (
         <>
-          <PaperSheet rect={toViewRect(frame.viewport, pageRect)} />
+          <PaperSheet rect={convertToViewRect(frame.viewport, pageRect)} />
           <ScenePainter
             layers={scene.layers}
             image={decodedImage}

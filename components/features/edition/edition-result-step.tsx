@@ -1,8 +1,8 @@
 import { ReductionBanner } from '@/components/features/image-import/reduction-banner';
 import { ActionButton, Banner, ListRow, RowGroup, SplitLayout } from '@/components/ui';
 import { applyNewEdition, findControlsOutsideImage } from '@/core/alignment/new-edition';
-import { getSimilarityRotation } from '@/core/alignment/similarity';
 import { getControlName } from '@/core/document/control-name';
+import { getSimilarityRotation } from '@/core/geometry/similarity';
 import type { EditionWizard } from '@/hooks/use-new-edition';
 import { useTranslator } from '@/hooks/use-translator';
 

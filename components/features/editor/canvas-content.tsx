@@ -5,7 +5,7 @@ import { ScenePainter } from '@/components/drawing/scene-painter';
 import { getRectStyle } from '@/components/drawing/view-styles';
 import { Icon } from '@/components/ui';
 import { LIGHT_PALETTE } from '@/constants/palette';
-import { toViewRect } from '@/core/canvas/viewport';
+import { convertToViewRect } from '@/core/canvas/viewport';
 import { getImageBounds } from '@/core/page/print-frame';
 import { useCanvasModel } from '@/hooks/use-canvas-model';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
@@ -27,7 +27,7 @@ const MIN_STROKE_WIDTHS = { course: 1.5, 'other-controls': 1.5 };
 export function CanvasContent({ frame, image, isImageMissing }: CanvasContentProps) {
   const palette = usePalette();
   const { document, page } = useCanvasModel();
-  const paperRect = toViewRect(frame.viewport, page.frame.imageRect);
+  const paperRect = convertToViewRect(frame.viewport, page.frame.imageRect);
   const scale = frame.viewport.scale / page.frame.mmPerPixel;
   const paperFrame = { size: frame.size, viewport: { x: paperRect.x, y: paperRect.y, scale } };
 
@@ -38,7 +38,7 @@ export function CanvasContent({ frame, image, isImageMissing }: CanvasContentPro
         <View
           style={[
             styles.placeholder,
-            getRectStyle(toViewRect(frame.viewport, getImageBounds(document))),
+            getRectStyle(convertToViewRect(frame.viewport, getImageBounds(document))),
           ]}
         >
           <Icon name="image-outline" size={64} colour={LIGHT_PALETTE.outline} />

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { PunchPreview } from '@/components/features/punch/punch-preview';
 import { AppText, Surface } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
-import { findPunch, getDisplayCode } from '@/core/document/queries';
+import { getDisplayCode } from '@/core/document/codes';
+import { findPunch } from '@/core/document/queries';
 import { useDocumentValue } from '@/hooks/use-document';
 import type { Control } from '@/types/control';
 

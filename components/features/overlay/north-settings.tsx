@@ -1,5 +1,5 @@
 import { PillRow, RowGroup, StepperRow } from '@/components/ui';
-import { applyChanges } from '@/core/edits/entity-list';
+import { applyChanges } from '@/core/immutable';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';
 import type { MapDocument } from '@/types/document';

@@ -2,7 +2,7 @@ import { DescriptionSettings } from '@/components/features/layout/description-se
 import { TitleSettings } from '@/components/features/layout/title-settings';
 import { EditorPanel } from '@/components/ui';
 import { getOverlayNameKey } from '@/core/canvas/item-names';
-import { findOverlay } from '@/core/edits/overlay-edits';
+import { findOverlay } from '@/core/document/queries';
 import { useActiveCourseId } from '@/hooks/use-active-course-id';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { applyNewEdition, findControlsOutsideImage } from '@/core/alignment/new-edition';
-import { solveSimilarity } from '@/core/alignment/similarity';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { parseMapFile, serialiseMapFile } from '@/core/document/map-file';
 import {
@@ -12,6 +11,7 @@ import {
   transformPoint,
 } from '@/core/geometry/matrix';
 import { getDistance } from '@/core/geometry/point';
+import { solveSimilarity } from '@/core/geometry/similarity';
 import { buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
 
 /** A quarter turn clockwise at twice the resolution: (x, y) becomes (1600 − 2y, 2x). */

@@ -1,4 +1,4 @@
-import { toImagePoint } from '@/core/canvas/canvas-model';
+import { convertToImagePoint } from '@/core/canvas/canvas-model';
 import { findEditorDrag, resolvePanStart } from '@/core/canvas/drags';
 import { resolveNudge } from '@/core/canvas/outcome';
 import { findControl, findLegStyle } from '@/core/document/queries';
@@ -95,7 +95,7 @@ test.each([
 ])('%s lands where it is dropped', (_name, getBounds) => {
   const getCentre = (document) => {
     const { model } = buildEditorContext(document, courseView);
-    return toImagePoint(model, getRectCentre(getBounds(model.page.regions)));
+    return convertToImagePoint(model, getRectCentre(getBounds(model.page.regions)));
   };
   const original = buildDocumentWithCourse();
   const from = getCentre(original);

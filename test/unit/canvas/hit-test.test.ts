@@ -1,4 +1,4 @@
-import { toImagePoint } from '@/core/canvas/canvas-model';
+import { convertToImagePoint } from '@/core/canvas/canvas-model';
 import { findItemAt } from '@/core/canvas/hit-test';
 import { getRectCentre } from '@/core/geometry/rect';
 import { buildControl, buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
@@ -47,7 +47,7 @@ test('a leg is hit near its line', () => {
 test('a number is hit although it lies within the target of its control', () => {
   const { model } = buildEditorContext(buildDocumentWithCourse(), { activeCourseId: 'Blue' });
   const { controlId, bounds } = model.page.regions.numbers[0];
-  const point = toImagePoint(model, getRectCentre(bounds));
+  const point = convertToImagePoint(model, getRectCentre(bounds));
   expect(findItemAt(model, { point, scale: 0.25 })).toEqual({ kind: 'number', controlId });
 });
 

@@ -5,8 +5,8 @@ import {
   followTouches,
   getRevealOffset,
   moveViewport,
-  toContentPoint,
-  toViewRect,
+  convertToContentPoint,
+  convertToViewRect,
 } from '@/core/canvas/viewport';
 import { doRectsOverlap } from '@/core/geometry/rect';
 
@@ -16,7 +16,7 @@ const limits = { viewSize, contentRect, minScale: 0.2, maxScale: 8 };
 const viewport = { x: -50, y: -20, scale: 1 };
 
 test('fitViewport centres the content inside the view', () => {
-  const rect = toViewRect(fitViewport(contentRect, viewSize), contentRect);
+  const rect = convertToViewRect(fitViewport(contentRect, viewSize), contentRect);
   expect(rect.x).toBeCloseTo(12);
   expect(rect.width).toBeCloseTo(376);
   expect(rect.y + rect.height / 2).toBeCloseTo(300);
@@ -37,8 +37,8 @@ test('a pinch keeps the content under each finger', () => {
     { x: 310, y: 240 },
   ];
   const moved = followTouches(viewport, before, after, limits);
-  expect(after.map((touch) => toContentPoint(moved, touch))).toEqual(
-    before.map((touch) => toContentPoint(viewport, touch)),
+  expect(after.map((touch) => convertToContentPoint(moved, touch))).toEqual(
+    before.map((touch) => convertToContentPoint(viewport, touch)),
   );
 });
 
@@ -48,7 +48,11 @@ test('no pan or zoom takes the content out of view or past the scale limits', ()
   fc.assert(
     fc.property(coordinate, coordinate, zoomFactor, (x, y, factor) => {
       const moved = moveViewport(viewport, { x: 0, y: 0 }, { x, y }, factor, limits);
-      const isVisible = doRectsOverlap(toViewRect(moved, contentRect), { x: 0, y: 0, ...viewSize });
+      const isVisible = doRectsOverlap(convertToViewRect(moved, contentRect), {
+        x: 0,
+        y: 0,
+        ...viewSize,
+      });
       return isVisible && moved.scale >= limits.minScale && moved.scale <= limits.maxScale;
     }),
     { seed: 1 },

@@ -1,4 +1,4 @@
-import { buildDescription, buildPunch, withControlFields } from '@/test/fixtures/control-details';
+import { buildDescription, buildPunch, applyControlFields } from '@/test/fixtures/control-details';
 import { buildCourse, buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
 
 const PUNCHES = [
@@ -21,7 +21,7 @@ const BOULDER = buildDescription({ d: '2.4' });
 
 /** In the base map, control A is at (400, 200) in the image and at (128.5, 65) mm on the page. */
 function buildMap({ course = {}, map = {}, controls = {} }) {
-  return withControlFields(buildDocumentWithCourse(course, map), controls);
+  return applyControlFields(buildDocumentWithCourse(course, map), controls);
 }
 
 function buildMapWithPunches([a, b, c], map = {}) {

@@ -3,7 +3,7 @@ import { describeFinding } from '@/core/check/describe-finding';
 import { findFix } from '@/core/check/finding-fixes';
 import { buildVisitTable } from '@/core/check/visit-table';
 import { createTranslator } from '@/locales/translator';
-import { createIdGenerator, withControlFields } from '@/test/fixtures/control-details';
+import { createIdGenerator, applyControlFields } from '@/test/fixtures/control-details';
 import { buildCourse, buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { buildDocumentFromPositions } from '@/test/support/map-page';
 
@@ -66,7 +66,7 @@ test('a problem that several courses share is one finding', () => {
 
 test('a course is shown only its own findings and those of its controls', () => {
   const courses = [buildCourse('Blue', ['A'], { startId: 'S' }), buildCourse('Red', ['B'])];
-  const document = withControlFields(buildDocumentWithCourse({}, { courses }), {
+  const document = applyControlFields(buildDocumentWithCourse({}, { courses }), {
     B: { text: 'Gate' },
   });
   expect(checkCourse(document, 'Blue', translator)).toMatchObject([

@@ -7,7 +7,7 @@ import {
 import { listSheetRows } from '@/core/descriptions/sheet-rows';
 import { moveControl } from '@/core/edits/control-edits';
 import { createTranslator } from '@/locales/translator';
-import { buildDescription, withControlFields } from '@/test/fixtures/control-details';
+import { buildDescription, applyControlFields } from '@/test/fixtures/control-details';
 import { buildControl, buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
 
 const OPTIONS = {
@@ -62,7 +62,7 @@ describe('texts', () => {
   });
 
   test('a score course has points instead of numbers', () => {
-    const document = withControlFields(buildDocumentWithCourse({ mode: 'score' }), {
+    const document = applyControlFields(buildDocumentWithCourse({ mode: 'score' }), {
       A: { points: 10 },
       B: { points: 20 },
     });
@@ -87,19 +87,19 @@ describe('texts', () => {
     ['words', true],
     ['both', true],
   ])('style %s words the symbols: %s', (style, expected) => {
-    const document = withControlFields(buildDocumentWithCourse(), {
+    const document = applyControlFields(buildDocumentWithCourse(), {
       A: { description: buildDescription({ d: '2.4' }) },
     });
     expect(getTexts(buildSheet(document, { style })).includes('Boulder')).toBe(expected);
   });
 
   test('a symbol sheet prints the free text of a control without symbols', () => {
-    const document = withControlFields(buildDocumentWithCourse(), { A: { text: 'Slide' } });
+    const document = applyControlFields(buildDocumentWithCourse(), { A: { text: 'Slide' } });
     expect(getTexts(buildSheet(document))).toContain('Slide');
   });
 
   test('column F uses the decimal comma in French', () => {
-    const document = withControlFields(buildDocumentWithCourse(), {
+    const document = applyControlFields(buildDocumentWithCourse(), {
       A: { description: buildDescription({ f: '0.5/3' }) },
     });
     const sheet = buildSheet(document, { translator: createTranslator('fr') });

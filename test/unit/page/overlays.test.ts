@@ -1,5 +1,6 @@
+import { convertToDegrees } from '@/core/geometry/angle';
 import { transformPoint } from '@/core/geometry/matrix';
-import { getDirection, toDegrees } from '@/core/geometry/point';
+import { getDirection } from '@/core/geometry/point';
 import { getBoundingRect, getRectCentre } from '@/core/geometry/rect';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
@@ -193,6 +194,6 @@ describe('north lines', () => {
 
   test('lean clockwise by the set angle', () => {
     const [top, bottom] = listLines(15)[2];
-    expect(toDegrees(getDirection(bottom, top))).toBeCloseTo(-90 + 15, 1);
+    expect(convertToDegrees(getDirection(bottom, top))).toBeCloseTo(-90 + 15, 1);
   });
 });

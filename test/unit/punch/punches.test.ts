@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 
+import { deletePunch } from '@/core/edits/punch-edits';
 import { getLookAlikeKey } from '@/core/punch/pins';
 import { createPresetPunches } from '@/core/punch/presets';
-import { deletePunch } from '@/core/punch/punch-edits';
 import { buildPunchShape } from '@/core/punch/punch-shape';
 import { createTranslator } from '@/locales/translator';
 import {
   buildPins,
   buildPunch,
   createIdGenerator,
-  withControlFields,
+  applyControlFields,
 } from '@/test/fixtures/control-details';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 
@@ -57,7 +57,7 @@ test('a pin is drawn at its row and column', () => {
 
 test('deleting a punch clears it from its controls only', () => {
   const punches = [buildPunch('P', [[0, 0]]), buildPunch('Q', [[1, 1]])];
-  const document = withControlFields(buildDocumentWithCourse({}, { punches }), {
+  const document = applyControlFields(buildDocumentWithCourse({}, { punches }), {
     A: { punchId: 'P' },
     B: { punchId: 'Q' },
   });

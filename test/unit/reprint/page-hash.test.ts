@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { moveControl, updateControl } from '@/core/edits/control-edits';
 import { updateLayout } from '@/core/edits/layout-edits';
+import { updatePunch } from '@/core/edits/punch-edits';
 import { DEFAULT_EXPORT_SETTINGS } from '@/core/export/export-pages';
 import * as courseScenes from '@/core/page/course-scenes';
 import { getPaperSizeMm } from '@/core/page/paper';
-import { updatePunch } from '@/core/punch/punch-edits';
 import { findOutdatedCourseIds, hashCourses } from '@/core/reprint/page-hash';
 import { buildReprintPages } from '@/core/reprint/reprint-pages';
 import { buildLessonDocument, createPrintContext } from '@/test/fixtures/lessons';

@@ -8,7 +8,6 @@ import {
   unionD,
 } from 'clipper2-ts';
 
-import { formatPolygonPath } from '@/core/scene/path-data';
 import type { Point } from '@/types/geometry';
 
 /** An area as closed polygons. Outlines run clockwise on the page and holes anticlockwise. */
@@ -50,8 +49,4 @@ export function inflatePolylines(polylines: Point[][], distance: number): Polygo
     DECIMAL_COUNT,
     distance * ARC_TOLERANCE_RATIO,
   );
-}
-
-export function formatPolygonSetPath(polygons: PolygonSet): string {
-  return polygons.map(formatPolygonPath).join('');
 }

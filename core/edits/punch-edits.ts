@@ -1,4 +1,4 @@
-import { applyChanges, mapPreservingIdentity, updateEntity } from '@/core/edits/entity-list';
+import { applyChanges, mapPreservingIdentity, updateEntity } from '@/core/immutable';
 import type { Punch } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 

@@ -1,7 +1,8 @@
 import type { ByteSource } from '@/core/archive/byte-source';
-import type { FileStore } from '@/services/ports';
-import { yieldToEventLoop } from '@/services/sliced-work';
 import type { FilePath } from '@/types/files';
+
+import type { FileStore } from './ports';
+import { yieldToEventLoop } from './sliced-work';
 
 /** Yields before each read: device reads are synchronous, so awaiting them lets nothing render. */
 export function createFileSource(files: FileStore, path: FilePath, byteCount: number): ByteSource {

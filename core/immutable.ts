@@ -1,4 +1,4 @@
-import { isJsonObject } from '@/core/json';
+import { isJsonObject } from './json';
 
 /** Returns `target` itself when `changes` alters no value, so the edit records no undo step. */
 export function applyChanges<Target extends object>(
@@ -48,4 +48,11 @@ export function omitKeys<Target extends object>(target: Target, keys: readonly s
   return Object.fromEntries(
     Object.entries(target).filter(([key]) => !keys.includes(key)),
   ) as Target;
+}
+
+export function filterPreservingIdentity<Item>(
+  items: Item[],
+  predicate: (item: Item) => boolean,
+): Item[] {
+  return items.every(predicate) ? items : items.filter(predicate);
 }

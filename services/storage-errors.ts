@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/core/errors';
-import type { FileStore } from '@/services/ports';
+
+import type { FileStore } from './ports';
 
 /** Systems refuse writes before free space reaches zero, and a failed copy frees its bytes. */
 const LOW_SPACE_BYTE_COUNT = 100e6;

@@ -1,5 +1,6 @@
-import { toDegrees } from '@/core/geometry/point';
 import type { Matrix, Point } from '@/types/geometry';
+
+import { convertToDegrees } from './angle';
 
 /** The same place in two coordinate systems. In both, y grows downward. */
 export interface PointPair {
@@ -34,5 +35,5 @@ export function getSimilarityScale([a, b]: Matrix): number {
 
 /** Degrees clockwise, from -180 to 180. */
 export function getSimilarityRotation([a, b]: Matrix): number {
-  return toDegrees(Math.atan2(b, a));
+  return convertToDegrees(Math.atan2(b, a));
 }

@@ -1,9 +1,9 @@
 import { splitIntoChunks } from '@/core/collections';
 import { createRotation, transformPoint } from '@/core/geometry/matrix';
 import { getPolygonEdges } from '@/core/geometry/polygon';
-import { formatPolylinePath } from '@/core/scene/path-data';
+import type { PolygonSet } from '@/core/geometry/polygon-set';
 
-import type { PolygonSet } from './polygon-set';
+import { formatPolylinePath } from './path-data';
 
 /**
  * Parallel lines that fill `polygons`, at `angleDegrees` clockwise from vertical. The lines are

@@ -1,5 +1,6 @@
-import { getDistance } from '@/core/geometry/point';
 import type { Point } from '@/types/geometry';
+
+import { getDistance } from './point';
 
 /** Bounds the 2-opt search, which keeps a 969-control course interactive without a JIT. */
 const MAX_COMPARISON_COUNT = 20_000;

@@ -12,20 +12,6 @@ export function reuseEqualParts<Value>(previous: unknown, next: Value): Value {
   return reuseProperties(previous, next) as Value;
 }
 
-/**
- * Remembers the latest result for each `owner`, and returns it while `input` stays deeply equal. An
- * edit then recomputes only the controls near the one that changed.
- */
-export function memoizePerOwner<Input, Result>(compute: (input: Input) => Result) {
-  const cache = new WeakMap<object, { input: Input; result: Result }>();
-  return (owner: object, input: Input): Result => {
-    const entry = cache.get(owner);
-    const result = entry && isDeepEqual(entry.input, input) ? entry.result : compute(input);
-    cache.set(owner, { input, result });
-    return result;
-  };
-}
-
 export function isDeepEqual(a: unknown, b: unknown): boolean {
   if (!isObject(a) || !isObject(b)) return a === b;
   if (Array.isArray(a) && Array.isArray(b)) {
