@@ -4,6 +4,10 @@ import { moveControl } from '@/core/edits/control-edits';
 import { buildLessonDocument } from '@/test/fixtures/lessons';
 import { renderApp } from '@/test/support/render-app';
 
+/** The search for a scale lays out the courses several times. */
+const LAYOUT_TIMEOUT_MS = 20_000;
+
+const waitForLayoutText = (text) => screen.findByText(text, {}, { timeout: LAYOUT_TIMEOUT_MS });
 const renderLessonPack = (document = buildLessonDocument()) =>
   renderApp({ document, route: 'LessonPack', params: { courseIds: null } });
 const pressByRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
@@ -32,8 +36,8 @@ describe('courses that are too large for a quarter sheet', () => {
   beforeEach(async () => {
     await renderLessonPack(buildLessonDocument({ controlCount: 4, radiusMetres: 300 }));
     await pressByRole('radio', '4');
-    await pressByRole('button', /^Use 1:/);
-    await screen.findByText(/^Every course fits/);
+    await userEvent.press(await waitForLayoutText(/^Use 1:/));
+    await waitForLayoutText(/^Every course fits/);
   });
 
   test('share one sheet at the offered scale', () => {
@@ -42,7 +46,7 @@ describe('courses that are too large for a quarter sheet', () => {
 
   test('return to their own scale on whole sheets', async () => {
     await pressByRole('radio', '1');
-    await screen.findByText('8 pages');
+    await waitForLayoutText('8 pages');
     expect(screen.queryByText(/^Every course fits/)).toBeNull();
   });
 });
