@@ -106,7 +106,7 @@ const TextPainter = memo(function TextPainter(shape: TextShape) {
   );
 });
 
-function GroupPainter(group: GroupShape & ShapeListProps) {
+const GroupPainter = memo(function GroupPainter(group: GroupShape & ShapeListProps) {
   const { shapes, transform, clip, minStrokeWidth = 0, fillOpacity } = group;
   const scale = transform ? Math.hypot(transform[0], transform[1]) : 1;
   const clipId = useId();
@@ -128,4 +128,4 @@ function GroupPainter(group: GroupShape & ShapeListProps) {
       <G clipPath={`url(#${clipId})`}>{content}</G>
     </>
   );
-}
+});

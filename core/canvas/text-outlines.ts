@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '@/core/memoize';
+import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
 import { PAPER_WHITE } from '@/core/scene/colours';
 import { measureText } from '@/core/scene/text-metrics';
 import { BOLD_OUTLINES, REGULAR_OUTLINES } from '@/generated/page-font-outlines';
@@ -6,10 +6,13 @@ import { BOLD_WIDTHS, REGULAR_WIDTHS, WIDTH_UNITS_PER_EM } from '@/generated/pag
 import type { GroupShape, PathShape, SceneLayer, Shape, TextShape } from '@/types/scene';
 
 /** Small enough that an edit re-parses little path data, large enough that there are few views. */
-const MAX_BATCH_SIZE = 32;
+const TARGET_BATCH_SIZE = 32;
+const COLUMN_WIDTH_EM = 3;
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 type TextBatch = [TextShape, ...TextShape[]];
+
+const getCachedGroup = createDependencyCache<GroupShape>();
 
 /**
  * Replaces text with merged glyph paths. An SVG text with a halo is four native views, and Android
@@ -20,21 +23,26 @@ export const outlineLayerText = memoizeByIdentity((layer: SceneLayer): SceneLaye
   layer.kind === 'image' ? layer : { ...layer, shapes: outlineShapes(layer.shapes) },
 );
 
+/**
+ * Texts are batched by their position on the page, not in `shapes`, so that removing or moving one
+ * leaves the other batches unchanged. The bucket count is a power of two so that it rarely changes.
+ */
 const outlineShapes = memoizeByIdentity((shapes: readonly Shape[]): Shape[] => {
   const entries: (Shape | TextBatch)[] = [];
-  let openBatches: TextBatch[] = [];
+  const bucketCount = 2 ** Math.max(0, Math.floor(Math.log2(shapes.length / TARGET_BATCH_SIZE)));
+  let openBatchesByBucket: TextBatch[][] = [];
   for (const shape of shapes) {
     if (shape.kind !== 'text' || formatGlyphPath(shape) === null) {
       // This shape may cover earlier text, so later text must not join a batch beneath it.
-      openBatches = [];
+      openBatchesByBucket = [];
       entries.push(
         shape.kind === 'group' ? { ...shape, shapes: outlineShapes(shape.shapes) } : shape,
       );
       continue;
     }
-    const batch = openBatches.find(
-      (texts) => texts.length < MAX_BATCH_SIZE && hasSamePaint(texts[0], shape),
-    );
+    const columnIndex = Math.floor(Math.abs(shape.x) / (COLUMN_WIDTH_EM * shape.fontSize));
+    const openBatches = (openBatchesByBucket[columnIndex % bucketCount] ??= []);
+    const batch = openBatches.find((texts) => hasSamePaint(texts[0], shape));
     if (batch) {
       batch.push(shape);
     } else {
@@ -43,7 +51,9 @@ const outlineShapes = memoizeByIdentity((shapes: readonly Shape[]): Shape[] => {
       entries.push(newBatch);
     }
   }
-  return entries.map((entry) => (Array.isArray(entry) ? mergeTexts(entry) : entry));
+  return entries.map((entry) =>
+    Array.isArray(entry) ? getCachedGroup(entry[0], entry, () => mergeTexts(entry)) : entry,
+  );
 });
 
 function hasSamePaint(a: TextShape, b: TextShape): boolean {

@@ -1,7 +1,7 @@
 import { getCardContent } from '@/core/card/card-content';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { omitKeys } from '@/core/immutable';
-import { memoizeByIdentity } from '@/core/memoize';
+import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
 import { buildCourseScenes } from '@/core/page/course-scenes';
 import { paintScene } from '@/core/scene/svg-painter';
 import { createTranslator, type Translator } from '@/locales/translator';
@@ -11,7 +11,8 @@ import type { MapDocument } from '@/types/document';
 /** A round of the post register changes these on every control, and no page shows them. */
 const UNPRINTED_FIELDS = ['postState', 'postNote', 'lastCheckedAt'];
 
-const hashCache = new WeakMap<Course, { inputHash: string; pageHash: string }>();
+const getCachedInputHash = createDependencyCache<string>();
+const getCachedPageHash = createDependencyCache<string>();
 
 /** Hashed pages are always in English. Created on first use, to keep it out of the app's start. */
 let translator: Translator | undefined;
@@ -55,11 +56,7 @@ function isCourseOutdated(document: MapDocument, course: Course): boolean {
 
 /** Draws the pages again only when `inputHash` has changed. */
 function getPageHash(document: MapDocument, course: Course, inputHash: string): string {
-  const cached = hashCache.get(course);
-  if (cached?.inputHash === inputHash) return cached.pageHash;
-  const pageHash = hashText(serialisePages(document, course));
-  hashCache.set(course, { inputHash, pageHash });
-  return pageHash;
+  return getCachedPageHash(course, [inputHash], () => hashText(serialisePages(document, course)));
 }
 
 const hashEntity = memoizeByIdentity((entity: object) =>
@@ -75,14 +72,18 @@ const hashSharedFields = memoizeByIdentity((document: MapDocument) => {
 });
 
 function hashPageInputs(document: MapDocument, course: Course): string {
-  const { route, visits } = resolveCourse(document, course.id);
-  const entities = [
-    course,
-    ...route,
-    ...visits.flatMap((visit) => visit.punch ?? []),
-    ...document.overlays.filter(({ courseId }) => courseId === null || courseId === course.id),
-  ];
-  return hashText(hashSharedFields(document) + entities.map(hashEntity).join(''));
+  const resolved = resolveCourse(document, course.id);
+  const sharedHash = hashSharedFields(document);
+  const { overlays } = document;
+  return getCachedInputHash(resolved, [sharedHash, overlays], () => {
+    const entities = [
+      course,
+      ...resolved.route,
+      ...resolved.visits.flatMap((visit) => visit.punch ?? []),
+      ...overlays.filter(({ courseId }) => courseId === null || courseId === course.id),
+    ];
+    return hashText(sharedHash + entities.map(hashEntity).join(''));
+  });
 }
 
 /** The undated map pages and the answer key's content, from which every card is derived. */

@@ -27,9 +27,20 @@ test('outlined text keeps its anchor, baseline and size', () => {
   expect(bounds.height).toBeCloseTo(10 * CAP_HEIGHT_RATIO, 1);
 });
 
-test('300 codes become 10 shapes', () => {
-  const codes = Array.from({ length: 300 }, (_, index) => buildText(String(31 + index)));
-  expect(outlineShapes(codes)).toHaveLength(10);
+describe('300 codes across a page', () => {
+  const codes = Array.from({ length: 300 }, (_, index) =>
+    buildText(String(31 + index), { x: (index * 37) % 297, fontSize: 4 }),
+  );
+
+  test('become 8 shapes', () => {
+    expect(outlineShapes(codes)).toHaveLength(8);
+  });
+
+  test('change in only one shape when a code is removed', () => {
+    const initialShapes = outlineShapes(codes);
+    const shapes = outlineShapes(codes.filter(({ text }) => text !== '60'));
+    expect(shapes.filter((shape, index) => shape !== initialShapes[index])).toHaveLength(1);
+  });
 });
 
 test('text is not merged across a path that may cover it', () => {
