@@ -3,6 +3,7 @@ import { expect, test } from '@/test/support/browser';
 import { listAxeViolations, listControls, listOverflowingElements } from './tour/page-audits';
 import { TOUR_SEGMENTS } from './tour/segments';
 import { createTourDriver, waitUntilIdle } from './tour/tour-driver';
+import { listYogaDifferences } from './tour/yoga-audit';
 
 const MIN_TARGET_SIZE = 44;
 
@@ -34,6 +35,13 @@ for (const [segmentName, runSegment] of Object.entries(TOUR_SEGMENTS)) {
       await runSegment(createTourDriver(page, { language: 'en', inspectStop: () => {} }));
       // Blob and data URLs have no host.
       expect([...hosts].filter(Boolean)).toEqual([new URL(baseURL).host]);
+    });
+
+    test("controls keep their size under the phones' layout engine", async ({ page }) => {
+      const inspectStop = async (stopName) => {
+        expect.soft(await listYogaDifferences(page), stopName).toEqual([]);
+      };
+      await runSegment(createTourDriver(page, { language: 'en', inspectStop }));
     });
 
     test.describe('in French at 320 × 568', () => {
