@@ -54,7 +54,9 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
           footer={<DestinationBar canSaveToPhotos format={format} onExport={exportTo} />}
         >
           <View style={styles.choices}>
-            <ContentPills settings={settings} onChange={updateSettings} />
+            <View style={styles.contentChoice}>
+              <ContentPills settings={settings} onChange={updateSettings} />
+            </View>
             <PillGroup
               label={t('exporting.format')}
               value={format}
@@ -77,6 +79,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
 }
 
 const styles = StyleSheet.create({
+  contentChoice: { flexGrow: 1, flexBasis: 190 },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

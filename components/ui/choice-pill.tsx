@@ -16,8 +16,6 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 
-const MIN_WIDTH_FOR_THREE_PILLS = 375;
-
 interface ChoicePillProps {
   label: string;
   isSelected: boolean;
@@ -81,11 +79,10 @@ export function PillGroup<Value>({
   onChange,
 }: PillGroupProps<Value>) {
   const styles = useStyles(createStyles);
-  const { width } = useWindowDimensions();
-  // More pills than fit at their usual padding share the line instead of wrapping.
-  const isCompact = options.length > (width < MIN_WIDTH_FOR_THREE_PILLS ? 2 : 3);
+  // Three or more pills rarely fit at their usual padding, so they share the line.
+  const isCompact = options.length > 2;
   return (
-    <View style={[styles.group, isCompact && styles.compactGroup]}>
+    <View style={styles.group}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
       <View
         role="radiogroup"
@@ -128,7 +125,6 @@ const createStyles = (palette: Palette) =>
     label: { flexShrink: 1 },
     group: { gap: 6 },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    compactGroup: { width: '100%' },
     compactPills: { gap: SPACING.xs },
     compactPill: { flexGrow: 1, paddingHorizontal: 5 },
   });

@@ -63,7 +63,7 @@ export const edition = {
       },
       {
         heading: 'You can undo it',
-        body: 'One “Undo” in the editor brings back the old image and all positions. The old edition also stays in Recently deleted for 30 days.',
+        body: 'One “Undo” in the editor brings back the old image and all positions. The old edition also stays in “Recently deleted” for 30 days.',
       },
     ],
   },

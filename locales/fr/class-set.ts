@@ -77,7 +77,7 @@ export const classSet: Catalogue['classSet'] = {
       other: '%{count} parcours sont identiques à un autre.',
     },
   },
-  noStart: 'La carte n’a pas de départ, donc certaines équipes auraient plus de chemin à faire.',
+  noStart: 'La carte n’a pas de départ : certaines équipes auraient plus de chemin à faire.',
   placeStart: 'Placer un départ',
   cancelled: {
     title: 'Traçage interrompu',

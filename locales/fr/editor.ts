@@ -49,7 +49,7 @@ export const editor: Catalogue['editor'] = {
   },
   hints: {
     emptyMap: 'Choisissez Départ ou Balise, puis touchez la carte',
-    furtherStart: 'Départ posé. Choisissez Balise, ou posez un autre départ',
+    furtherStart: 'Départ placé. Choisissez Balise, ou placez un autre départ',
     control: 'Touchez la carte pour placer des balises',
     start: 'Touchez la carte pour placer un départ',
     finish: 'Touchez la carte pour placer une arrivée',

@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { describeControl } from '@/core/descriptions/description-words';
 import type { ControlInput } from '@/core/input/control-input';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Control } from '@/types/control';
 
@@ -19,6 +20,9 @@ interface ControlTextFieldsProps {
 export function ControlTextFields({ control, formControl, children }: ControlTextFieldsProps) {
   const translator = useTranslator();
   const { t } = translator;
+  const hasLargeText = useHasLargeText();
+  const rowStyle = hasLargeText ? styles.stack : styles.row;
+  const columnStyle = !hasLargeText && styles.column;
   const symbolWording = describeControl({ text: '', description: control.description }, translator);
   const descriptionFields = (
     <>
@@ -35,8 +39,8 @@ export function ControlTextFields({ control, formControl, children }: ControlTex
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.column}>
+      <View style={rowStyle}>
+        <View style={columnStyle}>
           <FormTextField
             control={formControl}
             name="code"
@@ -47,7 +51,7 @@ export function ControlTextFields({ control, formControl, children }: ControlTex
             selectTextOnFocus
           />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <FormTextField
             control={formControl}
             name="label"
@@ -59,8 +63,8 @@ export function ControlTextFields({ control, formControl, children }: ControlTex
         </View>
       </View>
       {descriptionFields}
-      <View style={styles.row}>
-        <View style={styles.column}>
+      <View style={rowStyle}>
+        <View style={columnStyle}>
           <FormTextField
             control={formControl}
             name="points"
@@ -69,7 +73,7 @@ export function ControlTextFields({ control, formControl, children }: ControlTex
             selectTextOnFocus
           />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <FormTextField control={formControl} name="answer" label={t('control.answer')} />
         </View>
       </View>
@@ -79,5 +83,6 @@ export function ControlTextFields({ control, formControl, children }: ControlTex
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
+  stack: { gap: SPACING.lg },
   column: { flex: 1 },
 });

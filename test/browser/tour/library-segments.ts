@@ -21,7 +21,7 @@ export async function tourFirstLaunch(tour) {
   await tour.closeSheet();
   await tour.goBack();
   await tour.tapControl('home.empty.sample');
-  await tour.waitForControl('editor.fit');
+  await tour.waitForControl('editor.controlList');
   await tour.recordStop('sample park');
 }
 

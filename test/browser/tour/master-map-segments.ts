@@ -2,7 +2,7 @@ import { TOUR_POINTS } from './tour-map';
 
 export async function tourControls(tour) {
   await tour.openTourMap();
-  await tour.waitForControl('editor.fit');
+  await tour.waitForControl('editor.controlList');
   await tour.recordStop('master map');
   await tour.openStop('editor.controlList');
   await tour.closeSheet();
@@ -29,7 +29,6 @@ export async function tourTools(tour) {
     await tour.recordStop(`${kind} settings`);
     await tour.closeSheet();
     await tour.tapControl('editor.selection.deselect');
-    await tour.tapControl('editor.fit');
   }
   await tour.openStop('editor.tools.mask');
   await tour.tapControl('common.done');

@@ -7,6 +7,7 @@ import {
   tourNewMap,
 } from './library-segments';
 import { tourControls, tourMapMenu, tourTools } from './master-map-segments';
+import { tourProblems } from './problem-segments';
 
 /** Together they reach every screen, sheet and wizard step. Each starts from an empty app. */
 export const TOUR_SEGMENTS = {
@@ -22,4 +23,5 @@ export const TOUR_SEGMENTS = {
   'course pages': tourCoursePages,
   exercises: tourExercises,
   'class set': tourClassSet,
+  problems: tourProblems,
 };
