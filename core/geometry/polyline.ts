@@ -1,11 +1,14 @@
-import { getConsecutivePairs } from '@/core/collections';
-import { clampNumber, sumNumbers } from '@/core/numbers';
+import { clampNumber } from '@/core/numbers';
 import type { Point } from '@/types/geometry';
 
 import { getDistance, interpolatePoint } from './point';
 
 export function getPolylineLength(points: readonly Point[]): number {
-  return sumNumbers(getConsecutivePairs(points).map(([from, to]) => getDistance(from, to)));
+  let length = 0;
+  for (let index = 1; index < points.length; index++) {
+    length += getDistance(points[index - 1] as Point, points[index] as Point);
+  }
+  return length;
 }
 
 export function getDistanceToSegment(point: Point, from: Point, to: Point): number {
