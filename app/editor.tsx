@@ -17,7 +17,9 @@ export function EditorScreen() {
   return (
     <ScreenFrame key={mapId} layout="fill" topBar={<EditorTopBar />}>
       <View style={styles.workspace}>
-        <EditorCanvas hasPrompts={!isDockBeside} />
+        <BarTextScope>
+          <EditorCanvas hasPrompts={!isDockBeside} />
+        </BarTextScope>
         <ControlPanels />
         <CoursePanels />
         <OverlayPanels />

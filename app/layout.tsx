@@ -5,7 +5,7 @@ import { DescriptionSettings } from '@/components/features/layout/description-se
 import { PageSection } from '@/components/features/layout/page-section';
 import { SymbolSection } from '@/components/features/layout/symbol-section';
 import { TitleSettings } from '@/components/features/layout/title-settings';
-import { Banner, PillGroup, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
+import { Banner, BarTextScope, PillGroup, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
 import { useLayoutSettings } from '@/hooks/use-layout-settings';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
@@ -25,13 +25,15 @@ export function LayoutScreen({ route }: ScreenProps<'Layout'>) {
       topBar={<TopBar title={t('layout.title')} subtitle={subtitle} helpKey="layout.help" />}
     >
       <SplitLayout hasFixedSplit preview={<PagePreview scenes={[settings.page.scene]} />}>
-        <PillGroup
-          isLabelHidden
-          label={t('layout.sections.label')}
-          value={section}
-          options={SECTIONS.map((value) => ({ value, label: t(`layout.sections.${value}`) }))}
-          onChange={setSection}
-        />
+        <BarTextScope>
+          <PillGroup
+            isLabelHidden
+            label={t('layout.sections.label')}
+            value={section}
+            options={SECTIONS.map((value) => ({ value, label: t(`layout.sections.${value}`) }))}
+            onChange={setSection}
+          />
+        </BarTextScope>
         {section === 'symbols' && <SymbolSection {...settings} />}
         {section === 'title' && <TitleSettings courseId={courseId} />}
         {section === 'descriptions' && <DescriptionSettings courseId={courseId} />}

@@ -113,7 +113,7 @@ const createStyles = (palette: Palette) =>
       borderRadius: RADII.pill,
       borderWidth: 1.5,
       borderColor: palette.hairline,
-      backgroundColor: palette.card,
+      backgroundColor: palette.isDark ? palette.inset : palette.card,
     },
     selected: { borderColor: palette.accentText, backgroundColor: palette.accentSelected },
     label: { flexShrink: 1 },

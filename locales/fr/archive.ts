@@ -15,7 +15,7 @@ export const archive: Catalogue['archive'] = {
     sendAnyway: 'Envoyer quand même',
   },
   conflict: {
-    title: '« %{name} » existe déjà',
+    title: 'Carte déjà présente : « %{name} »',
     dates: 'Ici : modifiée le %{existingDate}.\nDans le fichier : modifiée le %{incomingDate}.',
     fileIsNewer: 'Le fichier contient la version la plus récente.',
     fileIsOlder: 'Le fichier contient une version plus ancienne.',

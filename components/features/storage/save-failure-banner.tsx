@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Banner, IconButton } from '@/components/ui';
+import { Banner, BarTextScope, IconButton } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { describeError } from '@/core/errors';
 import { useStores } from '@/hooks/use-app-context';
@@ -26,7 +26,9 @@ export function SaveFailureBanner() {
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.container}>
       <View style={styles.message}>
-        <Banner tone="error" title={t('storage.saveFailure.title')} message={cause} />
+        <BarTextScope>
+          <Banner tone="error" title={t('storage.saveFailure.title')} message={cause} />
+        </BarTextScope>
       </View>
       <IconButton
         kind="filled"
