@@ -10,12 +10,12 @@ const SIGNATURES: [RegExp, FileKind][] = [
 ];
 
 /** One character per byte. */
-export function getFileHeader(bytes: Uint8Array): string {
+export function decodeFileHeader(bytes: Uint8Array): string {
   return String.fromCharCode(...bytes.subarray(0, FILE_HEADER_BYTE_COUNT));
 }
 
 /** Goes by content, because Android pickers often drop the extension. Null for any other file. */
 export function detectFileKind(bytes: Uint8Array): FileKind | null {
-  const header = getFileHeader(bytes);
+  const header = decodeFileHeader(bytes);
   return SIGNATURES.find(([signature]) => signature.test(header))?.[1] ?? null;
 }

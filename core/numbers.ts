@@ -10,3 +10,11 @@ export function roundToDecimals(value: number, decimalCount: number): number {
 export function sumNumbers(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
+
+export function roundToStep(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}
+
+export function getMean(values: readonly number[]): number {
+  return sumNumbers(values) / values.length;
+}

@@ -1,3 +1,5 @@
+import { haveSameItems } from './collections';
+
 type PlainObject = Record<string, unknown>;
 
 /**
@@ -35,9 +37,7 @@ function reuseItems(previous: unknown[], next: unknown[]): unknown[] {
     previousByKey ??= new Map(previous.map((other) => [getKey(other), other]));
     return reuseEqualParts(previousByKey.get(key), item);
   });
-  const isEqual =
-    items.length === previous.length && items.every((item, index) => item === previous[index]);
-  return isEqual ? previous : items;
+  return haveSameItems(items, previous) ? previous : items;
 }
 
 function reuseProperties(previous: PlainObject, next: PlainObject): PlainObject {

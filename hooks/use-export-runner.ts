@@ -5,7 +5,7 @@ import type { PngLayout } from '@/core/export/png-layout';
 import { hashCourses } from '@/core/reprint/page-hash';
 import { deliverFile, resolveDestination } from '@/services/export/delivery';
 import { writePageFile } from '@/services/export/export-files';
-import { explainExportError } from '@/services/export/export-errors';
+import { createExportError } from '@/services/export/export-errors';
 import { runInSlices, type SlicedWork } from '@/services/sliced-work';
 import type { MapDocument } from '@/types/document';
 import type { ExportDestination, ExportFormat } from '@/types/export';
@@ -99,7 +99,7 @@ export function useExportRunner() {
     activeController.current = controller;
     await runJob(job, controller.signal).catch(async (error: unknown) => {
       if (controller.signal.aborted) return;
-      notices.showFailure(await explainExportError(services.files, error));
+      notices.showFailure(await createExportError(services.files, error));
     });
     if (activeController.current === controller) clearActiveJob();
   };

@@ -1,6 +1,6 @@
 import { formatExportTitle } from '@/core/export/export-pages';
 import { getIofExportWarnings } from '@/core/formats/iof-export';
-import { explainExportError } from '@/services/export/export-errors';
+import { createExportError } from '@/services/export/export-errors';
 import { writeIofFile } from '@/services/export/export-files';
 
 import { useServices } from './use-app-context';
@@ -33,7 +33,7 @@ export function useIofExport(): () => Promise<void> {
       const file = await writeIofFile(services, document, formatExportTitle(document));
       await services.shareSheet.shareFile(file);
     } catch (error) {
-      showFailure(await explainExportError(services.files, error));
+      showFailure(await createExportError(services.files, error));
     }
   };
 }

@@ -1,5 +1,5 @@
 import type { ByteSource } from '@/core/archive/byte-source';
-import type { FilePath } from '@/types/files';
+import type { FilePath, PickedFile } from '@/types/files';
 
 import type { FileStore } from './ports';
 import { yieldToEventLoop } from './sliced-work';
@@ -13,6 +13,18 @@ export function createFileSource(files: FileStore, path: FilePath, byteCount: nu
       return files.readByteRange(path, offset, length);
     },
   };
+}
+
+export async function doesFileExist(files: FileStore, path: FilePath): Promise<boolean> {
+  return (await files.getFileSize(path)) !== null;
+}
+
+export function readFileHeader(
+  files: FileStore,
+  { path, byteCount }: Pick<PickedFile, 'path' | 'byteCount'>,
+  maxByteCount: number,
+): Promise<Uint8Array> {
+  return files.readByteRange(path, 0, Math.min(byteCount, maxByteCount));
 }
 
 /** iOS rejects `readText` for invalid UTF-8, as in a file truncated inside a character. */

@@ -6,10 +6,16 @@ import {
   hasMargins,
   type Crop,
 } from '@/core/image/crop';
-import { getStoredLongSide, parseImageHeader } from '@/core/image/image-header';
+import { IMAGE_EXTENSIONS } from '@/core/image/image-format';
+import {
+  getStoredLongSide,
+  IMAGE_HEADER_BYTE_COUNT,
+  parseImageHeader,
+} from '@/core/image/image-header';
 import type { FilePath, PickedFile } from '@/types/files';
 import type { Size } from '@/types/geometry';
 
+import { readFileHeader } from './file-access';
 import type { ImageRenderRequest, PlatformServices } from './ports';
 
 type ImageServices = Pick<PlatformServices, 'files' | 'images' | 'generateId'>;
@@ -17,8 +23,6 @@ type RenderSettings = Omit<ImageRenderRequest, 'outputPath'>;
 
 const MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 200;
-/** Phone cameras put megabytes of metadata before a JPEG's dimensions. */
-const HEADER_BYTE_COUNT = 4 * MEGABYTE;
 const JPEG_QUALITY = 0.9;
 
 /** An upright, size-capped copy of a picked image, without metadata, in the cache directory. */
@@ -46,8 +50,9 @@ export async function prepareImage(
   if (file.byteCount > MAX_FILE_MEGABYTES * MEGABYTE) {
     throw new UserFacingError('imageImport.errors.fileTooLarge', { max: MAX_FILE_MEGABYTES });
   }
-  const headerLength = Math.min(file.byteCount, HEADER_BYTE_COUNT);
-  const header = parseImageHeader(await services.files.readByteRange(file.path, 0, headerLength));
+  const header = parseImageHeader(
+    await readFileHeader(services.files, file, IMAGE_HEADER_BYTE_COUNT),
+  );
   const longSide = getStoredLongSide(header.size);
   const renderSettings: RenderSettings = {
     sourcePath: file.path,
@@ -94,8 +99,8 @@ export async function deleteCachedFiles(
 }
 
 async function renderToCache(services: ImageServices, settings: RenderSettings) {
-  const extension = settings.format === 'png' ? 'png' : 'jpg';
-  const path: FilePath = `cache/imports/${services.generateId()}.${extension}`;
+  const extension = IMAGE_EXTENSIONS[settings.format];
+  const path: FilePath = `cache/imports/${services.generateId()}${extension}`;
   try {
     return { path, size: await services.images.renderImage({ ...settings, outputPath: path }) };
   } catch (cause) {

@@ -11,3 +11,5 @@ export interface PickedFile {
   name: string;
   byteCount: number;
 }
+
+export type ImageFormat = 'jpeg' | 'png';

@@ -62,3 +62,5 @@ export interface ImportResult {
   /** One for each map that could not be imported. */
   errors: unknown[];
 }
+
+export type ProgressListener = (fraction: number) => void;

@@ -4,12 +4,14 @@ import type { Matrix, Point, Rect, Size } from './geometry';
 import type { Paper } from './layout';
 import type { Scene } from './scene';
 
+export type Audience = 'participant' | 'setter';
+
 export interface MapPageOptions {
   translator: Translator;
   /** Printed beside the scale; null omits it. */
   date: Date | null;
   /** Defaults to `participant`. Only a `setter` sees hidden codes. */
-  audience?: 'participant' | 'setter';
+  audience?: Audience;
   /** A lightened map under a black overprint with a white edge. */
   copierMode?: boolean;
   /** The coach's page of an exercise: the whole map, with the exercise's areas outlined. */

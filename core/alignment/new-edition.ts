@@ -1,9 +1,10 @@
-import { addAngles } from '@/core/geometry/angle';
+import { getImageBounds } from '@/core/document/image-extent';
+import { normaliseDegrees } from '@/core/geometry/angle';
 import { createRotation, createScaling, transformPoint } from '@/core/geometry/matrix';
 import { isPointInRect } from '@/core/geometry/rect';
 import { getSimilarityRotation, getSimilarityScale } from '@/core/geometry/similarity';
+import { getFitFactor } from '@/core/geometry/size';
 import { turnPaper } from '@/core/page/paper';
-import { getImageBounds } from '@/core/page/print-frame';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
@@ -37,7 +38,7 @@ export function findControlsOutsideImage(document: MapDocument): Control[] {
 /** Moves everything that is stored in image pixels onto the edition's image. */
 export function applyNewEdition(document: MapDocument, edition: NewEdition): MapDocument {
   const { size, transform } = edition;
-  const fitScale = Math.min(size.width / document.imageWidth, size.height / document.imageHeight);
+  const fitScale = getFitFactor(getImageBounds(document), size);
   const moved = transformDocument(document, transform ?? createScaling(fitScale));
   // An unmatched image of another shape shows different ground, so its scale is unknown.
   const isScaleKnown = transform !== null || hasSameProportions(document, size);
@@ -60,7 +61,7 @@ function transformDocument(document: MapDocument, transform: Matrix): MapDocumen
     frameCentre: frameCentre && transformPosition(frameCentre, transform),
     north: {
       ...north,
-      angleDegrees: addAngles(north.angleDegrees, getSimilarityRotation(transform)),
+      angleDegrees: normaliseDegrees(north.angleDegrees + getSimilarityRotation(transform)),
     },
     controls: transformPositions(document.controls, transform),
     overlays: document.overlays.map((overlay) => transformOverlay(overlay, transform)),

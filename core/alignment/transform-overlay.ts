@@ -1,4 +1,4 @@
-import { addAngles } from '@/core/geometry/angle';
+import { normaliseDegrees } from '@/core/geometry/angle';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getGeometryOutline } from '@/core/geometry/polygon';
 import { getBoundingRect, getRectCorners } from '@/core/geometry/rect';
@@ -26,7 +26,7 @@ export function transformOverlay(overlay: Overlay, transform: Matrix): Overlay {
   }
   // A crossing is aligned with the ground; text and the other symbols stay upright on the page.
   if (overlay.kind === 'symbol' && overlay.symbol === 'optionalCrossing') {
-    const rotation = addAngles(overlay.rotation, getSimilarityRotation(transform));
+    const rotation = normaliseDegrees(overlay.rotation + getSimilarityRotation(transform));
     return { ...overlay, geometry, rotation };
   }
   return { ...overlay, geometry };
@@ -51,10 +51,11 @@ function transformPuzzle(puzzle: PuzzleSettings, transform: Matrix): PuzzleSetti
   const sourceBounds = getBoundingRect(transformPositions(getRectCorners(puzzle.src), transform));
   // A single mirror reverses the image's rotation inside the piece, which twice the angle corrects.
   const isMirrored = puzzle.mirrorH !== puzzle.mirrorV;
+  const correction = isMirrored ? 2 * getSimilarityRotation(transform) : 0;
   return {
     ...puzzle,
     src: { ...puzzle.src, ...sourceBounds },
     dest: transformPosition(puzzle.dest, transform),
-    rotation: addAngles(puzzle.rotation, isMirrored ? 2 * getSimilarityRotation(transform) : 0),
+    rotation: normaliseDegrees(puzzle.rotation + correction),
   };
 }

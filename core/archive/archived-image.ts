@@ -1,13 +1,12 @@
-import { imageMeta } from 'image-meta';
-
 import { UserFacingError } from '@/core/errors';
+import { readImageMetadata } from '@/core/image/image-header';
 
 /** Above what the app stores, and below the largest bitmap that Android draws. */
 const MAX_MEGAPIXELS = 25;
 
 /** Takes the image's type from its first bytes, since its name in the archive proves nothing. */
 export function parseArchivedImageType(header: Uint8Array, mapName: string): 'jpg' | 'png' {
-  const { type, width = 0, height = 0 } = readMetadata(header) ?? {};
+  const { type, width = 0, height = 0 } = readImageMetadata(header);
   if (type !== 'jpg' && type !== 'png') {
     throw new UserFacingError('archive.errors.notAnImage', { name: mapName });
   }
@@ -18,12 +17,4 @@ export function parseArchivedImageType(header: Uint8Array, mapName: string): 'jp
     });
   }
   return type;
-}
-
-function readMetadata(header: Uint8Array) {
-  try {
-    return imageMeta(header);
-  } catch {
-    return null;
-  }
 }

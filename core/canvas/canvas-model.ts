@@ -1,7 +1,8 @@
 import { resolveCourse } from '@/core/course/resolve-course';
+import { getImageBounds } from '@/core/document/image-extent';
 import { getBoundingRect, getRectCorners, inflateRect } from '@/core/geometry/rect';
 import { buildMapPage } from '@/core/page/map-page';
-import { getCourseBounds, getImageBounds, getPrintFrame } from '@/core/page/print-frame';
+import { getCourseBounds, getPrintFrame } from '@/core/page/print-frame';
 import type { Translator } from '@/locales/translator';
 import type { Control, ControlKind } from '@/types/control';
 import type { MapDocument } from '@/types/document';

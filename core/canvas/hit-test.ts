@@ -1,9 +1,9 @@
-import { findMinItem, getConsecutivePairs } from '@/core/collections';
+import { findMinItem } from '@/core/collections';
 import { findOverlay } from '@/core/document/queries';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getDistance } from '@/core/geometry/point';
-import { getPolygonEdges, isPointInPolygon } from '@/core/geometry/polygon';
-import { getDistanceToSegment } from '@/core/geometry/polyline';
+import { getDistanceToOutline, isPointInPolygon } from '@/core/geometry/polygon';
+import { getDistanceToPolyline } from '@/core/geometry/polyline';
 import { getBoundingRect, getDistanceToRect } from '@/core/geometry/rect';
 import type { CanvasModel } from '@/types/editor';
 import type { Point, Rect } from '@/types/geometry';
@@ -47,7 +47,7 @@ export function findLegAt(model: CanvasModel, touch: CanvasTouch): PageItem | nu
   const { point, tolerance } = convertToPaperTouch(model, touch, PRECISE_TOUCH_RADIUS);
   const region = findMinItem(
     model.page.regions.legs,
-    ({ points }) => getDistanceToEdges(point, getConsecutivePairs(points)),
+    ({ points }) => getDistanceToPolyline(point, points),
     tolerance,
   );
   return region && { kind: 'leg', legIndex: region.legIndex };
@@ -93,8 +93,7 @@ function findAreaAt(
   const { point, tolerance } = convertToPaperTouch(model, touch, PRECISE_TOUCH_RADIUS);
   const regions = getOverlayRegions(model, kinds).filter(
     ({ outline }) =>
-      isPointInPolygon(point, outline) ||
-      getDistanceToEdges(point, getPolygonEdges(outline)) <= tolerance,
+      isPointInPolygon(point, outline) || getDistanceToOutline(point, outline) <= tolerance,
   );
   const region = findMinItem(regions, ({ outline }) => {
     const { width, height } = getBoundingRect(outline);
@@ -108,10 +107,6 @@ function getOverlayRegions({ document, page }: CanvasModel, kinds: Overlay['kind
     const overlay = findOverlay(document, overlayId);
     return overlay !== null && kinds.includes(overlay.kind);
   });
-}
-
-function getDistanceToEdges(point: Point, edges: [Point, Point][]): number {
-  return Math.min(...edges.map(([from, to]) => getDistanceToSegment(point, from, to)));
 }
 
 /** Page regions are in paper millimetres. */

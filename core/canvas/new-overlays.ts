@@ -1,4 +1,5 @@
 import { DEFAULT_TEXT_PT } from '@/core/document/defaults';
+import { getImageBounds } from '@/core/document/image-extent';
 import { translatePoint } from '@/core/geometry/point';
 import { getBoxPoints } from '@/core/geometry/polygon';
 import {
@@ -9,7 +10,6 @@ import {
   intersectRects,
   isPointInRect,
 } from '@/core/geometry/rect';
-import { getImageBounds } from '@/core/page/print-frame';
 import type { MapDocument } from '@/types/document';
 import type { AreaShape, AreaTool, CanvasModel, EditorTool, EditorViewState } from '@/types/editor';
 import type { Point, Rect, Size } from '@/types/geometry';

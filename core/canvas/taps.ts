@@ -1,8 +1,8 @@
+import { getImageBounds } from '@/core/document/image-extent';
 import { doesCourseUseControl, findControl, findOverlay } from '@/core/document/queries';
 import { addControl } from '@/core/edits/control-edits';
 import { getDistance } from '@/core/geometry/point';
 import { isPointInRect } from '@/core/geometry/rect';
-import { getImageBounds } from '@/core/page/print-frame';
 import type { ControlKind } from '@/types/control';
 import type { Point } from '@/types/geometry';
 

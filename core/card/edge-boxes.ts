@@ -1,7 +1,6 @@
 import { ALL_EDGES, insetEdges, type Edge } from '@/core/geometry/rect-edges';
 import { clampNumber, sumNumbers } from '@/core/numbers';
-import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
-import { getPrintableArea } from '@/core/page/print-frame';
+import { getPrintableArea, UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
 import type { Rect, Size } from '@/types/geometry';
 
 /** The IOF's minimum for a pin punch. */

@@ -1,3 +1,4 @@
+import { getMapTitle } from '@/core/document/queries';
 import { inflateRect } from '@/core/geometry/rect';
 import { INK_BLACK, INK_GREY, PAPER_WHITE } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
@@ -58,7 +59,7 @@ export function buildSheetHeading(
   ].join(DETAIL_SEPARATOR);
   const factsRow = { ...area, y: area.y + TITLE_HEIGHT_MM, height: FACTS_HEIGHT_MM };
   const factsWidth = area.width - measureText(imprint, FACTS_FONT_SIZE) - GAP_MM;
-  const factsText = [document.titleText || document.name, ...facts].join(DETAIL_SEPARATOR);
+  const factsText = [getMapTitle(document), ...facts].join(DETAIL_SEPARATOR);
   const factsStyle = { fontSize: FACTS_FONT_SIZE, fill: INK_GREY };
 
   return [

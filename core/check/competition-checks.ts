@@ -1,3 +1,4 @@
+import { appendToGroup } from '@/core/collections';
 import { getDistance } from '@/core/geometry/point';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
@@ -32,7 +33,7 @@ function checkOpposingLegs(courses: ResolvedCourse[]): Finding[] {
     for (const { from, to } of legs) {
       const destinations = courseIdsByLeg.get(from) ?? new Map<Control, CourseIds>();
       courseIdsByLeg.set(from, destinations);
-      appendCourseId(destinations, to, course.id);
+      appendToGroup(destinations, to, course.id);
       const opposingIds = courseIdsByLeg.get(to)?.get(from);
       if (!opposingIds) continue;
       findings.push({
@@ -55,7 +56,7 @@ function checkSeparation(
   const courseIdsByControl = new Map<Control, CourseIds>();
   for (const { course, visits } of courses) {
     for (const { control } of visits)
-      appendCourseId(courseIdsByControl, control, course?.id ?? null);
+      appendToGroup(courseIdsByControl, control, course?.id ?? null);
   }
 
   const sweepWidth = (SAME_FEATURE_FACTOR * minMetres) / metresPerPixel;
@@ -80,10 +81,4 @@ function checkSeparation(
     neighbours.push(control);
   }
   return findings;
-}
-
-function appendCourseId(index: Map<Control, CourseIds>, control: Control, courseId: string | null) {
-  const courseIds = index.get(control);
-  if (courseIds) courseIds.push(courseId);
-  else index.set(control, [courseId]);
 }

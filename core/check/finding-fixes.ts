@@ -1,5 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { MAX_CONTROL_CODE, MIN_CONTROL_CODE } from '@/core/document/codes';
+import { listFreeCodes } from '@/core/document/codes';
 import { deleteControl, updateControl, updateControls } from '@/core/edits/control-edits';
 import { updateCourse } from '@/core/edits/course-edits';
 import { updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
@@ -116,9 +116,8 @@ function findLayoutFix(
   translator: Translator,
 ): FindingFix | null {
   // Every course inherits the master map's layout, so nothing is hidden there.
-  for (const [labelKey, changes] of courseIds.includes(null)
-    ? candidates.slice(0, 1)
-    : candidates) {
+  const allowedCandidates = courseIds.includes(null) ? candidates.slice(0, 1) : candidates;
+  for (const [labelKey, changes] of allowedCandidates) {
     const edit: DocumentEdit = (current) =>
       courseIds.reduce((edited, id) => updateLayout(edited, id, changes), current);
     const edited = edit(document);
@@ -137,16 +136,14 @@ function findCodeFix(
   { t }: Translator,
 ): FindingFix | null {
   const [, control] = getFindingControls(document, finding);
-  if (!control) return null;
-  const usedCodes = new Set(document.controls.flatMap(({ code, label }) => [String(code), label]));
-  for (let code = MIN_CONTROL_CODE; code <= MAX_CONTROL_CODE; code++) {
-    if (usedCodes.has(String(code)) || readUpsideDown(String(code)) !== null) continue;
-    return {
-      label: t('check.fixes.changeCode', { oldCode: String(control.code), code }),
-      edit: (current) => updateControl(current, control.id, { code }),
-    };
-  }
-  return null;
+  const code = listFreeCodes(document).find(
+    (freeCode) => readUpsideDown(String(freeCode)) === null,
+  );
+  if (!control || code === undefined) return null;
+  return {
+    label: t('check.fixes.changeCode', { oldCode: String(control.code), code }),
+    edit: (current) => updateControl(current, control.id, { code }),
+  };
 }
 
 /** Gives the controls the lowest value that the course already uses. */

@@ -1,19 +1,18 @@
-import { invertMatrix, transformPoint } from '@/core/geometry/matrix';
-import { getPolygonEdges, isPointInPolygon } from '@/core/geometry/polygon';
-import { getDistanceToSegment } from '@/core/geometry/polyline';
+import { invertMatrix, transformPoints } from '@/core/geometry/matrix';
+import { getDistanceToOutline, isPointInPolygon } from '@/core/geometry/polygon';
 import { getBoundingRect, getRectCorners, inflateRect, isPointInRect } from '@/core/geometry/rect';
 import type { PlacedBlock } from '@/core/page/blocks';
 import { getSymbolRadius } from '@/core/page/control-symbols';
 import { createPageContext, type PageContext } from '@/core/page/page-context';
 import { findCutOffControls } from '@/core/page/page-fit';
 import { layOutPriorityItems } from '@/core/page/page-layout';
+import { MM_PER_INCH } from '@/core/page/paper';
 import type { Translator } from '@/locales/translator';
 import type { Control, ControlKind } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { Finding, FindingKind } from '@/types/finding';
 import type { Point } from '@/types/geometry';
 
-const MM_PER_INCH = 25.4;
 /** Below this resolution single pixels show at reading distance. */
 const MIN_DOTS_PER_INCH = 100;
 
@@ -61,7 +60,7 @@ function findCoveredControls(
   paperOutline: readonly Point[],
 ): Control[] {
   const paperToImage = invertMatrix(frame.imageToPaper);
-  const outline = paperOutline.map((point) => transformPoint(paperToImage, point));
+  const outline = transformPoints(paperToImage, paperOutline);
   const getRadius = (kind: ControlKind) =>
     getSymbolRadius(kind, resolved.layout.circleMm) / frame.mmPerPixel;
   // The start is the largest symbol.
@@ -72,8 +71,6 @@ function findCoveredControls(
   return [...candidates].filter(
     (control) =>
       isPointInPolygon(control, outline) ||
-      getPolygonEdges(outline).some(
-        ([from, to]) => getDistanceToSegment(control, from, to) < getRadius(control.kind),
-      ),
+      getDistanceToOutline(control, outline) < getRadius(control.kind),
   );
 }

@@ -1,7 +1,9 @@
 import { findDogLegControls } from '@/core/course/dog-leg';
+import { listCourseOverlays } from '@/core/document/queries';
 import { getDistance } from '@/core/geometry/point';
 import {
   doesPolylineEnterPolygon,
+  getDistanceToOutline,
   getGeometryOutline,
   isPointInPolygon,
 } from '@/core/geometry/polygon';
@@ -22,10 +24,9 @@ export function checkRoute(document: MapDocument, resolved: ResolvedCourse): Fin
     findings.push({ kind: 'dogLeg', controlIds: [control.id], courseIds: [courseId] });
   }
 
-  for (const overlay of document.overlays) {
+  for (const overlay of listCourseOverlays(document, courseId)) {
     if (overlay.kind !== 'outOfBounds') continue;
-    if (overlay.courseId !== null && overlay.courseId !== courseId) continue;
-    const area = getArea(overlay.geometry);
+    const area = measureArea(overlay.geometry);
     for (const { from, to } of resolved.legs.filter((leg) => doesLegViolateArea(leg, area))) {
       findings.push({ kind: 'outOfBounds', controlIds: [from.id, to.id], courseIds: [courseId] });
     }
@@ -34,18 +35,16 @@ export function checkRoute(document: MapDocument, resolved: ResolvedCourse): Fin
 }
 
 /** The outline with an outer and an inner circle, which decide most legs without an edge test. */
-const getArea = memoizeByIdentity((geometry: OverlayGeometry) => {
+const measureArea = memoizeByIdentity((geometry: OverlayGeometry) => {
   const outline = getGeometryOutline(geometry);
   const centre = getRectCentre(getBoundingRect(outline));
   const outerRadius = Math.max(...outline.map((point) => getDistance(centre, point)));
-  const innerRadius = isPointInPolygon(centre, outline)
-    ? getDistanceToPolyline(centre, [...outline, ...outline.slice(0, 1)])
-    : 0;
+  const innerRadius = isPointInPolygon(centre, outline) ? getDistanceToOutline(centre, outline) : 0;
   return { outline, centre, outerRadius, innerRadius };
 });
 
 /** A marked route, or a crossing point inside the area, is a permitted way through it. */
-function doesLegViolateArea(leg: Leg, area: ReturnType<typeof getArea>): boolean {
+function doesLegViolateArea(leg: Leg, area: ReturnType<typeof measureArea>): boolean {
   const distance = getDistanceToPolyline(area.centre, leg.points);
   if (distance >= area.outerRadius || leg.marked) return false;
   if (distance >= area.innerRadius && !doesPolylineEnterPolygon(leg.points, area.outline))

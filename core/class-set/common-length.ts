@@ -1,4 +1,4 @@
-import { sumNumbers } from '@/core/numbers';
+import { getMean } from '@/core/numbers';
 
 import { getStandardLength, type DraftCourse } from './draft-course';
 import { getRouteLength, type LegGraph } from './leg-graph';
@@ -42,6 +42,6 @@ export function adjustCommonLength(
   const errors = courses.map((course) => getStandardLength([course]) - commonLength);
   const shift = followsOutlier
     ? errors.reduce((a, b) => (Math.abs(b) > Math.abs(a) ? b : a))
-    : sumNumbers(errors) / errors.length;
+    : getMean(errors);
   return Math.abs(shift) > commonLength * lengthTolerance ? commonLength + shift : commonLength;
 }

@@ -1,4 +1,4 @@
-import { sumNumbers } from '@/core/numbers';
+import { getMean } from '@/core/numbers';
 import type { Tier } from '@/types/class-set';
 
 import type { GraphNode } from './leg-graph';
@@ -19,9 +19,7 @@ export function getDraftControls({ route }: DraftCourse): GraphNode[] {
 
 /** The mean length, with easier and harder courses scaled to the standard tier. */
 export function getStandardLength(courses: DraftCourse[]): number {
-  return (
-    sumNumbers(courses.map(({ length, tier }) => length / TIER_FACTORS[tier])) / courses.length
-  );
+  return getMean(courses.map(({ length, tier }) => length / TIER_FACTORS[tier]));
 }
 
 /** How far `course` is from the mean length of its tier, as a fraction of that mean. */

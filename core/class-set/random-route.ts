@@ -1,6 +1,5 @@
 import { findShortTour } from '@/core/geometry/short-tour';
 import { shuffleItems, type RandomSource } from '@/core/random';
-import type { Point } from '@/types/geometry';
 
 import { COSTS } from './costs';
 import { getLeg, type GraphLeg, type GraphNode, type LegGraph } from './leg-graph';
@@ -55,7 +54,7 @@ function findFlawlessRemainder(
 }
 
 function sortAsShortTour(graph: LegGraph, first: GraphNode, nodes: GraphNode[]): GraphNode[] {
-  const points: Point[] = nodes.flatMap(({ control }) => control ?? []);
+  const points = nodes.flatMap(({ control }) => control ?? []);
   const tour = findShortTour(first.control, points, graph.finish.control);
   return tour.flatMap((point) => nodes[points.indexOf(point)] ?? []);
 }

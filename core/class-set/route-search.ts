@@ -86,7 +86,7 @@ function createSearch(
     random,
     route: [...route],
     legs,
-    length: sumNumbers(legs.map(({ length }) => length)),
+    length: sumLengths(legs),
     usageCost: sumNumbers([...route, ...legs].map(({ cost }) => cost)),
     shapeCost: sumPairCosts(graph, legs, [], Infinity),
     ...goal,

@@ -1,7 +1,7 @@
 import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { getBoundingRect, inflateRect } from '@/core/geometry/rect';
-import { sumNumbers } from '@/core/numbers';
+import { getMean, roundToStep } from '@/core/numbers';
 import type { Translator } from '@/locales/translator';
 import type { GeneratedSet, Tier } from '@/types/class-set';
 import type { Course } from '@/types/course';
@@ -40,8 +40,8 @@ export function getMeanTotals({ generatedSet, document, courses }: SetPreview, t
     .map(({ id }) => getCourseTotals(document, resolveCourse(document, id)));
   if (totals.length === 0 || document.metresPerPixel === null) return null;
   return {
-    metres: sumNumbers(totals.map(({ lengthMetres }) => lengthMetres ?? 0)) / totals.length,
-    minutes: sumNumbers(totals.map(({ minutes }) => minutes ?? 0)) / totals.length,
+    metres: getMean(totals.map(({ lengthMetres }) => lengthMetres ?? 0)),
+    minutes: getMean(totals.map(({ minutes }) => minutes ?? 0)),
   };
 }
 
@@ -50,7 +50,7 @@ export function describeSet(preview: SetPreview, { t, formatDistance }: Translat
   const means = TIERS.flatMap((tier) => getMeanTotals(preview, tier) ?? []);
   if (means.length === 0) return t('common.courseCount', { count: preview.courses.length });
   return t(means.length === 1 ? 'classSet.summary.oneTier' : 'classSet.summary.severalTiers', {
-    length: means.map(({ metres }) => formatDistance(Math.round(metres / 10) * 10)).join(' / '),
+    length: means.map(({ metres }) => formatDistance(roundToStep(metres, 10))).join(' / '),
     time: t('common.minutes', {
       value: means.map(({ minutes }) => roundMinutes(minutes)).join(' / '),
     }),

@@ -1,5 +1,5 @@
 import { getMinutesPerKm } from '@/core/course/course-totals';
-import { clampNumber } from '@/core/numbers';
+import { clampNumber, roundToStep } from '@/core/numbers';
 import type { ClassSetRequest } from '@/types/class-set';
 import type { CourseLevel } from '@/types/course';
 
@@ -27,5 +27,5 @@ export function createRequest({ target, level, ...request }: ClassSetSettings): 
 /** Rounds `value` to a step of the unit's range. */
 export function createTarget(unit: Target['unit'], value: number): Target {
   const { min, max, step } = TARGET_RANGES[unit];
-  return { unit, value: clampNumber(Math.round(value / step) * step, min, max) };
+  return { unit, value: clampNumber(roundToStep(value, step), min, max) };
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
-import { transformPoint } from '@/core/geometry/matrix';
+import { transformPoint, transformPoints } from '@/core/geometry/matrix';
 import { getDirection } from '@/core/geometry/point';
 import { formatSymbolPath } from '@/core/page/control-symbols';
 import { buildCasing } from '@/core/page/overprint-paint';
@@ -20,9 +20,7 @@ const CODE_FONT_SIZE = 12;
 /** The shape of a course, for a thumbnail. Its first control is filled. */
 export function buildRouteSketch(resolved: ResolvedCourse, imageToView: Matrix): Shape[] {
   const legData = resolved.legs
-    .map(({ points }) =>
-      formatPolylinePath(points.map((point) => transformPoint(imageToView, point))),
-    )
+    .map(({ points }) => formatPolylinePath(transformPoints(imageToView, points)))
     .join('');
   const firstControlData = resolved.visits
     .slice(0, 1)

@@ -1,3 +1,4 @@
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { Translator } from '@/locales/translator';
 import type { MapDocument } from '@/types/document';
 
@@ -29,5 +30,5 @@ export function formatCourseSummary(
       prefix + t('common.minutes', { value: roundMinutes(minutes) }),
     );
   }
-  return parts.join(' · ');
+  return parts.join(DETAIL_SEPARATOR);
 }

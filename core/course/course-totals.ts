@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '@/core/memoize';
 import { sumNumbers } from '@/core/numbers';
 import type { CourseDifficulty, CourseLevel } from '@/types/course';
 import type { MapDocument } from '@/types/document';
-import type { ResolvedCourse } from '@/types/resolved-course';
+import type { ResolvedCourse, Visit } from '@/types/resolved-course';
 
 const MINUTES_PER_KM: Record<CourseLevel, number> = { beginner: 12, intermediate: 9, advanced: 6 };
 const DIFFICULTY_FACTORS: Record<CourseDifficulty, number> = { easy: 1, medium: 1.2, hard: 1.4 };
@@ -24,7 +24,7 @@ export function getCourseTotals(document: MapDocument, resolved: ResolvedCourse)
   const totals = {
     // A crossing point bends a leg without ending it.
     legCount: legs.filter((leg) => leg.to.kind !== 'crossing').length,
-    pointTotal: sumNumbers(visits.map((visit) => visit.control.points ?? 0)),
+    pointTotal: sumPoints(visits),
     isApproximate: mode === 'score',
   };
   if (!course || document.metresPerPixel === null) {
@@ -33,6 +33,10 @@ export function getCourseTotals(document: MapDocument, resolved: ResolvedCourse)
   const lengthMetres = getLengthInPixels(resolved) * document.metresPerPixel;
   const minutes = (lengthMetres / 1000) * getMinutesPerKm(course.level, course.difficulty);
   return { ...totals, lengthMetres, minutes };
+}
+
+export function sumPoints(visits: readonly Visit[]): number {
+  return sumNumbers(visits.map(({ control }) => control.points ?? 0));
 }
 
 export function getMinutesPerKm(level: CourseLevel, difficulty: CourseDifficulty): number {

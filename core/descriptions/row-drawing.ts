@@ -1,9 +1,12 @@
+import { getMapTitle } from '@/core/document/queries';
 import { translatePoint } from '@/core/geometry/point';
+import { createDependencyCache } from '@/core/memoize';
 import type { Translator } from '@/locales/translator';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { Point } from '@/types/geometry';
 import type { DescriptionStyle } from '@/types/layout';
+import type { Audience } from '@/types/map-page';
 import type { ResolvedCourse, Visit } from '@/types/resolved-course';
 
 import { drawSymbolCells, drawWords } from './description-cells';
@@ -27,7 +30,7 @@ export interface SheetContext {
   resolved: ResolvedCourse;
   translator: Translator;
   style: DescriptionStyle;
-  audience: 'participant' | 'setter';
+  audience: Audience;
 }
 
 /** Cell indexes at which columns C, D and G start, and at which the symbols end. */
@@ -41,7 +44,7 @@ const DISTANCE_WIDTH = 1.9 * CELL_UNITS;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** The latest drawing of each control. Unchanged rows keep their shapes, and memory stays bounded. */
-const controlRowCache = new WeakMap<Control, { key: string; drawing: RowDrawing }>();
+const getCachedRow = createDependencyCache<RowDrawing>();
 
 /** Draws everything inside the row whose top-left corner is `origin`, but no horizontal rule. */
 export function drawSheetRow(row: SheetRow, origin: Point, context: SheetContext): RowDrawing {
@@ -55,7 +58,7 @@ export function drawSheetRow(row: SheetRow, origin: Point, context: SheetContext
   const drawing = createRowDrawing();
   switch (row.kind) {
     case 'title':
-      drawCellLabel(drawing, document.titleText || document.name, origin, cellCount, true);
+      drawCellLabel(drawing, getMapTitle(document), origin, cellCount, true);
       break;
     case 'header':
       drawHeader(drawing, origin, context);
@@ -128,10 +131,18 @@ function getControlRow(
   context: SheetContext,
 ): RowDrawing {
   const { style, translator } = context;
-  const key = `${origin.x}\n${origin.y}\n${style}\n${translator.language}\n${labels[0]}\n${labels[1]}`;
-  const cached = controlRowCache.get(control);
-  if (cached?.key === key) return cached.drawing;
+  const dependencies = [origin.x, origin.y, style, translator.language, labels[0], labels[1]];
+  return getCachedRow(control, dependencies, () =>
+    drawControlRow(control, labels, origin, context),
+  );
+}
 
+function drawControlRow(
+  control: Control,
+  labels: [string, string],
+  origin: Point,
+  context: SheetContext,
+): RowDrawing {
   const drawing = createRowDrawing();
   if (control.kind === 'start') {
     drawGlyph(drawing, findSymbol('start'), translatePoint(origin, CELL_UNITS / 2, CELL_UNITS / 2));
@@ -141,7 +152,6 @@ function getControlRow(
     drawRule(drawing, getCellCorner(origin, cellIndex + 1), 0, CELL_UNITS);
   });
   drawDescription(drawing, control, origin, context);
-  controlRowCache.set(control, { key, drawing });
   return drawing;
 }
 

@@ -1,5 +1,5 @@
-import { getCourseTotals } from '@/core/course/course-totals';
-import { sumNumbers } from '@/core/numbers';
+import { getCourseTotals, sumPoints } from '@/core/course/course-totals';
+import { roundToStep } from '@/core/numbers';
 import type { Translator } from '@/locales/translator';
 import type { MapDocument } from '@/types/document';
 import type { ResolvedCourse } from '@/types/resolved-course';
@@ -18,7 +18,7 @@ export function getHeaderTexts(
   if (!course) return [t('descriptions.allControls'), formatControlCount()];
 
   if (course.mode === 'score') {
-    const pointTotal = sumNumbers(visits.map(({ control }) => control.points ?? 0));
+    const pointTotal = sumPoints(visits);
     const texts = [course.name, formatControlCount()];
     return pointTotal > 0 ? [...texts, t('descriptions.pointTotal', { count: pointTotal })] : texts;
   }
@@ -36,8 +36,4 @@ export function getHeaderTexts(
 export function formatSheetDistance(metres: number, { formatDistance }: Translator): string {
   if (metres >= 1000) return formatDistance(roundToStep(metres, 100));
   return formatDistance(roundToStep(metres, metres >= 100 ? 10 : 5));
-}
-
-function roundToStep(value: number, step: number): number {
-  return Math.round(value / step) * step;
 }

@@ -4,13 +4,14 @@ import type { MapDocument } from '@/types/document';
 export const MIN_CONTROL_CODE = 31;
 export const MAX_CONTROL_CODE = 999;
 
-/** The lowest unused code, or null when all of them are taken. */
-export function findNextFreeCode(document: MapDocument): number | null {
-  const usedCodes = new Set(document.controls.map((control) => control.code));
+/** The codes that no control has as its code or as its label, in ascending order. */
+export function listFreeCodes(document: MapDocument): number[] {
+  const usedCodes = new Set(document.controls.flatMap(({ code, label }) => [code, Number(label)]));
+  const freeCodes: number[] = [];
   for (let code = MIN_CONTROL_CODE; code <= MAX_CONTROL_CODE; code++) {
-    if (!usedCodes.has(code)) return code;
+    if (!usedCodes.has(code)) freeCodes.push(code);
   }
-  return null;
+  return freeCodes;
 }
 
 /** The label, or else the code, or else an empty string. */

@@ -50,6 +50,17 @@ export const VERSION_2_COURSE_FIELDS = {
   exercise: null,
 } satisfies Partial<Course>;
 
+export const VERSION_2_MAP_FIELDS = {
+  uncroppedImageSize: null,
+  frameCentre: null,
+  layout: DEFAULT_LAYOUT,
+  north: { style: 'none', angleDegrees: 0 },
+  locked: false,
+  courseSets: [],
+  legStyles: [],
+  exportedPageHashes: {},
+} satisfies Partial<MapDocument>;
+
 type Fields<Entity, RequiredKey extends keyof Entity> = Pick<Entity, RequiredKey> & Partial<Entity>;
 
 export function createMapDocument(
@@ -60,24 +71,17 @@ export function createMapDocument(
 ): MapDocument {
   return {
     schemaVersion: CURRENT_SCHEMA_VERSION,
-    uncroppedImageSize: null,
     metresPerPixel: null,
     scaleDenominator: null,
     paper: fields.imageWidth > fields.imageHeight ? 'A4L' : 'A4P',
-    frameCentre: null,
     titleText: '',
     titlePos: null,
-    layout: DEFAULT_LAYOUT,
-    north: { style: 'none', angleDegrees: 0 },
-    locked: false,
     updatedAt: fields.createdAt,
     controls: [],
     punches: [],
     courses: [],
-    courseSets: [],
-    legStyles: [],
     overlays: [],
-    exportedPageHashes: {},
+    ...VERSION_2_MAP_FIELDS,
     ...fields,
   };
 }

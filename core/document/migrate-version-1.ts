@@ -12,20 +12,10 @@ import {
   EMPTY_DESCRIPTION,
   VERSION_2_CONTROL_FIELDS,
   VERSION_2_COURSE_FIELDS,
+  VERSION_2_MAP_FIELDS,
 } from './defaults';
 import { controlSchema, courseSchema, mapDocumentSchema } from './schema';
 import { pointSchema } from './schema-values';
-
-const VERSION_2_MAP_FIELDS = {
-  uncroppedImageSize: null,
-  frameCentre: null,
-  layout: DEFAULT_LAYOUT,
-  north: { style: 'none', angleDegrees: 0 },
-  locked: false,
-  courseSets: [],
-  legStyles: [],
-  exportedPageHashes: {},
-};
 
 const SHORT_HEX_COLOUR = /^#?([\da-f])([\da-f])([\da-f])[\da-f]?$/i;
 const LONG_HEX_COLOUR = /^#?([\da-f]{6})(?:[\da-f]{2})?$/i;

@@ -69,3 +69,15 @@ export function findOverlay(document: MapDocument, overlayId: string): Overlay |
 export function getPunchedControls(controls: readonly Control[]): Control[] {
   return controls.filter(({ kind }) => kind === 'control').sort(compareControlCodes);
 }
+
+/** The master map's overlays and those of `courseId`. */
+export function listCourseOverlays(document: MapDocument, courseId: string | null): Overlay[] {
+  return document.overlays.filter(
+    (overlay) => overlay.courseId === null || overlay.courseId === courseId,
+  );
+}
+
+/** The printed title: `titleText`, or `name` when that is blank. */
+export function getMapTitle({ titleText, name }: MapDocument): string {
+  return titleText.trim() || name;
+}

@@ -10,16 +10,23 @@ import type { MapDocument } from '@/types/document';
 
 import { findControl, findCourse, findPunch } from './queries';
 
+type ControlFilter = (controlId: string) => boolean;
+
 /** Returns `document` itself when every reference resolves. */
 export function removeDanglingReferences(document: MapDocument): MapDocument {
+  const hasControl = (controlId: string) => findControl(document, controlId) !== null;
+  const repairCourse = (course: Course) =>
+    applyChanges(filterControlReferences(course, hasControl), {
+      setId: document.courseSets.some(({ id }) => id === course.setId) ? course.setId : null,
+    });
   return applyChanges(document, {
     controls: mapPreservingIdentity(document.controls, (control) =>
       control.punchId === null || findPunch(document, control.punchId)
         ? control
         : { ...control, punchId: null },
     ),
-    courses: mapPreservingIdentity(document.courses, (course) => repairCourse(document, course)),
-    legStyles: removeDanglingLegs(document, document.legStyles),
+    courses: mapPreservingIdentity(document.courses, repairCourse),
+    legStyles: filterLegs(document.legStyles, hasControl),
     overlays: filterPreservingIdentity(
       document.overlays,
       ({ courseId }) => courseId === null || findCourse(document, courseId) !== null,
@@ -42,34 +49,29 @@ export function assignMapId(document: MapDocument, mapId: string): MapDocument {
   };
 }
 
-function repairCourse(document: MapDocument, course: Course): Course {
-  const { controlIds, manualNumberPos, exercise, setId } = course;
-  const hasControl = (controlId: string | null) => findControl(document, controlId) !== null;
+/** Returns `course` itself when every control that it refers to passes `isKept`. */
+export function filterControlReferences(course: Course, isKept: ControlFilter): Course {
+  const { controlIds, startId, finishId, manualNumberPos, exercise } = course;
   return applyChanges(course, {
-    controlIds: controlIds.every(hasControl)
+    controlIds: controlIds.every(isKept)
       ? controlIds
-      : removeConsecutiveRepeats(controlIds.filter(hasControl)),
-    startId: hasControl(course.startId) ? course.startId : null,
-    finishId: hasControl(course.finishId) ? course.finishId : null,
+      : removeConsecutiveRepeats(controlIds.filter(isKept)),
+    startId: startId !== null && isKept(startId) ? startId : null,
+    finishId: finishId !== null && isKept(finishId) ? finishId : null,
     manualNumberPos: omitKeys(
       manualNumberPos,
-      Object.keys(manualNumberPos).filter((controlId) => !hasControl(controlId)),
+      Object.keys(manualNumberPos).filter((controlId) => !isKept(controlId)),
     ),
-    setId: document.courseSets.some(({ id }) => id === setId) ? setId : null,
     exercise:
       exercise?.kind === 'line'
-        ? applyChanges(exercise, { drawnLegs: removeDanglingLegs(document, exercise.drawnLegs) })
+        ? applyChanges(exercise, { drawnLegs: filterLegs(exercise.drawnLegs, isKept) })
         : exercise,
   });
 }
 
-function removeDanglingLegs<Leg extends { fromId: string; toId: string }>(
-  document: MapDocument,
+export function filterLegs<Leg extends { fromId: string; toId: string }>(
   legs: Leg[],
+  isKept: ControlFilter,
 ): Leg[] {
-  return filterPreservingIdentity(
-    legs,
-    ({ fromId, toId }) =>
-      findControl(document, fromId) !== null && findControl(document, toId) !== null,
-  );
+  return filterPreservingIdentity(legs, ({ fromId, toId }) => isKept(fromId) && isKept(toId));
 }

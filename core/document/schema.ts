@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 
+import {
+  COURSE_DIFFICULTIES,
+  COURSE_LEVELS,
+  COURSE_MODES,
+  COURSE_TYPES,
+} from '@/core/course/course-options';
 import { PAPER_SIZES_PT } from '@/core/page/paper';
+import { PIN_COUNT } from '@/core/punch/pins';
 import type { Control, Punch } from '@/types/control';
 import type { Course, CourseSet, LegStyle } from '@/types/course';
 import type { MapDocument } from '@/types/document';
@@ -31,7 +38,6 @@ import {
 /** The annotation fails to compile when a type gains a field that its schema lacks. */
 type Schema<Output> = v.GenericSchema<unknown, Output>;
 
-const PIN_COUNT = 49;
 const MAX_IMAGE_SIDE = 100_000;
 
 const nullableTextSchema = v.nullable(v.string());
@@ -113,10 +119,10 @@ const exerciseSchema: Schema<Exercise> = v.variant('kind', [
 export const courseSchema = v.looseObject({
   ...entityEntries,
   name: v.string(),
-  type: v.picklist(['discovery', 'competition', 'score', 'star', 'butterfly', 'exercise']),
-  mode: v.picklist(['line', 'score', 'star']),
-  level: v.picklist(['beginner', 'intermediate', 'advanced']),
-  difficulty: v.picklist(['easy', 'medium', 'hard']),
+  type: v.picklist(COURSE_TYPES),
+  mode: v.picklist(COURSE_MODES),
+  level: v.picklist(COURSE_LEVELS),
+  difficulty: v.picklist(COURSE_DIFFICULTIES),
   controlIds: v.array(idSchema),
   startId: v.nullable(idSchema),
   finishId: v.nullable(idSchema),

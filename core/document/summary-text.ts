@@ -1,3 +1,4 @@
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { Translator } from '@/locales/translator';
 import type { MapSummary } from '@/types/library';
 
@@ -9,5 +10,6 @@ export function getMapName({ name }: MapSummary, { t }: Translator): string {
 export function describeMapContents(summary: MapSummary, { t }: Translator): string {
   if (summary.status !== 'ready') return t(`home.status.${summary.status}`);
   const controls = t('common.controlCount', { count: summary.controlCount });
-  return `${controls} · ${t('common.courseCount', { count: summary.courseCount })}`;
+  const courses = t('common.courseCount', { count: summary.courseCount });
+  return controls + DETAIL_SEPARATOR + courses;
 }

@@ -1,8 +1,7 @@
-import { removeConsecutiveRepeats } from '@/core/collections';
-import { findNextFreeCode } from '@/core/document/codes';
+import { listFreeCodes } from '@/core/document/codes';
 import { createControl } from '@/core/document/defaults';
-import { doesCourseUseControl } from '@/core/document/queries';
-import { applyChanges, mapPreservingIdentity, omitKeys, updateEntity } from '@/core/immutable';
+import { filterControlReferences, filterLegs } from '@/core/document/references';
+import { applyChanges, mapPreservingIdentity, updateEntity } from '@/core/immutable';
 import { clampNumber } from '@/core/numbers';
 import type { Control, ControlKind } from '@/types/control';
 import type { Course } from '@/types/course';
@@ -15,7 +14,7 @@ export function addControl(
   kind: ControlKind,
   position: Point,
 ): MapDocument {
-  const code = kind === 'control' ? findNextFreeCode(document) : null;
+  const code = kind === 'control' ? (listFreeCodes(document)[0] ?? null) : null;
   const control = createControl({
     id,
     mapId: document.id,
@@ -50,11 +49,12 @@ export function moveControl(
 }
 
 export function deleteControl(document: MapDocument, controlId: string): MapDocument {
+  const isKept = (id: string) => id !== controlId;
   return {
     ...document,
-    controls: document.controls.filter((control) => control.id !== controlId),
-    courses: document.courses.map((course) => removeControlReferences(course, controlId)),
-    legStyles: removeLegsOfControl(document.legStyles, controlId),
+    controls: document.controls.filter(({ id }) => isKept(id)),
+    courses: document.courses.map((course) => filterControlReferences(course, isKept)),
+    legStyles: filterLegs(document.legStyles, isKept),
   };
 }
 
@@ -65,7 +65,7 @@ export function removeControlFromCourse(
   controlId: string,
 ): MapDocument {
   const courses = document.courses.map((course) =>
-    course.id === courseId ? removeControlReferences(course, controlId) : course,
+    course.id === courseId ? filterControlReferences(course, (id) => id !== controlId) : course,
   );
   return { ...document, courses };
 }
@@ -79,29 +79,6 @@ function assignMissingEndpoint(course: Course, { id, kind }: Control): Course {
   if (kind === 'start' && course.startId === null) return { ...course, startId: id };
   if (kind === 'finish' && course.finishId === null) return { ...course, finishId: id };
   return course;
-}
-
-function removeControlReferences(course: Course, controlId: string): Course {
-  const { exercise } = course;
-  return applyChanges(course, {
-    controlIds: doesCourseUseControl(course, controlId)
-      ? removeConsecutiveRepeats(course.controlIds.filter((id) => id !== controlId))
-      : course.controlIds,
-    startId: course.startId === controlId ? null : course.startId,
-    finishId: course.finishId === controlId ? null : course.finishId,
-    manualNumberPos: omitKeys(course.manualNumberPos, [controlId]),
-    exercise:
-      exercise?.kind === 'line'
-        ? { ...exercise, drawnLegs: removeLegsOfControl(exercise.drawnLegs, controlId) }
-        : exercise,
-  });
-}
-
-function removeLegsOfControl<Leg extends { fromId: string; toId: string }>(
-  legs: Leg[],
-  controlId: string,
-): Leg[] {
-  return legs.filter((leg) => leg.fromId !== controlId && leg.toId !== controlId);
 }
 
 export function updateControls(

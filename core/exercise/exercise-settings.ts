@@ -1,6 +1,6 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { updateCourse } from '@/core/edits/course-edits';
-import { roundToDecimals } from '@/core/numbers';
+import { roundToDecimals, roundToStep } from '@/core/numbers';
 import { roundUpToSeries } from '@/core/page/round-scale';
 import type { MapDocument } from '@/types/document';
 import type { Exercise, ExerciseKind } from '@/types/exercise';
@@ -90,7 +90,7 @@ export function getSizeSetting(
 /** Converts `paperMm` and rounds it to whole steps, at least one. A step is about 1 mm on paper. */
 function convertAndRound(paperMm: number, unitsPerMm: number): number {
   const step = roundUpToSeries(unitsPerMm, STEP_MANTISSAS);
-  return roundToDecimals(Math.max(Math.round((paperMm * unitsPerMm) / step), 1) * step, 3);
+  return roundToDecimals(Math.max(roundToStep(paperMm * unitsPerMm, step), step), 3);
 }
 
 function getStoredSize(exercise: SizedExercise): number {

@@ -1,4 +1,5 @@
 import { getBoundingRect, inflateRect } from '@/core/geometry/rect';
+import { getFitFactor, scaleSize } from '@/core/geometry/size';
 import { formatVisitLabel } from '@/core/page/control-labels';
 import type { PageContext } from '@/core/page/page-context';
 import { findLargestFittingScale } from '@/core/page/round-scale';
@@ -94,13 +95,10 @@ function listStages({ resolved }: PageContext): Stage[] {
 function fitScale({ document, frame }: PageContext, source: Size, maxSize: Size) {
   const { scaleDenominator, mmPerPixel } = frame;
   const { metresPerPixel } = document;
-  const zoom = Math.min(maxSize.width / source.width, maxSize.height / source.height) / mmPerPixel;
+  const zoom = getFitFactor(source, maxSize) / mmPerPixel;
   if (zoom >= 1) return { zoom: 1, scaleDenominator };
   if (scaleDenominator === null || metresPerPixel === null) return { zoom, scaleDenominator };
-  const groundSize = {
-    width: source.width * metresPerPixel,
-    height: source.height * metresPerPixel,
-  };
+  const groundSize = scaleSize(source, metresPerPixel);
   const reducedDenominator = findLargestFittingScale(groundSize, maxSize);
   return { zoom: scaleDenominator / reducedDenominator, scaleDenominator: reducedDenominator };
 }

@@ -1,10 +1,5 @@
 import { createCentredRect, inflateRect } from '@/core/geometry/rect';
-import {
-  CORNERS,
-  findPlacement,
-  PLACEMENT_COSTS,
-  type PageContent,
-} from '@/core/page/block-placement';
+import { findPlacement, PLACEMENT_COSTS, type PageContent } from '@/core/page/block-placement';
 import type { PageContext } from '@/core/page/page-context';
 import { createRandomSource, shuffleItems } from '@/core/random';
 import { formatLetterIndex } from '@/core/text';
@@ -90,7 +85,7 @@ export function placeBesideCourse(
     .filter(({ width, height }) => width <= maxWidth && height <= maxHeight)
     .map((shape) => ({
       ...shape,
-      ...findPlacement(shape, CORNERS.bottomLeft, contentWithHoles, PLACEMENT_COSTS.detail),
+      ...findPlacement(shape, 'bottomLeft', contentWithHoles, PLACEMENT_COSTS.detail),
     }))
     .sort((a, b) => a.cost - b.cost);
   if (!grid || grid.cost >= PLACEMENT_COSTS.detail) return null;

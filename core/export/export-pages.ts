@@ -1,6 +1,7 @@
 import { buildAnswerCardPages } from '@/core/card/answer-card';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { buildDescriptionColumns } from '@/core/descriptions/description-sheet';
+import { getMapTitle } from '@/core/document/queries';
 import { createTranslation } from '@/core/geometry/matrix';
 import { buildCourseScenes, buildSolutionScene } from '@/core/page/course-scenes';
 import { UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
@@ -53,8 +54,7 @@ export function doPagesShowImage(pages: readonly Scene[]): boolean {
 
 /** The file name and the e-mail subject: the map's title, then the non-empty `parts`. */
 export function formatExportTitle(document: MapDocument, ...parts: string[]): string {
-  const mapTitle = document.titleText.trim() || document.name;
-  const shortTitle = truncateText(mapTitle, MAX_MAP_TITLE_LENGTH).trim();
+  const shortTitle = truncateText(getMapTitle(document), MAX_MAP_TITLE_LENGTH).trim();
   return [shortTitle, ...parts].filter(Boolean).join(' - ').replace(/\s+/g, ' ');
 }
 

@@ -1,8 +1,8 @@
 import { isLandscape } from '@/core/geometry/size';
+import { MM_PER_INCH } from '@/core/page/paper';
 import { imposeScenes } from '@/core/scene/imposition';
 import type { Scene } from '@/types/scene';
 
-const MM_PER_INCH = 25.4;
 const MAX_DPI = 300;
 /** Slightly above 200, because paper sizes are rounded to whole points. */
 const MIN_DPI = 201;

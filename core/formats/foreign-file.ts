@@ -1,5 +1,5 @@
 import { UserFacingError } from '@/core/errors';
-import { detectFileKind, getFileHeader } from '@/core/file-kind';
+import { detectFileKind, decodeFileHeader } from '@/core/file-kind';
 import type { Catalogue } from '@/locales/en';
 
 type ForeignKind = keyof Catalogue['courseFile']['foreign'];
@@ -22,7 +22,7 @@ const ROOT_ELEMENT_KINDS = new Map<string, ForeignKind>([
 
 /** Throws when the first bytes show that the file is of another type. */
 export function rejectForeignSignature(bytes: Uint8Array): void {
-  const header = getFileHeader(bytes);
+  const header = decodeFileHeader(bytes);
   const kind = detectFileKind(bytes) ?? SIGNATURES.find(([pattern]) => pattern.test(header))?.[1];
   if (kind) throw new UserFacingError(`courseFile.foreign.${kind}`);
 }

@@ -2,6 +2,7 @@ import XMLBuilder from 'fast-xml-builder';
 
 import { getCourseTotals } from '@/core/course/course-totals';
 import { resolveCourse } from '@/core/course/resolve-course';
+import { getMapTitle } from '@/core/document/queries';
 import { roundToDecimals } from '@/core/numbers';
 import type { Translator } from '@/locales/translator';
 import type { ControlKind } from '@/types/control';
@@ -11,12 +12,6 @@ import type { Point } from '@/types/geometry';
 
 import { createExportKey, listExportedControls, type ExportedControl } from './iof-controls';
 import { listRouteStops, type RouteStop } from './iof-route';
-
-interface IofExportOptions {
-  /** Defaults to all courses. */
-  courseIds?: readonly string[];
-  createTime?: Date;
-}
 
 interface ExportContext {
   document: MapDocument;
@@ -43,10 +38,8 @@ const FORBIDDEN_XML_CHARACTERS = /[\x00-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF]/g;
  * IOF XML 3.0 CourseData. Bends and star mode have no IOF element, so they are written as
  * extensions, which other programs ignore. The builder omits properties that are undefined.
  */
-export function buildIofXml(document: MapDocument, options: IofExportOptions = {}): string {
-  const courses = selectCourses(document, options.courseIds).filter((course) =>
-    isExportable(document, course),
-  );
+export function buildIofXml(document: MapDocument, createTime?: Date): string {
+  const courses = document.courses.filter((course) => isExportable(document, course));
   const resolvedCourses = courses.map(({ id }) => resolveCourse(document, id));
   const controls = listExportedControls(document, resolvedCourses);
   const builder = new XMLBuilder({
@@ -62,9 +55,9 @@ export function buildIofXml(document: MapDocument, options: IofExportOptions = {
       '@xmlns': 'http://www.orienteering.org/datastandard/3.0',
       '@xmlns:pinpunch': 'urn:pinpunch:course-data:1',
       '@iofVersion': '3.0',
-      '@createTime': options.createTime?.toISOString(),
+      '@createTime': createTime?.toISOString(),
       '@creator': 'Pinpunch',
-      Event: { Name: document.titleText || document.name },
+      Event: { Name: getMapTitle(document) },
       RaceCourseData: {
         Map: buildMap(document),
         Control: [...controls.values()].map(({ id, kind, control }) => ({
@@ -80,14 +73,10 @@ export function buildIofXml(document: MapDocument, options: IofExportOptions = {
 }
 
 /** What the user should know before handing the file of `buildIofXml` to another program. */
-export function getIofExportWarnings(
-  document: MapDocument,
-  { t }: Translator,
-  courseIds?: readonly string[],
-): string[] {
+export function getIofExportWarnings(document: MapDocument, { t }: Translator): string[] {
   const codes = resolveCourse(document, null).visits.map(({ code }) => code);
   const highCodes = codes.filter((code) => Number(code) > MAX_SPORTIDENT_CODE).join(', ');
-  const skippedNames = selectCourses(document, courseIds)
+  const skippedNames = document.courses
     .filter((course) => !isExportable(document, course))
     .map(({ name }) => name)
     .join(', ');
@@ -100,11 +89,6 @@ export function getIofExportWarnings(
   if (skippedNames) warnings.push(t('courseFile.export.emptyCourses', { names: skippedNames }));
   if (document.metresPerPixel === null) warnings.push(t('courseFile.export.uncalibrated'));
   return warnings;
-}
-
-function selectCourses(document: MapDocument, courseIds?: readonly string[]): Course[] {
-  const selectedIds = new Set(courseIds);
-  return document.courses.filter(({ id }) => !courseIds || selectedIds.has(id));
 }
 
 function isExportable(document: MapDocument, course: Course): boolean {
@@ -164,7 +148,8 @@ function buildCourseControl(
 ) {
   const { control, kind, leg } = stop;
   const isScored = course.mode === 'score' && kind === 'control';
-  const offset = course.manualNumberPos[control.id];
+  const { autoNumbers } = resolveCourse(document, course.id).layout;
+  const offset = autoNumbers ? undefined : course.manualNumberPos[control.id];
   const bends = leg?.points.slice(1, -1).map((bend) => buildMapPosition(document, bend)) ?? [];
   return {
     '@type': CONTROL_TYPES[kind],

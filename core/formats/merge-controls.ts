@@ -1,7 +1,7 @@
-import { MAX_CONTROL_CODE, MIN_CONTROL_CODE } from '@/core/document/codes';
+import { hasSymbols } from '@/core/descriptions/symbols';
+import { listFreeCodes } from '@/core/document/codes';
 import { createControl } from '@/core/document/defaults';
 import { createUniqueName } from '@/core/document/names';
-import { hasSymbols } from '@/core/descriptions/symbols';
 import { transformPoint } from '@/core/geometry/matrix';
 import type { Translator } from '@/locales/translator';
 import type { Control, Punch } from '@/types/control';
@@ -91,21 +91,16 @@ export function mergeControls(
 
 /** A control whose code is taken gets the lowest code that neither the map nor the file uses. */
 function createCodeAssigner(document: MapDocument, event: CourseEvent) {
-  const reservedCodes = new Set([
-    ...document.controls.flatMap(({ code, label }) => [code, Number(label)]),
-    ...event.controls.map(({ code }) => Number(code)),
-  ]);
+  const fileCodes = new Set(event.controls.map(({ code }) => Number(code)));
+  const freeCodes = listFreeCodes(document).filter((code) => !fileCodes.has(code));
   const assignedCodes = new Set<string>();
-  let freeCode = MIN_CONTROL_CODE - 1;
   return (fileCode: string, isClashing: boolean): Pick<Control, 'code' | 'label'> => {
     if (fileCode && !isClashing && !assignedCodes.has(fileCode)) {
       assignedCodes.add(fileCode);
       const code = parseNumericCode(fileCode);
       return { code, label: code === null ? fileCode : null };
     }
-    do freeCode++;
-    while (reservedCodes.has(freeCode));
-    return { code: freeCode <= MAX_CONTROL_CODE ? freeCode : null, label: null };
+    return { code: freeCodes.shift() ?? null, label: null };
   };
 }
 

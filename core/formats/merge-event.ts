@@ -2,14 +2,14 @@ import { removeConsecutiveRepeats } from '@/core/collections';
 import { createCourse } from '@/core/document/defaults';
 import { createUniqueName, MAX_NAME_LENGTH } from '@/core/document/names';
 import { findLegStyle } from '@/core/document/queries';
-import { transformPoint } from '@/core/geometry/matrix';
+import { transformPoint, transformPoints } from '@/core/geometry/matrix';
 import { getSimilarityScale } from '@/core/geometry/similarity';
 import { truncateText } from '@/core/text';
 import type { Control } from '@/types/control';
 import type { Course, CourseSet, LegStyle } from '@/types/course';
 import type { CourseEvent, EventCourse, EventOverlay } from '@/types/course-event';
 import type { MapDocument } from '@/types/document';
-import type { Matrix, Point } from '@/types/geometry';
+import type { Matrix } from '@/types/geometry';
 import type { Overlay } from '@/types/overlay';
 
 import { mergeControls, type MergeOptions } from './merge-controls';
@@ -33,6 +33,10 @@ export function mergeEvent(
 
   const courses = event.courses.map((source) => {
     const preferredName = source.name || options.translator.t('courseFile.unnamedCourse');
+    const manualNumberPos = convertNumberOffsets(source, context);
+    const layout: Course['layout'] = {};
+    if (source.descriptionStyle) layout.descStyle = source.descriptionStyle;
+    if (Object.keys(manualNumberPos).length > 0) layout.autoNumbers = false;
     const course = createCourse({
       id: options.generateId(),
       mapId: document.id,
@@ -40,8 +44,8 @@ export function mergeEvent(
       type: source.mode === 'line' ? 'competition' : source.mode,
       mode: source.mode,
       ...convertRoute(source, context),
-      manualNumberPos: convertNumberOffsets(source, context),
-      layout: source.descriptionStyle ? { descStyle: source.descriptionStyle } : {},
+      manualNumberPos,
+      layout,
       scaleDenominator: source.printScaleDenominator ?? null,
       // Programs write 0 or -1 for an unknown climb.
       climbMetres: source.climbMetres && source.climbMetres > 0 ? source.climbMetres : null,
@@ -121,7 +125,7 @@ function convertLegs(original: MapDocument, event: CourseEvent, context: MergeCo
     const fromId = context.controlsByKey.get(fromKey)?.id;
     const toId = context.controlsByKey.get(toKey)?.id;
     if (!fromId || !toId || findLegStyle(original, fromId, toId)) return [];
-    return { fromId, toId, marked, bends: placePoints(bends, context) };
+    return { fromId, toId, marked, bends: transformPoints(context.eventToImage, bends) };
   });
 }
 
@@ -135,10 +139,9 @@ function convertOverlays(
     id: context.generateId(),
     mapId: context.mapId,
     courseId,
-    geometry: { ...overlay.geometry, points: placePoints(overlay.geometry.points, context) },
+    geometry: {
+      ...overlay.geometry,
+      points: transformPoints(context.eventToImage, overlay.geometry.points),
+    },
   }));
-}
-
-function placePoints(points: Point[], { eventToImage }: MergeContext): Point[] {
-  return points.map((point) => transformPoint(eventToImage, point));
 }

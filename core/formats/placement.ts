@@ -1,4 +1,5 @@
 import { createInitialMatches } from '@/core/alignment/point-matching';
+import { getImageBounds } from '@/core/document/image-extent';
 import {
   composeMatrices,
   createScaling,
@@ -7,7 +8,6 @@ import {
 } from '@/core/geometry/matrix';
 import { getBoundingRect, isPointInRect } from '@/core/geometry/rect';
 import { solveSimilarity } from '@/core/geometry/similarity';
-import { getImageBounds } from '@/core/page/print-frame';
 import type { CourseEvent } from '@/types/course-event';
 import type { MapDocument } from '@/types/document';
 import type { Matrix } from '@/types/geometry';

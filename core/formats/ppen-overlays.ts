@@ -1,3 +1,4 @@
+import { normaliseDegrees } from '@/core/geometry/angle';
 import { getBoundingRect } from '@/core/geometry/rect';
 import { clampNumber } from '@/core/numbers';
 import { MM_PER_POINT } from '@/core/page/paper';
@@ -66,7 +67,7 @@ function readOverlay(element: XmlElement): EventOverlay | null {
   const symbol = SYMBOLS.get(kind);
   if (symbol && points.length === 1) {
     const anticlockwiseDegrees = Math.round(readAttributeNumber(element, 'orientation') ?? 0);
-    const rotation = (360 - (anticlockwiseDegrees % 360)) % 360;
+    const rotation = normaliseDegrees(-anticlockwiseDegrees);
     return { kind: 'symbol', symbol, rotation, geometry: { shape: 'point', points } };
   }
   if (kind === 'text' && points.length === 2) return readText(element, points);

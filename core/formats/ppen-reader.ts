@@ -1,3 +1,4 @@
+import { MM_PER_INCH } from '@/core/page/paper';
 import type { CourseEvent, EventLeg, Omission } from '@/types/course-event';
 
 import { resolveMapScale } from './event-frame';
@@ -12,8 +13,6 @@ import {
   readPoints,
   type XmlElement,
 } from './xml';
-
-const MM_PER_INCH = 25.4;
 
 export function readPpenEvent(root: XmlElement): CourseEvent {
   const omissions: Omission[] = [];

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { UserFacingError } from '@/core/errors';
-import { getFileHeader } from '@/core/file-kind';
+import { decodeFileHeader } from '@/core/file-kind';
 import { truncateText } from '@/core/text';
 import type { Point } from '@/types/geometry';
 
@@ -87,7 +87,7 @@ function parseXmlNumber(text: string | undefined, field: string): number | null 
 }
 
 function decodeXml(bytes: Uint8Array): string {
-  const encoding = ENCODING_DECLARATION.exec(getFileHeader(bytes))?.[1] ?? 'utf-8';
+  const encoding = ENCODING_DECLARATION.exec(decodeFileHeader(bytes))?.[1] ?? 'utf-8';
   try {
     return legacyHookDecode(bytes, encoding);
   } catch (cause) {

@@ -7,6 +7,6 @@ export function convertToDegrees(radians: number): number {
 }
 
 /** Whole degrees from 0 to 359. */
-export function addAngles(first: number, second: number): number {
-  return ((Math.round(first + second) % 360) + 360) % 360;
+export function normaliseDegrees(degrees: number): number {
+  return ((Math.round(degrees) % 360) + 360) % 360;
 }

@@ -52,3 +52,7 @@ export function transformPoint(matrix: Matrix, { x, y }: Point): Point {
     y: matrix[1] * x + matrix[3] * y + matrix[5],
   };
 }
+
+export function transformPoints(matrix: Matrix, points: readonly Point[]): Point[] {
+  return points.map((point) => transformPoint(matrix, point));
+}

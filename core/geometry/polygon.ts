@@ -3,7 +3,7 @@ import { memoizeByIdentity } from '@/core/memoize';
 import type { Point, Rect } from '@/types/geometry';
 import type { OverlayGeometry } from '@/types/overlay';
 
-import { findCrossingFraction } from './polyline';
+import { findCrossingFraction, getDistanceToPolyline } from './polyline';
 import { getBoundingRect, getRectCentre, getRectCorners } from './rect';
 
 const ELLIPSE_VERTEX_COUNT = 96;
@@ -57,4 +57,8 @@ export function doesPolylineEnterPolygon(
 export function getBoxPoints(rect: Rect): OverlayGeometry['points'] {
   const [topLeft, , bottomRight] = getRectCorners(rect);
   return [topLeft, bottomRight];
+}
+
+export function getDistanceToOutline(point: Point, polygon: readonly Point[]): number {
+  return getDistanceToPolyline(point, polygon.concat(polygon.slice(0, 1)));
 }

@@ -9,7 +9,7 @@ export const RECT_ANCHORS = [
 ] as const;
 export type RectAnchor = (typeof RECT_ANCHORS)[number];
 
-const ANCHOR_FRACTIONS: Record<RectAnchor, Point> = {
+export const ANCHOR_FRACTIONS: Record<RectAnchor, Point> = {
   topLeft: { x: 0, y: 0 },
   topCentre: { x: 0.5, y: 0 },
   topRight: { x: 1, y: 0 },

@@ -7,15 +7,16 @@ const MAX_COMPARISON_COUNT = 20_000;
 const MIN_IMPROVEMENT = 1e-9;
 
 /** A short path through all `points`: nearest neighbour, improved by 2-opt. Not always optimal. */
-export function findShortTour(
-  start: Point | null,
-  points: readonly Point[],
-  finish: Point | null,
-): Point[] {
+export function findShortTour<Node extends Point>(
+  start: Node | null,
+  points: readonly Node[],
+  finish: Node | null,
+): Node[] {
   const remaining = new Set(points);
   const tour = start ? [start] : [];
   while (remaining.size > 0) {
     const next = findNearestPoint(tour.at(-1) ?? { x: 0, y: 0 }, remaining);
+    if (!next) break;
     remaining.delete(next);
     tour.push(next);
   }
@@ -24,13 +25,13 @@ export function findShortTour(
 
   const passCount = Math.floor(MAX_COMPARISON_COUNT / (tour.length ** 2 / 2 + 1));
   for (let pass = 0; pass < passCount; pass++) {
-    if (!reverseWastefulSections(tour, lastMovableIndex)) break;
+    if (!runTwoOptPass(tour, lastMovableIndex)) break;
   }
   return tour;
 }
 
-function findNearestPoint(origin: Point, candidates: Set<Point>): Point {
-  let nearestPoint = origin;
+function findNearestPoint<Node extends Point>(origin: Point, candidates: Set<Node>): Node | null {
+  let nearestPoint: Node | null = null;
   let nearestDistance = Infinity;
   for (const candidate of candidates) {
     const distance = getDistance(origin, candidate);
@@ -42,8 +43,8 @@ function findNearestPoint(origin: Point, candidates: Set<Point>): Point {
   return nearestPoint;
 }
 
-/** One in-place 2-opt pass. Returns whether `tour` became shorter. */
-function reverseWastefulSections(tour: Point[], lastMovableIndex: number): boolean {
+/** Mutates `tour`, and returns whether it became shorter. */
+function runTwoOptPass(tour: Point[], lastMovableIndex: number): boolean {
   const getEdgeLength = (fromIndex: number, toIndex: number) => {
     const from = tour[fromIndex];
     const to = tour[toIndex];

@@ -1,10 +1,10 @@
+import type { Edge } from '@/core/geometry/rect-edges';
 import type { Rect, Size } from '@/types/geometry';
 
 export const CROP_EDGES = ['left', 'top', 'right', 'bottom'] as const;
-export type CropEdge = (typeof CROP_EDGES)[number];
 
 /** The fraction of the rotated image that is removed at each edge. */
-export type CropMargins = Record<CropEdge, number>;
+export type CropMargins = Record<Edge, number>;
 
 export interface Crop {
   /** Clockwise, from 0 to 3. */
@@ -38,7 +38,7 @@ export function rotateCrop({ quarterTurns, margins }: Crop): Crop {
   };
 }
 
-export function getMaxMargin(margins: CropMargins, edge: CropEdge): number {
+export function getMaxMargin(margins: CropMargins, edge: Edge): number {
   'worklet';
   return 1 - MIN_KEPT_FRACTION - margins[OPPOSITE_EDGES[edge]];
 }
@@ -46,7 +46,7 @@ export function getMaxMargin(margins: CropMargins, edge: CropEdge): number {
 /** Moves `edges` by `dx` and `dy`, which are fractions of the image's width and height. */
 export function moveCropEdges(
   margins: CropMargins,
-  edges: readonly CropEdge[],
+  edges: readonly Edge[],
   dx: number,
   dy: number,
 ): CropMargins {

@@ -1,9 +1,12 @@
-import { imageMeta } from 'image-meta';
+import { imageMeta, type ImageMeta } from 'image-meta';
 
 import { UserFacingError } from '@/core/errors';
+import { decodeFileHeader } from '@/core/file-kind';
+import type { ImageFormat } from '@/types/files';
 import type { Size } from '@/types/geometry';
 
-type StoredImageFormat = 'jpeg' | 'png';
+/** Phone cameras put megabytes of metadata before a JPEG's dimensions. */
+export const IMAGE_HEADER_BYTE_COUNT = 4 * 1024 * 1024;
 
 /** Slightly more than A3 at 300 dpi, and below the largest bitmap that Android draws. */
 const MAX_STORED_PIXEL_COUNT = 18_000_000;
@@ -12,7 +15,7 @@ const MAX_STORED_SIDE = 8192;
 const MAX_SOURCE_MEGAPIXELS = 250;
 
 /** By source type. Types that may be transparent are stored as PNG, since JPEG would turn black. */
-const STORED_FORMATS: Record<string, StoredImageFormat> = {
+const STORED_FORMATS: Record<string, ImageFormat> = {
   jpg: 'jpeg',
   heic: 'jpeg',
   bmp: 'png',
@@ -26,15 +29,15 @@ const STORED_FORMATS: Record<string, StoredImageFormat> = {
 interface ImageHeader {
   /** As encoded, before any orientation tag is applied. */
   size: Size;
-  storedFormat: StoredImageFormat;
+  storedFormat: ImageFormat;
 }
 
 /** Identifies an image by the first bytes of its file. Throws a UserFacingError for other files. */
 export function parseImageHeader(bytes: Uint8Array): ImageHeader {
-  if (String.fromCharCode(...bytes.subarray(0, 4)) === '%PDF') {
+  if (decodeFileHeader(bytes).startsWith('%PDF')) {
     throw new UserFacingError('imageImport.errors.pdf');
   }
-  const { type = '', width, height } = readMetadata(bytes);
+  const { type = '', width, height } = readImageMetadata(bytes);
   const storedFormat = STORED_FORMATS[type];
   if (!storedFormat) throw new UserFacingError('imageImport.errors.notAnImage');
   if (!width || !height) throw new UserFacingError('imageImport.errors.undecodable');
@@ -44,11 +47,12 @@ export function parseImageHeader(bytes: Uint8Array): ImageHeader {
   return { size: { width, height }, storedFormat };
 }
 
-function readMetadata(bytes: Uint8Array) {
+/** Empty when `bytes` is not the start of a known image type. */
+export function readImageMetadata(bytes: Uint8Array): Partial<ImageMeta> {
   try {
     return imageMeta(bytes);
-  } catch (cause) {
-    throw new UserFacingError('imageImport.errors.notAnImage', {}, { cause });
+  } catch {
+    return {};
   }
 }
 

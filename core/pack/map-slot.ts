@@ -1,11 +1,11 @@
 import { doesPolylineEnterPolygon } from '@/core/geometry/polygon';
 import { getDistanceToRect, getRectCorners, isPointInRect } from '@/core/geometry/rect';
+import { listPageScenes } from '@/core/page/course-scenes';
 import { buildMapPage } from '@/core/page/map-page';
 import { findCutOffControls } from '@/core/page/page-fit';
 import type { MapDocument } from '@/types/document';
 import type { Point, Size } from '@/types/geometry';
 import type { MapPage, MapPageOptions } from '@/types/map-page';
-import type { Scene } from '@/types/scene';
 
 /** Paper sizes are whole points, so half of an A3 sheet differs slightly from A4. */
 const SIZE_TOLERANCE_MM = 0.5;
@@ -27,20 +27,16 @@ export function createSlotBuilder(
       : buildMapPage(document, courseId, { ...options, pageSize: { width, height } });
 
   return {
-    buildScenes: (size: Size) => listScenes(buildPage(size)),
+    buildScenes: (size: Size) => listPageScenes(buildPage(size)),
     /** Null when `size` cuts off a control, or loses anything else that the course's page shows. */
     buildCompleteScenes: (size: Size) => {
       const slotSize = isOwnSize(size) ? undefined : size;
       if (findCutOffControls(document, courseId, slotSize).length > 0) return null;
       const page = buildPage(size);
       const isComplete = listLostItems(document, page).every((item) => ownLosses.has(item));
-      return isComplete ? listScenes(page) : null;
+      return isComplete ? listPageScenes(page) : null;
     },
   };
-}
-
-function listScenes({ scene, extraScenes }: MapPage): [Scene, ...Scene[]] {
-  return [scene, ...extraScenes];
 }
 
 /** Keys of the covered controls and legs, and of the legs, texts and pieces that leave the page. */

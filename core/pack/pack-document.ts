@@ -1,5 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { hasSymbols } from '@/core/descriptions/symbols';
+import { hasDescription } from '@/core/descriptions/symbols';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 import type { PackSettings } from '@/types/export';
@@ -10,7 +10,8 @@ export function applyPackSettings(document: MapDocument, settings: PackSettings)
   const overrideCourse = (course: Course): Course => {
     const hideCodes = settings.hideCodes || course.hideCodes;
     const panelNeedsCodes = !hideCodes && settings.cards !== 'onMap';
-    const isPanelUseful = panelNeedsCodes || hasDescriptions(document, course);
+    const isPanelUseful =
+      panelNeedsCodes || resolveCourse(document, course.id).route.some(hasDescription);
     return {
       ...course,
       hideCodes,
@@ -22,10 +23,4 @@ export function applyPackSettings(document: MapDocument, settings: PackSettings)
     courseIds.has(course.id) ? overrideCourse(course) : course,
   );
   return { ...document, courses };
-}
-
-function hasDescriptions(document: MapDocument, course: Course): boolean {
-  return resolveCourse(document, course.id).route.some(
-    ({ text, description }) => text.trim() !== '' || hasSymbols(description),
-  );
 }

@@ -5,7 +5,8 @@ import {
   inflateRect,
   intersectRects,
 } from '@/core/geometry/rect';
-import type { Point, Rect, Size } from '@/types/geometry';
+import { ANCHOR_FRACTIONS, type RectAnchor } from '@/core/geometry/rect-anchors';
+import type { Rect, Size } from '@/types/geometry';
 
 import { getSegmentClearance, type Segment } from './leg-paths';
 
@@ -36,12 +37,6 @@ const ANCHORS = EDGE_FRACTIONS.flatMap((y) => EDGE_FRACTIONS.map((x) => ({ x, y 
   ({ x, y }) => Number.isInteger(x) || Number.isInteger(y),
 );
 
-export const CORNERS = {
-  topLeft: { x: 0, y: 0 },
-  topRight: { x: 1, y: 0 },
-  bottomLeft: { x: 0, y: 1 },
-};
-
 /** What is on the page so far, in paper millimetres. */
 export interface PageContent {
   printableArea: Rect;
@@ -54,7 +49,7 @@ export interface PageContent {
   details: Rect[];
 }
 
-export interface Placement {
+interface BlockPlacement {
   bounds: Rect;
   cost: number;
 }
@@ -66,10 +61,10 @@ export interface Placement {
  */
 export function findPlacement(
   size: Size,
-  preferredCorner: Point,
+  preferredCorner: RectAnchor,
   content: PageContent,
   costLimit = Infinity,
-): Placement {
+): BlockPlacement {
   const { printableArea: area } = content;
   const { width, height } = size;
   const candidates = ANCHORS.map((anchor) => {
@@ -78,12 +73,12 @@ export function findPlacement(
     const isCorner = Number.isInteger(anchor.x) && Number.isInteger(anchor.y);
     const cost =
       PLACEMENT_COSTS.image * getImageCoverage(bounds, content) +
-      PLACEMENT_COSTS.distance * getDistance(anchor, preferredCorner) +
+      PLACEMENT_COSTS.distance * getDistance(anchor, ANCHOR_FRACTIONS[preferredCorner]) +
       (isCorner ? 0 : PLACEMENT_COSTS.notInCorner);
     return { bounds, cost };
   }).sort((a, b) => a.cost - b.cost);
 
-  let best: Placement = { bounds: { ...area, width, height }, cost: costLimit };
+  let best: BlockPlacement = { bounds: { ...area, width, height }, cost: costLimit };
   for (const { bounds, cost: baseCost } of candidates) {
     if (baseCost >= best.cost) break;
     const cost = baseCost + getOverlapCost(bounds, content, best.cost - baseCost);

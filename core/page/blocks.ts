@@ -1,13 +1,13 @@
+import { getFitFactor, scaleSize } from '@/core/geometry/size';
 import { clampNumber, sumNumbers } from '@/core/numbers';
 import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
 import { formatRectPath } from '@/core/scene/path-data';
-import { CAP_HEIGHT_RATIO, measureText } from '@/core/scene/text-metrics';
+import { CAP_HEIGHT_RATIO, LINE_HEIGHT_RATIO, measureText } from '@/core/scene/text-metrics';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { Shape } from '@/types/scene';
 
 export const BLOCK_PADDING_MM = 1.5;
 export const BACKGROUND_PAINT = { fill: PAPER_WHITE, stroke: INK_BLACK, strokeWidth: 0.15 };
-const LINE_HEIGHT_RATIO = 1.2;
 
 /** A box on the page, such as the title. Layout reads only `size`; drawing is deferred. */
 export interface Block {
@@ -58,15 +58,14 @@ export function createTextBlock(key: string, lines: readonly TextLine[]): Block 
   return { key, size, buildShapes };
 }
 
-/** `size` times `scale`, reduced further if that is larger than `area`. */
-export function scaleToFit(size: Size, scale: number, area: Size): Size {
-  const factor = Math.min(scale, area.width / size.width, area.height / size.height);
-  return { width: size.width * factor, height: size.height * factor };
+/** `size`, reduced if it is larger than `maxSize`. */
+export function shrinkToFit(size: Size, maxSize: Size): Size {
+  return scaleSize(size, Math.min(1, getFitFactor(size, maxSize)));
 }
 
 /** Puts the top-left corner as near to `position` as keeps the block inside `area`. */
 export function placeBlockAt(block: Block, position: Point, area: Rect): PlacedBlock {
-  const size = scaleToFit(block.size, 1, area);
+  const size = shrinkToFit(block.size, area);
   const x = clampNumber(position.x, area.x, area.x + area.width - size.width);
   const y = clampNumber(position.y, area.y, area.y + area.height - size.height);
   return { block, bounds: { x, y, ...size } };

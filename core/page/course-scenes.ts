@@ -1,7 +1,7 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { getActiveExercise } from '@/core/exercise/active-exercise';
 import type { MapDocument } from '@/types/document';
-import type { MapPageOptions } from '@/types/map-page';
+import type { MapPage, MapPageOptions } from '@/types/map-page';
 import type { Scene } from '@/types/scene';
 
 import { buildMapPage } from './map-page';
@@ -12,8 +12,7 @@ export function buildCourseScenes(
   courseId: string | null,
   options: MapPageOptions,
 ): Scene[] {
-  const { scene, extraScenes } = buildMapPage(document, courseId, options);
-  return [scene, ...extraScenes];
+  return listPageScenes(buildMapPage(document, courseId, options));
 }
 
 /** The coach's page, or null when the course has no exercise. */
@@ -25,4 +24,8 @@ export function buildSolutionScene(
   if (!getActiveExercise(resolveCourse(document, courseId))) return null;
   return buildMapPage(document, courseId, { ...options, audience: 'setter', showSolution: true })
     .scene;
+}
+
+export function listPageScenes({ scene, extraScenes }: MapPage): [Scene, ...Scene[]] {
+  return [scene, ...extraScenes];
 }

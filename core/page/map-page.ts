@@ -1,3 +1,4 @@
+import { getImageBounds } from '@/core/document/image-extent';
 import { buildCutOutLayers, buildCutOutSheets } from '@/core/exercise/cut-outs';
 import { applyExerciseToCourse } from '@/core/exercise/exercise-course';
 import { buildExerciseOutline, getExerciseMasks } from '@/core/exercise/exercise-masks';
@@ -22,7 +23,6 @@ import { layOutPage, type PageLayout } from './page-layout';
 import { buildPageRegions } from './page-regions';
 import { buildOverflowPanelScenes } from './panel-placement';
 import { buildPieceLayers, repeatSymbolsOnPiece } from './pieces';
-import { getImageBounds } from './print-frame';
 
 /** The editor shows the map round the page. The limit bounds the hatching of a miscalibrated map. */
 const OFF_PAGE_RANGE_MM = 500;

@@ -5,6 +5,7 @@ import {
   createScaling,
   createTranslation,
   transformPoint,
+  transformPoints,
 } from '@/core/geometry/matrix';
 import { getGeometryOutline } from '@/core/geometry/polygon';
 import { createPolygonSet, intersectPolygonSets } from '@/core/geometry/polygon-set';
@@ -61,9 +62,7 @@ export function buildMapSymbolShapes(
   return context.overlays.flatMap((overlay): Shape[] => {
     const key = overlay.id;
     if (overlay.kind === 'outOfBounds') {
-      const outline = getGeometryOutline(overlay.geometry).map((point) =>
-        transformPoint(imageToPaper, point),
-      );
+      const outline = transformPoints(imageToPaper, getGeometryOutline(overlay.geometry));
       const pitch = context.copierMode ? COPIER_HATCH_PITCH_MM : HATCH_PITCH_MM;
       const data = formatCachedCrossHatch(overlay, { outline, area, pitch });
       return data ? [{ kind: 'path', key, data, stroke: colour, strokeWidth: HATCH_LINE_MM }] : [];
@@ -98,7 +97,7 @@ function formatOverlaySymbolPath(
     createRotation(rotation),
     createTranslation(centre.x, centre.y),
   );
-  const toPaper = (points: Point[]) => points.map((point) => transformPoint(symbolToPaper, point));
+  const toPaper = (points: Point[]) => transformPoints(symbolToPaper, points);
   switch (symbol) {
     case 'firstAid':
       return formatPolygonPath(toPaper(FIRST_AID_OUTLINE));

@@ -1,3 +1,4 @@
+import { getImageBounds } from '@/core/document/image-extent';
 import { getGeometryOutline } from '@/core/geometry/polygon';
 import {
   createPolygonSet,
@@ -13,8 +14,6 @@ import type { MapDocument } from '@/types/document';
 import type { Matrix } from '@/types/geometry';
 import type { Overlay } from '@/types/overlay';
 import type { PathShape, Shape } from '@/types/scene';
-
-import { getImageBounds } from './print-frame';
 
 /** Of the image's longer side. A mask that ends exactly at the image's edge leaks a hairline. */
 const OVERSHOOT_RATIO = 0.01;

@@ -3,6 +3,7 @@ import {
   createRotation,
   createTranslation,
   transformPoint,
+  transformPoints,
 } from '@/core/geometry/matrix';
 import { getRectCorners, intersectRects } from '@/core/geometry/rect';
 import { INK_BLACK } from '@/core/scene/colours';
@@ -63,7 +64,7 @@ export function createNorthArrowBlock(context: PageContext): Block | null {
     createTranslation(centre.x, centre.y),
   );
   const buildShapes = (): Shape[] => {
-    const arrow = ARROW_OUTLINE.map((point) => transformPoint(transform, point));
+    const arrow = transformPoints(transform, ARROW_OUTLINE);
     const letterCentre = transformPoint(transform, LETTER_CENTRE);
     return [
       { kind: 'path', data: formatCirclePath(centre, DISC_RADIUS_MM), ...BACKGROUND_PAINT },

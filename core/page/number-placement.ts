@@ -1,3 +1,4 @@
+import { appendToGroup } from '@/core/collections';
 import { getDirection, translatePoint } from '@/core/geometry/point';
 import { createCentredRect } from '@/core/geometry/rect';
 import { createSpatialIndex, type SpatialIndex } from '@/core/geometry/spatial-index';
@@ -90,11 +91,9 @@ export function placeNumbers(
 /** The directions in which legs leave each control, keyed by control id. */
 function getLegAngles({ legs }: CourseGeometry): Map<string, number[]> {
   const angles = new Map<string, number[]>();
-  const addAngle = (controlId: string, angle: number) =>
-    angles.set(controlId, [...(angles.get(controlId) ?? []), angle]);
   for (const { leg } of legs) {
-    addAngle(leg.from.id, getDirection(leg.from, leg.points[1] ?? leg.to));
-    addAngle(leg.to.id, getDirection(leg.to, leg.points.at(-2) ?? leg.from));
+    appendToGroup(angles, leg.from.id, getDirection(leg.from, leg.points[1] ?? leg.to));
+    appendToGroup(angles, leg.to.id, getDirection(leg.to, leg.points.at(-2) ?? leg.from));
   }
   return angles;
 }

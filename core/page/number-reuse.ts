@@ -1,5 +1,5 @@
 import { haveSameItems } from '@/core/collections';
-import { inflateRect } from '@/core/geometry/rect';
+import { getCircleBounds } from '@/core/geometry/rect';
 import { createSpatialIndex } from '@/core/geometry/spatial-index';
 import { isDeepEqual } from '@/core/structural-sharing';
 import type { Rect, Size } from '@/types/geometry';
@@ -72,7 +72,7 @@ function listChangedAreas(previous: NumberedPage, next: PageInput): Rect[] {
     ? []
     : [...previous.blockedAreas, ...next.blockedAreas];
   for (const symbol of changedSymbols) {
-    areas.push(inflateRect({ ...symbol.centre, width: 0, height: 0 }, symbol.radius));
+    areas.push(getCircleBounds(symbol));
     const removedNumber = previous.numbers.get(symbol);
     if (removedNumber) areas.push(removedNumber.bounds);
   }

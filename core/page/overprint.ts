@@ -1,3 +1,4 @@
+import { appendToGroup } from '@/core/collections';
 import { getCircleBounds, inflateRect } from '@/core/geometry/rect';
 import { createSpatialIndex, type SpatialIndex } from '@/core/geometry/spatial-index';
 import { memoizePerOwner } from '@/core/memoize';
@@ -88,7 +89,7 @@ function findCoveringNumbers(numbers: readonly PlacedNumber[]): Map<Segment, Rec
     const rect = inflateRect(bounds, NUMBER_TO_LEG_GAP_MM);
     for (const segment of nearbySegments) {
       if (getSegmentClearance(segment, bounds) >= 0) continue;
-      rectsBySegment.set(segment, [...(rectsBySegment.get(segment) ?? []), rect]);
+      appendToGroup(rectsBySegment, segment, rect);
     }
   }
   return rectsBySegment;

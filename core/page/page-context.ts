@@ -1,23 +1,24 @@
 import { resolveCourse } from '@/core/course/resolve-course';
+import { listCourseOverlays } from '@/core/document/queries';
 import { getActiveExercise } from '@/core/exercise/active-exercise';
-import { transformPoint } from '@/core/geometry/matrix';
+import { transformPoint, transformPoints } from '@/core/geometry/matrix';
 import { inflateRect } from '@/core/geometry/rect';
 import type { MapDocument } from '@/types/document';
 import type { Exercise } from '@/types/exercise';
 import type { Point, Rect, Size } from '@/types/geometry';
-import type { MapPageOptions, PrintFrame } from '@/types/map-page';
+import type { Audience, MapPageOptions, PrintFrame } from '@/types/map-page';
 import type { Overlay } from '@/types/overlay';
 import type { ResolvedCourse } from '@/types/resolved-course';
 
-import { getPaperSizeMm } from './paper';
-import { getPrintableArea, getPrintFrame } from './print-frame';
+import { getPaperSizeMm, getPrintableArea } from './paper';
+import { getPrintFrame } from './print-frame';
 
 /** The outer half of a block's frame stroke lies outside the block's bounds. */
 const FRAME_STROKE_ALLOWANCE_MM = 0.25;
 
 /** What every part of a map page is derived from. Rectangles and sizes are paper millimetres. */
 export interface PageContext extends MapPageOptions {
-  audience: 'participant' | 'setter';
+  audience: Audience;
   document: MapDocument;
   resolved: ResolvedCourse;
   frame: PrintFrame;
@@ -51,13 +52,11 @@ export function createPageContext(
       width: document.imageWidth * frame.mmPerPixel,
       height: document.imageHeight * frame.mmPerPixel,
     },
-    overlays: document.overlays.filter(
-      (overlay) => overlay.courseId === null || overlay.courseId === resolved.course?.id,
-    ),
+    overlays: listCourseOverlays(document, resolved.course?.id ?? null),
     exercise: getActiveExercise(resolved),
   };
 }
 
 export function convertToPaper({ frame }: PageContext, imagePoints: readonly Point[]): Point[] {
-  return imagePoints.map((point) => transformPoint(frame.imageToPaper, point));
+  return transformPoints(frame.imageToPaper, imagePoints);
 }

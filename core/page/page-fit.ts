@@ -1,15 +1,17 @@
 import { resolveCourse } from '@/core/course/resolve-course';
+import { getImageBounds } from '@/core/document/image-extent';
 import { updatePageSetup, type PageSetup } from '@/core/edits/layout-edits';
 import { transformPoint } from '@/core/geometry/matrix';
 import { inflateRect, isPointInRect } from '@/core/geometry/rect';
+import { scaleSize } from '@/core/geometry/size';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { Size } from '@/types/geometry';
 import type { Paper } from '@/types/layout';
 
 import { getSymbolRadius } from './control-symbols';
-import { getPaperSizeMm, turnPaper } from './paper';
-import { getCourseBounds, getImageBounds, getPrintableArea, getPrintFrame } from './print-frame';
+import { getPaperSizeMm, getPrintableArea, turnPaper } from './paper';
+import { getCourseBounds, getPrintFrame } from './print-frame';
 import { findLargestFittingScale } from './round-scale';
 
 /** In order of preference. */
@@ -97,11 +99,8 @@ function listSmallerScales(document: MapDocument, courseId: string | null): numb
   const paperSize = getPaperSizeMm(paper);
   const usableArea = inflateRect(getPrintableArea(paperSize), -resolved.layout.circleMm);
   const image = getImageBounds(document);
-  const findScale = ({ width, height }: Size, area: Size) =>
-    findLargestFittingScale(
-      { width: width * metresPerPixel, height: height * metresPerPixel },
-      area,
-    );
+  const findScale = (size: Size, area: Size) =>
+    findLargestFittingScale(scaleSize(size, metresPerPixel), area);
   return [
     findScale(getCourseBounds(resolved) ?? image, usableArea),
     findScale(image, paperSize),

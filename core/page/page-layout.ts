@@ -1,10 +1,10 @@
 import { getBoundingRect } from '@/core/geometry/rect';
+import type { RectAnchor } from '@/core/geometry/rect-anchors';
 import type { MapDocument } from '@/types/document';
-import type { Point } from '@/types/geometry';
 import type { MapPageOptions } from '@/types/map-page';
 
-import { CORNERS, findPlacement, type PageContent } from './block-placement';
-import { placeBlockAt, scaleToFit, type Block, type PlacedBlock } from './blocks';
+import { findPlacement, type PageContent } from './block-placement';
+import { placeBlockAt, shrinkToFit, type Block, type PlacedBlock } from './blocks';
 import { createNorthArrowBlock } from './north';
 import { collectPageContent } from './page-content';
 import { createPageContext, type PageContext } from './page-context';
@@ -50,7 +50,7 @@ export function layOutPriorityItems(
     title =
       isFullPage && titlePos
         ? addBlock(page, placeBlockAt(block, titlePos, context.printableArea))
-        : addAutomaticBlock(page, block, CORNERS.topLeft);
+        : addAutomaticBlock(page, block, 'topLeft');
   }
   return { ...page, context, pieces, texts, title, descriptionPanel };
 }
@@ -67,9 +67,9 @@ export function layOutPage(
     const panel = findAutomaticPanel(context, layout.content);
     layout.descriptionPanel = panel && addBlock(layout, panel);
   }
-  addAutomaticBlock(layout, createScaleBlock(context), CORNERS.bottomLeft);
+  addAutomaticBlock(layout, createScaleBlock(context), 'bottomLeft');
   const northArrow = createNorthArrowBlock(context);
-  if (northArrow) addAutomaticBlock(layout, northArrow, CORNERS.topRight);
+  if (northArrow) addAutomaticBlock(layout, northArrow, 'topRight');
   return layout;
 }
 
@@ -81,8 +81,12 @@ function addBlock({ blocks, content }: PlacedBlocks, placed: PlacedBlock): Place
   return placed;
 }
 
-function addAutomaticBlock(page: PlacedBlocks, block: Block, preferredCorner: Point): PlacedBlock {
-  const size = scaleToFit(block.size, 1, page.content.printableArea);
+function addAutomaticBlock(
+  page: PlacedBlocks,
+  block: Block,
+  preferredCorner: RectAnchor,
+): PlacedBlock {
+  const size = shrinkToFit(block.size, page.content.printableArea);
   const { bounds } = findPlacement(size, preferredCorner, page.content);
   return addBlock(page, { block, bounds });
 }

@@ -7,7 +7,6 @@ import type { Point, Size } from '@/types/geometry';
 import type { Scene } from '@/types/scene';
 
 import {
-  CORNERS,
   findPlacement,
   getImageCoverage,
   PLACEMENT_COSTS,
@@ -57,7 +56,7 @@ export function findAutomaticPanel(context: PageContext, content: PageContent): 
   let costLimit = MAX_PANEL_COST;
   for (const block of generatePanelVariants(context)) {
     if (needsBlankPaper && !fitsBesideImage(context, block.size)) continue;
-    const { bounds, cost } = findPlacement(block.size, CORNERS.topRight, content, costLimit);
+    const { bounds, cost } = findPlacement(block.size, 'topRight', content, costLimit);
     if (cost >= costLimit || (needsBlankPaper && getImageCoverage(bounds, content) > 0)) continue;
     best = { block, bounds };
     // A later, less preferred variant has to cover about one leg less.

@@ -1,8 +1,10 @@
+import { inflateRect } from '@/core/geometry/rect';
 import type { Translator } from '@/locales/translator';
-import type { Size } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
 import type { Paper } from '@/types/layout';
 
-export const MM_PER_POINT = 25.4 / 72;
+export const MM_PER_INCH = 25.4;
+export const MM_PER_POINT = MM_PER_INCH / 72;
 
 /** Printers cannot reach this border. */
 export const UNPRINTABLE_MARGIN_MM = 5;
@@ -39,4 +41,8 @@ export function turnPaper(paper: Paper): Paper {
 export function formatPaperName(paper: Paper, { t }: Translator): string {
   const { format, orientation } = splitPaper(paper);
   return t(`layout.paperNames.${orientation}`, { format });
+}
+
+export function getPrintableArea({ width, height }: Size): Rect {
+  return inflateRect({ x: 0, y: 0, width, height }, -UNPRINTABLE_MARGIN_MM);
 }

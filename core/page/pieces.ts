@@ -1,9 +1,11 @@
+import { getImageBounds } from '@/core/document/image-extent';
 import {
   composeMatrices,
   createRotation,
   createScaling,
   createTranslation,
   transformPoint,
+  transformPoints,
 } from '@/core/geometry/matrix';
 import { intersectPolygonSets } from '@/core/geometry/polygon-set';
 import { getRectCentre, getRectCorners, intersectRects, isPointInRect } from '@/core/geometry/rect';
@@ -17,7 +19,6 @@ import { placeSymbol, type PlacedSymbol } from './course-geometry';
 import { buildMaskShapes, getHiddenArea } from './masks';
 import { buildImageLayer } from './overprint-paint';
 import type { PageContext } from './page-context';
-import { getImageBounds } from './print-frame';
 
 const EDGE_WIDTH_MM = 0.25;
 
@@ -57,7 +58,7 @@ export function createPiece(fields: Omit<Piece, 'outline'>): Piece {
   const corners = getRectCorners(fields.source);
   return {
     ...fields,
-    outline: corners.map((corner) => transformPoint(fields.imageToPaper, corner)),
+    outline: transformPoints(fields.imageToPaper, corners),
   };
 }
 

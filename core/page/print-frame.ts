@@ -1,4 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
+import { getGroundSize, getImageBounds } from '@/core/document/image-extent';
 import { findCourse } from '@/core/document/queries';
 import {
   createCentredRect,
@@ -8,25 +9,18 @@ import {
   inflateRect,
   isPointInRect,
 } from '@/core/geometry/rect';
+import { getFitFactor } from '@/core/geometry/size';
 import { clampNumber } from '@/core/numbers';
 import type { MapDocument } from '@/types/document';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { PrintFrame } from '@/types/map-page';
 import type { ResolvedCourse } from '@/types/resolved-course';
 
-import { getPaperSizeMm, UNPRINTABLE_MARGIN_MM } from './paper';
+import { getPaperSizeMm, getPrintableArea, UNPRINTABLE_MARGIN_MM } from './paper';
 import { findLargestFittingScale, FIT_TOLERANCE_MM } from './round-scale';
 
 /** An automatic frame keeps control centres this far from the page's edge when it can. */
 const COURSE_MARGIN_MM = 20;
-
-export function getImageBounds({ imageWidth, imageHeight }: MapDocument): Rect {
-  return { x: 0, y: 0, width: imageWidth, height: imageHeight };
-}
-
-export function getPrintableArea({ width, height }: Size): Rect {
-  return inflateRect({ x: 0, y: 0, width, height }, -UNPRINTABLE_MARGIN_MM);
-}
 
 /** Image pixels, including leg bends. Null for a course with no controls. */
 export function getCourseBounds({ route, legs }: ResolvedCourse): Rect | null {
@@ -49,10 +43,9 @@ export function getPrintFrame(
   let scaleDenominator: number | null = null;
   let mmPerPixel: number;
   if (metresPerPixel === null) {
-    const { width, height } = getPrintableArea(pageSize);
-    mmPerPixel = Math.min(width / imageWidth, height / imageHeight);
+    mmPerPixel = getFitFactor(getImageBounds(document), getPrintableArea(pageSize));
   } else {
-    const groundSize = { width: imageWidth * metresPerPixel, height: imageHeight * metresPerPixel };
+    const groundSize = getGroundSize(document, metresPerPixel);
     scaleDenominator =
       course?.scaleDenominator ??
       document.scaleDenominator ??

@@ -1,5 +1,6 @@
 import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
 import { formatSheetDistance } from '@/core/descriptions/sheet-header';
+import { getMapTitle } from '@/core/document/queries';
 import { doRectsOverlap } from '@/core/geometry/rect';
 import { wrapText } from '@/core/scene/text-metrics';
 import { DETAIL_SEPARATOR } from '@/core/text';
@@ -30,7 +31,7 @@ export function createTitleBlock(context: PageContext): Block {
   const subtitleSize = Math.max(titleSize * SUBTITLE_SIZE_RATIO, MIN_SUBTITLE_SIZE_MM);
   const maxWidth = getMaxLineWidth(context, titleSize);
   return createTextBlock('title', [
-    ...wrapLines(document.titleText.trim() || document.name, maxWidth, titleSize, true),
+    ...wrapLines(getMapTitle(document), maxWidth, titleSize, true),
     ...wrapLines(listCourseDetails(context).join(DETAIL_SEPARATOR), maxWidth, subtitleSize, false),
   ]);
 }

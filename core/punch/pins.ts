@@ -2,9 +2,10 @@ import { memoizeByIdentity } from '@/core/memoize';
 import type { Point } from '@/types/geometry';
 
 export const PUNCH_GRID_SIZE = 7;
+export const PIN_COUNT = PUNCH_GRID_SIZE * PUNCH_GRID_SIZE;
 
 export function createEmptyPins(): boolean[] {
-  return new Array<boolean>(PUNCH_GRID_SIZE ** 2).fill(false);
+  return new Array<boolean>(PIN_COUNT).fill(false);
 }
 
 /** Column (`x`) and row (`y`) of each pin, counted from zero. */

@@ -1,3 +1,4 @@
+import { appendToGroup } from '@/core/collections';
 import { getControlName } from '@/core/document/control-name';
 import { getPunchedControls } from '@/core/document/queries';
 import type { Translator } from '@/locales/translator';
@@ -11,9 +12,7 @@ export function getControlNamesByPunchId(
   const namesByPunchId = new Map<string | null, string[]>();
   for (const control of getPunchedControls(document.controls)) {
     if (control.punchId === null) continue;
-    const names = namesByPunchId.get(control.punchId) ?? [];
-    names.push(getControlName(document, control, translator));
-    namesByPunchId.set(control.punchId, names);
+    appendToGroup(namesByPunchId, control.punchId, getControlName(document, control, translator));
   }
   return namesByPunchId;
 }

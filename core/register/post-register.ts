@@ -18,8 +18,7 @@ export function listPosts(controls: readonly Control[]): Control[] {
 export function sortPostsForWalking(posts: readonly Control[]): Control[] {
   const start = posts.find(({ kind }) => kind === 'start') ?? null;
   const otherPosts = posts.filter((post) => post !== start);
-  // The tour consists of the objects passed in, with the start at both ends.
-  const tour = findShortTour(start, otherPosts, start) as Control[];
+  const tour = findShortTour(start, otherPosts, start);
   // Both directions are equally long, so take the one that reaches the finish later.
   const finishIndex = tour.findIndex(({ kind }) => kind === 'finish');
   const isFinishEarly = finishIndex >= 0 && finishIndex < tour.length / 2;

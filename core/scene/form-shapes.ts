@@ -3,12 +3,11 @@ import type { PathShape, TextShape } from '@/types/scene';
 
 import { INK_BLACK } from './colours';
 import { formatPolylinePath } from './path-data';
-import { CAP_HEIGHT_RATIO, fitText, wrapText } from './text-metrics';
+import { CAP_HEIGHT_RATIO, fitText, LINE_HEIGHT_RATIO, wrapText } from './text-metrics';
 
 const THIN_RULE_MM = 0.18;
 export const THICK_RULE_MM = 0.4;
 
-const LINE_HEIGHT_RATIO = 1.2;
 const REDUCED_PARAGRAPH_SIZE_RATIO = 0.8;
 
 type LabelStyle = Pick<TextShape, 'fontSize' | 'bold' | 'anchor'> & { fill?: string };

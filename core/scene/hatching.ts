@@ -1,5 +1,5 @@
-import { splitIntoChunks } from '@/core/collections';
-import { createRotation, transformPoint } from '@/core/geometry/matrix';
+import { appendToGroup, splitIntoChunks } from '@/core/collections';
+import { createRotation, transformPoint, transformPoints } from '@/core/geometry/matrix';
 import { getPolygonEdges } from '@/core/geometry/polygon';
 import type { PolygonSet } from '@/core/geometry/polygon-set';
 
@@ -13,7 +13,7 @@ export function formatHatchPath(polygons: PolygonSet, angleDegrees: number, pitc
   const toHatchSpace = createRotation(-angleDegrees);
   const toPageSpace = createRotation(angleDegrees);
   const edges = polygons.flatMap((polygon) =>
-    getPolygonEdges(polygon.map((point) => transformPoint(toHatchSpace, point))),
+    getPolygonEdges(transformPoints(toHatchSpace, polygon)),
   );
 
   // In hatch space, line n is the vertical x = n × pitch.
@@ -22,7 +22,7 @@ export function formatHatchPath(polygons: PolygonSet, angleDegrees: number, pitc
     const endLine = Math.ceil(Math.max(from.x, to.x) / pitch);
     for (let line = Math.ceil(Math.min(from.x, to.x) / pitch); line < endLine; line++) {
       const y = from.y + ((line * pitch - from.x) * (to.y - from.y)) / (to.x - from.x);
-      crossingsByLine.set(line, [...(crossingsByLine.get(line) ?? []), y]);
+      appendToGroup(crossingsByLine, line, y);
     }
   }
 

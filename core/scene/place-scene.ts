@@ -1,4 +1,4 @@
-import { composeMatrices, createTranslation, transformPoint } from '@/core/geometry/matrix';
+import { composeMatrices, createTranslation, transformPoints } from '@/core/geometry/matrix';
 import {
   getBoundingRect,
   getRectCentre,
@@ -53,5 +53,5 @@ function placeLayers({ scene, slot, isRotated }: ScenePlacement, index: number):
 }
 
 function transformRect(matrix: Matrix, rect: Rect): Rect {
-  return getBoundingRect(getRectCorners(rect).map((corner) => transformPoint(matrix, corner)));
+  return getBoundingRect(transformPoints(matrix, getRectCorners(rect)));
 }

@@ -2,6 +2,7 @@ import { BOLD_WIDTHS, REGULAR_WIDTHS, WIDTH_UNITS_PER_EM } from '@/generated/pag
 
 /** Height of Arimo's capitals and digits as a fraction of the font size. */
 export const CAP_HEIGHT_RATIO = 0.688;
+export const LINE_HEIGHT_RATIO = 1.2;
 
 const ELLIPSIS = '…';
 const DEFAULT_MIN_SIZE_RATIO = 0.7;

@@ -44,7 +44,7 @@ export async function writeIofFile(
   title: string,
 ): Promise<OutgoingFile> {
   const path = createOutputPath(services, title, 'xml');
-  const xml = buildIofXml(document, { createTime: services.getCurrentDate() });
+  const xml = buildIofXml(document, services.getCurrentDate());
   await services.files.writeText(path, xml);
   return { path, mimeType: 'application/xml' };
 }

@@ -1,4 +1,5 @@
 import { UserFacingError } from '@/core/errors';
+import { getImageFormat } from '@/core/image/image-format';
 import type { PrintImage } from '@/core/scene/print-html';
 import { findImagePath } from '@/services/library/map-images';
 import type { FileStore, PlatformServices } from '@/services/ports';
@@ -25,7 +26,7 @@ export async function loadPrintImage(
   const { imageWidth: width, imageHeight: height } = document;
   const sourcePath = await requireImagePath(files, document);
   // A PNG may be transparent, and transparency turns black in a JPEG.
-  const format = sourcePath.toLowerCase().endsWith('.png') ? 'png' : 'jpeg';
+  const format = getImageFormat(sourcePath);
 
   let path = sourcePath;
   let byteCount = (await files.getFileSize(path)) ?? 0;

@@ -10,13 +10,12 @@ import { assertFileSize, createFileSource } from '@/services/file-access';
 import type { FileStore, OutgoingFile, PlatformServices } from '@/services/ports';
 import { createStorageError, ignoreError } from '@/services/storage-errors';
 import type { FilePath } from '@/types/files';
-import type { ArchiveProblem } from '@/types/library';
+import type { ArchiveProblem, ProgressListener } from '@/types/library';
 
 import type { StoredMap } from './map-file-storage';
 import { getMapDirectory, MAP_FILE_NAME } from './paths';
 
 type ExportServices = Pick<PlatformServices, 'files' | 'getCurrentDate'>;
-type ProgressListener = (fraction: number) => void;
 
 /** With a zip's own type, some receivers append ".zip" or unpack the file. */
 const ARCHIVE_MIME_TYPE = 'application/octet-stream';

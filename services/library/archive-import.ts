@@ -4,14 +4,19 @@ import { openMapArchive } from '@/core/archive/map-archive';
 import { extractZipEntry, type ZipEntry } from '@/core/archive/zip-reader';
 import { assertMapFileSize, readMapFile, type MapFileContent } from '@/core/document/map-file';
 import { detectFileKind, FILE_HEADER_BYTE_COUNT, type FileKind } from '@/core/file-kind';
-import { assertFileSize, createFileSource, readPossiblyInvalidText } from '@/services/file-access';
+import { IMAGE_HEADER_BYTE_COUNT } from '@/core/image/image-header';
+import {
+  assertFileSize,
+  createFileSource,
+  readFileHeader,
+  readPossiblyInvalidText,
+} from '@/services/file-access';
 import type { FileStore } from '@/services/ports';
 import { createStorageError, ignoreError } from '@/services/storage-errors';
 import type { FilePath, PickedFile } from '@/types/files';
-import type { ImportedMap, ImportResult } from '@/types/library';
+import type { ImportedMap, ImportResult, ProgressListener } from '@/types/library';
 
 const EXTRACTION_DIRECTORY: FilePath = 'cache/extracted';
-const IMAGE_HEADER_BYTE_COUNT = 4 * 1024 * 1024;
 
 interface IncomingMap extends MapFileContent {
   imagePath: FilePath | null;
@@ -23,8 +28,7 @@ interface IncomingMap extends MapFileContent {
 export type MapImporter = (incomingMap: IncomingMap) => Promise<ImportedMap | null>;
 
 export async function readFileKind(files: FileStore, file: PickedFile): Promise<FileKind | null> {
-  const headerLength = Math.min(file.byteCount, FILE_HEADER_BYTE_COUNT);
-  return detectFileKind(await files.readByteRange(file.path, 0, headerLength));
+  return detectFileKind(await readFileHeader(files, file, FILE_HEADER_BYTE_COUNT));
 }
 
 /** Imports an archive or a bare map file. One bad map in an archive does not stop the others. */
@@ -32,7 +36,7 @@ export async function importMapsFromFile(
   files: FileStore,
   file: PickedFile,
   importMap: MapImporter,
-  onProgress: (fraction: number) => void,
+  onProgress: ProgressListener,
 ): Promise<ImportResult> {
   if ((await readFileKind(files, file)) === 'archive') {
     const source = createFileSource(files, file.path, file.byteCount);
@@ -78,13 +82,14 @@ async function extractImage(
   await files.writeText(path, '');
   await extractZipEntry(source, entry, (chunk) => files.appendBytes(path, chunk));
   await assertFileSize(files, path, entry.byteCount);
-  const headerLength = Math.min(entry.byteCount, IMAGE_HEADER_BYTE_COUNT);
-  const type = parseArchivedImageType(await files.readByteRange(path, 0, headerLength), mapName);
+  const { byteCount } = entry;
+  const header = await readFileHeader(files, { path, byteCount }, IMAGE_HEADER_BYTE_COUNT);
+  const type = parseArchivedImageType(header, mapName);
   await files.renameFile(path, `${path}.${type}`);
   return `${path}.${type}`;
 }
 
-function trackReadProgress(source: ByteSource, onProgress: (fraction: number) => void): ByteSource {
+function trackReadProgress(source: ByteSource, onProgress: ProgressListener): ByteSource {
   let readByteCount = 0;
   return {
     byteCount: source.byteCount,

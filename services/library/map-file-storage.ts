@@ -7,7 +7,7 @@ import {
 } from '@/core/document/map-file';
 import { assignMapId } from '@/core/document/references';
 import { UserFacingError } from '@/core/errors';
-import { readPossiblyInvalidText } from '@/services/file-access';
+import { doesFileExist, readPossiblyInvalidText } from '@/services/file-access';
 import type { FileStore } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
 import type { FilePath } from '@/types/files';
@@ -72,7 +72,7 @@ export async function quarantineDamagedFile(
   uniqueSuffix: string,
 ): Promise<void> {
   const current = getMapFilePath(mapId);
-  if ((await files.getFileSize(current)) === null) return;
+  if (!(await doesFileExist(files, current))) return;
   const fileName = `${DAMAGED_FILE_PREFIX}${uniqueSuffix}.json`;
   await files.renameFile(current, `${getMapDirectory(mapId)}/${fileName}`);
 }
@@ -80,7 +80,7 @@ export async function quarantineDamagedFile(
 /** Resolves to whether the map has a current file afterwards. */
 async function finishInterruptedSave(files: FileStore, mapId: string): Promise<boolean> {
   const { current, pending } = getSavePaths(mapId);
-  if ((await files.getFileSize(current)) !== null) return true;
+  if (await doesFileExist(files, current)) return true;
   if ((await readContent(files, pending)) instanceof UserFacingError) return false;
   await files.renameFile(pending, current);
   return true;

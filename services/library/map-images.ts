@@ -1,4 +1,5 @@
-import { copyFileCompletely, haveSameContent } from '@/services/file-access';
+import { getImageFormat, IMAGE_EXTENSIONS } from '@/core/image/image-format';
+import { copyFileCompletely, doesFileExist, haveSameContent } from '@/services/file-access';
 import type { FileStore, PlatformServices } from '@/services/ports';
 import type { FilePath } from '@/types/files';
 import type { MapImage } from '@/types/library';
@@ -22,11 +23,11 @@ export async function storeImageFile(
   sourcePath: FilePath,
   preferredName = '',
 ): Promise<string> {
-  const extension = sourcePath.toLowerCase().endsWith('.png') ? '.png' : '.jpg';
+  const extension = IMAGE_EXTENSIONS[getImageFormat(sourcePath)];
   let imageUri = `image-${generateId()}${extension}`;
   if (isGeneratedImageName(preferredName) && preferredName.endsWith(extension)) {
     const preferredPath = getImagePath({ id: mapId, imageUri: preferredName });
-    if ((await files.getFileSize(preferredPath)) === null) imageUri = preferredName;
+    if (!(await doesFileExist(files, preferredPath))) imageUri = preferredName;
     else if (await haveSameContent(files, sourcePath, preferredPath)) return preferredName;
   }
   // A map file may already refer to the final name, so a partial copy must never have it.

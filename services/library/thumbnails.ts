@@ -1,3 +1,5 @@
+import { getImageFormat } from '@/core/image/image-format';
+import { doesFileExist } from '@/services/file-access';
 import type { PlatformServices } from '@/services/ports';
 import { createTaskQueue } from '@/services/task-queue';
 import type { FilePath } from '@/types/files';
@@ -14,19 +16,18 @@ export function createThumbnailLoader({
 }: Pick<PlatformServices, 'files' | 'images'>) {
   // Each render decodes a whole map image, so concurrent renders could exhaust memory.
   const enqueueRender = createTaskQueue();
-  const doesFileExist = async (path: FilePath) => (await files.getFileSize(path)) !== null;
 
   async function renderThumbnail(image: ImageReference, path: FilePath, signal: AbortSignal) {
     // Fast scrolling would otherwise queue a render for every map that it passes.
     if (signal.aborted) throw new Error(`Request for ${path} was aborted`);
     // An earlier task in the queue may have rendered it.
-    if (await doesFileExist(path)) return;
+    if (await doesFileExist(files, path)) return;
     const outputPath: FilePath = `${getThumbnailDirectory(image.id)}/pending-${image.imageUri}`;
     await files.deletePath(outputPath);
     await images.renderImage({
       sourcePath: getImagePath(image),
       outputPath,
-      format: path.toLowerCase().endsWith('.png') ? 'png' : 'jpeg',
+      format: getImageFormat(path),
       quality: THUMBNAIL_QUALITY,
       maxSize: THUMBNAIL_MAX_SIZE,
       quarterTurns: 0,
@@ -38,7 +39,7 @@ export function createThumbnailLoader({
   return async (image: ImageReference, signal: AbortSignal): Promise<string | null> => {
     const path: FilePath = `${getThumbnailDirectory(image.id)}/${image.imageUri}`;
     try {
-      if (!(await doesFileExist(path)))
+      if (!(await doesFileExist(files, path)))
         await enqueueRender(() => renderThumbnail(image, path, signal));
       return await files.getDisplayUri(path);
     } catch {

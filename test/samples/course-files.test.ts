@@ -81,9 +81,7 @@ test.each([
 });
 
 test.each(IOF_EXPORT_CASES)('the export of %s validates against IOF.xsd', (_case, document) => {
-  expect(validateAgainstSchema(buildIofXml(document, { createTime: new Date(0) }))).toBe(
-    '- validates',
-  );
+  expect(validateAgainstSchema(buildIofXml(document, new Date(0)))).toBe('- validates');
 });
 
 test('the inspect command prints a report', () => {

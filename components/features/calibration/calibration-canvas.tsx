@@ -1,7 +1,7 @@
 import { CasedPath } from '@/components/drawing/cased-path';
 import { ViewportSvg } from '@/components/drawing/scene-painter';
 import { MarkingCanvas } from '@/components/features/alignment/marking-canvas';
-import { getImageBounds } from '@/core/page/print-frame';
+import { getImageBounds } from '@/core/document/image-extent';
 import { formatPolylinePath } from '@/core/scene/path-data';
 import type { Calibration } from '@/hooks/use-calibration';
 import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';

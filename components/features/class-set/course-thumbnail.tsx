@@ -9,7 +9,7 @@ import { getViewportMatrix, convertToViewRect } from '@/core/canvas/viewport';
 import { buildRouteSketch } from '@/core/course/course-sketch';
 import { getCourseTotals } from '@/core/course/course-totals';
 import { resolveCourse } from '@/core/course/resolve-course';
-import { getImageBounds } from '@/core/page/print-frame';
+import { getImageBounds } from '@/core/document/image-extent';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ViewFrame } from '@/types/canvas';

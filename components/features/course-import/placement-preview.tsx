@@ -5,7 +5,7 @@ import { ScaleBar } from '@/components/features/calibration/scale-bar';
 import { getViewportMatrix } from '@/core/canvas/viewport';
 import { buildControlSketch } from '@/core/course/course-sketch';
 import { resolveCourse } from '@/core/course/resolve-course';
-import { getImageBounds } from '@/core/page/print-frame';
+import { getImageBounds } from '@/core/document/image-extent';
 import { useDecodedImage } from '@/hooks/use-decoded-image';
 import { useTranslator } from '@/hooks/use-translator';
 import type { DisplayImage } from '@/types/canvas';

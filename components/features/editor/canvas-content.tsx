@@ -6,7 +6,7 @@ import { getRectStyle } from '@/components/drawing/view-styles';
 import { Icon } from '@/components/ui';
 import { LIGHT_PALETTE } from '@/constants/palette';
 import { convertToViewRect } from '@/core/canvas/viewport';
-import { getImageBounds } from '@/core/page/print-frame';
+import { getImageBounds } from '@/core/document/image-extent';
 import { useCanvasModel } from '@/hooks/use-canvas-model';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import { usePalette } from '@/hooks/use-palette';

@@ -10,14 +10,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MIN_TOUCH_TARGET, RADII } from '@/constants/metrics';
 import { CANVAS_COLOURS } from '@/constants/palette';
-import { CROP_EDGES, moveCropEdges, type CropEdge, type CropMargins } from '@/core/image/crop';
+import type { Edge } from '@/core/geometry/rect-edges';
+import { CROP_EDGES, moveCropEdges, type CropMargins } from '@/core/image/crop';
 import type { Size } from '@/types/geometry';
 
 /** How far a handle's touch target extends beyond the image. */
 export const HANDLE_OVERHANG = MIN_TOUCH_TARGET / 2;
 
 /** Corners come last, so they are on top where the handles of a small frame overlap. */
-const HANDLE_EDGES: CropEdge[][] = [
+const HANDLE_EDGES: Edge[][] = [
   ...CROP_EDGES.map((edge) => [edge]),
   ['left', 'top'],
   ['right', 'top'],
@@ -71,7 +72,7 @@ export function CropFrame({ imageSize, margins, onChange }: CropFrameProps) {
 }
 
 interface DragAreaProps extends CropFrameProps {
-  edges: readonly CropEdge[];
+  edges: readonly Edge[];
   liveMargins: SharedValue<CropMargins>;
   style: ViewStyle;
   children?: ReactNode;
@@ -111,8 +112,8 @@ function DragArea({
   );
 }
 
-function getHandleAlignment(edges: CropEdge[]): ViewStyle {
-  const alignBetween = (startEdge: CropEdge, endEdge: CropEdge) => {
+function getHandleAlignment(edges: Edge[]): ViewStyle {
+  const alignBetween = (startEdge: Edge, endEdge: Edge) => {
     if (edges.includes(startEdge)) return 'flex-start';
     return edges.includes(endEdge) ? 'flex-end' : 'center';
   };

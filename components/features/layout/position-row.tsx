@@ -1,7 +1,7 @@
 import { PillRow } from '@/components/ui';
 import { getDistance } from '@/core/geometry/point';
 import { getAnchoredPosition, RECT_ANCHORS, type RectAnchor } from '@/core/geometry/rect-anchors';
-import { getPrintableArea } from '@/core/page/print-frame';
+import { getPrintableArea } from '@/core/page/paper';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Point, Size } from '@/types/geometry';
 

@@ -35,3 +35,8 @@ test('an update that changes no value returns the same document', () => {
   const document = buildDocumentWithCourse();
   expect(updateControl(document, 'A', { code: 31 })).toBe(document);
 });
+
+test('a new control skips a code that another control has as its label', () => {
+  const document = updateControl(buildDocumentWithCourse(), 'A', { label: '34' });
+  expect(addControl(document, 'N', 'control', POSITION).controls.at(-1).code).toBe(35);
+});

@@ -9,7 +9,7 @@ import {
   isPointInRect,
 } from '@/core/geometry/rect';
 import { buildCourseScenes, buildSolutionScene } from '@/core/page/course-scenes';
-import { getPrintableArea } from '@/core/page/print-frame';
+import { getPrintableArea } from '@/core/page/paper';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
   buildDocumentFromPositions,

@@ -58,3 +58,8 @@ test.each(Object.keys(PAPER_SIZES_PT))('a PNG holds three %s pages within 12 MP'
   expect(listPrintedTexts([scene])).toHaveLength(3);
   expect((pixelWidth ** 2 * scene.height) / scene.width).toBeLessThanOrEqual(12e6);
 });
+
+test('a whitespace-only title gives the same pages as an empty title', () => {
+  const document = buildLessonDocument({ documentFields: { titleText: ' ' } });
+  expect(listPrintedTexts(buildPages({}, document))).toEqual(listPrintedTexts(buildPages({})));
+});

@@ -28,6 +28,17 @@ test('each leg states its length', () => {
   expect(legLengths).toEqual(['300', '400', '300', '200']);
 });
 
+test.each([
+  [false, true],
+  [true, false],
+])('with autoNumbers %s, a number offset is written: %s', (autoNumbers, expected) => {
+  const document = buildDocumentWithCourse({
+    layout: { autoNumbers },
+    manualNumberPos: { A: { dx: 4, dy: 5 } },
+  });
+  expect(buildIofXml(document).includes('<MapTextPosition')).toBe(expected);
+});
+
 test('score points are written', () => {
   expect(buildIofXml(SCORE_DOCUMENT)).toMatch(/<Control>32<\/Control>\s*<Score>20</);
 });

@@ -70,6 +70,11 @@ test('a dragged number is converted to paper millimetres with y downward', () =>
   ]);
 });
 
+test('a course with a dragged number is imported in manual number mode', () => {
+  const nodes = [buildPpenNode(1, 2, null, { children: '<number-location x="3" y="2"/>' })];
+  expect(importDocument(buildPpenXml({ nodes })).courses[0].layout.autoNumbers).toBe(false);
+});
+
 test('a score course comes in with its points', () => {
   const nodes = [buildPpenNode(1, 2, null, { attributes: 'points="20"' })];
   const document = importDocument(

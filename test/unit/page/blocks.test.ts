@@ -9,7 +9,7 @@ import {
   isPointInRect,
 } from '@/core/geometry/rect';
 import { layOutPage } from '@/core/page/page-layout';
-import { getPrintableArea } from '@/core/page/print-frame';
+import { getPrintableArea } from '@/core/page/paper';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
   buildDocumentFromPositions,
