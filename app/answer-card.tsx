@@ -1,16 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PagePreview } from '@/components/drawing/page-preview';
+import { BackToMapButton } from '@/components/features/shell/back-to-map-button';
 import {
   ActionButton,
   AppText,
   EmptyState,
   PillGroup,
+  PillGroupRow,
   ScreenFrame,
   SplitLayout,
   TopBar,
 } from '@/components/ui';
-import { SPACING } from '@/constants/metrics';
 import { CARD_STYLES } from '@/core/card/answer-card';
 import { useAnswerCard } from '@/hooks/use-answer-card';
 import { useTranslator } from '@/hooks/use-translator';
@@ -30,10 +31,7 @@ export function AnswerCardScreen({ navigation, route }: ScreenProps<'AnswerCard'
           title={t('card.empty.title')}
           message={t('card.empty.body')}
         >
-          <ActionButton
-            label={t('exporting.backToMap')}
-            onPress={() => navigation.popTo('Editor')}
-          />
+          <BackToMapButton />
         </EmptyState>
       </ScreenFrame>
     );
@@ -50,7 +48,7 @@ export function AnswerCardScreen({ navigation, route }: ScreenProps<'AnswerCard'
           />
         }
       >
-        <View style={styles.choices}>
+        <PillGroupRow>
           <PillGroup
             label={t('card.punches')}
             value={card.isKey}
@@ -66,7 +64,7 @@ export function AnswerCardScreen({ navigation, route }: ScreenProps<'AnswerCard'
             options={CARD_STYLES.map((value) => ({ value, label: t(`card.styles.${value}`) }))}
             onChange={(style) => updateCard({ style })}
           />
-        </View>
+        </PillGroupRow>
         <View accessible role="img" aria-label={summary}>
           <AppText variant="small" tone="secondary">
             {t('card.extent', {
@@ -79,12 +77,3 @@ export function AnswerCardScreen({ navigation, route }: ScreenProps<'AnswerCard'
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-  },
-});

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { FindingCard } from '@/components/features/check/finding-card';
-import { AppText, EmptyState, PillGroup, ScreenFrame, TopBar } from '@/components/ui';
+import { AppText, EmptyState, PillGroup, ScreenFrame, TopBar, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { useCourseCheck } from '@/hooks/use-course-check';
 import { useTranslator } from '@/hooks/use-translator';
@@ -45,12 +44,11 @@ export function CourseCheckScreen(props: ScreenProps<'CourseCheck'>) {
           message={t('check.emptyMessage')}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={findings}
           renderItem={({ item }) => (
             <FindingCard document={document} finding={item} onShow={showFinding} onFix={applyFix} />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <AppText aria-live="polite" variant="small" tone="secondary" style={styles.summary}>

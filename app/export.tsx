@@ -8,8 +8,7 @@ import { ContentPills, ExportOptions } from '@/components/features/export/export
 import { ExportProgressFrame } from '@/components/features/export/export-progress-frame';
 import { FitWarning } from '@/components/features/export/fit-warning';
 import { MoreExports } from '@/components/features/export/more-exports';
-import { Banner, PillGroup, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
-import { SPACING } from '@/constants/metrics';
+import { Banner, PillGroup, PillGroupRow, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
 import { useExport } from '@/hooks/use-export';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ExportFormat } from '@/types/export';
@@ -31,7 +30,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
     progress,
     setFormat,
     updateSettings,
-    exportTo,
+    exportPages,
     cancelExport,
   } = useExport(route.params);
   const hasMap = settings.content !== 'card';
@@ -51,9 +50,9 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
       >
         <SplitLayout
           preview={<PagePreview scenes={pages} />}
-          footer={<DestinationBar canSaveToPhotos format={format} onExport={exportTo} />}
+          footer={<DestinationBar canSaveToPhotos format={format} onExport={exportPages} />}
         >
-          <View style={styles.choices}>
+          <PillGroupRow>
             <View style={styles.contentChoice}>
               <ContentPills settings={settings} onChange={updateSettings} />
             </View>
@@ -63,7 +62,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
               options={FORMATS.map((value) => ({ value, label: t(`exporting.formats.${value}`) }))}
               onChange={setFormat}
             />
-          </View>
+          </PillGroupRow>
           {!hasControls && <Banner tone="warning" message={t('exporting.noControls')} />}
           {hasMap && <MissingImageBanner />}
           <PageLimitBanner format={format} pageCount={pages.length} />
@@ -78,12 +77,4 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  contentChoice: { flexGrow: 1, flexBasis: 190 },
-  choices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-  },
-});
+const styles = StyleSheet.create({ contentChoice: { flexGrow: 1, flexBasis: 190 } });

@@ -1,6 +1,6 @@
 import { FlagStrip } from '@/components/features/kit/flag-strip';
+import { BackToMapButton } from '@/components/features/shell/back-to-map-button';
 import {
-  ActionButton,
   EmptyState,
   ListRow,
   NavigationRow,
@@ -31,7 +31,7 @@ export function KitScreen({ navigation }: ScreenProps<'Kit'>) {
           title={t('control.list.emptyTitle')}
           message={t('kit.emptyMessage')}
         >
-          <ActionButton label={t('exporting.backToMap')} onPress={navigation.goBack} />
+          <BackToMapButton />
         </EmptyState>
       </ScreenFrame>
     );

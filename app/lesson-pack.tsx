@@ -9,8 +9,8 @@ import {
   QuantityOptions,
   TeacherPageOptions,
 } from '@/components/features/lesson-pack/pack-options';
+import { BackToMapButton } from '@/components/features/shell/back-to-map-button';
 import {
-  ActionButton,
   Banner,
   EmptyState,
   LoadingState,
@@ -22,9 +22,9 @@ import { useLessonPack } from '@/hooks/use-lesson-pack';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 
-export function LessonPackScreen({ navigation, route }: ScreenProps<'LessonPack'>) {
+export function LessonPackScreen({ route }: ScreenProps<'LessonPack'>) {
   const { t } = useTranslator();
-  const { courses, settings, pack, progress, updateSettings, exportTo, cancelExport } =
+  const { courses, settings, pack, progress, updateSettings, exportPages, cancelExport } =
     useLessonPack(route.params.courseIds);
   const pageCount = pack?.pages.length ?? 0;
 
@@ -46,10 +46,7 @@ export function LessonPackScreen({ navigation, route }: ScreenProps<'LessonPack'
             title={t('lessonPack.empty.title')}
             message={t('lessonPack.empty.body')}
           >
-            <ActionButton
-              label={t('exporting.backToMap')}
-              onPress={() => navigation.popTo('Editor')}
-            />
+            <BackToMapButton />
           </EmptyState>
         ) : (
           <SplitLayout
@@ -62,7 +59,7 @@ export function LessonPackScreen({ navigation, route }: ScreenProps<'LessonPack'
             }
             footer={
               settings.courseIds.length > 0 ? (
-                <DestinationBar format="pdf" onExport={exportTo} />
+                <DestinationBar format="pdf" onExport={exportPages} />
               ) : (
                 <Banner message={t('lessonPack.noneChosen')} />
               )

@@ -1,10 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
 import { PostRow } from '@/components/features/register/post-row';
 import { PostSheet } from '@/components/features/register/post-sheet';
 import { RegisterHeader } from '@/components/features/register/register-header';
-import { ActionButton, Banner, EmptyState, ScreenFrame, TopBar } from '@/components/ui';
+import {
+  ActionButton,
+  Banner,
+  EmptyState,
+  ScreenFrame,
+  TopBar,
+  VirtualList,
+} from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { getControlName } from '@/core/document/control-name';
 import { usePostRegister } from '@/hooks/use-post-register';
@@ -33,7 +39,7 @@ export function PostRegisterScreen({ navigation }: ScreenProps<'PostRegister'>) 
           <ActionButton label={t('register.empty.action')} onPress={navigation.goBack} />
         </EmptyState>
       ) : (
-        <FlashList
+        <VirtualList
           data={register.posts}
           // Index 0 would scroll past the header.
           initialScrollIndex={register.resumeIndex || undefined}
@@ -44,7 +50,7 @@ export function PostRegisterScreen({ navigation }: ScreenProps<'PostRegister'>) 
               name={getControlName(document, item, translator)}
               today={today}
               onOpen={register.openPost}
-              onToggleChecked={register.toggleChecked}
+              onToggleChecked={register.togglePostChecked}
             />
           )}
           ListHeaderComponent={
@@ -55,7 +61,6 @@ export function PostRegisterScreen({ navigation }: ScreenProps<'PostRegister'>) 
             />
           }
           ListEmptyComponent={<Banner tone="success" message={t('register.noProblems')} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
         />
       )}
@@ -68,7 +73,7 @@ export function PostRegisterScreen({ navigation }: ScreenProps<'PostRegister'>) 
           onClose={register.closeSheet}
           onChangeState={register.changeState}
           onChangeNote={register.changeNote}
-          onShowOnMap={register.showOnMap}
+          onShowOnMap={register.showPostOnMap}
         />
       )}
     </ScreenFrame>

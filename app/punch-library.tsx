@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
 import { PunchRow } from '@/components/features/punch/punch-row';
-import { ActionButton, EmptyState, ScreenFrame, TopBar } from '@/components/ui';
+import { ActionButton, EmptyState, ScreenFrame, TopBar, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { usePunchLibrary } from '@/hooks/use-punch-library';
 import { useTranslator } from '@/hooks/use-translator';
@@ -30,11 +29,10 @@ export function PunchLibraryScreen({ route }: ScreenProps<'PunchLibrary'>) {
           <ActionButton kind="outline" label={t('punch.library.addPresets')} onPress={addPresets} />
         </EmptyState>
       ) : (
-        <FlashList
+        <VirtualList
           data={entries}
           keyExtractor={({ punch }) => punch.id}
           renderItem={({ item }) => <PunchRow {...item} onPick={pickPunch} onEdit={editPunch} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
         />
       )}

@@ -1,8 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
 import { DeletedMapRow } from '@/components/features/trash/deleted-map-row';
-import { ActionButton, AppText, EmptyState, ScreenFrame, TopBar } from '@/components/ui';
+import {
+  ActionButton,
+  AppText,
+  EmptyState,
+  ScreenFrame,
+  TopBar,
+  VirtualList,
+} from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { useRecentlyDeleted } from '@/hooks/use-recently-deleted';
 import { useTranslator } from '@/hooks/use-translator';
@@ -24,7 +30,7 @@ export function RecentlyDeletedScreen() {
       {deletedMaps.length === 0 ? (
         <EmptyState icon="trash-outline" title={t('trash.empty')} message={t('trash.retention')} />
       ) : (
-        <FlashList
+        <VirtualList
           data={deletedMaps}
           keyExtractor={({ summary }) => summary.id}
           renderItem={({ item }) => (
@@ -35,7 +41,6 @@ export function RecentlyDeletedScreen() {
               {t('trash.retention')}
             </AppText>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
         />
       )}

@@ -2,8 +2,8 @@ import { DestinationBar } from '@/components/features/export/destination-bar';
 import { MissingImageBanner } from '@/components/features/export/export-blockers';
 import { ContentPills, ExportOptions } from '@/components/features/export/export-options';
 import { ExportProgressFrame } from '@/components/features/export/export-progress-frame';
+import { BackToMapButton } from '@/components/features/shell/back-to-map-button';
 import {
-  ActionButton,
   Banner,
   CheckboxRow,
   EmptyState,
@@ -15,9 +15,8 @@ import {
 } from '@/components/ui';
 import { useReprint } from '@/hooks/use-reprint';
 import { useTranslator } from '@/hooks/use-translator';
-import type { ScreenProps } from '@/types/navigation';
 
-export function ReprintScreen({ navigation }: ScreenProps<'Reprint'>) {
+export function ReprintScreen() {
   const { t } = useTranslator();
   const reprint = useReprint();
   const { rows, settings, hasExports, hasExercise, updateSettings } = reprint;
@@ -36,10 +35,7 @@ export function ReprintScreen({ navigation }: ScreenProps<'Reprint'>) {
             title={t(`exporting.reprint.${state}.title`)}
             message={t(`exporting.reprint.${state}.body`)}
           >
-            <ActionButton
-              label={t('exporting.backToMap')}
-              onPress={() => navigation.popTo('Editor')}
-            />
+            <BackToMapButton />
           </EmptyState>
         )}
       </ScreenFrame>
@@ -51,7 +47,7 @@ export function ReprintScreen({ navigation }: ScreenProps<'Reprint'>) {
         topBar={topBar}
         footer={
           reprint.hasSelection ? (
-            <DestinationBar format="pdf" onExport={reprint.exportTo} />
+            <DestinationBar format="pdf" onExport={reprint.exportPages} />
           ) : (
             <Banner message={t('lessonPack.noneChosen')} />
           )

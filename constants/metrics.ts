@@ -6,6 +6,7 @@ export const RADII = { sm: 8, md: 12, lg: 16, xl: 20, pill: 999 };
 export const SHADOWS = {
   low: '0 1px 3px rgba(0, 0, 0, 0.04)',
   raised: '0 4px 12px rgba(0, 0, 0, 0.08)',
+  sheet: '0 -4px 12px rgba(0, 0, 0, 0.08)',
 };
 
 /** Reanimated skips these animations when the system asks for reduced motion. */

@@ -5,6 +5,8 @@ export interface Palette {
   page: string;
   card: string;
   inset: string;
+  /** Dims the part of the canvas that is outside the page. */
+  insetTranslucent: string;
   text: string;
   textSecondary: string;
   placeholder: string;
@@ -31,6 +33,7 @@ export const LIGHT_PALETTE: Palette = {
   page: '#FFF8F2',
   card: '#FFFFFF',
   inset: '#F0F0F0',
+  insetTranslucent: 'rgba(240, 240, 240, 0.6)',
   text: '#2C2C2C',
   textSecondary: '#505050',
   placeholder: '#757575',
@@ -56,6 +59,7 @@ export const DARK_PALETTE: Palette = {
   page: '#141210',
   card: '#1E1C1A',
   inset: '#2A2826',
+  insetTranslucent: 'rgba(42, 40, 38, 0.6)',
   text: '#F5F5F5',
   textSecondary: '#B3B3B3',
   placeholder: '#8F8A86',

@@ -24,7 +24,7 @@ interface AlignmentOptions {
   targetImage: DisplayImage | null;
 }
 
-interface Progress {
+interface MatchingState {
   targetUri: string | undefined;
   matches: PointMatches;
   activeIndex: number;
@@ -34,16 +34,16 @@ interface Progress {
 export function useAlignment(options: AlignmentOptions) {
   const { sourceImage, knownPoints, targetImage } = options;
   const targetUri = targetImage?.uri;
-  const [storedProgress, setProgress] = useState<Progress | null>(null);
-  const progress: Progress =
-    storedProgress && storedProgress.targetUri === targetUri
-      ? storedProgress
+  const [storedState, setState] = useState<MatchingState | null>(null);
+  const state: MatchingState =
+    storedState && storedState.targetUri === targetUri
+      ? storedState
       : {
           targetUri,
           matches: createInitialMatches(sourceImage ? [] : knownPoints),
           activeIndex: 0,
         };
-  const { matches, activeIndex } = progress;
+  const { matches, activeIndex } = state;
 
   const activeMatch = matches[activeIndex];
   const activeSource = activeMatch?.source;
@@ -59,7 +59,7 @@ export function useAlignment(options: AlignmentOptions) {
     // Completing a match activates the next required one, so matching needs no other tap.
     const requiredIndex = updated.slice(0, 2).findIndex((other) => !isMatchComplete(other));
     const advances = !isMatchComplete(match) && isMatchComplete(updatedMatch) && requiredIndex >= 0;
-    setProgress({
+    setState({
       targetUri,
       matches: updated,
       activeIndex: advances ? requiredIndex : activeIndex,
@@ -88,7 +88,7 @@ export function useAlignment(options: AlignmentOptions) {
       activeSource && !sourceImage ? findNearestIndex(knownPoints, activeSource) : -1,
     setPoint,
     markPoint,
-    selectMatch: (index: number) => setProgress({ ...progress, activeIndex: index }),
+    selectMatch: (index: number) => setState({ ...state, activeIndex: index }),
   };
 }
 

@@ -1,16 +1,15 @@
-import { useState } from 'react';
-
 import { buildAnswerCardPages } from '@/core/card/answer-card';
 import { getCardContent } from '@/core/card/card-content';
 import { getCardPageSize } from '@/core/export/sheet-paper';
 import type { CardSettings } from '@/types/export';
 
+import { useObjectState } from './use-object-state';
 import { usePrintContext } from './use-print-context';
 
 export function useAnswerCard(courseId: string | null) {
   const context = usePrintContext();
   const { document, translator } = context;
-  const [card, setCard] = useState<CardSettings>({ style: 'table', isKey: false });
+  const [card, updateCard] = useObjectState<CardSettings>({ style: 'table', isKey: false });
   const { title, entries } = getCardContent(document, courseId, card.isKey, translator);
   const pageSize = getCardPageSize(document, courseId);
   const rows = entries.map(({ number, code, words, answer }) =>
@@ -24,6 +23,6 @@ export function useAnswerCard(courseId: string | null) {
     pages: buildAnswerCardPages(courseId, card, { ...context, pageSize }),
     /** The card's rows as text, for screen readers. */
     summary: translator.t('card.summary', { controls: rows.join('; ') }),
-    updateCard: (changes: Partial<CardSettings>) => setCard({ ...card, ...changes }),
+    updateCard,
   };
 }

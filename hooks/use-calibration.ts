@@ -14,6 +14,7 @@ import type { Point } from '@/types/geometry';
 import { useDiscardGuard } from './use-discard-guard';
 import { useApplyEdit, useOpenDocument } from './use-document';
 import { useNotices } from './use-notices';
+import { useObjectState } from './use-object-state';
 import { useTranslator } from './use-translator';
 
 function hasEntries({
@@ -33,14 +34,11 @@ export function useCalibration() {
   const applyEdit = useApplyEdit();
   const translator = useTranslator();
   const { showError } = useNotices();
-  const [input, setInput] = useState(EMPTY_CALIBRATION_INPUT);
-  // Errors wait for a blur or a save, because unfinished text such as "1:" is invalid.
-  const [checkedFields, setCheckedFields] = useState<string[]>([]);
+  const [input, updateInput] = useObjectState(EMPTY_CALIBRATION_INPUT);
+  // Errors show only after a blur or a save, because unfinished text such as "1:" is invalid.
+  const [touchedFields, setTouchedFields] = useState<string[]>([]);
   const allowLeaving = useDiscardGuard(hasEntries(input));
   const result = evaluateCalibration(document, input, translator);
-
-  const updateInput = (changes: Partial<CalibrationInput>) =>
-    setInput((current) => ({ ...current, ...changes }));
 
   const movePoint = (index: number, point: Point) => {
     const points = [...input.points];
@@ -60,7 +58,7 @@ export function useCalibration() {
   const saveCalibration = () => {
     const { metresPerPixel, scaleDenominator, paper } = result;
     if (metresPerPixel === null || scaleDenominator === null) {
-      setCheckedFields(Object.keys(result.fields));
+      setTouchedFields(Object.keys(result.fields));
       const formError = getFormError();
       if (formError) showError(formError);
       return;
@@ -83,10 +81,10 @@ export function useCalibration() {
     },
     getFieldProps: (field: CalibrationField) => ({
       value: result.fields[field]?.text ?? input[field] ?? '',
-      error: (checkedFields.includes(field) && result.fields[field]?.error) || undefined,
+      error: (touchedFields.includes(field) && result.fields[field]?.error) || undefined,
       onChangeText: (text: string) => updateInput({ [field]: text }),
       onBlur: () => {
-        if (input[field]) setCheckedFields([...checkedFields, field]);
+        if (input[field]) setTouchedFields([...touchedFields, field]);
       },
     }),
     saveCalibration,

@@ -26,7 +26,7 @@ interface GestureOptions {
 /** `navigating` covers pan and pinch, and lasts until every finger has lifted. */
 type TouchPhase = 'idle' | 'pressed' | 'dragging' | 'navigating';
 
-/** Points that a finger may travel and still tap. */
+/** The maximum movement of a tap, in view points. */
 const TAP_SLOP = 7;
 
 /**

@@ -10,7 +10,7 @@ import { useEditorStore } from './use-editor-store';
 import { useTranslator } from './use-translator';
 
 /** One entry, shared by components and handlers. A cache per document would grow with undo. */
-let latest: { inputs: unknown[]; model: CanvasModel } | null = null;
+let cacheEntry: { inputs: unknown[]; model: CanvasModel } | null = null;
 
 export function useCanvasModelGetter() {
   const translator = useTranslator();
@@ -35,6 +35,7 @@ export function useCanvasModel(): CanvasModel {
 }
 
 function getCachedModel(inputs: unknown[], buildModel: () => CanvasModel): CanvasModel {
-  if (!latest || !shallow(latest.inputs, inputs)) latest = { inputs, model: buildModel() };
-  return latest.model;
+  if (!cacheEntry || !shallow(cacheEntry.inputs, inputs))
+    cacheEntry = { inputs, model: buildModel() };
+  return cacheEntry.model;
 }

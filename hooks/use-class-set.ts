@@ -6,10 +6,12 @@ import { getMeanTotals } from '@/core/class-set/set-preview';
 import { createTarget, type ClassSetSettings, type Target } from '@/core/class-set/settings';
 import { listUsableControls } from '@/core/class-set/site';
 import type { ClassSetKind } from '@/types/class-set';
+import type { MapDocument } from '@/types/document';
 
 import { useStores } from './use-app-context';
 import { useApplyEdit, useOpenDocument } from './use-document';
 import { useNotices } from './use-notices';
+import { useObjectState } from './use-object-state';
 import { useSetGeneration } from './use-set-generation';
 import { useTranslator } from './use-translator';
 
@@ -23,10 +25,10 @@ export function useClassSet() {
   const applyEdit = useApplyEdit();
   const openDocument = useOpenDocument();
   // After acceptance the screen keeps its last document, so it does not generate again as it closes.
-  const [frozenDocument, freezeDocument] = useState<typeof openDocument | null>(null);
+  const [frozenDocument, freezeDocument] = useState<MapDocument | null>(null);
   const document = frozenDocument ?? openDocument;
   const usableControls = listUsableControls(document);
-  const [settings, setSettings] = useState<ClassSetSettings>({
+  const [settings, changeSettings] = useObjectState<ClassSetSettings>({
     ...DEFAULT_REQUEST,
     controlsPerCourse: suggestControlsPerCourse(DEFAULT_REQUEST.kind, usableControls.length),
     // A second set on the same map must differ from the first.
@@ -35,9 +37,6 @@ export function useClassSet() {
     level: 'beginner',
   });
   const { preview, ...generation } = useSetGeneration(document, settings);
-
-  const changeSettings = (changes: Partial<ClassSetSettings>) =>
-    setSettings((current) => ({ ...current, ...changes }));
 
   const selectKind = (kind: ClassSetKind) => {
     const isCountSuggested =

@@ -13,12 +13,12 @@ import { useUndoableEdit } from './use-undoable-edit';
 
 const MAX_LISTED_COURSE_COUNT = 12;
 
-/** The courses that use `control`, and the two ways of taking it out of them. */
+/** The courses that use `control`, and the actions that remove it from one course or from the map. */
 export function useControlCourses(control: Control) {
-  const { editorStore } = useStores();
+  const { clearSelection } = useStores().editorStore.getState();
   const translator = useTranslator();
   const { t } = translator;
-  const { confirm } = useDialogs();
+  const { confirmAction } = useDialogs();
   const applyUndoableEdit = useUndoableEdit();
   const activeCourseId = useEditorStore((state) => state.activeCourseId);
   const name = useDocumentValue((document) => getControlName(document, control, translator));
@@ -32,11 +32,6 @@ export function useControlCourses(control: Control) {
     MAX_LISTED_COURSE_COUNT,
   );
 
-  const clearSelection = () => {
-    editorStore.getState().selectItem(null);
-    editorStore.getState().setPanel(null);
-  };
-
   const removeFromCourse = () => {
     if (!activeCourse) return;
     applyUndoableEdit(
@@ -47,7 +42,7 @@ export function useControlCourses(control: Control) {
   };
 
   const deleteFromMap = async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: t('control.deleteTitle', { name }),
       message:
         courses.length > 0

@@ -43,7 +43,7 @@ export function useControlForm() {
     control && allControls
       ? Object.entries(validateControlInput(values, control, allControls, translator))
       : [];
-  const resolver: Resolver<ControlInput> = (values) => {
+  const validateForm: Resolver<ControlInput> = (values) => {
     const entries = getErrorEntries(values).map(([field, message]) => [
       field,
       { type: 'validate', message },
@@ -53,7 +53,7 @@ export function useControlForm() {
   const storedInput = formatControlInput(control);
   const form = useForm({
     mode: 'onChange',
-    resolver,
+    resolver: validateForm,
     values: storedInput,
     // Unsaved input survives an undo that changes the control, but not the control's deletion.
     resetOptions: { keepDirtyValues: control !== null, keepErrors: control !== null },
@@ -78,9 +78,9 @@ export function useControlForm() {
     if (!control || !hasChanges(values)) return true;
     if (getErrorEntries(values).length > 0) return false;
     const changes = parseControlInput(values);
-    const edit: DocumentEdit = (document) => updateControl(document, control.id, changes);
-    if (noticeMessage) applyUndoableEdit(edit, noticeMessage);
-    else documentStore.getState().applyEdit(edit);
+    const applyInput: DocumentEdit = (document) => updateControl(document, control.id, changes);
+    if (noticeMessage) applyUndoableEdit(applyInput, noticeMessage);
+    else documentStore.getState().applyEdit(applyInput);
     resetInput(formatControlInput({ ...control, ...changes }));
     return true;
   };

@@ -39,7 +39,7 @@ const MAX_CHOICE_COUNT = 30;
 export function useCourseCheck({ navigation, route }: ScreenProps<'CourseCheck'>) {
   const { editorStore } = useStores();
   const translator = useTranslator();
-  const { choose } = useDialogs();
+  const { chooseOption } = useDialogs();
   const applyUndoableEdit = useUndoableEdit();
   const showControl = useShowControl();
   const document = useOpenDocument();
@@ -47,7 +47,7 @@ export function useCourseCheck({ navigation, route }: ScreenProps<'CourseCheck'>
   const [scopeId, setScopeId] = useState(course?.id ?? null);
 
   const chooseControl = (controls: Control[]) =>
-    choose({
+    chooseOption({
       title: translator.t('check.chooseControl'),
       options: controls.slice(0, MAX_CHOICE_COUNT).map((control) => ({
         value: control,
@@ -57,13 +57,13 @@ export function useCourseCheck({ navigation, route }: ScreenProps<'CourseCheck'>
     });
 
   /** Prefers the course being checked. The master map shows controls that share no course. */
-  const getCourseToShow = ({ courseIds, controlIds }: Finding) =>
-    [scopeId, ...courseIds].find((id) => {
-      const candidate = courseIds.includes(id) && findCourse(document, id);
-      return (
-        candidate && controlIds.every((controlId) => doesCourseUseControl(candidate, controlId))
-      );
-    }) ?? null;
+  const getCourseToShow = ({ courseIds, controlIds }: Finding) => {
+    const candidates = courseIds
+      .flatMap((id) => findCourse(document, id) ?? [])
+      .filter((candidate) => controlIds.every((id) => doesCourseUseControl(candidate, id)));
+    const preferredCourse = candidates.find(({ id }) => id === scopeId) ?? candidates[0];
+    return preferredCourse?.id ?? null;
+  };
 
   const showLeg = (courseId: string | null, endIds: string[]) => {
     const { legs } = resolveCourse(document, courseId);

@@ -21,7 +21,9 @@ import { useNewMapDestination, useOpenMapDestination } from './use-import-destin
 import { useNotices } from './use-notices';
 import { useTranslator } from './use-translator';
 
-export type ImportStep = 'summary' | 'image' | 'match' | 'clashes' | 'review';
+const IMPORT_STEPS = ['summary', 'image', 'match', 'clashes', 'review'] as const;
+
+type ImportStep = (typeof IMPORT_STEPS)[number];
 
 export interface ImportSource {
   event: CourseEvent;
@@ -67,13 +69,21 @@ export function useCourseImport({ event, fileName, isNewMap }: ImportSource) {
     };
   const name =
     enteredName ?? truncateText(event.name || fileName.replace(/\.\w+$/, ''), MAX_NAME_LENGTH);
-  const nameVerdict = !isNewMap || validateName(name, translator);
+  const nameValidation = !isNewMap || validateName(name, translator);
 
+  // The image and the placement determine the later steps, so the list can  change between steps.
+  const isStepRequired: Record<ImportStep, boolean> = {
+    summary: true,
+    image: isNewMap,
+    match: !proposal,
+    clashes: Boolean(draft?.clashes.length),
+    review: true,
+  };
   const findPendingStep = (): ImportStep => {
     if (!confirmedSteps.includes('summary')) return 'summary';
     if (!destination) return 'image';
     if (!draft || (!proposal && !confirmedSteps.includes('match'))) return 'match';
-    return draft.clashes.length > 0 && !confirmedSteps.includes('clashes') ? 'clashes' : 'review';
+    return isStepRequired.clashes && !confirmedSteps.includes('clashes') ? 'clashes' : 'review';
   };
   const step = findPendingStep();
 
@@ -92,27 +102,30 @@ export function useCourseImport({ event, fileName, isNewMap }: ImportSource) {
   const importEvent = () => {
     if (!draft || isSaving) return;
     const options = { ...draft.placement, ...mergeOptions };
-    const edit = (document: MapDocument) => {
+    const applyImport = (document: MapDocument) => {
       const imported = applyImportScale(mergeEvent(document, event, options), draft.scale);
       return isNewMap ? { ...imported, name: name.trim() } : imported;
     };
     allowLeaving();
     setIsSaving(true);
-    draft.commitEdit(edit, translator.t('courseFile.imported', { fileName })).catch((error) => {
-      setIsSaving(false);
-      showFailure(error);
-    });
+    draft
+      .commitEdit(applyImport, translator.t('courseFile.imported', { fileName }))
+      .catch((error) => {
+        setIsSaving(false);
+        showFailure(error);
+      });
   };
 
   return {
     event,
     isNewMap,
     step,
+    steps: IMPORT_STEPS.filter((candidate) => isStepRequired[candidate]),
     draft,
     alignment,
     resolutions,
     name,
-    nameError: nameVerdict === true ? undefined : nameVerdict,
+    nameError: nameValidation === true ? undefined : nameValidation,
     isSaving,
     preparation: newMap.preparation,
     selectImage: newMap.selectImage,

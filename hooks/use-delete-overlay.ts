@@ -1,7 +1,7 @@
 import { getOverlayNameKey } from '@/core/canvas/item-names';
-import { createSelection } from '@/core/canvas/outcome';
 import { findOverlay } from '@/core/document/queries';
 import { deleteOverlay } from '@/core/edits/overlay-edits';
+import { getOpenDocument } from '@/store/document-store';
 
 import { useStores } from './use-app-context';
 import { useTranslator } from './use-translator';
@@ -14,10 +14,9 @@ export function useDeleteOverlay() {
   const applyUndoableEdit = useUndoableEdit();
 
   return (overlayId: string) => {
-    const { history } = documentStore.getState();
-    const overlay = history && findOverlay(history.present, overlayId);
+    const overlay = findOverlay(getOpenDocument(documentStore.getState()), overlayId);
     if (!overlay) return;
-    editorStore.getState().updateView({ ...createSelection(null), panel: null });
+    editorStore.getState().clearSelection();
     applyUndoableEdit(
       (document) => deleteOverlay(document, overlayId),
       t('overlay.deleted', { name: t(getOverlayNameKey(overlay)) }),

@@ -21,10 +21,12 @@ export function useDialogs() {
     enqueueDialog(request);
   };
 
-  const confirm = (options: ConfirmOptions) =>
+  const confirmAction = (options: ConfirmOptions) =>
     new Promise<boolean>((onAnswer) => openDialog({ kind: 'confirm', ...options, onAnswer }));
 
-  const choose = async <const Value>(request: ChooseOptions<Value>): Promise<Value | null> => {
+  const chooseOption = async <const Value>(
+    request: ChooseOptions<Value>,
+  ): Promise<Value | null> => {
     const optionIndex = await new Promise<number | null>((onAnswer) =>
       openDialog({ kind: 'choose', ...request, onAnswer }),
     );
@@ -32,13 +34,13 @@ export function useDialogs() {
   };
 
   return {
-    confirm,
-    choose,
-    inform: async (options: Pick<ConfirmOptions, 'title' | 'message'>) => {
-      await confirm({ ...options, confirmLabel: t('common.ok'), cancelLabel: null });
+    confirmAction,
+    chooseOption,
+    showMessage: async (options: Pick<ConfirmOptions, 'title' | 'message'>) => {
+      await confirmAction({ ...options, confirmLabel: t('common.ok'), cancelLabel: null });
     },
     confirmDiscard: () =>
-      confirm({
+      confirmAction({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
         confirmLabel: t('common.discard.confirm'),

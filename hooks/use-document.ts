@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { DocumentState } from '@/store/document-store';
+import { getOpenDocument, type DocumentState } from '@/store/document-store';
 import type { MapDocument } from '@/types/document';
 
 import { useStores } from './use-app-context';
@@ -13,10 +13,7 @@ export function useDocumentStore<Selected>(selector: (state: DocumentState) => S
 export function useDocumentValue<Selected>(
   selector: (document: MapDocument) => Selected,
 ): Selected {
-  return useDocumentStore(({ history }) => {
-    if (!history) throw new Error('useDocumentValue requires an open document');
-    return selector(history.present);
-  });
+  return useDocumentStore((state) => selector(getOpenDocument(state)));
 }
 
 /** Re-renders after every edit. */

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useStore } from 'zustand';
 
-import { useStores } from './use-app-context';
+import { useDocumentStore } from './use-document';
 import { useNotices } from './use-notices';
 
-/** Reports a refused edit. As an effect, it replaces any success notice of the edit's caller. */
+/** Shows an error notice for each rejected edit. */
 export function useEditErrorNotice(): void {
-  const editError = useStore(useStores().documentStore, (state) => state.editError);
+  const editError = useDocumentStore((state) => state.editError);
   const { showFailure } = useNotices();
   const reportError = useEffectEvent((error: unknown) => showFailure(error));
 

@@ -2,6 +2,7 @@ import { shouldShowOtherControls } from '@/core/canvas/canvas-model';
 import { findEditorDrag, resolvePanStart } from '@/core/canvas/drags';
 import { resolveNudge, type EditorContext, type EditorOutcome } from '@/core/canvas/outcome';
 import { resolveTap } from '@/core/canvas/taps';
+import { getOpenDocument } from '@/store/document-store';
 import type { Point } from '@/types/geometry';
 
 import { useServices, useStores } from './use-app-context';
@@ -18,11 +19,11 @@ export function useEditorActions() {
   const notices = useNotices();
   const getModel = useCanvasModelGetter();
 
+  const getDocument = () => getOpenDocument(documentStore.getState());
+
   const getContext = (): EditorContext => {
-    const { history } = documentStore.getState();
-    if (!history) throw new Error('useEditorActions requires an open document');
     const view = editorStore.getState();
-    const model = getModel(history.present, view.activeCourseId, shouldShowOtherControls(view));
+    const model = getModel(getDocument(), view.activeCourseId, shouldShowOtherControls(view));
     return { model, view, translator, generateId };
   };
 
@@ -40,6 +41,17 @@ export function useEditorActions() {
     if (noticeKey) {
       const action = noticeKey === 'editor.notices.locked' ? unlockAction : undefined;
       notices.showInfo(translator.t(noticeKey), action);
+    }
+  };
+
+  /** Shows a notice for an undone calibration, which is barely visible on the canvas. */
+  const undoLastEdit = () => {
+    const before = getDocument();
+    documentStore.getState().undoLastEdit();
+    const after = getDocument();
+    // Undoing a new edition changes `metresPerPixel` too, but not the ground size.
+    if (before.imageUri === after.imageUri && before.metresPerPixel !== after.metresPerPixel) {
+      notices.showWarning(translator.t('calibration.undone'));
     }
   };
 
@@ -63,6 +75,7 @@ export function useEditorActions() {
     canvasHandlers,
     getContext,
     applyOutcome,
+    undoLastEdit,
     /** `offset` is in image pixels. Successive nudges of one item form one undo step. */
     nudgeSelection: (offset: Point) => {
       const context = getContext();

@@ -6,7 +6,6 @@ import type { Point } from '@/types/geometry';
 
 import { useServices, useStores } from './use-app-context';
 import { useEditorActions } from './use-editor-actions';
-import { useUndo } from './use-undo';
 
 const ARROW_DIRECTIONS: Record<string, Point> = {
   ArrowLeft: { x: -1, y: 0 },
@@ -20,19 +19,18 @@ export function useEditorKeys(): void {
   const navigation = useNavigation();
   const { hardwareInput } = useServices();
   const { documentStore, editorStore } = useStores();
-  const { nudgeSelection } = useEditorActions();
-  const undo = useUndo();
+  const { nudgeSelection, undoLastEdit } = useEditorActions();
 
   const handleKeyPress = useEffectEvent(({ key, shiftKey, commandKey }: KeyPress) => {
     if (!navigation.isFocused()) return;
-    const { redo } = documentStore.getState();
+    const { redoLastEdit } = documentStore.getState();
     const direction = ARROW_DIRECTIONS[key];
     const command = commandKey ? key.toLowerCase() : null;
     const distance = shiftKey ? SHIFT_NUDGE_PIXELS : 1;
     if (direction) nudgeSelection({ x: direction.x * distance, y: direction.y * distance });
     else if (key === 'Escape') editorStore.getState().cancelCurrentStep();
-    else if (command === 'y' || (command === 'z' && shiftKey)) redo();
-    else if (command === 'z') undo();
+    else if (command === 'y' || (command === 'z' && shiftKey)) redoLastEdit();
+    else if (command === 'z') undoLastEdit();
   });
 
   useEffect(

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useStores } from './use-app-context';
 import { useDocumentStore } from './use-document';
 import { useEditorKeys } from './use-editor-keys';
-import { useIsLowWindow } from './use-is-low-window';
+import { useIsCompactHeight } from './use-is-compact-height';
 import { useIsWideLayout } from './use-is-wide-layout';
 
 /** The screen's parts subscribe for themselves, so an edit re-renders only what it changes. */
@@ -13,9 +13,9 @@ export function useEditor() {
   useEditorKeys();
   useFocusEffect(useCallback(() => () => void libraryStore.getState().flushSave(), [libraryStore]));
   const isWide = useIsWideLayout();
-  const isLow = useIsLowWindow();
+  const isCompactHeight = useIsCompactHeight();
   return {
     mapId: useDocumentStore(({ history }) => history?.present.id ?? null),
-    isDockBeside: isWide && isLow,
+    isDockBeside: isWide && isCompactHeight,
   };
 }

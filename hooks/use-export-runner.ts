@@ -21,7 +21,7 @@ interface ExportJob {
   format: ExportFormat;
   destination: ExportDestination;
   pages: Scene[] | SlicedWork<Scene[]>;
-  /** The courses that count as exported once the file is handed over. */
+  /** The courses that count as exported once the file is delivered. */
   courseIds: readonly string[];
 }
 
@@ -32,7 +32,7 @@ export interface ExportProgress {
   pngStage?: PngLayout & { onReady: (view: View) => void; onError: (error: Error) => void };
 }
 
-/** Makes and delivers one file at a time. Leaving the screen cancels the job. */
+/** Creates and delivers one file at a time. Leaving the screen cancels the job. */
 export function useExportRunner() {
   const services = useServices();
   const { documentStore } = useStores();
@@ -48,7 +48,7 @@ export function useExportRunner() {
     setProgress(null);
   };
 
-  const makeFile = async (job: ExportJob, signal: AbortSignal) => {
+  const createExportFile = async (job: ExportJob, signal: AbortSignal) => {
     const reportStage = (stage: ExportProgress['stage'], pngStage?: ExportProgress['pngStage']) => {
       if (!signal.aborted) setProgress({ format: job.format, stage, pngStage });
     };
@@ -80,9 +80,9 @@ export function useExportRunner() {
       notices.showError(t('exporting.photosRefused'), { label: t('common.openSettings'), onPress });
       return;
     }
-    const file = await makeFile(job, signal);
+    const file = await createExportFile(job, signal);
     if (!file || signal.aborted) return;
-    // The system's sheet takes over from the progress screen.
+    // The system's sheet replaces the progress screen.
     if (destination !== 'photos') clearActiveJob();
     if (destination !== job.destination) notices.showInfo(t('exporting.mailFallback'));
     if ((await deliverFile(services, file, destination, job.title)) === 'cancelled') {

@@ -11,6 +11,7 @@ import type { ExportDestination, ExportFormat, ExportSettings } from '@/types/ex
 import type { RouteParams } from '@/types/navigation';
 
 import { useExportRunner } from './use-export-runner';
+import { useObjectState } from './use-object-state';
 import { usePrintContext } from './use-print-context';
 
 /** These destinations accept only one format. */
@@ -26,7 +27,7 @@ export function useExport({ courseId, card }: RouteParams['Export']) {
   const { course, visits } = resolved;
   const { progress, startExport, cancelExport } = useExportRunner();
   const [format, setFormat] = useState<ExportFormat>('pdf');
-  const [settings, setSettings] = useState<ExportSettings>(() => {
+  const [settings, updateSettings] = useObjectState<ExportSettings>(() => {
     if (card) return { ...DEFAULT_EXPORT_SETTINGS, content: 'card', card };
     return { ...DEFAULT_EXPORT_SETTINGS, content: course && visits.length > 0 ? 'both' : 'map' };
   });
@@ -34,7 +35,7 @@ export function useExport({ courseId, card }: RouteParams['Export']) {
   const courseName = course?.name ?? translator.t('descriptions.allControls');
   const pages = buildExportPages(courseId, settings, context);
 
-  const exportTo = (destination: ExportDestination) => {
+  const exportPages = (destination: ExportDestination) => {
     const { content } = settings;
     const isKey = content !== 'map' && settings.card.isKey;
     const cardName = translator.t(isKey ? 'card.key' : 'card.title');
@@ -58,9 +59,8 @@ export function useExport({ courseId, card }: RouteParams['Export']) {
     hasExercise: getActiveExercise(resolved) !== null,
     progress,
     setFormat,
-    updateSettings: (changes: Partial<ExportSettings>) =>
-      setSettings((current) => ({ ...current, ...changes })),
-    exportTo,
+    updateSettings,
+    exportPages,
     cancelExport,
   };
 }

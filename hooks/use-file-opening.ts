@@ -33,7 +33,7 @@ export function useFileOpening() {
     const choices: ConflictChoice[] = conflict.isBackup
       ? ['keepLater', 'keepBoth', 'replace', 'skip']
       : ['keepBoth', 'replace'];
-    const choice = await dialogs.choose({
+    const choice = await dialogs.chooseOption({
       ...describeConflict(conflict, translator),
       options: choices.map((value) => ({
         value,
@@ -49,7 +49,7 @@ export function useFileOpening() {
     const problems = describeImportProblems(result, translator);
     const [firstMap] = result.importedMaps;
     const count = result.importedMaps.length;
-    if (problems) void dialogs.inform(problems);
+    if (problems) void dialogs.showMessage(problems);
     else if (count > 1) notices.showSuccess(t('archive.result.openedMaps', { count }));
     else if (firstMap) notices.showSuccess(t('archive.result.openedMap', { name: firstMap.name }));
     else notices.showInfo(t('archive.result.nothingNew'));

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { checkCourse } from '@/core/check/check-map';
+import { subscribeWithDebounce } from '@/store/debounced-subscription';
 import type { MapDocument } from '@/types/document';
 
 import { useStores } from './use-app-context';
@@ -9,29 +10,20 @@ import { useTranslator } from './use-translator';
 
 const CHECK_DELAY_MS = 1200;
 
-/** The count for the document as it was when edits last paused; null before the first check. */
+/** The number of findings, debounced after edits; null before the first check. */
 export function useFindingCount(courseId: string | null): number | null {
   const { documentStore } = useStores();
   const translator = useTranslator();
   const [checkedDocument, setCheckedDocument] = useState<MapDocument>();
 
   useFocusEffect(
-    useCallback(() => {
-      const startTimer = () =>
-        setTimeout(
-          () => setCheckedDocument(documentStore.getState().history?.present),
-          CHECK_DELAY_MS,
-        );
-      let timer = startTimer();
-      const unsubscribe = documentStore.subscribe(() => {
-        clearTimeout(timer);
-        timer = startTimer();
-      });
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-      };
-    }, [documentStore]),
+    useCallback(
+      () =>
+        subscribeWithDebounce(documentStore, CHECK_DELAY_MS, () =>
+          setCheckedDocument(documentStore.getState().history?.present),
+        ),
+      [documentStore],
+    ),
   );
 
   return checkedDocument ? checkCourse(checkedDocument, courseId, translator).length : null;

@@ -29,7 +29,7 @@ export function useHome() {
   const openFile = useFileOpening();
   const { showFailure } = useNotices();
   const runOpening = useExclusiveAction();
-  // Separate, so that a system picker that never answers cannot keep maps from opening.
+  // A separate lock, so that a picker promise that never settles cannot block opening a map.
   const runPicker = useExclusiveAction();
   const [isCreatingSample, setIsCreatingSample] = useState(false);
 

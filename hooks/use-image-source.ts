@@ -8,7 +8,7 @@ import { useTranslator } from './use-translator';
 /** Each function resolves to null when the user cancels, or after it has reported a failure. */
 export function useImageSource() {
   const { photoPicker, documentPicker, system } = useServices();
-  const { choose } = useDialogs();
+  const { chooseOption } = useDialogs();
   const { showFailure } = useNotices();
   const { t } = useTranslator();
 
@@ -20,7 +20,7 @@ export function useImageSource() {
   const pickWithPermission = async (): Promise<PickedFile | null> => {
     if (await photoPicker.requestPermission()) return photoPicker.pickPhoto();
     // The system picker runs outside the app, so it works without the permission.
-    const choice = await choose({
+    const choice = await chooseOption({
       title: t('imageImport.permission.title'),
       message: t('imageImport.permission.message'),
       options: [

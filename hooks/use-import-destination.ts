@@ -20,7 +20,7 @@ interface ImportDestination {
   document: MapDocument;
   /** Null when the open map's image is missing. */
   image: DisplayImage | null;
-  /** The image's width in pixels before our reduction of it. */
+  /** The image's width in pixels before downscaling. */
   originalWidth: number;
   /** Saves the edited document and shows it in the editor. */
   commitEdit: (edit: DocumentEdit, message: string) => Promise<void>;

@@ -14,13 +14,13 @@ export function useIofExport(): () => Promise<void> {
   const services = useServices();
   const document = useOpenDocument();
   const translator = useTranslator();
-  const { confirm } = useDialogs();
+  const { confirmAction } = useDialogs();
   const { showFailure } = useNotices();
 
   const confirmWarnings = async () => {
     const warnings = getIofExportWarnings(document, translator);
     if (warnings.length === 0) return true;
-    return confirm({
+    return confirmAction({
       title: translator.t('exporting.iofWarningsTitle'),
       message: warnings.join('\n\n'),
       confirmLabel: translator.t('exporting.shareAnyway'),

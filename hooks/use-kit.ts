@@ -10,7 +10,7 @@ import {
   renumberCodes,
   type LabelScheme,
 } from '@/core/kit/numbering';
-import type { DocumentEdit } from '@/types/document';
+import type { DocumentEdit, MapDocument } from '@/types/document';
 
 import { useServices } from './use-app-context';
 import { useDialogs } from './use-dialogs';
@@ -24,7 +24,7 @@ export function useKit() {
   const { generateId } = useServices();
   const translator = useTranslator();
   const { t } = translator;
-  const { choose } = useDialogs();
+  const { chooseOption } = useDialogs();
   const { showInfo, showFailure } = useNotices();
   const applyUndoableEdit = useUndoableEdit();
   const document = useOpenDocument();
@@ -41,8 +41,18 @@ export function useKit() {
     else applyUndoableEdit(edit, message);
   };
 
+  const applySourceKit = (source: MapDocument) => {
+    const count = Math.min(controls.length, getPunchedControls(source.controls).length);
+    const message = t(count < controls.length ? 'kit.copiedInPart' : 'kit.copied', {
+      name: source.name,
+      count,
+      total: controls.length,
+    });
+    applyAction((current) => copyKit(current, source, generateId), message);
+  };
+
   const copyFromMap = async () => {
-    const summary = await choose({
+    const summary = await chooseOption({
       title: t('kit.copy'),
       options: sourceMaps.map((value) => ({
         value,
@@ -51,18 +61,7 @@ export function useKit() {
       })),
     });
     if (!summary) return;
-    try {
-      const source = await readMap(summary.id);
-      const count = Math.min(controls.length, getPunchedControls(source.controls).length);
-      const message = t(count < controls.length ? 'kit.copiedInPart' : 'kit.copied', {
-        name: source.name,
-        count,
-        total: controls.length,
-      });
-      applyAction((current) => copyKit(current, source, generateId), message);
-    } catch (error) {
-      showFailure(error);
-    }
+    await readMap(summary.id).then(applySourceKit).catch(showFailure);
   };
 
   return {

@@ -35,7 +35,10 @@ export function useLayoutSettings(courseId: string | null) {
         getSettingMergeKey(courseId ?? document.id, changes),
       ),
     changePageSetup: (changes: Partial<PageSetup>) =>
-      applyEdit((current) => updatePageSetup(current, courseId, changes)),
+      applyEdit(
+        (current) => updatePageSetup(current, courseId, changes),
+        getSettingMergeKey(courseId ?? document.id, changes),
+      ),
     changeTitleText: (titleText: string) =>
       applyEdit((current) => ({ ...current, titleText }), 'titleText'),
     clearOverrides: () =>

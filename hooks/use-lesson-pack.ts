@@ -23,7 +23,7 @@ export function useLessonPack(initialCourseIds: readonly string[] | null) {
     useCallback(() => buildLessonPack(settings, context), [settings, context]),
   );
 
-  const exportTo = (destination: ExportDestination) =>
+  const exportPages = (destination: ExportDestination) =>
     startExport({
       document,
       destination,
@@ -40,7 +40,7 @@ export function useLessonPack(initialCourseIds: readonly string[] | null) {
     progress,
     updateSettings: (changes: Partial<PackSettings>) =>
       setSettings((current) => updatePackSettings(current, changes)),
-    exportTo,
+    exportPages,
     cancelExport,
   };
 }

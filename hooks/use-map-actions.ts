@@ -14,7 +14,7 @@ import { useTranslator } from './use-translator';
 
 export type MapActionName = keyof ReturnType<typeof useMapActions>;
 
-/** What Home can do with one map, including the questions and confirmations. */
+/** Home's actions on one map, including their prompts and confirmations. */
 export function useMapActions() {
   const navigation = useNavigation();
   const library = useStores().libraryStore.getState();
@@ -27,16 +27,16 @@ export function useMapActions() {
   async function reportWarning(warning: MapWarning | null, name: string) {
     if (warning === 'recovered') {
       const message = t('storage.recovered.message', { name });
-      await dialogs.inform({ title: t('storage.recovered.title'), message });
+      await dialogs.showMessage({ title: t('storage.recovered.title'), message });
     } else if (warning === 'danglingReferences') {
-      await dialogs.inform({ title: name, message: t('storage.danglingReferences') });
+      await dialogs.showMessage({ title: name, message: t('storage.danglingReferences') });
     }
   }
 
   function reportOpenFailure(error: unknown) {
     const cause = describeError(error, translator);
     const message = isNewerVersionError(error) ? cause : `${cause}\n\n${t('home.damagedAdvice')}`;
-    return dialogs.inform({ title: t('home.openFailed'), message });
+    return dialogs.showMessage({ title: t('home.openFailed'), message });
   }
 
   function openMap(summary: MapSummary) {
@@ -61,8 +61,8 @@ export function useMapActions() {
     await reportWarning(warning, summary.name);
   }
 
-  async function offerErasure(mapId: string, name: string) {
-    const isConfirmed = await dialogs.confirm({
+  async function confirmErasure(mapId: string, name: string) {
+    const isConfirmed = await dialogs.confirmAction({
       title: t('trash.purgeTitle', { count: 1, name }),
       message: `${t('home.delete.deviceFull')} ${t('trash.purgeMessage', { count: 1 })}`,
       confirmLabel: t('trash.purge'),
@@ -76,7 +76,7 @@ export function useMapActions() {
     const count = summary.courseCount;
     const courses = t(count > 0 ? 'home.delete.courses' : 'home.delete.noCourses', { count });
     const retention = t('home.delete.retention');
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirmAction({
       title: t('home.delete.title', { name }),
       message: summary.status === 'ready' ? `${courses} ${retention}` : retention,
       confirmLabel: t('common.delete'),
@@ -86,7 +86,7 @@ export function useMapActions() {
     try {
       await library.deleteMap(summary.id);
     } catch (error) {
-      if (isDeviceFullError(error)) return offerErasure(summary.id, name);
+      if (isDeviceFullError(error)) return confirmErasure(summary.id, name);
       throw error;
     }
     notices.showInfo(t('home.delete.done', { name }), {

@@ -19,7 +19,7 @@ export function useMapSharing() {
   }
 
   const confirmProblems = (problems: ArchiveProblem[]) =>
-    dialogs.confirm({
+    dialogs.confirmAction({
       title: t('archive.problems.title'),
       message: problems.map(describeProblem).join('\n\n'),
       confirmLabel: t('archive.problems.sendAnyway'),

@@ -84,7 +84,7 @@ export function useNewEdition() {
     transform,
     isBusy,
     canKeepPositions: image !== null && hasSameProportions(document, image.size),
-    /** The crop is optional, so a pick leads straight on. */
+    /** The crop is optional, so picking an image advances to the next step. */
     pickImage: (file: PickedFile) => {
       selectFile(file);
       leaveImageStep();

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { findOutdatedCourseIds, listExportedCourses } from '@/core/reprint/page-hash';
 import { runInSlices } from '@/services/sliced-work';
+import { subscribeWithDebounce } from '@/store/debounced-subscription';
 
 import { useStores } from './use-app-context';
 
-/** A run of edits is compared once, after its last edit. */
 const DEBOUNCE_MS = 400;
 
 /** The exported courses whose pages have changed. Re-renders only when that set changes. */
@@ -14,36 +15,16 @@ export function useOutdatedCourseIds(): ReadonlySet<string> {
   const [outdatedIds, setOutdatedIds] = useState<ReadonlySet<string>>(() => new Set());
 
   useEffect(() => {
-    let controller: AbortController | undefined;
-    let timeout: ReturnType<typeof setTimeout> | undefined;
-
-    const compareCourses = async () => {
+    const compareCourses = async (signal: AbortSignal) => {
       const document = documentStore.getState().history?.present;
       if (!document || listExportedCourses(document).length === 0) return;
-      controller = new AbortController();
-      const ids = await runInSlices(findOutdatedCourseIds(document), controller.signal);
-      if (!ids) return;
-      setOutdatedIds((previous) =>
-        previous.size === ids.length && ids.every((id) => previous.has(id))
-          ? previous
-          : new Set(ids),
-      );
-    };
-    const cancelComparison = () => {
-      clearTimeout(timeout);
-      controller?.abort();
-    };
-    const scheduleComparison = () => {
-      cancelComparison();
-      timeout = setTimeout(compareCourses, DEBOUNCE_MS);
-    };
 
-    scheduleComparison();
-    const unsubscribe = documentStore.subscribe(scheduleComparison);
-    return () => {
-      unsubscribe();
-      cancelComparison();
+      const ids = await runInSlices(findOutdatedCourseIds(document), signal);
+      if (!ids) return;
+      const nextIds = new Set(ids);
+      setOutdatedIds((previousIds) => (shallow(previousIds, nextIds) ? previousIds : nextIds));
     };
+    return subscribeWithDebounce(documentStore, DEBOUNCE_MS, compareCourses);
   }, [documentStore]);
 
   return outdatedIds;

@@ -17,14 +17,16 @@ import type { Control, PostState } from '@/types/control';
 import { useStores } from './use-app-context';
 import { useCurrentDate } from './use-current-date';
 import { useApplyEdit, useOpenDocument } from './use-document';
+import { useShowControl } from './use-show-control';
 
 export function usePostRegister() {
   const navigation = useNavigation();
   const { editorStore } = useStores();
   const document = useOpenDocument();
   const applyEdit = useApplyEdit();
+  const showControl = useShowControl();
   const today = useCurrentDate();
-  // No post moves on this screen, so the round is computed once.
+  // No post moves on this screen, so the walking order is computed once.
   const [initialPosts] = useState(() => sortPostsForWalking(listPosts(document.controls)));
   const [listKind, setListKind] = useState<PostListKind>('walkingOrder');
   const [selectedPostId, setSelectedPostId] = useState<string | null>(null);
@@ -32,16 +34,18 @@ export function usePostRegister() {
 
   const allPosts = initialPosts.flatMap(({ id }) => findControl(document, id) ?? []);
   const problemPosts = allPosts.filter(({ postState }) => postState !== 'inPlace');
-  const walkedPosts = listKind === 'problems' ? problemPosts : allPosts;
+  const postsInWalkingOrder = listKind === 'problems' ? problemPosts : allPosts;
 
-  /** Unticking a post brings back the date that it had when the screen opened. */
-  function findEarlierCheck(post: Control): string | null {
+  /** Unchecking a post restores the `lastCheckedAt` that it had when the screen was mounted. */
+  function findPreviousCheckDate(post: Control): string | null {
     const initialPost = initialPosts.find(({ id }) => id === post.id);
     return initialPost && !wasCheckedOn(initialPost, today) ? initialPost.lastCheckedAt : null;
   }
 
-  function toggleChecked(post: Control) {
-    const lastCheckedAt = wasCheckedOn(post, today) ? findEarlierCheck(post) : today.toISOString();
+  function togglePostChecked(post: Control) {
+    const lastCheckedAt = wasCheckedOn(post, today)
+      ? findPreviousCheckDate(post)
+      : today.toISOString();
     applyEdit((current) => updateControl(current, post.id, { lastCheckedAt }));
   }
 
@@ -50,18 +54,16 @@ export function usePostRegister() {
     setIsSheetOpen(true);
   }
 
-  function showOnMap(post: Control) {
-    const editor = editorStore.getState();
-    editor.showCourse(null);
-    editor.selectItem({ kind: 'control', controlId: post.id });
-    editor.focusOnPoint(post);
+  function showPostOnMap(post: Control) {
+    editorStore.getState().showCourse(null);
+    showControl(post, { opensDetail: false });
     navigation.dispatch(StackActions.popTo('Editor'));
   }
 
   return {
     document,
     today,
-    posts: listKind === 'byCode' ? sortPostsByCode(allPosts) : walkedPosts,
+    posts: listKind === 'byCode' ? sortPostsByCode(allPosts) : postsInWalkingOrder,
     counts: {
       total: allPosts.length,
       checked: allPosts.filter((post) => wasCheckedOn(post, today)).length,
@@ -72,9 +74,9 @@ export function usePostRegister() {
     selectedPost: findControl(document, selectedPostId),
     isSheetOpen,
     setListKind,
-    toggleChecked,
+    togglePostChecked,
     openPost,
-    showOnMap,
+    showPostOnMap,
     closeSheet: () => setIsSheetOpen(false),
     changeState: (post: Control, state: PostState) =>
       applyEdit((current) => setPostState(current, post.id, state, today)),

@@ -21,7 +21,7 @@ export function usePunchEditor({ navigation, route }: ScreenProps<'PunchEditor'>
   const { generateId } = useServices();
   const translator = useTranslator();
   const { t } = translator;
-  const { confirm } = useDialogs();
+  const { confirmAction } = useDialogs();
   const applyEdit = useApplyEdit();
   const applyUndoableEdit = useUndoableEdit();
   const document = useOpenDocument();
@@ -73,7 +73,7 @@ export function usePunchEditor({ navigation, route }: ScreenProps<'PunchEditor'>
 
   const confirmDelete = async () => {
     if (!punch) return;
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: t('punch.editor.deleteTitle', { name: punch.name }),
       message: t(usage.count > 0 ? 'punch.editor.deleteUsed' : 'punch.editor.deleteUnused', usage),
       confirmLabel: t('common.delete'),

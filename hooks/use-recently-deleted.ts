@@ -24,7 +24,7 @@ export function useRecentlyDeleted() {
 
   async function purgeMaps(summaries: MapSummary[]) {
     const [name = ''] = summaries.map((summary) => getMapName(summary, translator));
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirmAction({
       title: t('trash.purgeTitle', { count: summaries.length, name }),
       message: t('trash.purgeMessage', { count: summaries.length }),
       confirmLabel: t('trash.purge'),

@@ -5,9 +5,10 @@ import { DEFAULT_EXPORT_SETTINGS, formatExportTitle } from '@/core/export/export
 import { findCutOffControls } from '@/core/page/page-fit';
 import { findOutdatedCourseIds, listExportedCourses } from '@/core/reprint/page-hash';
 import { buildReprintPages } from '@/core/reprint/reprint-pages';
-import type { ExportDestination, ExportSettings } from '@/types/export';
+import type { ExportDestination } from '@/types/export';
 
 import { useExportRunner } from './use-export-runner';
+import { useObjectState } from './use-object-state';
 import { usePrintContext } from './use-print-context';
 import { useSlicedResult } from './use-sliced-result';
 
@@ -15,9 +16,9 @@ export function useReprint() {
   const context = usePrintContext();
   const { document, translator } = context;
   const { progress, startExport, cancelExport } = useExportRunner();
-  const [settings, setSettings] = useState(DEFAULT_EXPORT_SETTINGS);
+  const [settings, updateSettings] = useObjectState(DEFAULT_EXPORT_SETTINGS);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
-  // The share sheet reports no cancellation, so an exported course stays listed for another try.
+  // The share sheet reports no cancellation, so an exported course stays listed for a retry.
   const [exportedPageHashes] = useState(document.exportedPageHashes);
   const { result: outdatedIds } = useSlicedResult(
     useCallback(
@@ -48,9 +49,8 @@ export function useReprint() {
       setExcludedIds((ids) =>
         isSelected ? ids.filter((id) => id !== courseId) : [...ids, courseId],
       ),
-    updateSettings: (changes: Partial<ExportSettings>) =>
-      setSettings((current) => ({ ...current, ...changes })),
-    exportTo: (destination: ExportDestination) =>
+    updateSettings,
+    exportPages: (destination: ExportDestination) =>
       startExport({
         document,
         destination,

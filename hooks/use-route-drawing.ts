@@ -13,8 +13,8 @@ import { useApplyEdit, useOpenDocument } from './use-document';
 import { useNotices } from './use-notices';
 import { useTranslator } from './use-translator';
 
-/** How far a finger may miss a control, in view points. */
-const FINGER_TOLERANCE = 32;
+/** The maximum distance from the trail to a control that it visits, in view points. */
+const TOUCH_TOLERANCE = 32;
 
 export function useRouteDrawing(courseId: string) {
   const translator = useTranslator();
@@ -37,7 +37,7 @@ export function useRouteDrawing(courseId: string) {
     const newLegs = splitTrailIntoLegs(
       trail.map((point) => transformPoint(paperToImage, point)),
       route,
-      Math.max(FINGER_TOLERANCE / viewScale, layout.circleMm) / frame.mmPerPixel,
+      Math.max(TOUCH_TOLERANCE / viewScale, layout.circleMm) / frame.mmPerPixel,
     );
     if (newLegs.length === 0) {
       notices.showWarning(translator.t('exercise.route.notRecognised'));

@@ -19,7 +19,7 @@ interface Outcome {
 /** Bounds the renders that progress causes. */
 const PROGRESS_STEP_COUNT = 20;
 
-/** Starts again whenever an argument changes. Meanwhile `preview` keeps the previous result. */
+/** Restarts whenever an argument changes. Meanwhile `preview` keeps the previous result. */
 export function useSetGeneration(document: MapDocument, settings: ClassSetSettings) {
   const { generateId } = useServices();
   const translator = useTranslator();
@@ -30,9 +30,9 @@ export function useSetGeneration(document: MapDocument, settings: ClassSetSettin
 
   useEffect(() => {
     if (!isRunning) return;
-    const run = new AbortController();
+    const controller = new AbortController();
     const steps = generateClassSetInSteps(document, createRequest(settings));
-    runInSlices(reportProgress(steps, setProgress), run.signal)
+    runInSlices(reportProgress(steps, setProgress), controller.signal)
       .then((generatedSet) => {
         if (!generatedSet) return;
         const options = { generateId, translator, level: settings.level };
@@ -40,7 +40,7 @@ export function useSetGeneration(document: MapDocument, settings: ClassSetSettin
         setOutcome({ document, settings, status: 'done' });
       })
       .catch((error: unknown) => setOutcome({ document, settings, status: 'failed', error }));
-    return () => run.abort();
+    return () => controller.abort();
   }, [isRunning, document, settings, generateId, translator]);
 
   return {
@@ -48,7 +48,7 @@ export function useSetGeneration(document: MapDocument, settings: ClassSetSettin
     error: outcome?.error,
     preview,
     progress,
-    cancel: () => setOutcome({ document, settings, status: 'cancelled' }),
+    cancelGeneration: () => setOutcome({ document, settings, status: 'cancelled' }),
   };
 }
 

@@ -11,14 +11,14 @@ export function useThumbnail({ id, imageUri }: Pick<MapSummary, 'id' | 'imageUri
 
   useEffect(() => {
     if (imageUri === null) return;
-    const request = new AbortController();
+    const controller = new AbortController();
     void libraryStore
       .getState()
-      .getThumbnailUri({ id, imageUri }, request.signal)
+      .getThumbnailUri({ id, imageUri }, controller.signal)
       .then((uri) => {
-        if (!request.signal.aborted) setResult({ imageKey, uri });
+        if (!controller.signal.aborted) setResult({ imageKey, uri });
       });
-    return () => request.abort();
+    return () => controller.abort();
   }, [libraryStore, id, imageUri, imageKey]);
 
   if (imageUri === null) return { status: 'missing', uri: null };

@@ -12,12 +12,17 @@ export function useUndoableEdit() {
   const getLatestSnapshot = () => documentStore.getState().history?.past.at(-1);
 
   return (edit: DocumentEdit, message: string) => {
-    if (!documentStore.getState().applyEdit(edit)) return showSuccess(message);
+    const { applyEdit, editError: previousError } = documentStore.getState();
+    const hasChanged = applyEdit(edit);
+    const isRejected = documentStore.getState().editError !== previousError;
+    if (isRejected) return;
+    if (!hasChanged) return showSuccess(message);
+
     const snapshot = getLatestSnapshot();
-    // The notice can outlive the edit's turn as the latest one, and must not undo a later edit.
-    const undoIfLatest = () => {
-      if (getLatestSnapshot() === snapshot) documentStore.getState().undo();
+    // The notice can still be visible after a later edit, which it must not undo.
+    const undoEditIfLatest = () => {
+      if (getLatestSnapshot() === snapshot) documentStore.getState().undoLastEdit();
     };
-    showSuccess(message, { label: t('common.undo'), onPress: undoIfLatest });
+    showSuccess(message, { label: t('common.undo'), onPress: undoEditIfLatest });
   };
 }

@@ -16,9 +16,9 @@ import type { Point, Rect, Size } from '@/types/geometry';
 
 import { useServices } from './use-app-context';
 
-/** `coveredHeight` is the part of the view, from its bottom edge, that something else hides. */
+/** `coveredHeight` is the part of the view, from its bottom edge, that another view covers. */
 export interface ViewportCommands {
-  zoomBy: (zoomFactor: number) => void;
+  zoomByFactor: (zoomFactor: number) => void;
   fitContent: () => void;
   fitRect: (rect: Rect) => void;
   /** Like `fitRect`, but does not count as the user's zoom. */
@@ -26,7 +26,7 @@ export interface ViewportCommands {
   /** Like `fitContent`, but does nothing once the user has panned or zoomed. */
   refitContent: () => void;
   centreOnPoint: (point: Point, coveredHeight?: number) => void;
-  /** Pans as little as brings `rect` into the uncovered area. */
+  /** Pans by the minimum offset that moves `rect` into the uncovered area. */
   revealRect: (rect: Rect, coveredHeight?: number) => void;
 }
 
@@ -106,7 +106,7 @@ export function useViewport(contentRect: Rect, viewRef: RefObject<View | null>) 
       const offset = getRevealOffset(convertToViewRect(frame.viewport, rect), area);
       if (offset.x !== 0 || offset.y !== 0) moveContent({ x: 0, y: 0 }, offset, 1);
     },
-    zoomBy: (zoomFactor) => {
+    zoomByFactor: (zoomFactor) => {
       if (!size) return;
       const centre = getRectCentre(getUncoveredRect(size, 0));
       moveContent(centre, centre, zoomFactor);

@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { createCanvas } from '@napi-rs/canvas';
 
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/constants/palette';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/icons');
 
 const PIN_ROWS = ['1110', '1001', '1110', '1000', '1000'];
@@ -28,8 +30,8 @@ const STANDARD: IconStyle = {
   flagFraction: 1,
   cornerFraction: 0,
   upperColour: '#FFFFFF',
-  lowerColour: '#FF8133',
-  pinColour: '#2C2C2C',
+  lowerColour: LIGHT_PALETTE.accent,
+  pinColour: LIGHT_PALETTE.onAccent,
 };
 
 /** Launchers show the central two thirds of an adaptive icon, and may cut it to a circle. */
@@ -40,9 +42,9 @@ const ICON_STYLES: Record<string, IconStyle> = {
   icon: STANDARD,
   'icon-dark': {
     ...STANDARD,
-    upperColour: '#1E1C1A',
-    lowerColour: '#BD4800',
-    pinColour: '#FFF8F2',
+    upperColour: DARK_PALETTE.card,
+    lowerColour: LIGHT_PALETTE.accentText,
+    pinColour: LIGHT_PALETTE.page,
   },
   'icon-tinted': {
     ...STANDARD,

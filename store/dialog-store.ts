@@ -22,8 +22,7 @@ export interface ChooseOptions<Value> {
 
 export interface NamePromptOptions {
   title: string;
-  initialValue?: string;
-  confirmLabel?: string;
+  initialValue: string;
 }
 
 /** `onAnswer` receives false or null when the dialog is dismissed. */

@@ -15,20 +15,25 @@ import type { DocumentEdit, MapDocument } from '@/types/document';
 export interface DocumentState {
   /** Null until a map is opened. `history.present` is the open document. */
   history: EditHistory | null;
-  /** Why the latest refused edit was refused; null until one is. */
+  /** The validation error of the latest rejected edit; initially null. */
   editError: unknown;
   /** Replaces the open document and clears the undo history. */
   loadDocument: (document: MapDocument | null) => void;
   /**
    * Returns whether the document changed. Consecutive edits with the same `mergeKey`, such as the
-   * nudges of one control, form one undo step. An edit that fails the file's schema is refused,
+   * nudges of one control, form one undo step. An edit that fails the file's schema is rejected,
    * because it would block every later save.
    */
   applyEdit: (edit: DocumentEdit, mergeKey?: string) => boolean;
   /** Stores page hashes by course id, without an undo step or a new edit date. */
   recordExport: (pageHashes: Record<string, string>) => void;
-  undo: () => void;
-  redo: () => void;
+  undoLastEdit: () => void;
+  redoLastEdit: () => void;
+}
+
+export function getOpenDocument({ history }: DocumentState): MapDocument {
+  if (!history) throw new Error('No document is open: history is null');
+  return history.present;
 }
 
 export function createDocumentStore(services: Pick<PlatformServices, 'getCurrentDate'>) {
@@ -64,8 +69,8 @@ export function createDocumentStore(services: Pick<PlatformServices, 'getCurrent
         const exportedPageHashes = { ...history.present.exportedPageHashes, ...pageHashes };
         set({ history: { ...history, present: { ...history.present, exportedPageHashes } } });
       },
-      undo: () => updateHistory(undoEdit),
-      redo: () => updateHistory(redoEdit),
+      undoLastEdit: () => updateHistory(undoEdit),
+      redoLastEdit: () => updateHistory(redoEdit),
     };
   });
 }

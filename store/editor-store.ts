@@ -7,6 +7,8 @@ import type { PageItem } from '@/types/map-page';
 export interface EditorState extends EditorViewState {
   showCourse: (courseId: string | null) => void;
   selectItem: (selection: PageItem | null) => void;
+  /** Also closes the panel. */
+  clearSelection: () => void;
   setPanel: (panel: EditorPanel | null) => void;
   setAddingVisits: (isAddingVisits: boolean) => void;
   setShowingTools: (isShowingTools: boolean) => void;
@@ -28,7 +30,7 @@ const IDLE_STATE = {
 };
 
 export function createEditorStore() {
-  return createStore<EditorState>((set) => ({
+  return createStore<EditorState>((set, get) => ({
     ...IDLE_STATE,
     activeCourseId: null,
     isShowingTools: false,
@@ -38,6 +40,10 @@ export function createEditorStore() {
     showCourse: (activeCourseId) => set({ ...IDLE_STATE, activeCourseId, isShowingTools: false }),
     selectItem: (selection) =>
       set(({ tool }) => ({ selection, handleIndex: null, tool: tool === 'move' ? null : tool })),
+    clearSelection: () => {
+      get().selectItem(null);
+      set({ panel: null });
+    },
     setPanel: (panel) => set({ panel }),
     setAddingVisits: (isAddingVisits) =>
       set({ ...DISARMED_STATE, isAddingVisits, isShowingTools: false }),

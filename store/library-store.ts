@@ -2,45 +2,31 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createUniqueName } from '@/core/document/names';
-import { UserFacingError } from '@/core/errors';
-import {
-  writeBackupArchive,
-  writeMapArchive,
-  type WrittenArchive,
-} from '@/services/library/archive-export';
-import { importMapsFromFile } from '@/services/library/archive-import';
 import { deleteTemporaryFiles } from '@/services/library/cache-cleanup';
 import type { StoredMap } from '@/services/library/map-file-storage';
 import { findImagePath } from '@/services/library/map-images';
-import { createMapImporter } from '@/services/library/map-importer';
 import {
   createMapLibrary,
   type LibraryListing,
   type MapLibrary,
 } from '@/services/library/map-library';
 import type { ImageReference } from '@/services/library/paths';
+import { ignoreError } from '@/services/storage-errors';
 import { createThumbnailLoader } from '@/services/library/thumbnails';
-import type { DeliveryOutcome, PlatformServices } from '@/services/ports';
-import { createStorageError, ignoreError } from '@/services/storage-errors';
+import type { PlatformServices } from '@/services/ports';
 import type { MapDocument } from '@/types/document';
 import type { FilePath, PickedFile } from '@/types/files';
-import type {
-  ConflictResolver,
-  ImportResult,
-  MapWarning,
-  ProblemConfirmer,
-  TransferProgress,
-} from '@/types/library';
+import type { MapWarning } from '@/types/library';
 
-import type { DocumentState } from './document-store';
+import { createArchiveSlice, type ArchiveState } from './archive-slice';
+import { getOpenDocument, type DocumentState } from './document-store';
 import type { EditorState } from './editor-store';
 import { createMapSession, INITIAL_SESSION_STATE, type MapSessionState } from './map-session';
 
 /** Actions reject with a `UserFacingError` unless noted. */
-export interface LibraryState extends LibraryListing, MapSessionState {
+export interface LibraryState extends LibraryListing, MapSessionState, ArchiveState {
   listStatus: 'loading' | 'ready' | 'failed';
-  /** Non-null while an archive is written or read. */
-  transfer: TransferProgress | null;
+
   /** Runs once per launch. Resolves to a photo picked while Android destroyed the activity. */
   finishPreviousLaunch: () => Promise<PickedFile | null>;
   /** Never rejects; see `listStatus`. */
@@ -64,11 +50,7 @@ export interface LibraryState extends LibraryListing, MapSessionState {
   purgeMaps: (mapIds: string[]) => Promise<void>;
   /** Deletes a map permanently without writing anything, for a device too full for `deleteMap`. */
   eraseMap: (mapId: string) => Promise<void>;
-  /** Both resolve to null when `confirmProblems` declines. */
-  shareMap: (mapId: string, confirmProblems: ProblemConfirmer) => Promise<DeliveryOutcome | null>;
-  backUpAllMaps: (confirmProblems: ProblemConfirmer) => Promise<DeliveryOutcome | null>;
-  /** `file` is a `.pinpunch` archive or a bare map file. Never rejects; see `errors`. */
-  importFile: (file: PickedFile, resolveConflict: ConflictResolver) => Promise<ImportResult>;
+
   getThumbnailUri: (image: ImageReference, signal: AbortSignal) => Promise<string | null>;
 }
 
@@ -77,7 +59,7 @@ export function createLibraryStore(
   documentStore: StoreApi<DocumentState>,
   editorStore: StoreApi<EditorState>,
 ) {
-  const { files, shareSheet } = services;
+  const { files } = services;
   const library = createMapLibrary(services);
 
   return createStore<LibraryState>((set, get) => {
@@ -98,36 +80,24 @@ export function createLibraryStore(
       }
     }
 
-    function runTransfer<Result>(
-      direction: TransferProgress['direction'],
-      transfer: (onProgress: (fraction: number) => void) => Promise<Result>,
-    ) {
-      const onProgress = (fraction: number) => set({ transfer: { direction, fraction } });
-      onProgress(0);
-      return transfer(onProgress).finally(() => set({ transfer: null }));
+    function openMapInEditor(storedMap: StoredMap) {
+      editorStore.setState(editorStore.getInitialState());
+      return session.openStoredMap(storedMap);
     }
 
-    async function shareArchive(
-      { file, problems }: WrittenArchive,
-      confirmProblems: ProblemConfirmer,
-    ) {
-      const shouldSend = problems.length === 0 || (await confirmProblems(problems));
-      return shouldSend ? shareSheet.shareFile(file) : null;
-    }
-
-    async function deletePermanently(mapIds: string[], deleteMap: MapLibrary['purgeMap']) {
+    async function deleteMapsPermanently(mapIds: string[], deleteMap: MapLibrary['purgeMap']) {
       mapIds.forEach(session.discardUnsavedDocument);
       await Promise.all(mapIds.map((mapId) => deleteMap(mapId))).finally(refreshListing);
-      // The freed space may be what a failed save needs.
+      // Retries a save that failed for lack of disk space.
       await session.flushSaves();
     }
 
     return {
       ...INITIAL_SESSION_STATE,
+      ...createArchiveSlice({ services, library, session, refreshListing, setState: set }),
       summaries: [],
       deletedMaps: [],
       listStatus: 'loading',
-      transfer: null,
       refreshListing,
       flushSave: session.flushSaves,
       readMap: async (mapId) => (await session.readMap(mapId)).document,
@@ -147,23 +117,20 @@ export function createLibraryStore(
           await refreshListing();
           throw error;
         });
-        editorStore.setState(editorStore.getInitialState());
-        await session.openStoredMap(storedMap);
+        await openMapInEditor(storedMap);
         return storedMap.warning;
       },
 
       async createMap(newDocument, imagePath) {
         const document = await library.addMap(newDocument, imagePath).finally(refreshListing);
-        editorStore.setState(editorStore.getInitialState());
-        await session.openStoredMap({ document, warning: null });
+        await openMapInEditor({ document, warning: null });
       },
 
       async prepareNewEdition(imagePath) {
-        const { history } = documentStore.getState();
-        if (!history) throw new Error('prepareNewEdition requires an open document');
+        const mapId = getOpenDocument(documentStore.getState()).id;
         await session.flushSaves();
-        const imageUri = await library.storeImage(history.present.id, imagePath);
-        await library.createDeletedCopy(history.present.id);
+        const imageUri = await library.storeImage(mapId, imagePath);
+        await library.createDeletedCopy(mapId);
         return imageUri;
       },
 
@@ -189,39 +156,8 @@ export function createLibraryStore(
 
       deleteMap: (mapId) => library.deleteMap(mapId).finally(refreshListing),
       restoreMap: (mapId) => library.restoreMap(mapId).finally(refreshListing),
-      purgeMaps: (mapIds) => deletePermanently(mapIds, library.purgeMap),
-      eraseMap: (mapId) => deletePermanently([mapId], library.eraseMap),
-
-      importFile: (file, resolveConflict) =>
-        runTransfer('import', async (onProgress) => {
-          await session.flushSaves();
-          try {
-            const destination = { ...library, replaceMap: session.replaceMap };
-            const importMap = await createMapImporter(files, destination, resolveConflict);
-            return await importMapsFromFile(files, file, importMap, onProgress);
-          } catch (error) {
-            const errors = [await createStorageError(files, error)];
-            return { importedMaps: [], skippedCount: 0, errors };
-          } finally {
-            await refreshListing();
-          }
-        }),
-
-      async shareMap(mapId, confirmProblems) {
-        const archive = await runTransfer('export', async (onProgress) =>
-          writeMapArchive(services, await session.readMap(mapId), onProgress),
-        );
-        return shareArchive(archive, confirmProblems);
-      },
-
-      async backUpAllMaps(confirmProblems) {
-        const archive = await runTransfer('export', async (onProgress) => {
-          const mapIds = (await library.listMaps()).summaries.map(({ id }) => id);
-          if (mapIds.length === 0) throw new UserFacingError('archive.errors.nothingToBackUp');
-          return writeBackupArchive(services, mapIds, session.readMap, onProgress);
-        });
-        return shareArchive(archive, confirmProblems);
-      },
+      purgeMaps: (mapIds) => deleteMapsPermanently(mapIds, library.purgeMap),
+      eraseMap: (mapId) => deleteMapsPermanently([mapId], library.eraseMap),
     };
   });
 }

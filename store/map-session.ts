@@ -25,6 +25,8 @@ export const INITIAL_SESSION_STATE: MapSessionState = {
   mapImage: { status: 'loading', uri: null },
 };
 
+export type MapSession = ReturnType<typeof createMapSession>;
+
 /** Connects the document store to the library: saves every edit and resolves the map's image. */
 export function createMapSession(
   files: FileStore,
@@ -64,7 +66,7 @@ export function createMapSession(
   }
 
   /** Call after saving a map directly, so that no older copy in memory can overwrite it. */
-  function adoptSavedDocument(document: MapDocument) {
+  function replaceDocumentInMemory(document: MapDocument) {
     autosave.discardUnsavedDocument(document.id);
     if (documentStore.getState().history?.present.id === document.id) loadDocument(document);
   }
@@ -89,7 +91,7 @@ export function createMapSession(
         const { document, warning } = await readLatestMap(mapId, library.readMapForEditing);
         const updatedDocument = { ...document, ...changes };
         await library.saveMap(updatedDocument);
-        adoptSavedDocument(updatedDocument);
+        replaceDocumentInMemory(updatedDocument);
         return warning;
       }),
 
@@ -99,7 +101,7 @@ export function createMapSession(
         const unsavedDocument = autosave.findUnsavedDocument(document.id);
         if (unsavedDocument) await library.saveMap(unsavedDocument);
         const storedDocument = await library.replaceMap(document, sourcePath);
-        adoptSavedDocument(storedDocument);
+        replaceDocumentInMemory(storedDocument);
         return storedDocument;
       }),
   };

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createTranslator, selectLocale, type Translator } from '@/locales/translator';
+import { ignoreError } from '@/services/storage-errors';
 import type { PlatformServices } from '@/services/ports';
 import {
   DEFAULT_SETTINGS,
@@ -47,8 +48,8 @@ export function createSettingsStore({ files, system }: Pick<PlatformServices, 'f
     recordSymbolUse: (symbolId) => {
       const otherIds = get().recentSymbolIds.filter((id) => id !== symbolId);
       set({ recentSymbolIds: [symbolId, ...otherIds].slice(0, MAX_RECENT_SYMBOL_COUNT) });
-      // The list only orders the symbol picker, so a failed write does not merit a message.
-      writeSettings(files, get()).catch(() => {});
+      // The list only orders the symbol picker, so a failed write is not reported.
+      writeSettings(files, get()).catch(ignoreError);
     },
   }));
 }

@@ -34,7 +34,7 @@ const LINE_LAYOUT_LENGTH = 100;
 export function DragLayer({ preview, frame, offset, trail, magnifierImage }: DragLayerProps) {
   const { viewport } = frame;
   const { point, outline, anchors, box } = preview;
-  const motion = { viewport, point, offset };
+  const dragProps = { viewport, point, offset };
   const outlineStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: offset.get().x * viewport.scale },
@@ -43,19 +43,19 @@ export function DragLayer({ preview, frame, offset, trail, magnifierImage }: Dra
   }));
 
   return (
-    <View style={layerStyles.passive}>
+    <View style={layerStyles.nonInteractive}>
       {anchors?.map((anchor, index) => (
-        <ElasticLine key={index} from={convertToViewPoint(viewport, anchor)} {...motion} />
+        <RubberBandLine key={index} from={convertToViewPoint(viewport, anchor)} {...dragProps} />
       ))}
       {box && (
-        <ElasticBox
+        <RubberBandBox
           from={convertToViewPoint(viewport, box.corner)}
-          {...motion}
+          {...dragProps}
           isEllipse={box.shape === 'ellipse'}
         />
       )}
       {outline && (
-        <Animated.View style={[layerStyles.passive, outlineStyle]}>
+        <Animated.View style={[layerStyles.nonInteractive, outlineStyle]}>
           <ViewportSvg frame={frame}>
             <CasedPath data={formatPolygonPath(outline)} scale={viewport.scale} />
           </ViewportSvg>
@@ -69,7 +69,7 @@ export function DragLayer({ preview, frame, offset, trail, magnifierImage }: Dra
   );
 }
 
-interface ElasticProps {
+interface RubberBandProps {
   /** The fixed end, in view points. */
   from: Point;
   viewport: Viewport;
@@ -78,7 +78,7 @@ interface ElasticProps {
   offset: SharedValue<Point>;
 }
 
-function ElasticLine({ from, viewport, point, offset }: ElasticProps) {
+function RubberBandLine({ from, viewport, point, offset }: RubberBandProps) {
   const animatedStyle = useAnimatedStyle(() => {
     const to = getDraggedViewPoint(viewport, point, offset.get());
     const dx = to.x - from.x;
@@ -95,13 +95,13 @@ function ElasticLine({ from, viewport, point, offset }: ElasticProps) {
   return <Animated.View style={[styles.line, animatedStyle]} />;
 }
 
-function ElasticBox({
+function RubberBandBox({
   from,
   viewport,
   point,
   offset,
   isEllipse,
-}: ElasticProps & { isEllipse: boolean }) {
+}: RubberBandProps & { isEllipse: boolean }) {
   const animatedStyle = useAnimatedStyle(() => {
     const to = getDraggedViewPoint(viewport, point, offset.get());
     return {

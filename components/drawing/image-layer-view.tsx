@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getViewportMatrix, convertToViewRect } from '@/core/canvas/viewport';
 import { composeMatrices, createTranslation, IDENTITY_MATRIX } from '@/core/geometry/matrix';
+import { createRectFromSize } from '@/core/geometry/rect';
 import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { Viewport } from '@/types/canvas';
 import type { ImageLayer } from '@/types/scene';
@@ -19,7 +20,7 @@ interface ImageLayerViewProps {
 
 /** react-native-svg's Image is downsampled on Android and decoded once per copy on iOS. */
 export function ImageLayerView({ image, viewport, layer, onDisplay }: ImageLayerViewProps) {
-  const source = layer?.source ?? { x: 0, y: 0, width: image.width, height: image.height };
+  const source = layer?.source ?? createRectFromSize(image);
   const clip = layer?.clip && convertToViewRect(viewport, layer.clip);
   const sourceToParent = composeMatrices(
     createTranslation(source.x, source.y),

@@ -32,13 +32,13 @@ export function Magnifier({ image, frame: { viewport, size }, point, offset }: M
 
   const lensStyle = useAnimatedStyle(() => {
     const { x, y } = getDraggedViewPoint(viewport, point, offset.get());
-    // Near the top edge the lens swings round the finger, towards the middle of the view.
-    const rise = Math.max(Math.min(y - RADIUS, LENS_DISTANCE), 0);
-    const swing = Math.sqrt(LENS_DISTANCE ** 2 - rise ** 2) * (x > size.width / 2 ? -1 : 1);
+    // Near the top edge the lens rotates around the touch point, towards the centre of the view.
+    const offsetY = Math.max(Math.min(y - RADIUS, LENS_DISTANCE), 0);
+    const offsetX = Math.sqrt(LENS_DISTANCE ** 2 - offsetY ** 2) * (x > size.width / 2 ? -1 : 1);
     return {
       transform: [
-        { translateX: Math.min(Math.max(x + swing - RADIUS, 0), size.width - 2 * RADIUS) },
-        { translateY: Math.max(y - rise - RADIUS, 0) },
+        { translateX: Math.min(Math.max(x + offsetX - RADIUS, 0), size.width - 2 * RADIUS) },
+        { translateY: Math.max(y - offsetY - RADIUS, 0) },
       ],
     };
   });
@@ -55,7 +55,7 @@ export function Magnifier({ image, frame: { viewport, size }, point, offset }: M
       <Animated.View style={[layerStyles.origin, imageStyle]}>
         <FullSizeImage image={image} left={0} top={0} />
       </Animated.View>
-      <Svg width={2 * RADIUS} height={2 * RADIUS} style={layerStyles.passive}>
+      <Svg width={2 * RADIUS} height={2 * RADIUS} style={layerStyles.nonInteractive}>
         <CasedPath data={CROSSHAIR_PATH} scale={1.5} />
       </Svg>
       <View style={styles.rim} />

@@ -5,6 +5,7 @@ import { AppText, IconButton } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { convertToViewRect } from '@/core/canvas/viewport';
+import { createRectFromSize } from '@/core/geometry/rect';
 import type { CanvasHandlers } from '@/hooks/use-canvas-gesture';
 import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
 import { usePalette } from '@/hooks/use-palette';
@@ -40,10 +41,10 @@ export function PagePreview({ scenes, focusRect, findDrag }: PagePreviewProps) {
   const scene = scenes[pageIndex];
   if (!scene) return <View style={styles.preview} />;
 
-  const pageRect = { x: 0, y: 0, width: scene.width, height: scene.height };
+  const pageRect = createRectFromSize(scene);
   return (
     <View style={styles.preview}>
-      {/* The key fits the view afresh when the paper changes. */}
+      {/* The key remounts and refits the view when the paper changes. */}
       <ZoomableView
         key={`${scene.width}x${scene.height}`}
         label={t('editor.preview.label')}

@@ -61,7 +61,7 @@ export function ViewportSvg({ frame, children }: { frame: ViewFrame; children: R
       width={width}
       height={height}
       viewBox={`${-x / scale} ${-y / scale} ${width / scale} ${height / scale}`}
-      style={layerStyles.passive}
+      style={layerStyles.nonInteractive}
     >
       {children}
     </Svg>

@@ -27,5 +27,5 @@ export function getTransformStyle([a, b, c, d, e, f]: Matrix): ViewStyle {
 export const layerStyles = StyleSheet.create({
   origin: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   clipped: { overflow: 'hidden' },
-  passive: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  nonInteractive: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

@@ -20,13 +20,13 @@ export function ZoomButtons({ commandsRef, kind }: ZoomButtonsProps) {
         kind={kind}
         icon="add"
         label={t('editor.zoomIn')}
-        onPress={() => commandsRef.current?.zoomBy(ZOOM_STEP)}
+        onPress={() => commandsRef.current?.zoomByFactor(ZOOM_STEP)}
       />
       <IconButton
         kind={kind}
         icon="remove"
         label={t('editor.zoomOut')}
-        onPress={() => commandsRef.current?.zoomBy(1 / ZOOM_STEP)}
+        onPress={() => commandsRef.current?.zoomByFactor(1 / ZOOM_STEP)}
       />
       <IconButton
         kind={kind}

@@ -87,7 +87,7 @@ export function ZoomableView(props: ZoomableViewProps) {
         </GestureDetector>
       </View>
       {frame && hasZoomButtons && (
-        <View style={[styles.buttons, hasBandAbove(contentRect, frame.size) && styles.buttonRow]}>
+        <View style={[styles.buttons, isLetterboxed(contentRect, frame.size) && styles.buttonRow]}>
           <ZoomButtons kind="floating" commandsRef={commandsRef} />
         </View>
       )}
@@ -96,7 +96,7 @@ export function ZoomableView(props: ZoomableViewProps) {
 }
 
 /** Whether the fitted content leaves its free space above and below, rather than at the sides. */
-function hasBandAbove(content: Size, view: Size): boolean {
+function isLetterboxed(content: Size, view: Size): boolean {
   return content.width / content.height > view.width / view.height;
 }
 

@@ -38,7 +38,7 @@ export function ActionButton({
 }: ActionButtonProps) {
   const colours = useStyles(createKindColours)[kind];
   const faceOffset = useSharedValue(0);
-  const faceMotion = useAnimatedStyle(() => ({ transform: [{ translateY: faceOffset.get() }] }));
+  const faceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: faceOffset.get() }] }));
 
   return (
     <Tappable
@@ -60,7 +60,7 @@ export function ActionButton({
           styles[size],
           { backgroundColor: colours.face },
           kind === 'outline' && { borderWidth: 1.5, borderColor: colours.edge },
-          faceMotion,
+          faceStyle,
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={colours.label} />}

@@ -99,6 +99,12 @@ export function PillGroup<Value>({
   );
 }
 
+/** Places PillGroups side by side, and wraps them when they do not fit. */
+export function PillGroupRow({ children }: { children: ReactNode }) {
+  const styles = useStyles(createStyles);
+  return <View style={styles.groupRow}>{children}</View>;
+}
+
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     pill: {
@@ -118,6 +124,12 @@ const createStyles = (palette: Palette) =>
     selected: { borderColor: palette.accentText, backgroundColor: palette.accentSelected },
     label: { flexShrink: 1 },
     group: { gap: 6 },
+    groupRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      gap: SPACING.md,
+    },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     compactPills: { gap: SPACING.xs },
     compactPill: { flexGrow: 1, paddingHorizontal: 5 },

@@ -13,12 +13,12 @@ export function ChoiceRow<Value>({
   onChange,
   ...rowProps
 }: RowProps & ChoiceProps<Value>) {
-  const { choose } = useDialogs();
+  const { chooseOption } = useDialogs();
   const selectedOption = options.find((option) => option.value === value) ?? null;
 
   // The dialog returns options, not their values, because null may be one of the values.
-  const chooseOption = async () => {
-    const chosenOption = await choose({
+  const openOptions = async () => {
+    const chosenOption = await chooseOption({
       title: rowProps.label,
       options: options.map((option) => ({ ...option, value: option })),
       selectedValue: selectedOption,
@@ -26,7 +26,7 @@ export function ChoiceRow<Value>({
     if (chosenOption) onChange(chosenOption.value);
   };
 
-  return <NavigationRow {...rowProps} value={selectedOption?.label} onPress={chooseOption} />;
+  return <NavigationRow {...rowProps} value={selectedOption?.label} onPress={openOptions} />;
 }
 
 /** Shows every option as a pill below the label. */

@@ -34,7 +34,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
 }
 
 function RequestedDialog({ request, onClose }: { request: DialogRequest; onClose: () => void }) {
-  function closeBeforeAnswer<Answer>(onAnswer: (answer: Answer) => void) {
+  function createAnswerHandler<Answer>(onAnswer: (answer: Answer) => void) {
     return (answer: Answer) => {
       onClose();
       onAnswer(answer);
@@ -43,11 +43,11 @@ function RequestedDialog({ request, onClose }: { request: DialogRequest; onClose
 
   switch (request.kind) {
     case 'confirm':
-      return <ConfirmDialog {...request} onAnswer={closeBeforeAnswer(request.onAnswer)} />;
+      return <ConfirmDialog {...request} onAnswer={createAnswerHandler(request.onAnswer)} />;
     case 'namePrompt':
-      return <NamePromptDialog {...request} onAnswer={closeBeforeAnswer(request.onAnswer)} />;
+      return <NamePromptDialog {...request} onAnswer={createAnswerHandler(request.onAnswer)} />;
     case 'choose':
-      return <ChoiceSheet {...request} onAnswer={closeBeforeAnswer(request.onAnswer)} />;
+      return <ChoiceSheet {...request} onAnswer={createAnswerHandler(request.onAnswer)} />;
     case 'help':
       return <HelpSheet helpKey={request.helpKey} onClose={onClose} />;
   }

@@ -12,7 +12,7 @@ import type { ConfirmOptions, NamePromptOptions } from '@/store/dialog-store';
 
 import { ActionButton, ButtonRow } from './action-button';
 import { AppText } from './app-text';
-import { Entrance } from './entrance';
+import { FadeInView } from './fade-in-view';
 import { UnobstructedArea } from './screen-frame';
 import { ScrollBody } from './scroll-body';
 import { DismissArea } from './sheet-surface';
@@ -41,7 +41,7 @@ export function ConfirmDialog({
   useAndroidBack(true, cancelDialog);
 
   return (
-    <Entrance
+    <FadeInView
       aria-modal
       role="alertdialog"
       aria-label={title}
@@ -78,7 +78,7 @@ export function ConfirmDialog({
           </Surface>
         </View>
       </UnobstructedArea>
-    </Entrance>
+    </FadeInView>
   );
 }
 
@@ -86,12 +86,7 @@ interface NamePromptDialogProps extends NamePromptOptions {
   onAnswer: (name: string | null) => void;
 }
 
-export function NamePromptDialog({
-  title,
-  initialValue = '',
-  confirmLabel,
-  onAnswer,
-}: NamePromptDialogProps) {
+export function NamePromptDialog({ title, initialValue, onAnswer }: NamePromptDialogProps) {
   const translator = useTranslator();
   const { control, handleSubmit } = useForm({
     defaultValues: { name: initialValue },
@@ -102,7 +97,7 @@ export function NamePromptDialog({
   return (
     <ConfirmDialog
       title={title}
-      confirmLabel={confirmLabel ?? translator.t('common.save')}
+      confirmLabel={translator.t('common.save')}
       onAnswer={(isConfirmed) => (isConfirmed ? submitName() : onAnswer(null))}
     >
       <FormTextField

@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Tone } from '@/constants/palette';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
-import { useIsLowWindow } from '@/hooks/use-is-low-window';
+import { useIsCompactHeight } from '@/hooks/use-is-compact-height';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslator } from '@/hooks/use-translator';
 import type { IconName } from '@/types/ui';
@@ -17,13 +17,13 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message?: string;
-  /** The buttons that lead on from here. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 
 export function EmptyState({ icon, tone = 'accent', title, message, children }: EmptyStateProps) {
   const { foreground, background } = usePalette().tones[tone];
-  const isLowWindow = useIsLowWindow();
+  const isCompactHeight = useIsCompactHeight();
   const hasLargeText = useHasLargeText();
   return (
     <ScrollView
@@ -31,7 +31,7 @@ export function EmptyState({ icon, tone = 'accent', title, message, children }: 
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      {!isLowWindow && !hasLargeText && (
+      {!isCompactHeight && !hasLargeText && (
         <View style={[styles.disc, { backgroundColor: background }]}>
           <Icon name={icon} size={64} colour={foreground} />
         </View>

@@ -58,7 +58,7 @@ export function IconButton({
   );
 }
 
-/** A component, so that the many buttons at rest run no effect. */
+/** A component, so that idle buttons run no effect. */
 function RepeatTimer({ onTick }: { onTick: () => void }) {
   const handleTick = useEffectEvent(onTick);
   useEffect(() => {

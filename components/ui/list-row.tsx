@@ -28,7 +28,6 @@ interface ListRowProps
   isSelected?: boolean;
   isDestructive?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 }
 
 export function ListRow({

@@ -9,7 +9,7 @@ import { usePalette } from '@/hooks/use-palette';
 import type { NoticeContent } from '@/store/notice-store';
 
 import { AppText } from './app-text';
-import { Entrance } from './entrance';
+import { FadeInView } from './fade-in-view';
 import { Icon, TONE_ICONS } from './icon';
 import { Surface } from './surface';
 import { Tappable } from './tappable';
@@ -39,7 +39,7 @@ export function Notice() {
   if (!notice) return null;
   const { tone, message, action } = notice;
   return (
-    <Entrance
+    <FadeInView
       key={message}
       offsetY={-SPACING.md}
       style={[styles.position, { top: insets.top + TOP_BAR_HEIGHT }]}
@@ -67,7 +67,7 @@ export function Notice() {
           </Tappable>
         )}
       </Surface>
-    </Entrance>
+    </FadeInView>
   );
 }
 

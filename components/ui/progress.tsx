@@ -11,7 +11,7 @@ import { AppText, BarTextScope } from './app-text';
 /** `label` is the accessible name, and `fraction` runs from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
   const styles = useStyles(createStyles);
-  const fillMotion = useAnimatedStyle(() => ({
+  const fillStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: withSpring(fraction, SPRINGS.standard) }],
   }));
   return (
@@ -24,7 +24,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={Math.round(fraction * 100)}
       style={styles.track}
     >
-      <Animated.View style={[styles.fill, fillMotion]} />
+      <Animated.View style={[styles.fill, fillStyle]} />
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function ScreenFrame({ topBar, footer, layout = 'scroll', children }: Scr
   );
 }
 
-/** The part of the window that system bars, cut-outs and the keyboard leave free. */
+/** The part of the window not covered by system bars, cut-outs or the keyboard. */
 export function UnobstructedArea({ children }: { children: ReactNode }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left };

@@ -7,7 +7,7 @@ import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '@/constants/metrics';
+import { RADII, SHADOWS, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useLayoutSize } from '@/hooks/use-layout-size';
@@ -31,7 +31,7 @@ interface SheetSurfaceProps extends SheetProps {
   onSwipeDown: () => void;
 }
 
-/** The library passes no props of ours to the handle, so the header reaches it by context. */
+/** The library passes no custom props to the handle, so the header reaches it by context. */
 const HeaderContext = createContext<ReactNode>(null);
 
 export function useHalfSheetHeight(): number {
@@ -54,7 +54,7 @@ export function SheetSurface({
   const sheetInput = use(SheetInputContext);
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const snapIndex = useSharedValue(-1);
-  const scrimMotion = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
 
   const topInset = insets.top + SPACING.md;
   const sideMargin = Math.max((window.width - MAX_SHEET_WIDTH) / 2, insets.left, insets.right);
@@ -91,7 +91,7 @@ export function SheetSurface({
     >
       {/* On Android only a view with a background stops a touch from reaching gestures below. */}
       {isModal && (
-        <Animated.View style={[styles.scrim, scrimMotion]}>
+        <Animated.View style={[styles.scrim, scrimStyle]}>
           {isOpen && <DismissArea onPress={onClose} />}
         </Animated.View>
       )}
@@ -159,7 +159,7 @@ const createStyles = (palette: Palette) =>
       borderColor: palette.hairline,
       marginHorizontal: -1,
       backgroundColor: palette.page,
-      boxShadow: '0 -4px 12px rgba(0, 0, 0, 0.08)',
+      boxShadow: SHADOWS.sheet,
     },
     grip: {
       alignSelf: 'center',

@@ -36,7 +36,7 @@ function MountedSheet({ onClosed, ...props }: SheetProps & { onClosed: () => voi
   // A sheet avoids only the keyboard of its own fields, and would open behind any other.
   useEffect(() => Keyboard.dismiss(), []);
 
-  // Runs after each swipe too, which brings back a sheet whose owner declined to close it.
+  // Runs after each swipe too, which reopens the sheet if `isOpen` is still true.
   useEffect(() => {
     if (isOpen) {
       sheetRef.current?.snapToIndex(0);

@@ -83,17 +83,15 @@ export function Stepper({ label, unit, emptyLabel, disabled, ...options }: Stepp
 export function StepperRow({
   description,
   icon,
-  tone,
-  leading,
   ...stepperProps
-}: RowProps & StepperProps) {
+}: Pick<RowProps, 'description' | 'icon'> & StepperProps) {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
-  const labelWidth = MIN_LABEL_WIDTH * fontScale + (icon || leading ? ICON_COLUMN_WIDTH : 0);
+  const labelWidth = MIN_LABEL_WIDTH * fontScale + (icon ? ICON_COLUMN_WIDTH : 0);
   return (
     <View style={styles.row}>
       <View style={[styles.rowLabel, { flexBasis: labelWidth }]}>
-        <ListRow {...{ description, icon, tone, leading }} label={stepperProps.label} />
+        <ListRow label={stepperProps.label} description={description} icon={icon} />
       </View>
       <View style={styles.rowStepper}>
         <Stepper {...stepperProps} />

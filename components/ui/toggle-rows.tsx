@@ -12,7 +12,7 @@ import { ListRow, type RowProps } from './list-row';
 
 const THUMB_TRAVEL = 20;
 
-interface ToggleRowProps extends RowProps {
+interface ToggleRowProps extends Omit<RowProps, 'leading'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -20,7 +20,7 @@ interface ToggleRowProps extends RowProps {
 /** The whole row is the switch, which gives it a full-size touch target and one accessible name. */
 export function SwitchRow({ value, onChange, ...rowProps }: ToggleRowProps) {
   const styles = useStyles(createStyles);
-  const thumbMotion = useAnimatedStyle(() => ({
+  const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(value ? THUMB_TRAVEL : 0, SPRINGS.standard) }],
   }));
   return (
@@ -31,7 +31,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: ToggleRowProps) {
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbMotion]} />
+          <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbStyle]} />
         </View>
       }
     />
@@ -41,7 +41,6 @@ export function SwitchRow({ value, onChange, ...rowProps }: ToggleRowProps) {
 export function CheckboxRow({
   value,
   onChange,
-  leading,
   ...rowProps
 }: ToggleRowProps & { trailing?: ReactNode }) {
   const { accentText, outline } = usePalette();
@@ -52,14 +51,11 @@ export function CheckboxRow({
       aria-checked={value}
       onPress={() => onChange(!value)}
       leading={
-        <>
-          <Icon
-            name={value ? 'checkbox' : 'square-outline'}
-            size={24}
-            colour={value ? accentText : outline}
-          />
-          {leading}
-        </>
+        <Icon
+          name={value ? 'checkbox' : 'square-outline'}
+          size={24}
+          colour={value ? accentText : outline}
+        />
       }
     />
   );

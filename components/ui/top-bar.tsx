@@ -18,7 +18,7 @@ interface TitleProps {
   subtitle?: string;
 }
 
-interface TopBarProps extends TitleProps {
+export interface TopBarProps extends TitleProps {
   /** Makes the title a button with a chevron. */
   onTitlePress?: () => void;
   /** Tells screen readers what pressing the title does. */

@@ -1,5 +1,5 @@
 import { findMinItem } from '@/core/collections';
-import { updateCourse } from '@/core/edits/course-edits';
+import { setCourseStart, updateCourse } from '@/core/edits/course-edits';
 import { insertVisit } from '@/core/edits/visit-edits';
 import { getDistanceToPolyline } from '@/core/geometry/polyline';
 import type { Control } from '@/types/control';
@@ -33,7 +33,7 @@ export function resolveVisitTap(
   const isReturnToStart = control.id === course.startId && course.mode === 'line' && index > 0;
   if (control.kind === 'start' && !isReturnToStart) {
     return {
-      document: assignStart(document, course, control.id),
+      document: setCourseStart(document, course.id, control.id),
       noticeKey: 'editor.notices.startsHere',
     };
   }
@@ -50,13 +50,4 @@ export function resolveVisitTap(
   const view =
     selectedLeg && createSelection({ kind: 'leg', legIndex: legs.indexOf(selectedLeg) + 1 });
   return { document: edited, view };
-}
-
-/** A course that finishes at its start still does so. */
-function assignStart(document: MapDocument, course: Course, startId: string): MapDocument {
-  const finishesAtStart = course.finishId !== null && course.finishId === course.startId;
-  return updateCourse(document, course.id, {
-    startId,
-    finishId: finishesAtStart ? startId : course.finishId,
-  });
 }

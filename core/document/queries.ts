@@ -40,6 +40,10 @@ export function getCoursesUsingControl(document: MapDocument, controlId: string)
   return document.courses.filter((course) => doesCourseUseControl(course, controlId));
 }
 
+export function getSetCourseIds(courses: readonly Course[], setId: string): string[] {
+  return courses.filter((course) => course.setId === setId).map(({ id }) => id);
+}
+
 const getLegStyleIndex = memoizeByIdentity((legStyles: LegStyle[]) => {
   const index = new Map<string, LegStyle>();
   for (const style of legStyles) {

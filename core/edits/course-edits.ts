@@ -52,6 +52,21 @@ export function updateCourse(
   return applyChanges(document, { courses: updateEntity(document.courses, courseId, changes) });
 }
 
+/** A course that finishes at its start still does so. */
+export function setCourseStart(
+  document: MapDocument,
+  courseId: string,
+  startId: string | null,
+): MapDocument {
+  const course = findCourse(document, courseId);
+  if (!course) return document;
+  const finishesAtStart = course.finishId !== null && course.finishId === course.startId;
+  return updateCourse(document, courseId, {
+    startId,
+    finishId: finishesAtStart ? startId : course.finishId,
+  });
+}
+
 export function setCourseType(
   document: MapDocument,
   courseId: string,

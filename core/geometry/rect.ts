@@ -14,6 +14,10 @@ export function getBoundingRect(points: readonly Point[]): Rect {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
+export function createRectFromSize({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
+}
+
 export function createCentredRect(centre: Point, { width, height }: Size): Rect {
   return { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
 }

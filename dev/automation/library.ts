@@ -7,7 +7,7 @@ import type { FilePath } from '@/types/files';
 
 const SEED_URL = '/seed';
 
-/** Writes into the browser's file store. The page leaves the app, so load it again afterwards. */
+/** Writes into the browser's file store. It navigates away, so reload the app afterwards. */
 export async function seedFiles(page: Page, files: [FilePath, Buffer | string][]): Promise<void> {
   // Files that share a Buffer are transferred once.
   const contents = [...new Set(files.map(([, content]) => content))];

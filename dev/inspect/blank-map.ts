@@ -12,7 +12,7 @@ import type { MapDocument } from '@/types/document';
 const IMAGE_SIDE_PIXELS = 4000;
 const MARGIN_FRACTION = 0.1;
 
-/** A course file has no image, so it is imported onto an imaginary one around its controls. */
+/** A course file has no image, so it is imported onto a blank one that encloses its controls. */
 export function importOntoBlankMap(event: CourseEvent, translator: Translator): MapDocument {
   const bounds = getBoundingRect(event.controls.map(({ position }) => position));
   const area = inflateRect(bounds, MARGIN_FRACTION * Math.max(bounds.width, bounds.height, 1));

@@ -18,7 +18,7 @@ export interface OpenedMap {
   document: MapDocument;
   /** Null when the file comes without its image. */
   imageBytes: Buffer | null;
-  /** What the app would say on opening the file. */
+  /** The warnings that the app shows when it opens the file. */
   warnings: string[];
 }
 

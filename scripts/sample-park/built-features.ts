@@ -11,7 +11,7 @@ import type { Point } from '@/types/geometry';
 import { createBox, createCurve, createLoop, parsePoints } from './outlines';
 import * as symbols from './symbols';
 
-const { INKS, drawBuilding, drawEdgedArea } = symbols;
+const { MAP_COLOURS, drawBuilding, drawEdgedArea } = symbols;
 
 const GARDEN_CENTRE = { x: 32, y: 140 };
 
@@ -96,7 +96,7 @@ function drawGarden(): void {
     symbols.drawHedge(parseQuadrant('34,124 48,124 48,138'));
     drawEdgedArea(
       parseQuadrant('35,127.5 44.5,127.5 44.5,137 38.5,137 37.2,134.8 35,133.5'),
-      INKS.olive,
+      MAP_COLOURS.olive,
     );
   }
 }
@@ -114,11 +114,11 @@ function drawSchool(): void {
     '108,222 108,244 85,244',
     '79,244 8,244 11,185 32,185',
   ];
-  drawEdgedArea(parseStreetPoints('62,197.5 68,197.5 68,201 62,201'), INKS.canopy);
-  drawEdgedArea(parseStreetPoints('38,219 52,219 52,222 38,222'), INKS.canopy);
-  drawEdgedArea(parseStreetPoints('43,208 66,208 66,224 58,224 58,215 43,215'), INKS.open);
-  drawEdgedArea(parseStreetPoints('68,232.5 96,232.5 96,234.3 68,234.3'), INKS.olive);
-  drawEdgedArea(parseStreetPoints('24,236 44,236 44,241 24,241'), INKS.olive);
+  drawEdgedArea(parseStreetPoints('62,197.5 68,197.5 68,201 62,201'), MAP_COLOURS.canopy);
+  drawEdgedArea(parseStreetPoints('38,219 52,219 52,222 38,222'), MAP_COLOURS.canopy);
+  drawEdgedArea(parseStreetPoints('43,208 66,208 66,224 58,224 58,215 43,215'), MAP_COLOURS.open);
+  drawEdgedArea(parseStreetPoints('68,232.5 96,232.5 96,234.3 68,234.3'), MAP_COLOURS.olive);
+  drawEdgedArea(parseStreetPoints('24,236 44,236 44,241 24,241'), MAP_COLOURS.olive);
   buildings.map(parseStreetPoints).forEach(drawBuilding);
   fences.map(parseStreetPoints).forEach(symbols.drawFence);
   const trees =
@@ -126,13 +126,13 @@ function drawSchool(): void {
   for (const position of parseStreetPoints(trees)) symbols.drawLargeTree(position);
 
   const trackCentre = { x: 137, y: 220 };
-  drawEdgedArea(alignToStreet(createStadium(trackCentre, 13, 20)), INKS.paving);
-  drawEdgedArea(alignToStreet(createStadium(trackCentre, 10.4, 20)), INKS.open);
+  drawEdgedArea(alignToStreet(createStadium(trackCentre, 13, 20)), MAP_COLOURS.paving);
+  drawEdgedArea(alignToStreet(createStadium(trackCentre, 10.4, 20)), MAP_COLOURS.open);
   symbols.drawWall(parseStreetPoints('122,202 150,202'));
 }
 
 function drawHouses(): void {
-  drawEdgedArea(parseStreetPoints('166,210 210,210 210,249 166,249'), INKS.olive);
+  drawEdgedArea(parseStreetPoints('166,210 210,210 210,249 166,249'), MAP_COLOURS.olive);
   for (const { x, y } of parsePoints(
     '171,214 170,223 171,231 170,239 188,213 189,222 188,230 189,239',
   )) {

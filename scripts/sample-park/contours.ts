@@ -9,7 +9,7 @@ import type { Point } from '@/types/geometry';
 
 import { createBox } from './outlines';
 import { strokePath } from './painter';
-import { INKS } from './symbols';
+import { MAP_COLOURS } from './symbols';
 
 export const CONTOUR_INTERVAL_METRES = 2;
 const INDEX_CONTOUR_PERIOD = 5;
@@ -71,6 +71,6 @@ export function drawContours(shorelines: Point[][]): void {
     }
   }
   for (const [level, pathData] of pathsByLevel) {
-    strokePath(pathData, INKS.brown, level % INDEX_CONTOUR_PERIOD === 0 ? 0.36 : 0.2);
+    strokePath(pathData, MAP_COLOURS.brown, level % INDEX_CONTOUR_PERIOD === 0 ? 0.36 : 0.2);
   }
 }

@@ -2,10 +2,10 @@ import { translatePoint } from '@/core/geometry/point';
 
 import { CONTOUR_INTERVAL_METRES } from './contours';
 import { createBox, parsePoints } from './outlines';
-import { fillText, withOrigin } from './painter';
+import { fillText, drawWithOrigin } from './painter';
 import * as symbols from './symbols';
 
-const { INKS, drawArea, drawEdgedArea } = symbols;
+const { MAP_COLOURS, drawArea, drawEdgedArea } = symbols;
 
 const FIRST_ENTRY = { x: 73, y: 259.5 };
 const ROW_COUNT = 5;
@@ -30,23 +30,23 @@ function drawSwatches(...colours: string[]): void {
 
 /** One image serves both languages. */
 const ENTRIES: [english: string, french: string, drawSample: () => void][] = [
-  ['Open land', 'Terrain découvert', () => drawSwatches(INKS.open, INKS.roughOpen)],
+  ['Open land', 'Terrain découvert', () => drawSwatches(MAP_COLOURS.open, MAP_COLOURS.roughOpen)],
   ['Scattered trees', 'Arbres dispersés', () => symbols.drawScatteredTrees(SWATCH)],
-  ['Forest', 'Forêt', () => drawEdgedArea(SWATCH, INKS.white, 0.05)],
+  ['Forest', 'Forêt', () => drawEdgedArea(SWATCH, MAP_COLOURS.white, 0.05)],
   [
     'Dense vegetation',
     'Végétation dense',
-    () => drawSwatches(INKS.lightGreen, INKS.mediumGreen, INKS.green),
+    () => drawSwatches(MAP_COLOURS.lightGreen, MAP_COLOURS.mediumGreen, MAP_COLOURS.green),
   ],
-  ['Do not enter', 'Zone interdite', () => drawEdgedArea(SWATCH, INKS.olive)],
+  ['Do not enter', 'Zone interdite', () => drawEdgedArea(SWATCH, MAP_COLOURS.olive)],
   ['Building', 'Bâtiment', () => symbols.drawBuilding(SWATCH)],
-  ['Paved area', 'Zone pavée', () => drawEdgedArea(SWATCH, INKS.paving)],
+  ['Paved area', 'Zone pavée', () => drawEdgedArea(SWATCH, MAP_COLOURS.paving)],
   ['Footpath', 'Sentier', () => symbols.drawFootpath(LINE)],
   ['High fence', 'Clôture infranchissable', () => symbols.drawFence(LINE)],
   ['Hedge', 'Haie', () => symbols.drawHedge(LINE)],
   ['Water', 'Eau', () => symbols.drawWater(SWATCH)],
   ['Marsh', 'Marais', () => symbols.drawMarsh(SWATCH)],
-  ['Contour', 'Courbe de niveau', () => symbols.drawLine(LINE, INKS.brown, 0.2)],
+  ['Contour', 'Courbe de niveau', () => symbols.drawLine(LINE, MAP_COLOURS.brown, 0.2)],
   [
     'Knoll, pit, depression',
     'Butte, trou, dépression',
@@ -79,10 +79,10 @@ const ENTRIES: [english: string, french: string, drawSample: () => void][] = [
 export function drawLegend(): void {
   ENTRIES.forEach(([english, french, drawSample], index) => {
     const dx = Math.floor(index / ROW_COUNT) * COLUMN_WIDTH;
-    withOrigin(translatePoint(FIRST_ENTRY, dx, (index % ROW_COUNT) * ROW_HEIGHT), 0, () => {
+    drawWithOrigin(translatePoint(FIRST_ENTRY, dx, (index % ROW_COUNT) * ROW_HEIGHT), 0, () => {
       drawSample();
-      fillText(english, { x: 4.4, y: -0.25 }, FONT_SIZE, INKS.black);
-      fillText(french, { x: 4.4, y: 1.75 }, FONT_SIZE, INKS.grey);
+      fillText(english, { x: 4.4, y: -0.25 }, FONT_SIZE, MAP_COLOURS.black);
+      fillText(french, { x: 4.4, y: 1.75 }, FONT_SIZE, MAP_COLOURS.grey);
     });
   });
   const interval = `${CONTOUR_INTERVAL_METRES} m`;
@@ -90,12 +90,12 @@ export function drawLegend(): void {
     `Imaginary terrain. Contour interval ${interval}.`,
     { x: 70, y: 284.6 },
     FONT_SIZE,
-    INKS.black,
+    MAP_COLOURS.black,
   );
   fillText(
     `Terrain imaginaire. Équidistance ${interval}.`,
     { x: 109, y: 284.6 },
     FONT_SIZE,
-    INKS.grey,
+    MAP_COLOURS.grey,
   );
 }

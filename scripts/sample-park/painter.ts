@@ -34,7 +34,7 @@ export function strokePath(
 
 export function fillText(text: string, origin: Point, size: number, colour: string): void {
   // Glyph advances are rounded at the nominal font size, so the text is laid out in pixels.
-  withOrigin(origin, 0, () => {
+  drawWithOrigin(origin, 0, () => {
     context.scale(1 / pixelsPerMm, 1 / pixelsPerMm);
     context.font = `${size * pixelsPerMm}px Arimo`;
     context.fillStyle = colour;
@@ -42,14 +42,14 @@ export function fillText(text: string, origin: Point, size: number, colour: stri
   });
 }
 
-export function withClip(pathData: string, draw: () => void): void {
+export function drawWithClip(pathData: string, draw: () => void): void {
   context.save();
   context.clip(new Path2D(pathData));
   draw();
   context.restore();
 }
 
-export function withOrigin({ x, y }: Point, rotationDegrees: number, draw: () => void): void {
+export function drawWithOrigin({ x, y }: Point, rotationDegrees: number, draw: () => void): void {
   context.save();
   context.translate(x, y);
   context.rotate(convertToRadians(rotationDegrees));

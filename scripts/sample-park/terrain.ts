@@ -11,7 +11,7 @@ import {
 } from './outlines';
 import * as symbols from './symbols';
 
-const { INKS, drawArea, drawLine } = symbols;
+const { MAP_COLOURS, drawArea, drawLine } = symbols;
 
 const LAKE = createLoop(
   '80,117 90,120 103,123 112,133 112,145 103,152 92,148 82,152 71,147 65,136 71,128 72,121',
@@ -59,21 +59,25 @@ const DIFFICULT_RUNNING = [
 ];
 
 function drawVegetation(): void {
-  drawArea(createBox(0, 0, 200, 270), INKS.open);
+  drawArea(createBox(0, 0, 200, 270), MAP_COLOURS.open);
   SCATTERED_TREES.map(createRoughLoop).forEach(symbols.drawScatteredTrees);
-  drawArea(createRoughLoop('124,141 136,141 146,148 140,162 134,162 124,154'), INKS.roughOpen);
-  for (const outline of WOODS) drawArea(createRoughLoop(outline), INKS.white);
-  for (const outline of SLOW_RUNNING) drawArea(createRoughLoop(outline), INKS.lightGreen);
-  for (const outline of DIFFICULT_RUNNING) drawArea(createRoughLoop(outline), INKS.mediumGreen);
+  drawArea(
+    createRoughLoop('124,141 136,141 146,148 140,162 134,162 124,154'),
+    MAP_COLOURS.roughOpen,
+  );
+  for (const outline of WOODS) drawArea(createRoughLoop(outline), MAP_COLOURS.white);
+  for (const outline of SLOW_RUNNING) drawArea(createRoughLoop(outline), MAP_COLOURS.lightGreen);
+  for (const outline of DIFFICULT_RUNNING)
+    drawArea(createRoughLoop(outline), MAP_COLOURS.mediumGreen);
 
-  drawArea(createRoughLoop('102,48 111,45 121,48 122,56 112,59 104,56'), INKS.roughOpen);
-  drawArea(createPatch(SITES[40].x, SITES[40].y + 1, 7, 6), INKS.roughOpen);
-  drawArea(createPatch(SITES[42].x, SITES[42].y, 2.2, 1.8), INKS.open);
-  drawArea(createPatch(SITES[37].x + 2, SITES[37].y, 2, 1.5), INKS.green);
+  drawArea(createRoughLoop('102,48 111,45 121,48 122,56 112,59 104,56'), MAP_COLOURS.roughOpen);
+  drawArea(createPatch(SITES[40].x, SITES[40].y + 1, 7, 6), MAP_COLOURS.roughOpen);
+  drawArea(createPatch(SITES[42].x, SITES[42].y, 2.2, 1.8), MAP_COLOURS.open);
+  drawArea(createPatch(SITES[37].x + 2, SITES[37].y, 2, 1.5), MAP_COLOURS.green);
   for (const { x, y } of parsePoints(
     '69,114 91,115 62,147 112,155 45,176 72,177 27,47 146,98 110,112 160,196',
   )) {
-    drawArea(createPatch(x, y, 1.9, 1.2), INKS.green);
+    drawArea(createPatch(x, y, 1.9, 1.2), MAP_COLOURS.green);
   }
 }
 
@@ -82,9 +86,9 @@ export function drawTerrain(): void {
   symbols.drawMarsh(createPatch(SITES[47].x, SITES[47].y + 7, 9, 7));
   symbols.drawMarsh(createPatch(76, 94, 3.5, 6));
   drawContours([LAKE, ...STREAMS]);
-  for (const stream of STREAMS) drawLine(stream, INKS.blue, 0.45);
+  for (const stream of STREAMS) drawLine(stream, MAP_COLOURS.blue, 0.45);
   symbols.drawWater(LAKE);
-  symbols.drawEdgedArea(createPatch(93, 134, 5, 3), INKS.lightGreen, 0.28);
+  symbols.drawEdgedArea(createPatch(93, 134, 5, 3), MAP_COLOURS.lightGreen, 0.28);
   symbols.drawWater(createPatch(SITES[36].x + 3, SITES[36].y, 3, 2));
 }
 

@@ -43,7 +43,7 @@ test('a map without a start leads to the Start tool', async () => {
 test('one undo removes the whole set', async () => {
   const { getDocument, stores } = await renderClassSet();
   await pressButton('Add 10 courses');
-  await act(async () => stores.documentStore.getState().undo());
+  await act(async () => stores.documentStore.getState().undoLastEdit());
 
   expect(getDocument()).toMatchObject({ courses: [], courseSets: [] });
 });

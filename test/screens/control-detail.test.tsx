@@ -78,10 +78,10 @@ test('choosing a colour keeps unsaved input', async () => {
 
 test('an undo updates the unedited fields and keeps unsaved input', async () => {
   const { getControl, stores } = await openControlDetail('A');
-  const { applyEdit, undo } = stores.documentStore.getState();
+  const { applyEdit, undoLastEdit } = stores.documentStore.getState();
   await act(async () => applyEdit((document) => updateControl(document, 'A', { code: 60 })));
   await enterText('Description', 'Gate');
-  await act(async () => undo());
+  await act(async () => undoLastEdit());
   await pressButton('Save');
 
   expect(getControl('A')).toMatchObject({ code: 31, text: 'Gate' });

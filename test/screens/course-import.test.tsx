@@ -1,6 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildPpenXml, encodeText, IOF3_XML } from '@/test/fixtures/course-files';
+import { buildPpenXml, encodeText, IOF2_XML, IOF3_XML } from '@/test/fixtures/course-files';
 import { buildControl, buildCourse, buildDocument } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
 import { createTestServices, storePickedFile } from '@/test/support/test-services';
@@ -31,7 +31,7 @@ test('an import with a corrected scale is one undo step', async () => {
   await pressButton('Add to map');
   expect(getDocument()).toMatchObject({ metresPerPixel: 0.5, courses: [{ name: 'Été' }] });
 
-  await act(async () => stores.documentStore.getState().undo());
+  await act(async () => stores.documentStore.getState().undoLastEdit());
   expect(getDocument()).toMatchObject({ metresPerPixel: 1, controls: [], courses: [] });
 });
 
@@ -61,6 +61,18 @@ test('a code clash is resolved as the user chooses', async () => {
   await pressButton('Add to map');
 
   await waitFor(() => expect(getDocument().controls[0]).toMatchObject({ id: 'A', x: 405, y: 200 }));
+});
+
+test('the step for code clashes has its own number', async () => {
+  const document = buildDocument({ controls: [buildControl('A', 900, 700, { code: 31 })] });
+  await renderImport(IOF2_XML, document);
+  await pressButton('Next');
+
+  fireEvent(screen.getByLabelText('Map image'), 'tap', { x: 600, y: 600 });
+  fireEvent(screen.getByLabelText('Map image'), 'tap', { x: 300, y: 200 });
+  await pressButton('Next');
+
+  expect(screen.getByText('Step 3 of 4')).toBeOnTheScreen();
 });
 
 test('the review names an existing course whose leg the file marks', async () => {

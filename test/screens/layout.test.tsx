@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
+import { typeKeystrokes } from '@/test/support/user-actions';
 
 function renderLayout(courseId, courseFields = {}) {
   return renderApp({
@@ -35,4 +36,22 @@ test('a new print scale leaves the ground size unchanged', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Page' }));
   await userEvent.paste(screen.getByLabelText('Print scale'), '7 500');
   expect(getDocument()).toMatchObject({ scaleDenominator: 7500, metresPerPixel: 1 });
+});
+
+test('an emptied print scale does not keep its last valid prefix', async () => {
+  const { getDocument } = await renderLayout(null);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Page' }));
+
+  typeKeystrokes('Print scale', ['500', '50', '5', '']);
+
+  expect(getDocument().scaleDenominator).toBe(5000);
+});
+
+test('a typed print scale is one undo step', async () => {
+  const { stores } = await renderLayout(null);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Page' }));
+
+  typeKeystrokes('Print scale', ['75', '750', '7500']);
+
+  expect(stores.documentStore.getState().history.past).toHaveLength(1);
 });

@@ -4,22 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Tag } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { getBoundingRect, inflateRect } from '@/core/geometry/rect';
+import { createRectFromSize, getBoundingRect, inflateRect } from '@/core/geometry/rect';
 import type { Alignment } from '@/hooks/use-alignment';
 import { useDecodedImage } from '@/hooks/use-decoded-image';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
-import type { Point, Size } from '@/types/geometry';
+import type { Point } from '@/types/geometry';
 
 import { KnownPoints } from './known-points';
 import { MarkingCanvas } from './marking-canvas';
 
 const SKETCH_MARGIN_FRACTION = 0.15;
-
-function getImageRect({ width, height }: Size) {
-  return { x: 0, y: 0, width, height };
-}
 
 function getSketchBounds(points: readonly Point[]) {
   const bounds = getBoundingRect(points);
@@ -43,7 +39,7 @@ export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
         <MarkingCanvas
           label={sourceLabel}
           image={sourceImage}
-          bounds={sourceImage ? getImageRect(sourceImage) : getSketchBounds(knownPoints)}
+          bounds={sourceImage ? createRectFromSize(sourceImage) : getSketchBounds(knownPoints)}
           markers={matches.map((match) => match.source)}
           onTap={(point) => markPoint('source', point)}
           onMoveMarker={(index, point) => setPoint(index, 'source', point)}
@@ -57,7 +53,7 @@ export function AlignmentCanvases({ alignment }: { alignment: Alignment }) {
             key={targetImage.uri}
             label={targetLabel}
             image={decodedTarget}
-            bounds={getImageRect(targetImage)}
+            bounds={createRectFromSize(targetImage)}
             markers={matches.map((match) => match.target)}
             onTap={(point) => markPoint('target', point)}
             onMoveMarker={(index, point) => setPoint(index, 'target', point)}

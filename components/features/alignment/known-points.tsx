@@ -3,7 +3,7 @@ import type { NamedPoint } from '@/core/alignment/point-matching';
 import { convertToViewPoint } from '@/core/canvas/viewport';
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
 import { getDistance } from '@/core/geometry/point';
-import { isPointInRect } from '@/core/geometry/rect';
+import { createRectFromSize, isPointInRect } from '@/core/geometry/rect';
 import { formatCirclePath } from '@/core/scene/path-data';
 import type { ViewFrame } from '@/types/canvas';
 import type { Shape } from '@/types/scene';
@@ -49,7 +49,7 @@ export function KnownPoints({
 function selectSpacedPoints(viewPoints: readonly NamedPoint[], { size }: ViewFrame): NamedPoint[] {
   const selected: NamedPoint[] = [];
   for (const point of viewPoints) {
-    if (!isPointInRect(point, { x: 0, y: 0, ...size })) continue;
+    if (!isPointInRect(point, createRectFromSize(size))) continue;
     const isClear = selected.every((other) => getDistance(point, other) >= MIN_NAME_SPACING);
     if (isClear) selected.push(point);
   }

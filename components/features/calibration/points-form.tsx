@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { GuidanceText } from '@/components/features/alignment/guidance-text';
-import { PaperRow } from '@/components/features/layout/paper-rows';
+import { PaperRow } from '@/components/features/layout/paper-row';
 import { ActionButton, NavigationRow, RowGroup, Sheet, TextField } from '@/components/ui';
 import { formatPaperName } from '@/core/page/paper';
 import type { Calibration } from '@/hooks/use-calibration';

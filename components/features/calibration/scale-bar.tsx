@@ -9,12 +9,12 @@ import { useTranslator } from '@/hooks/use-translator';
 const MIN_BAR_WIDTH = 64;
 const LENGTH_MANTISSAS = [1, 2, 5];
 
-/** Shows a round ground distance in the bottom-left corner of its parent. */
+/** Shows a rounded ground distance in the bottom-left corner of its parent. */
 export function ScaleBar({ metresPerPoint }: { metresPerPoint: number }) {
   const { t, formatNumber } = useTranslator();
   const metres = roundUpToSeries(MIN_BAR_WIDTH * metresPerPoint, LENGTH_MANTISSAS);
   return (
-    <View style={styles.plate}>
+    <View style={styles.container}>
       <AppText variant="captionStrong" isCentred style={styles.label}>
         {t('common.metres', { value: formatNumber(metres, 3) })}
       </AppText>
@@ -24,7 +24,7 @@ export function ScaleBar({ metresPerPoint }: { metresPerPoint: number }) {
 }
 
 const styles = StyleSheet.create({
-  plate: {
+  container: {
     position: 'absolute',
     left: SPACING.lg,
     bottom: SPACING.lg,

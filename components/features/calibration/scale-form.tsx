@@ -1,4 +1,4 @@
-import { PaperRow } from '@/components/features/layout/paper-rows';
+import { PaperRow } from '@/components/features/layout/paper-row';
 import { RowGroup, TextField } from '@/components/ui';
 import type { Calibration } from '@/hooks/use-calibration';
 import { useTranslator } from '@/hooks/use-translator';

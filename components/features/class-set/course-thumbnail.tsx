@@ -36,7 +36,7 @@ export function CourseThumbnail({
   const { t, formatNumber } = useTranslator();
   const resolved = resolveCourse(document, course.id);
   const { lengthMetres } = getCourseTotals(document, resolved);
-  // Always metres: kilometres would round away the differences that the user is here to see.
+  // Always metres: rounding to kilometres would hide the differences between courses.
   const detail =
     lengthMetres === null
       ? t('common.controlCount', { count: resolved.visits.length })

@@ -49,7 +49,11 @@ export function SetResult({ form }: { form: ClassSetForm }) {
               {t('classSet.working')}
             </AppText>
             <ProgressBar label={t('classSet.working')} fraction={generation.progress} />
-            <ActionButton kind="text" label={t('common.cancel')} onPress={generation.cancel} />
+            <ActionButton
+              kind="text"
+              label={t('common.cancel')}
+              onPress={generation.cancelGeneration}
+            />
           </Surface>
         </View>
       )}

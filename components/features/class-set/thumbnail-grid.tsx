@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { fitViewport } from '@/core/canvas/viewport';
 import type { SetPreview } from '@/core/class-set/set-preview';
@@ -11,7 +11,7 @@ import { useThumbnail } from '@/hooks/use-thumbnail';
 
 import { CoursePageSheet } from './course-page-sheet';
 import { CourseThumbnail } from './course-thumbnail';
-import { SetVerdict } from './set-verdict';
+import { SetSummary } from './set-summary';
 
 const GRID_PADDING = SPACING.md;
 const CELL_PADDING = SPACING.xs;
@@ -36,12 +36,11 @@ export function ThumbnailGrid({ preview }: { preview: SetPreview }) {
   return (
     <View style={styles.grid} onLayout={onLayout}>
       {gridWidth > 0 && (
-        <FlashList
+        <VirtualList
           data={courses}
           numColumns={columnCount}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
-          ListHeaderComponent={<SetVerdict preview={preview} />}
+          ListHeaderComponent={<SetSummary preview={preview} />}
           renderItem={({ item }) => (
             <View style={styles.cell}>
               <CourseThumbnail

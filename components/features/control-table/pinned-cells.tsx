@@ -5,8 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { useStyles } from '@/hooks/use-styles';
-
-import { useTableMetrics } from './table-metrics';
+import { useTableMetrics } from '@/hooks/use-table-metrics';
 
 /** The leading cells of a row. They offset the horizontal scroll, and so stay in view. */
 export function PinnedCells({
@@ -18,9 +17,11 @@ export function PinnedCells({
 }) {
   const styles = useStyles(createStyles);
   const { pinnedWidth } = useTableMetrics();
-  const offset = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   return (
-    <Animated.View style={[styles.cells, { width: pinnedWidth }, offset]}>{children}</Animated.View>
+    <Animated.View style={[styles.cells, { width: pinnedWidth }, offsetStyle]}>
+      {children}
+    </Animated.View>
   );
 }
 

@@ -9,12 +9,12 @@ import { getControlName } from '@/core/document/control-name';
 import { formatNameList } from '@/core/name-list';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useStyles } from '@/hooks/use-styles';
+import { useTableMetrics } from '@/hooks/use-table-metrics';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 
 import { PinnedCells } from './pinned-cells';
-import { useTableMetrics } from './table-metrics';
 
 const CELL_INSET = 6;
 

@@ -1,18 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
-import { AppText } from '@/components/ui';
+import { AppText, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import type { VisitTableRow } from '@/core/check/visit-table';
 import { useStyles } from '@/hooks/use-styles';
+import { useTableMetrics } from '@/hooks/use-table-metrics';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 
 import { PinnedCells } from './pinned-cells';
-import { useTableMetrics } from './table-metrics';
 import { VisitRow } from './visit-row';
 
 interface VisitTableProps {
@@ -61,13 +60,12 @@ export function VisitTable({ courses, rows, onOpenControl }: VisitTableProps) {
             </View>
           ))}
         </View>
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={({ control }) => control.id}
           renderItem={({ item }) => (
             <VisitRow row={item} courses={courses} scrollX={scrollX} onPress={onOpenControl} />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       </View>
     </Animated.ScrollView>

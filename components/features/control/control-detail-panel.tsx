@@ -22,7 +22,7 @@ export function ControlDetailPanel() {
   const name = useDocumentValue((document) =>
     control ? getControlName(document, control, translator) : '',
   );
-  // A finish or crossing point has no description row on the sheet, and so nothing to type.
+  // A finish or crossing point has no description row on the sheet, and so no text fields.
   const hasDescription = control?.kind === 'control' || control?.kind === 'start';
   const changeControl = (changes: Partial<Control>) => {
     if (control) applyEdit((document) => updateControl(document, control.id, changes));

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { PunchPreview } from '@/components/features/punch/punch-preview';
-import { EmptyState, NavigationRow, Tag } from '@/components/ui';
+import { EmptyState, NavigationRow, Tag, VirtualList } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { describeControl } from '@/core/descriptions/description-words';
@@ -29,11 +28,10 @@ export function ControlList() {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={[...getPunchedControls(controls), ...controls.filter(({ kind }) => kind !== 'control')]}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ControlRow control={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

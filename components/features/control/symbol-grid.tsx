@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, Section, Tappable, TextField } from '@/components/ui';
+import { AppText, Section, Tappable, TextField, VirtualList } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { splitIntoChunks } from '@/core/collections';
@@ -68,14 +67,13 @@ export function SymbolGrid({ column, selectedId, onSelect, children }: SymbolGri
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         // A new search starts at the top of its results.
         key={query === '' ? 'all' : 'results'}
         data={splitIntoChunks(searchSymbols(symbols, query, translator), tilesPerRow)}
         renderItem={({ item }) => <SymbolTiles symbols={item} {...tileProps} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>

@@ -1,7 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, AppText, ChoiceRow, NavigationRow, RowGroup } from '@/components/ui';
+import {
+  ActionButton,
+  AppText,
+  ChoiceRow,
+  NavigationRow,
+  RowGroup,
+  VirtualList,
+} from '@/components/ui';
 import { CONTENT_COLUMN, StickyFooter } from '@/components/ui/scroll-body';
 import { SPACING } from '@/constants/metrics';
 import type { ClashResolution, CodeClash } from '@/core/formats/code-clashes';
@@ -13,7 +19,7 @@ const RESOLUTIONS: ClashResolution[] = ['keepExisting', 'replace', 'keepBoth'];
 
 export function ClashList({ wizard, draft }: { wizard: CourseImport; draft: ImportDraft }) {
   const { t, formatDistance } = useTranslator();
-  const { choose } = useDialogs();
+  const { chooseOption } = useDialogs();
   const { resolutions, setResolutions } = wizard;
   const options = RESOLUTIONS.map((value) => ({
     value,
@@ -42,15 +48,15 @@ export function ClashList({ wizard, draft }: { wizard: CourseImport; draft: Impo
     return `${describeDistance(clash)} · ${t('courseFile.clashes.newCode', { code: control.code })}`;
   };
 
-  const resolveAll = async () => {
-    const resolution = await choose({ title: t('courseFile.clashes.chooseForAll'), options });
+  const resolveAllClashes = async () => {
+    const resolution = await chooseOption({ title: t('courseFile.clashes.chooseForAll'), options });
     if (resolution) setResolutions(new Map(rows.map(({ key }) => [key, resolution])));
   };
 
   return (
     <>
       <View style={styles.list}>
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={({ key }) => key}
           contentContainerStyle={styles.content}
@@ -64,7 +70,7 @@ export function ClashList({ wizard, draft }: { wizard: CourseImport; draft: Impo
                   <NavigationRow
                     icon="checkmark-done-outline"
                     label={t('courseFile.clashes.chooseForAll')}
-                    onPress={resolveAll}
+                    onPress={resolveAllClashes}
                   />
                 </RowGroup>
               )}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-
-import { Icon, ListRow, Sheet, Tag, AppText, RowContent } from '@/components/ui';
+import { AppText, Icon, ListRow, RowContent, Sheet, Tag, VirtualList } from '@/components/ui';
+import { canAppendVisit, listAddableControls } from '@/core/course/addable-controls';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { describeControl } from '@/core/descriptions/description-words';
 import { getControlName } from '@/core/document/control-name';
@@ -19,14 +18,11 @@ interface ControlPickerProps {
 
 export function ControlPicker({ course, ...sheetProps }: ControlPickerProps) {
   const { t } = useTranslator();
-  const { route } = resolveCourse(useOpenDocument(), null);
-  const controls = route.filter((control) =>
-    course.mode === 'line' ? control.kind !== 'finish' : control.kind === 'control',
-  );
+  const controls = listAddableControls(useOpenDocument(), course);
 
   return (
     <Sheet {...sheetProps} title={t('course.list.pickerTitle')} size="half" isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={controls}
         keyExtractor={(control) => control.id}
         renderItem={({ item }) => <ControlOption course={course} control={item} />}
@@ -49,10 +45,7 @@ function ControlOption({ course, control }: { course: Course; control: Control }
   const visits = resolveCourse(document, course.id).visits.filter(
     (visit) => visit.control.id === control.id,
   );
-  const canAdd =
-    course.mode === 'line'
-      ? control.id !== (course.controlIds.at(-1) ?? course.startId)
-      : visits.length === 0;
+  const canAdd = canAppendVisit(course, control.id);
   const numbers = visits.map((visit) => visit.number).join('/');
   const action = translator.t('course.list.addControl', { name });
   const description = describeControl(control, translator);

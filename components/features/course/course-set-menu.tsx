@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { MenuSheet, type MenuItem } from '@/components/ui';
+import { getSetCourseIds } from '@/core/document/queries';
 import { renameCourseSet } from '@/core/edits/course-edits';
 import { useCourseActions } from '@/hooks/use-course-actions';
 import { useDialogs } from '@/hooks/use-dialogs';
@@ -23,7 +24,7 @@ export function CourseSetMenu({ courseSet, onClose }: CourseSetMenuProps) {
   const courses = useDocumentValue((document) => document.courses);
   if (!courseSet) return null;
 
-  const courseIds = courses.filter(({ setId }) => setId === courseSet.id).map(({ id }) => id);
+  const courseIds = getSetCourseIds(courses, courseSet.id);
   const renameSet = async () => {
     const name = await promptName({ title: t('common.rename'), initialValue: courseSet.name });
     if (name !== null) applyEdit((document) => renameCourseSet(document, courseSet.id, name));

@@ -16,7 +16,7 @@ import {
   COURSE_TYPES,
 } from '@/core/course/course-options';
 import { getControlName } from '@/core/document/control-name';
-import { setCourseType, updateCourse } from '@/core/edits/course-edits';
+import { setCourseStart, setCourseType, updateCourse } from '@/core/edits/course-edits';
 import { getSettingMergeKey } from '@/core/edits/history';
 import { useCourseActions } from '@/hooks/use-course-actions';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
@@ -105,6 +105,7 @@ export function CourseSettings({ course }: { course: Course }) {
 function RouteSettings({ course, onChange }: SettingsGroupProps) {
   const translator = useTranslator();
   const { t } = translator;
+  const applyEdit = useApplyEdit();
   const controls = useDocumentValue((document) => document.controls);
   const listOptions = (kind: ControlKind) => [
     ...controls
@@ -115,7 +116,7 @@ function RouteSettings({ course, onChange }: SettingsGroupProps) {
       })),
     { value: null, label: t('course.settings.none') },
   ];
-  const finishesAtStart = course.startId !== null && course.finishId === course.startId;
+
   const startAsFinishOptions =
     course.startId === null
       ? []
@@ -128,7 +129,7 @@ function RouteSettings({ course, onChange }: SettingsGroupProps) {
         value={course.startId}
         options={listOptions('start')}
         onChange={(startId) =>
-          onChange({ startId, finishId: finishesAtStart ? startId : course.finishId })
+          applyEdit((document) => setCourseStart(document, course.id, startId))
         }
       />
       <PillRow

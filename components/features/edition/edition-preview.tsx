@@ -3,6 +3,7 @@ import { ScenePainter } from '@/components/drawing/scene-painter';
 import { ZoomableView } from '@/components/drawing/zoomable-view';
 import { convertToViewRect } from '@/core/canvas/viewport';
 import { updateLayout } from '@/core/edits/layout-edits';
+import { createRectFromSize } from '@/core/geometry/rect';
 import { buildMapPage } from '@/core/page/map-page';
 import { useDecodedImage } from '@/hooks/use-decoded-image';
 import { useTranslator } from '@/hooks/use-translator';
@@ -21,14 +22,17 @@ interface EditionPreviewProps {
 export function EditionPreview({ document, image }: EditionPreviewProps) {
   const translator = useTranslator();
   const { decodedImage } = useDecodedImage(image);
-  // The title and the panel would hide ground that the user is here to check.
-  const bareDocument = updateLayout(document, null, { showTitle: false, showDescPanel: false });
-  const { scene } = buildMapPage(bareDocument, null, {
+  // The title and the panel would cover part of the image under review.
+  const documentWithoutBlocks = updateLayout(document, null, {
+    showTitle: false,
+    showDescPanel: false,
+  });
+  const { scene } = buildMapPage(documentWithoutBlocks, null, {
     translator,
     date: null,
     audience: 'setter',
   });
-  const pageRect = { x: 0, y: 0, width: scene.width, height: scene.height };
+  const pageRect = createRectFromSize(scene);
 
   return (
     <ZoomableView label={translator.t('edition.review.preview')} contentRect={pageRect}>

@@ -29,7 +29,7 @@ export function AreaOptions() {
   const finishDrawing = () => {
     const context = getContext();
     const { draftPoints } = context.view;
-    // Done keeps a polygon that only lacks its closing tap.
+    // Done commits an unclosed polygon that has enough vertices.
     if (draftPoints.length >= MIN_POLYGON_VERTEX_COUNT)
       applyOutcome(resolveNewArea(context, draftPoints));
     armTool(null);
@@ -50,7 +50,7 @@ export function AreaOptions() {
             />
           ))}
         </View>
-        <SecondRow />
+        <AreaActionRow />
       </View>
       <View style={styles.sideColumn}>
         <ToolButton icon="checkmark" label={t('common.done')} onPress={finishDrawing} />
@@ -59,7 +59,7 @@ export function AreaOptions() {
   );
 }
 
-function SecondRow() {
+function AreaActionRow() {
   const { t } = useTranslator();
   const { applyOutcome, getContext } = useEditorActions();
   const { tool, areaShape, maskInvert, draftPoints, updateView } = useEditorStore((state) => state);

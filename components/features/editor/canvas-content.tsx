@@ -20,8 +20,6 @@ interface CanvasContentProps {
 }
 
 const MASK_OPACITY = 0.72;
-/** Appended to a `#RRGGBB` colour: 60%. */
-const DIMMING_ALPHA = '99';
 const MIN_STROKE_WIDTHS = { course: 1.5, 'other-controls': 1.5 };
 
 export function CanvasContent({ frame, image, isImageMissing }: CanvasContentProps) {
@@ -51,11 +49,7 @@ export function CanvasContent({ frame, image, isImageMissing }: CanvasContentPro
         maskOpacity={MASK_OPACITY}
         minStrokeWidths={MIN_STROKE_WIDTHS}
       />
-      <PaperSurround
-        rect={paperRect}
-        viewSize={frame.size}
-        colour={palette.inset + DIMMING_ALPHA}
-      />
+      <PaperSurround rect={paperRect} viewSize={frame.size} colour={palette.insetTranslucent} />
     </>
   );
 }

@@ -34,7 +34,7 @@ export function CanvasFocus({ viewWidth, cardHeight, viewRef, commandsRef }: Can
   const windowHeight = useWindowDimensions().height;
   const sheetTop = sheetHeight > 0 ? windowHeight - sheetHeight - SHEET_CLEARANCE : Infinity;
 
-  const bringIntoView = useEffectEvent((viewBottom: number) => {
+  const revealFocusTarget = useEffectEvent((viewBottom: number) => {
     const coveredHeight = Math.max(viewBottom - sheetTop, cardHeight);
     if (focusPoint) {
       commandsRef.current?.centreOnPoint(focusPoint, coveredHeight);
@@ -52,7 +52,7 @@ export function CanvasFocus({ viewWidth, cardHeight, viewRef, commandsRef }: Can
 
   useEffect(() => {
     if (!selection && !focusPoint) return;
-    viewRef.current?.measureInWindow((_x, y, _width, height) => bringIntoView(y + height));
+    viewRef.current?.measureInWindow((_x, y, _width, height) => revealFocusTarget(y + height));
   }, [selection, focusPoint, sheetTop, viewWidth, viewRef]);
 
   // These sheets edit the whole course, so all of it should stay in view while it redraws.

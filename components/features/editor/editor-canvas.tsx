@@ -40,7 +40,7 @@ export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.canvas}>
-      {/* A new image has new pixel coordinates, so the key fits the view afresh. */}
+      {/* A new image has new pixel coordinates, so the key remounts and refits the view. */}
       <ZoomableView
         key={imageUri}
         ref={commandsRef}
@@ -72,7 +72,7 @@ export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
         <CheckButton kind="floating" courseId={courseId} />
         <ZoomToControlsButton commandsRef={commandsRef} />
       </View>
-      {isMissing && <MissingImageBanner />}
+      {isMissing && <MissingImageOverlay />}
       {hasPrompts && (
         <View style={styles.footer}>
           <ToolHint />
@@ -83,7 +83,7 @@ export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
   );
 }
 
-function MissingImageBanner() {
+function MissingImageOverlay() {
   const { t } = useTranslator();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();

@@ -31,7 +31,7 @@ export function BottomDock() {
   );
 }
 
-/** For a phone in landscape. It also holds the prompts, and gives way to a side panel. */
+/** For a phone in landscape. It also holds the prompts, and is hidden by a side panel. */
 export function SideDock() {
   const styles = useStyles(createStyles);
   const hasPanel = useIsPanelVisible();

@@ -5,9 +5,9 @@ import { MapMenu } from '@/components/features/map-menu/map-menu';
 import { HelpButton, IconButton, TopBar } from '@/components/ui';
 import { findCourse, findOverlay } from '@/core/document/queries';
 import { useDocumentStore, useDocumentValue } from '@/hooks/use-document';
+import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
-import { useUndo } from '@/hooks/use-undo';
 
 export function EditorTopBar() {
   const { t } = useTranslator();
@@ -46,21 +46,21 @@ function HistoryButtons() {
   const { t } = useTranslator();
   const canUndo = useDocumentStore(({ history }) => !!history?.past.length);
   const canRedo = useDocumentStore(({ history }) => !!history?.future.length);
-  const undo = useUndo();
-  const redo = useDocumentStore((state) => state.redo);
+  const { undoLastEdit } = useEditorActions();
+  const redoLastEdit = useDocumentStore((state) => state.redoLastEdit);
   return (
     <>
       <IconButton
         icon="arrow-undo-outline"
         label={t('common.undo')}
         disabled={!canUndo}
-        onPress={undo}
+        onPress={undoLastEdit}
       />
       <IconButton
         icon="arrow-redo-outline"
         label={t('common.redo')}
         disabled={!canRedo}
-        onPress={redo}
+        onPress={redoLastEdit}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, useCoveredHeight } from '@/components/ui';
-import { Entrance } from '@/components/ui/entrance';
+import { FadeInView } from '@/components/ui/fade-in-view';
 import { MIN_TOUCH_TARGET, RADII, SHADOWS, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { getItemName } from '@/core/canvas/item-names';
@@ -32,11 +32,11 @@ function SelectionCardBody({ selection }: { selection: PageItem }) {
   const selectItem = useEditorStore((state) => state.selectItem);
   const name = getItemName(model, selection, translator);
   const isMovable = getSelectedMovable(model, { selection, handleIndex }) !== null;
-  // An undo or a setting may have taken the selected item off the page.
+  // An undo or a setting may have removed the selected item from the page.
   if (name === null || (!isMovable && selection.kind !== 'leg')) return null;
 
   return (
-    <Entrance
+    <FadeInView
       role="group"
       aria-label={translator.t('editor.selection.label')}
       offsetY={SELECTION_CARD_CLEARANCE}
@@ -58,7 +58,7 @@ function SelectionCardBody({ selection }: { selection: PageItem }) {
         </ScrollView>
       </View>
       {isMovable && <NudgePad />}
-    </Entrance>
+    </FadeInView>
   );
 }
 

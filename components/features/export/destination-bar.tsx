@@ -22,7 +22,7 @@ interface DestinationBarProps {
   onExport: (destination: ExportDestination) => void;
 }
 
-/** Each button makes the file and hands it over. */
+/** Each button creates the file and delivers it. */
 export function DestinationBar({ format, canSaveToPhotos, onExport }: DestinationBarProps) {
   const { t } = useTranslator();
   return (

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui';
 import { getControlName } from '@/core/document/control-name';
-import { updatePageSetup } from '@/core/edits/layout-edits';
+import { updatePageSetup, type PageSetup } from '@/core/edits/layout-edits';
 import { formatNameList } from '@/core/name-list';
 import { getPageFit } from '@/core/page/page-fit';
 import { formatPaperName } from '@/core/page/paper';
@@ -20,9 +20,9 @@ export function FitWarning({ courseId }: { courseId: string | null }) {
 
   const frame = getPrintFrame(document, courseId);
   const names = cutOffControls.map((control) => getControlName(document, control, translator));
-  const getParams = ({ paper = frame.paper, scaleDenominator = frame.scaleDenominator }) => ({
-    paper: formatPaperName(paper, translator),
-    scale: scaleDenominator ?? '',
+  const getParams = ({ paper, scaleDenominator }: Partial<PageSetup>) => ({
+    paper: formatPaperName(paper ?? frame.paper, translator),
+    scale: scaleDenominator ?? frame.scaleDenominator ?? '',
     names: formatNameList(names, translator),
   });
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow, NavigationRow, RowGroup, Tag } from '@/components/ui';
-import { findCourse } from '@/core/document/queries';
+import { findCourse, getSetCourseIds } from '@/core/document/queries';
 import { useOpenDocument } from '@/hooks/use-document';
 import { useIofExport } from '@/hooks/use-iof-export';
 import { useOutdatedCourseIds } from '@/hooks/use-outdated-course-ids';
@@ -17,9 +17,7 @@ export function MoreExports({ courseId }: { courseId: string | null }) {
 
   const setId = findCourse(document, courseId)?.setId;
   const set = document.courseSets.find(({ id }) => id === setId);
-  const courseIds = set
-    ? document.courses.filter((course) => course.setId === set.id).map(({ id }) => id)
-    : null;
+  const courseIds = set ? getSetCourseIds(document.courses, set.id) : null;
 
   return (
     <RowGroup title={t('exporting.more')}>

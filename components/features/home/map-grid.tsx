@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { clampNumber } from '@/core/numbers';
 import type { MapActionName } from '@/hooks/use-map-actions';
@@ -25,19 +25,18 @@ interface MapGridProps {
 
 export function MapGrid({ summaries, onOpen, onAction }: MapGridProps) {
   const { width, height, fontScale } = useWindowDimensions();
-  // The summary outlives `isOpen`, so the menu keeps its title while it slides away.
+  // The summary outlives `isOpen`, so the menu keeps its title while it animates out.
   const [menu, setMenu] = useState<{ summary: MapSummary; isOpen: boolean } | null>(null);
   const showMenu = (summary: MapSummary) => setMenu({ summary, isOpen: true });
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={summaries}
         numColumns={getColumnCount(width, height, fontScale)}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <MapTile summary={item} onOpen={onOpen} onShowMenu={showMenu} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       {menu && (

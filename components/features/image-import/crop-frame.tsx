@@ -113,13 +113,13 @@ function DragArea({
 }
 
 function getHandleAlignment(edges: Edge[]): ViewStyle {
-  const alignBetween = (startEdge: Edge, endEdge: Edge) => {
+  const getAxisAlignment = (startEdge: Edge, endEdge: Edge) => {
     if (edges.includes(startEdge)) return 'flex-start';
     return edges.includes(endEdge) ? 'flex-end' : 'center';
   };
   return {
-    alignItems: alignBetween('left', 'right'),
-    justifyContent: alignBetween('top', 'bottom'),
+    alignItems: getAxisAlignment('left', 'right'),
+    justifyContent: getAxisAlignment('top', 'bottom'),
   };
 }
 

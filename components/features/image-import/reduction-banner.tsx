@@ -7,7 +7,7 @@ function formatSize({ width, height }: Size): string {
   return `${width} × ${height}`;
 }
 
-/** Renders nothing for an image that kept every pixel. */
+/** Renders nothing for an image that was not downscaled. */
 export function ReductionBanner({ image }: { image: PreparedImage }) {
   const { t } = useTranslator();
   const { size, originalSize, wasReduced } = image;

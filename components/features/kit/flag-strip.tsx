@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { PunchPreview } from '@/components/features/punch/punch-preview';
-import { AppText, Surface } from '@/components/ui';
+import { AppText, Surface, VirtualList } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import { getDisplayCode } from '@/core/document/codes';
 import { findPunch } from '@/core/document/queries';
@@ -13,13 +12,12 @@ import type { Control } from '@/types/control';
 export function FlagStrip({ controls }: { controls: Control[] }) {
   return (
     <View>
-      <FlashList
+      <VirtualList
         horizontal
         tabIndex={0}
         data={controls}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FlagTile control={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         showsHorizontalScrollIndicator={false}
       />
     </View>

@@ -7,7 +7,7 @@ import { checkScale } from '@/core/input/range-input';
 import type { LayoutSettingsModel } from '@/hooks/use-layout-settings';
 import { useTranslator } from '@/hooks/use-translator';
 
-import { PaperRow } from './paper-rows';
+import { PaperRow } from './paper-row';
 
 export function PageSection({ course, page, isFrameMoved, changePageSetup }: LayoutSettingsModel) {
   const { t } = useTranslator();
@@ -45,14 +45,16 @@ export function PageSection({ course, page, isFrameMoved, changePageSetup }: Lay
 function ScaleField({ value, onChange }: { value: number; onChange: (value: number) => void }) {
   const translator = useTranslator();
   const { t } = translator;
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const text = typedText ?? String(value);
+  const [draft, setDraft] = useState<{ text: string; initialValue: number } | null>(null);
+  const text = draft?.text ?? String(value);
   const { error } = checkScale(text, translator);
 
   const changeText = (newText: string) => {
-    setTypedText(newText);
-    const parsed = checkScale(newText, translator);
-    if (parsed.value !== null) onChange(parsed.value);
+    const initialValue = draft?.initialValue ?? value;
+    setDraft({ text: newText, initialValue });
+    // Otherwise deleting the digits of "5000" would leave its last valid prefix, 50.
+    const nextValue = checkScale(newText, translator).value ?? initialValue;
+    if (nextValue !== value) onChange(nextValue);
   };
 
   return (
@@ -64,7 +66,7 @@ function ScaleField({ value, onChange }: { value: number; onChange: (value: numb
       value={text}
       error={error ?? undefined}
       onChangeText={changeText}
-      onBlur={() => setTypedText(null)}
+      onBlur={() => setDraft(null)}
     />
   );
 }

@@ -6,7 +6,8 @@ import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Overlay } from '@/types/overlay';
 
-import { PuzzleSettings, RotationRow } from './puzzle-settings';
+import { PuzzleSettings } from './puzzle-settings';
+import { RotationRow } from './rotation-row';
 import { TextSettings } from './text-settings';
 
 export function OverlaySettings({ overlay }: { overlay: Overlay }) {
@@ -68,21 +69,19 @@ function OwnerRow({ courseId, onChange }: OwnerRowProps) {
   const { t } = useTranslator();
   const courses = useDocumentValue((document) => document.courses);
   const updateView = useEditorStore((state) => state.updateView);
-  const mapId = useDocumentValue((document) => document.id);
 
-  const changeOwner = (ownerId: string) => {
-    if (ownerId === mapId) return onChange(null);
+  const changeOwner = (ownerId: string | null) => {
     onChange(ownerId);
-    // The overlay now shows only in that course, so the editor follows it there.
-    updateView({ activeCourseId: ownerId, tool: null });
+    // The overlay now shows only in that course, so the editor switches to it.
+    if (ownerId !== null) updateView({ activeCourseId: ownerId, tool: null });
   };
 
   return (
     <ChoiceRow
       label={t('overlay.owner')}
-      value={courseId ?? mapId}
+      value={courseId}
       options={[
-        { value: mapId, label: t('overlay.ownerMap') },
+        { value: null, label: t('overlay.ownerMap') },
         ...courses.map(({ id, name }) => ({
           value: id,
           label: t('overlay.ownerCourse', { name }),

@@ -4,6 +4,8 @@ import { useApplyEdit } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';
 import type { PuzzleOverlay } from '@/types/overlay';
 
+import { RotationRow } from './rotation-row';
+
 const ZOOM_RANGE = { min: 0.5, max: 3, step: 0.1 };
 const SWITCH_FIELDS = ['mirrorH', 'mirrorV', 'hideSource'] as const;
 
@@ -40,25 +42,5 @@ export function PuzzleSettings({ overlay: { id, puzzle } }: { overlay: PuzzleOve
         />
       ))}
     </RowGroup>
-  );
-}
-
-export function RotationRow({
-  value,
-  onChange,
-}: {
-  value: number;
-  onChange: (value: number) => void;
-}) {
-  const { t } = useTranslator();
-  return (
-    <StepperRow
-      label={t('overlay.rotation')}
-      unit="°"
-      min={0}
-      max={359}
-      value={value}
-      onChange={(degrees) => onChange(Math.round(degrees))}
-    />
   );
 }

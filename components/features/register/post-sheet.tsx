@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { ActionButton, Banner, ButtonRow, Sheet, TextField } from '@/components/ui';
 import { getControlName } from '@/core/document/control-name';
 import { getCoursesUsingControl } from '@/core/document/queries';
@@ -54,7 +52,14 @@ export function PostSheet({
       }
     >
       <PostStatePills value={post.postState} onChange={(state) => onChangeState(post, state)} />
-      <NoteField key={post.id} post={post} onChangeNote={onChangeNote} />
+      <TextField
+        multiline
+        label={t('register.note')}
+        placeholder={t('register.notePlaceholder')}
+        maxLength={MAX_NOTE_LENGTH}
+        value={post.postNote}
+        onChangeText={(note) => onChangeNote(post, note)}
+      />
       {post.postState === 'outOfUse' && courseNames.length > 0 && (
         <Banner
           tone="warning"
@@ -66,24 +71,5 @@ export function PostSheet({
         />
       )}
     </Sheet>
-  );
-}
-
-/** Holds the text itself, because props reach a sheet's content one render late. */
-function NoteField({ post, onChangeNote }: Pick<PostSheetProps, 'post' | 'onChangeNote'>) {
-  const { t } = useTranslator();
-  const [note, setNote] = useState(post.postNote);
-  return (
-    <TextField
-      multiline
-      label={t('register.note')}
-      placeholder={t('register.notePlaceholder')}
-      maxLength={MAX_NOTE_LENGTH}
-      value={note}
-      onChangeText={(text) => {
-        setNote(text);
-        onChangeNote(post, text);
-      }}
-    />
   );
 }

@@ -4,7 +4,7 @@ import { Component, type ReactNode } from 'react';
 import { ActionButton, EmptyState, ScreenFrame } from '@/components/ui';
 import { useTranslator } from '@/hooks/use-translator';
 
-/** Confines a render error to its screen. The stores, and any unsaved edits in them, live on. */
+/** Confines a render error to its screen. The stores, and any unsaved edits in them, are preserved. */
 export class ScreenErrorBoundary extends Component<{ children: ReactNode }> {
   override state = { hasError: false };
 

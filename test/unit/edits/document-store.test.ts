@@ -21,18 +21,18 @@ test('an edit sets updatedAt', () => {
 });
 
 test('redo restores an undone edit', () => {
-  const { renameMap, undo, redo, getHistory } = openStore();
+  const { renameMap, undoLastEdit, redoLastEdit, getHistory } = openStore();
   renameMap('Forest');
-  undo();
-  redo();
+  undoLastEdit();
+  redoLastEdit();
   expect(getHistory().present.name).toBe('Forest');
 });
 
 test('edits with one merge key are one undo step', () => {
-  const { renameMap, undo, getHistory } = openStore();
+  const { renameMap, undoLastEdit, getHistory } = openStore();
   renameMap('F', 'name');
   renameMap('Forest', 'name');
-  undo();
+  undoLastEdit();
   expect(getHistory().present.name).toBe('Park');
 });
 
@@ -43,9 +43,9 @@ test('an edit that changes nothing adds no undo step', () => {
 });
 
 test('undo keeps the export record', () => {
-  const { renameMap, recordExport, undo, getHistory } = openStore();
+  const { renameMap, recordExport, undoLastEdit, getHistory } = openStore();
   renameMap('Forest');
   recordExport({ Blue: 'hash' });
-  undo();
+  undoLastEdit();
   expect(getHistory().present.exportedPageHashes).toEqual({ Blue: 'hash' });
 });

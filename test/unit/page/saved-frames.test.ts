@@ -14,12 +14,12 @@ function openCourse() {
     [2400, 1800],
   ];
   const store = createDocumentStore({ getCurrentDate: () => new Date(0) });
-  const { loadDocument, applyEdit, undo } = store.getState();
+  const { loadDocument, applyEdit, undoLastEdit } = store.getState();
   loadDocument(buildDocumentFromPositions(positions, {}, { imageWidth: 4000, imageHeight: 3000 }));
   const getDocument = () => store.getState().history.present;
   return {
     applyEdit,
-    undo,
+    undoLastEdit,
     getDocument,
     getCentre: () => getRectCentre(getPrintFrame(getDocument(), 'Blue').imageRect),
     moveFirstControl: (x, y) => applyEdit((document) => moveControl(document, 'c0', { x, y })),
@@ -72,9 +72,9 @@ test('an edit that would not move the frame saves none', () => {
 });
 
 test('one undo takes back both the edit and the frame that it saved', () => {
-  const { moveFirstControl, undo, getDocument } = openCourse();
+  const { moveFirstControl, undoLastEdit, getDocument } = openCourse();
   const { controls, courses } = getDocument();
   moveFirstControl(1550, 1200);
-  undo();
+  undoLastEdit();
   expect(getDocument()).toMatchObject({ controls, courses });
 });

@@ -47,7 +47,7 @@ describe('autosave', () => {
   test('writes an undo', async () => {
     const app = await openPark();
     await app.saveEdit({ titleText: 'Spring' });
-    app.documentStore.getState().undo();
+    app.documentStore.getState().undoLastEdit();
     await jest.runAllTimersAsync();
     expect(await readSavedTitle(app)).toBe('');
   });
@@ -212,7 +212,7 @@ describe('a replaced image', () => {
     const app = await replaceImage();
     await app.saveEdit({ titleText: 'One' });
     await app.saveEdit({ titleText: 'Two' });
-    for (let undoCount = 0; undoCount < 3; undoCount++) app.documentStore.getState().undo();
+    for (let undoCount = 0; undoCount < 3; undoCount++) app.documentStore.getState().undoLastEdit();
     await jest.runAllTimersAsync();
     expect(app.getState().mapImage).toEqual({ status: 'ready', uri: `file:///${oldImagePath}` });
   });

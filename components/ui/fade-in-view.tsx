@@ -5,12 +5,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 const DURATION_MS = 160;
 
 /** Fades its children in on mount, while they move into place from `offsetY`. */
-export function Entrance({ offsetY = 0, style, ...viewProps }: ViewProps & { offsetY?: number }) {
+export function FadeInView({ offsetY = 0, style, ...viewProps }: ViewProps & { offsetY?: number }) {
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: DURATION_MS })), [progress]);
-  const motion = useAnimatedStyle(() => ({
+  const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * offsetY }],
   }));
-  return <Animated.View {...viewProps} style={[style, motion]} />;
+  return <Animated.View {...viewProps} style={[style, animatedStyle]} />;
 }

@@ -8,7 +8,7 @@ import { useTranslator } from '@/hooks/use-translator';
 
 import { EditionPreview } from './edition-preview';
 
-export function EditionResultStep({ wizard }: { wizard: EditionWizard }) {
+export function EditionReviewStep({ wizard }: { wizard: EditionWizard }) {
   const translator = useTranslator();
   const { t } = translator;
   const { document, image, transform, preparation } = wizard;

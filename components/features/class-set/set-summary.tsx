@@ -7,8 +7,8 @@ import { usePalette } from '@/hooks/use-palette';
 import { useReturnWithTool } from '@/hooks/use-return-with-tool';
 import { useTranslator } from '@/hooks/use-translator';
 
-/** Says that the set is fair, or else what fell short. */
-export function SetVerdict({ preview }: { preview: SetPreview }) {
+/** Shows that the set meets its constraints, or else which ones it violates. */
+export function SetSummary({ preview }: { preview: SetPreview }) {
   const translator = useTranslator();
   const { t } = translator;
   const palette = usePalette();
@@ -18,7 +18,7 @@ export function SetVerdict({ preview }: { preview: SetPreview }) {
   const isFair = messages.length === 0 && startId !== null;
 
   return (
-    <View aria-live="polite" style={styles.verdict}>
+    <View aria-live="polite" style={styles.container}>
       <View style={styles.summary}>
         {isFair && <Icon name="checkmark-circle" colour={palette.tones.success.foreground} />}
         <View style={styles.text}>
@@ -49,7 +49,7 @@ export function SetVerdict({ preview }: { preview: SetPreview }) {
 }
 
 const styles = StyleSheet.create({
-  verdict: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
 });

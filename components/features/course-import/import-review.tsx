@@ -14,7 +14,7 @@ import { useTranslator } from '@/hooks/use-translator';
 import { ImportEffects } from './import-effects';
 import { PlacementPreview } from './placement-preview';
 
-export function ImportCheck({ wizard, draft }: { wizard: CourseImport; draft: ImportDraft }) {
+export function ImportReview({ wizard, draft }: { wizard: CourseImport; draft: ImportDraft }) {
   const { t } = useTranslator();
   const { event, isNewMap, preparation } = wizard;
   const { document, placement, scale } = draft;
