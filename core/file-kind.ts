@@ -14,7 +14,7 @@ export function decodeFileHeader(bytes: Uint8Array): string {
   return String.fromCharCode(...bytes.subarray(0, FILE_HEADER_BYTE_COUNT));
 }
 
-/** Goes by content, because Android pickers often drop the extension. Null for any other file. */
+/** Uses the content, because Android pickers often drop the extension. Null for any other file. */
 export function detectFileKind(bytes: Uint8Array): FileKind | null {
   const header = decodeFileHeader(bytes);
   return SIGNATURES.find(([signature]) => signature.test(header))?.[1] ?? null;

@@ -1,4 +1,5 @@
 import { UserFacingError } from '@/core/errors';
+import { isLandscape } from '@/core/geometry/size';
 import {
   doesCropChangeImage,
   getCropRect,
@@ -63,7 +64,7 @@ export async function prepareImage(
     crop: null,
   };
   const { path, size } = await renderToCache(services, renderSettings);
-  const wasRotated = size.width > size.height !== header.size.width > header.size.height;
+  const wasRotated = isLandscape(size) !== isLandscape(header.size);
   const originalSize = getRotatedSize(header.size, wasRotated ? 1 : 0);
   const wasReduced = longSide < Math.max(originalSize.width, originalSize.height);
   return { path, size, originalSize, wasReduced, renderSettings };

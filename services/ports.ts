@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-import type { FilePath, PickedFile } from '@/types/files';
+import type { FilePath, ImageFormat, PickedFile } from '@/types/files';
 import type { Point, Rect, Size } from '@/types/geometry';
 
 /** Writes create missing parent directories. No write is atomic, and any call may reject. */
@@ -49,7 +49,7 @@ export interface DocumentPicker {
 export interface ImageRenderRequest {
   sourcePath: FilePath;
   outputPath: FilePath;
-  format: 'jpeg' | 'png';
+  format: ImageFormat;
   /** JPEG quality from 0 to 1. */
   quality: number;
   /** The upright source is first reduced to fit this size. It is never enlarged. */

@@ -9,7 +9,7 @@ export interface ViewFrame {
   size: Size;
 }
 
-/** What follows the finger during a drag, in content coordinates. */
+/** What is drawn at the pointer during a drag, in content coordinates. */
 export interface DragPreview {
   /** The dragged position before the drag. It moves by the finger's offset. */
   point: Point;

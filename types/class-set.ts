@@ -22,9 +22,9 @@ export interface ClassSetRequest {
   seed: number;
 }
 
-/** A requirement that the result misses. `count` is the figure that its message quotes. */
-export interface Shortfall {
-  kind: keyof Catalogue['classSet']['shortfalls'];
+/** A constraint that the result violates. `count` is the parameter of its message. */
+export interface Violation {
+  kind: keyof Catalogue['classSet']['violations'];
   count: number;
 }
 
@@ -38,5 +38,5 @@ export interface GeneratedSet {
   startId: string | null;
   finishId: string | null;
   courses: GeneratedCourse[];
-  shortfalls: Shortfall[];
+  violations: Violation[];
 }

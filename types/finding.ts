@@ -19,7 +19,7 @@ export type FindingKind =
   | 'coarseImage'
   | 'unusedControl';
 
-/** One result of the course check. It holds no text; `describeFinding` words it on demand. */
+/** One result of the course check. It holds no text; `describeFinding` formats its message. */
 export interface Finding {
   kind: FindingKind;
   controlIds: string[];

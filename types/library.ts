@@ -17,7 +17,7 @@ export interface DeletedMap {
   remainingDayCount: number;
 }
 
-/** Something that the user must be told about a map that opened. */
+/** A recoverable problem that was found while loading a map. */
 export type MapWarning = 'recovered' | 'danglingReferences';
 
 export type MapImage =
@@ -29,7 +29,7 @@ export interface TransferProgress {
   fraction: number;
 }
 
-/** A map that an outgoing archive does not hold as the user last left it. */
+/** A map whose latest state is incomplete or missing in an outgoing archive. */
 export interface ArchiveProblem {
   mapId: string;
   kind: 'recovered' | 'unreadable' | 'missingImage';

@@ -64,7 +64,7 @@ export interface PageRegions {
 
 export interface MapPage {
   scene: Scene;
-  /** Further sheets: memory cards, puzzle pieces, or a panel that found no room on the map. */
+  /** Further sheets: memory cards, puzzle pieces, or a panel that does not fit on the map. */
   extraScenes: readonly Scene[];
   frame: PrintFrame;
   regions: PageRegions;

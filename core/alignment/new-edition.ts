@@ -104,7 +104,7 @@ function transformExercise(exercise: Exercise | null, transform: Matrix): Exerci
   return { ...exercise, drawnLegs };
 }
 
-/** When the image lies on its side, the paper turns too, so a page covers the same ground. */
+/** A rotation of about a quarter turn also turns the paper, so a page covers the same ground. */
 function transformPaper(paper: Paper, [a, b]: Matrix): Paper {
   return Math.abs(b) > Math.abs(a) ? turnPaper(paper) : paper;
 }

@@ -4,7 +4,7 @@ import { readImageMetadata } from '@/core/image/image-header';
 /** Above what the app stores, and below the largest bitmap that Android draws. */
 const MAX_MEGAPIXELS = 25;
 
-/** Takes the image's type from its first bytes, since its name in the archive proves nothing. */
+/** Takes the image's type from `header`, because its name in the archive is untrusted. */
 export function parseArchivedImageType(header: Uint8Array, mapName: string): 'jpg' | 'png' {
   const { type, width = 0, height = 0 } = readImageMetadata(header);
   if (type !== 'jpg' && type !== 'png') {

@@ -19,7 +19,7 @@ const MAX_DIRECTORY_BYTE_COUNT = 10e6;
 const ENCRYPTED_FLAG = 1;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-/** Deflate expands up to 1032 times, so small slices bound the memory that a false size can claim. */
+/** Deflate expands up to 1032 times, so small slices bound the memory use of a false size. */
 const INFLATE_SLICE_BYTE_COUNT = 8192;
 
 export interface ZipEntry {
@@ -38,7 +38,7 @@ export async function listZipEntries(source: ByteSource): Promise<ZipEntry[]> {
   const entryCount = endRecord.getUint16(10, true);
   const directoryByteCount = endRecord.getUint32(12, true);
   assertEntryCount(entryCount);
-  assertIntact(directoryByteCount <= MAX_DIRECTORY_BYTE_COUNT);
+  assertValidZip(directoryByteCount <= MAX_DIRECTORY_BYTE_COUNT);
   const directory = await readView(source, endRecord.getUint32(16, true), directoryByteCount);
 
   const entries: ZipEntry[] = [];
@@ -48,7 +48,7 @@ export async function listZipEntries(source: ByteSource): Promise<ZipEntry[]> {
     entries.push(entry);
     offset += headerByteCount;
   }
-  assertIntact(entries.length === entryCount);
+  assertValidZip(entries.length === entryCount);
   assertArchiveSize(
     sumNumbers(entries.map((entry) => Math.max(entry.byteCount, entry.packedByteCount))),
   );
@@ -65,16 +65,16 @@ export async function extractZipEntry(
     throw new UserFacingError('archive.errors.unsupportedZip');
   }
   const header = await readView(source, entry.headerOffset, LOCAL_HEADER.length);
-  assertIntact(header.getUint32(0, true) === LOCAL_HEADER.signature);
+  assertValidZip(header.getUint32(0, true) === LOCAL_HEADER.signature);
   const nameAndExtraLength = header.getUint16(26, true) + header.getUint16(28, true);
   const dataOffset = entry.headerOffset + LOCAL_HEADER.length + nameAndExtraLength;
-  assertIntact(dataOffset + entry.packedByteCount <= source.byteCount);
+  assertValidZip(dataOffset + entry.packedByteCount <= source.byteCount);
 
   // fflate exposes its CRC-32 only through this class.
   const verifier = new ZipPassThrough(entry.name);
   verifier.ondata = () => {};
   const verifyChunk: ChunkConsumer = (chunk) => {
-    assertIntact(verifier.size + chunk.length <= entry.byteCount);
+    assertValidZip(verifier.size + chunk.length <= entry.byteCount);
     verifier.push(chunk);
     return consumeChunk(chunk);
   };
@@ -82,7 +82,7 @@ export async function extractZipEntry(
     entry.method === DEFLATE_METHOD ? createInflater(verifyChunk) : verifyChunk;
   await readInChunks(source, dataOffset, entry.packedByteCount, consumePackedChunk);
   verifier.push(new Uint8Array(), true);
-  assertIntact(verifier.size === entry.byteCount && verifier.crc >>> 0 === entry.checksum);
+  assertValidZip(verifier.size === entry.byteCount && verifier.crc >>> 0 === entry.checksum);
 }
 
 function createInflater(consumeChunk: ChunkConsumer): ChunkConsumer {
@@ -113,13 +113,13 @@ async function readEndRecord(source: ByteSource): Promise<DataView> {
 
 function parseDirectoryHeader(directory: DataView, offset: number) {
   const nameOffset = offset + DIRECTORY_HEADER.length;
-  assertIntact(nameOffset <= directory.byteLength);
-  assertIntact(directory.getUint32(offset, true) === DIRECTORY_HEADER.signature);
+  assertValidZip(nameOffset <= directory.byteLength);
+  assertValidZip(directory.getUint32(offset, true) === DIRECTORY_HEADER.signature);
   const readUint16 = (fieldOffset: number) => directory.getUint16(offset + fieldOffset, true);
   const readUint32 = (fieldOffset: number) => directory.getUint32(offset + fieldOffset, true);
   const nameLength = readUint16(28);
   const extraAndCommentLength = readUint16(30) + readUint16(32);
-  assertIntact(nameOffset + nameLength <= directory.byteLength);
+  assertValidZip(nameOffset + nameLength <= directory.byteLength);
   const nameBytes = new Uint8Array(directory.buffer, directory.byteOffset + nameOffset, nameLength);
   const entry: ZipEntry = {
     // Zips repacked on Windows may use backslashes, and on macOS decomposed accents.
@@ -135,12 +135,12 @@ function parseDirectoryHeader(directory: DataView, offset: number) {
 }
 
 async function readView(source: ByteSource, offset: number, length: number): Promise<DataView> {
-  assertIntact(offset + length <= source.byteCount);
+  assertValidZip(offset + length <= source.byteCount);
   const bytes = await source.readRange(offset, length);
-  assertIntact(bytes.length === length);
+  assertValidZip(bytes.length === length);
   return new DataView(bytes.buffer, bytes.byteOffset, length);
 }
 
-function assertIntact(condition: boolean): void {
+function assertValidZip(condition: boolean): void {
   if (!condition) throw new UserFacingError('archive.errors.damaged');
 }

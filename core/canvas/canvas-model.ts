@@ -9,14 +9,14 @@ import type { MapDocument } from '@/types/document';
 import type { CanvasModel, EditorTool, EditorViewState } from '@/types/editor';
 import type { Point, Rect } from '@/types/geometry';
 
-/** Paper millimetres: room for a number and some map round the outermost controls. */
+/** Paper millimetres. Includes the number and surroundings of the outermost controls. */
 const COURSE_VIEW_MARGIN_MM = 20;
 
 export function isControlTool(tool: EditorTool | null): tool is ControlKind {
   return tool === 'control' || tool === 'start' || tool === 'finish' || tool === 'crossing';
 }
 
-/** A control tool also shows them, so that the setter reuses a control instead of doubling it. */
+/** A control tool also shows them, so the setter reuses a control instead of duplicating it. */
 export function shouldShowOtherControls(view: EditorViewState): boolean {
   return view.activeCourseId !== null && (view.isAddingVisits || isControlTool(view.tool));
 }

@@ -18,7 +18,7 @@ interface EditorDrag {
   resolveDrop: (offset: Point) => EditorOutcome;
 }
 
-/** Something under the finger, with the selection that results from moving it. */
+/** The item at the touch point, with the selection that results from moving it. */
 interface DragTarget {
   movable: Movable;
   view: Partial<EditorViewState>;
@@ -30,7 +30,10 @@ export function findEditorDrag(context: EditorContext, touch: CanvasTouch): Edit
   if (target) {
     return {
       preview: target.movable.preview,
-      resolveDrop: (offset) => ({ document: target.movable.moveBy(offset), view: target.view }),
+      resolveDrop: (offset) => ({
+        document: target.movable.moveByOffset(offset),
+        view: target.view,
+      }),
     };
   }
   const shape = getDraftShape(context.view);

@@ -17,8 +17,8 @@ import type { Movable } from './movables';
 import { clipToImage, hasUsableSize, MIN_POLYGON_VERTEX_COUNT } from './new-overlays';
 
 export interface Handle extends Movable {
-  /** Present on a bend, and on a corner of a polygon that has one to spare. */
-  remove?: () => MapDocument;
+  /** Defined for a bend, and for a vertex of a polygon above the minimum vertex count. */
+  removeVertex?: () => MapDocument;
 }
 
 /** The editable vertices of a polygon or a leg. */
@@ -72,7 +72,7 @@ export function getNewVertexHandle(
   if (!chain || !edge) return null;
   return {
     preview: { point, anchors: edge, isMagnified: true },
-    moveBy: (offset) =>
+    moveByOffset: (offset) =>
       spliceVertices(chain, chain.edges.indexOf(edge), 0, addOffset(point, offset)),
   };
 }
@@ -118,9 +118,10 @@ function getVertexHandles(chain: VertexChain): Handle[] {
     const next = edges[(index + 1) % edges.length]?.[1] ?? point;
     return {
       preview: { point, anchors: [previous, next], isMagnified: true },
-      moveBy: (offset) =>
+      moveByOffset: (offset) =>
         spliceVertices(chain, index, 1, { ...point, ...addOffset(point, offset) }),
-      remove: vertices.length > minVertexCount ? () => spliceVertices(chain, index, 1) : undefined,
+      removeVertex:
+        vertices.length > minVertexCount ? () => spliceVertices(chain, index, 1) : undefined,
     };
   });
 }
@@ -134,7 +135,8 @@ function getCornerHandles(
     const oppositeCorner = interpolatePoint(point, getRectCentre(rect), 2);
     return {
       preview: { point, box: { corner: oppositeCorner, shape }, isMagnified: true },
-      moveBy: (offset) => setRect(getBoundingRect([oppositeCorner, addOffset(point, offset)])),
+      moveByOffset: (offset) =>
+        setRect(getBoundingRect([oppositeCorner, addOffset(point, offset)])),
     };
   });
 }
@@ -148,7 +150,7 @@ function getPuzzleSourceHandles(document: MapDocument, { id, puzzle }: PuzzleOve
   };
   const centreHandle: Handle = {
     preview: { point: getRectCentre(src), outline: getRectCorners(src) },
-    moveBy: (offset) =>
+    moveByOffset: (offset) =>
       setSource({
         ...src,
         x: clampNumber(src.x + offset.x, 0, document.imageWidth - src.width),

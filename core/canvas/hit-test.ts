@@ -21,7 +21,7 @@ export interface CanvasTouch {
 
 /** View points: half of the minimum touch target. */
 export const TOUCH_RADIUS = 22;
-/** View points. Used where a miss is the intent, such as placing a control beside another. */
+/** View points. Smaller than `TOUCH_RADIUS`, so that a control can be placed beside another. */
 export const PRECISE_TOUCH_RADIUS = 10;
 
 /** The control whose symbol contains the touch, or whose centre is within `touchRadius` points. */
@@ -53,7 +53,7 @@ export function findLegAt(model: CanvasModel, touch: CanvasTouch): PageItem | nu
   return region && { kind: 'leg', legIndex: region.legIndex };
 }
 
-/** Direct hits win over near misses, and small items over the areas beneath them. */
+/** Direct hits take precedence over hits within tolerance, and small items over areas. */
 export function findItemAt(model: CanvasModel, touch: CanvasTouch): PageItem | null {
   return (
     findControlAt(model, touch, 0) ??

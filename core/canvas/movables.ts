@@ -18,7 +18,7 @@ import { getCircleRadius, convertToImagePoint } from './canvas-model';
 export interface Movable {
   preview: DragPreview;
   /** Returns the model's document with the move applied. */
-  moveBy: (offset: Point) => MapDocument;
+  moveByOffset: (offset: Point) => MapDocument;
 }
 
 /** Clears the start triangle, whose corners reach 1.35 radii. */
@@ -66,7 +66,7 @@ function getControlMovable(model: CanvasModel, controlId: string): Movable | nul
       outline: getGeometryOutline({ shape: 'ellipse', points: corners }),
       isMagnified: true,
     },
-    moveBy: (offset) => moveControl(model.document, controlId, addOffset(point, offset)),
+    moveByOffset: (offset) => moveControl(model.document, controlId, addOffset(point, offset)),
   };
 }
 
@@ -81,7 +81,7 @@ function getNumberMovable(model: CanvasModel, controlId: string): Movable | null
   const otherPositions = layout.autoNumbers ? {} : course.manualNumberPos;
   return {
     preview,
-    moveBy: (offset) => {
+    moveByOffset: (offset) => {
       const dx = (preview.point.x + offset.x - control.x) * page.frame.mmPerPixel;
       const dy = (preview.point.y + offset.y - control.y) * page.frame.mmPerPixel;
       return updateCourse(updateLayout(document, course.id, { autoNumbers: false }), course.id, {
@@ -106,7 +106,7 @@ function getOverlayMovable(model: CanvasModel, overlayId: string): Movable | nul
       outline,
       isMagnified: overlay.kind === 'symbol',
     },
-    moveBy: (offset) => {
+    moveByOffset: (offset) => {
       if (overlay.kind === 'puzzle') {
         return updatePuzzle(document, overlayId, { dest: addOffset(overlay.puzzle.dest, offset) });
       }
@@ -124,7 +124,7 @@ function getLayoutMovable(
   const { mmPerPixel } = model.page.frame;
   return {
     preview: getLabelPreview(model, paperBounds),
-    moveBy: ({ x, y }) =>
+    moveByOffset: ({ x, y }) =>
       updateLayout(model.document, model.courseId, {
         [field]: translatePoint(paperBounds, x * mmPerPixel, y * mmPerPixel),
       }),
@@ -135,7 +135,7 @@ function getFrameMovable({ document, courseId, page }: CanvasModel): Movable {
   const point = getRectCentre(page.frame.imageRect);
   return {
     preview: { point, outline: getRectCorners(page.frame.imageRect) },
-    moveBy: (offset) =>
+    moveByOffset: (offset) =>
       updatePageSetup(document, courseId, { frameCentre: addOffset(point, offset) }),
   };
 }

@@ -92,7 +92,7 @@ function createOverlayBase(model: CanvasModel, id: string, geometry: OverlayGeom
   return { id, mapId: model.document.id, courseId: model.courseId, geometry };
 }
 
-/** Beside the source and on the page if there is room; directly over it the piece would not show. */
+/** A position beside `source`, on the page if possible. A piece over its source is invisible. */
 function findPiecePosition({ page: { frame } }: CanvasModel, source: Rect): Point {
   const gap = PIECE_GAP_MM / frame.mmPerPixel;
   const centre = getRectCentre(source);

@@ -41,7 +41,7 @@ export function getSelectedMovable(
 
 export function resolveMove(model: CanvasModel, movable: Movable, offset: Point): EditorOutcome {
   if (model.document.locked) return { noticeKey: 'editor.notices.locked' };
-  return { document: movable.moveBy(offset) };
+  return { document: movable.moveByOffset(offset) };
 }
 
 export function resolveNudge({ model, view }: EditorContext, offset: Point): EditorOutcome {

@@ -15,7 +15,7 @@ interface SelectionAction {
   labelKey: MessageKey;
   /** Present on a toggle. */
   isChecked?: boolean;
-  resolve: () => EditorOutcome;
+  resolveOutcome: () => EditorOutcome;
 }
 
 /** What the selection card offers for `item`, besides moving and deleting it. */
@@ -67,11 +67,14 @@ export function resolveBlockTool(
 }
 
 function createPanelAction(panel: EditorPanel): SelectionAction {
-  return { labelKey: 'editor.selection.edit', resolve: () => ({ view: { panel } }) };
+  return { labelKey: 'editor.selection.edit', resolveOutcome: () => ({ view: { panel } }) };
 }
 
 function createResetAction(resetPosition: () => MapDocument): SelectionAction {
-  return { labelKey: 'editor.selection.automatic', resolve: () => ({ document: resetPosition() }) };
+  return {
+    labelKey: 'editor.selection.automatic',
+    resolveOutcome: () => ({ document: resetPosition() }),
+  };
 }
 
 function getLegActions(
@@ -85,12 +88,12 @@ function getLegActions(
   const legActions: SelectionAction[] = [
     {
       labelKey: 'editor.selection.insertControl',
-      resolve: () => ({ view: { isAddingVisits: true, isShowingTools: false, tool: null } }),
+      resolveOutcome: () => ({ view: { isAddingVisits: true, isShowingTools: false, tool: null } }),
     },
     {
       labelKey: 'editor.selection.marked',
       isChecked: leg.marked,
-      resolve: () => ({
+      resolveOutcome: () => ({
         document: updateLegStyle(model.document, leg.from.id, leg.to.id, { marked: !leg.marked }),
       }),
     },
@@ -108,13 +111,14 @@ function getVertexActions(
   const noun = item.kind === 'leg' ? 'Bend' : 'Corner';
   const addAction: SelectionAction = {
     labelKey: `editor.selection.add${noun}`,
-    resolve: () => ({ document: split.document, view: { handleIndex: split.handleIndex } }),
+    resolveOutcome: () => ({ document: split.document, view: { handleIndex: split.handleIndex } }),
   };
-  const remove = handleIndex === null ? undefined : getHandles(model, item)[handleIndex]?.remove;
-  if (!remove) return [addAction];
+  const handle = handleIndex === null ? undefined : getHandles(model, item)[handleIndex];
+  const removeVertex = handle?.removeVertex;
+  if (!removeVertex) return [addAction];
   const removeAction: SelectionAction = {
     labelKey: `editor.selection.remove${noun}`,
-    resolve: () => ({ document: remove(), view: { handleIndex: null } }),
+    resolveOutcome: () => ({ document: removeVertex(), view: { handleIndex: null } }),
   };
   return [removeAction, addAction];
 }

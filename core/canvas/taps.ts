@@ -45,11 +45,12 @@ export function resolveTap(context: EditorContext, touch: CanvasTouch): EditorOu
   }
   if (isControlTool(tool)) return resolveControlToolTap(context, tool, touch);
   if (isAreaTool(tool)) return resolveAreaToolTap(context, touch);
-  if (tool === 'move') return resolveMoveTo(context, getSelectedMovable(model, view), touch.point);
+  if (tool === 'move')
+    return resolveMoveToPoint(context, getSelectedMovable(model, view), touch.point);
   if (tool === 'title' || tool === 'descriptionPanel') {
     const control = findControlAt(model, touch, PRECISE_TOUCH_RADIUS);
     if (control) return { view: { ...openControlDetail(control.controlId).view, tool: null } };
-    return resolveMoveTo(context, getItemMovable(model, { kind: tool }), touch.point);
+    return resolveMoveToPoint(context, getItemMovable(model, { kind: tool }), touch.point);
   }
 
   const item = findItemAt(model, touch);
@@ -76,7 +77,7 @@ function resolveSelectingTap({ model, view }: EditorContext, touch: CanvasTouch)
   const handleHit = findHandleAt(model, view.selection, touch);
   if (handleHit) return { view: { handleIndex: handleHit.index } };
   const item = findItemAt(model, touch);
-  // Codes on the master map cannot be moved, so they stand for their control.
+  // Codes on the master map cannot be moved, so a hit selects their control.
   if (item?.kind === 'control' || (item?.kind === 'number' && model.courseId === null)) {
     return openControlDetail(item.controlId);
   }
@@ -141,7 +142,7 @@ function resolveAreaToolTap(context: EditorContext, { point, scale }: CanvasTouc
   return isOnFirstPoint ? {} : { view: { draftPoints: [...draftPoints, point] } };
 }
 
-function resolveMoveTo(
+function resolveMoveToPoint(
   { model }: EditorContext,
   movable: Movable | null,
   destination: Point,

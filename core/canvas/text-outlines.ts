@@ -1,6 +1,6 @@
 import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
 import { PAPER_WHITE } from '@/core/scene/colours';
-import { measureText } from '@/core/scene/text-metrics';
+import { measureText, TEXT_ANCHOR_FRACTIONS } from '@/core/scene/text-metrics';
 import { BOLD_OUTLINES, REGULAR_OUTLINES } from '@/generated/page-font-outlines';
 import { BOLD_WIDTHS, REGULAR_WIDTHS, WIDTH_UNITS_PER_EM } from '@/generated/page-font-widths';
 import type { GroupShape, PathShape, SceneLayer, Shape, TextShape } from '@/types/scene';
@@ -8,7 +8,6 @@ import type { GroupShape, PathShape, SceneLayer, Shape, TextShape } from '@/type
 /** Small enough that an edit re-parses little path data, large enough that there are few views. */
 const TARGET_BATCH_SIZE = 32;
 const COLUMN_WIDTH_EM = 3;
-const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 type TextBatch = [TextShape, ...TextShape[]];
 
@@ -68,7 +67,8 @@ const formatGlyphPath = memoizeByIdentity((shape: TextShape): string | null => {
   const unitsPerMm = WIDTH_UNITS_PER_EM / shape.fontSize;
   const y = Math.round(shape.y * unitsPerMm);
   let x = Math.round(
-    shape.x * unitsPerMm - measureText(text, WIDTH_UNITS_PER_EM, bold) * ANCHOR_FRACTIONS[anchor],
+    shape.x * unitsPerMm -
+      measureText(text, WIDTH_UNITS_PER_EM, bold) * TEXT_ANCHOR_FRACTIONS[anchor],
   );
   let data = '';
   for (let index = 0; index < text.length; index++) {

@@ -104,7 +104,7 @@ function measureTouches(touches: readonly Point[]): { centre: Point; span: numbe
   };
 }
 
-/** Keeps the content under the fingers. Both lists hold the same fingers. */
+/** Keeps the content under each touch. Both lists must hold the same pointers in order. */
 export function followTouches(
   viewport: Viewport,
   previousTouches: readonly Point[],

@@ -68,7 +68,7 @@ function buildEntry(
   const { course, mode, layout } = resolved;
   const hideCodes = course?.hideCodes ?? false;
   const letter = hideCodes ? participantCode : '';
-  // In line orienteering, a description would give away where the control is.
+  // In line orienteering, a description would reveal the control's position.
   const isDescribed = isKey || getActiveExercise(resolved)?.kind !== 'line';
   const showSymbols =
     isDescribed && layout.descStyle !== 'words' && hasSymbols(control.description);

@@ -63,6 +63,6 @@ function buildBoxContent(entry: CardEntry, area: Rect, translator: Translator): 
 
 /** Right-aligned in the part of `row` that a leading label of `leadingWidth` leaves free. */
 function buildTrailingLabel(text: string, row: Rect, leadingWidth: number): Shape[] {
-  const box = insetEdges(row, ['left'], leadingWidth && leadingWidth + PADDING_MM);
+  const box = insetEdges(row, ['left'], leadingWidth > 0 ? leadingWidth + PADDING_MM : 0);
   return buildLabel(text, box, { fontSize: DETAIL_FONT_SIZE, anchor: 'end' });
 }

@@ -17,7 +17,7 @@ export interface PagePosition {
 export interface SheetHeading {
   title: string;
   facts: readonly string[];
-  /** Printed white on black, to keep a setter's page out of the participants' pile. */
+  /** Printed white on black, to distinguish a setter's page from a participant's. */
   badge?: string;
 }
 
@@ -53,12 +53,12 @@ export function buildSheetHeading(
   };
   const titleBox = { ...area, width: area.width - badgeWidth - GAP_MM, height: TITLE_HEIGHT_MM };
 
-  const imprint = [
+  const dateAndPageNumber = [
     ...(date ? [translator.formatDate(date)] : []),
     ...(pageCount > 1 ? [`${pageIndex + 1}/${pageCount}`] : []),
   ].join(DETAIL_SEPARATOR);
   const factsRow = { ...area, y: area.y + TITLE_HEIGHT_MM, height: FACTS_HEIGHT_MM };
-  const factsWidth = area.width - measureText(imprint, FACTS_FONT_SIZE) - GAP_MM;
+  const factsWidth = area.width - measureText(dateAndPageNumber, FACTS_FONT_SIZE) - GAP_MM;
   const factsText = [getMapTitle(document), ...facts].join(DETAIL_SEPARATOR);
   const factsStyle = { fontSize: FACTS_FONT_SIZE, fill: INK_GREY };
 
@@ -66,7 +66,7 @@ export function buildSheetHeading(
     ...buildLabel(title, titleBox, { fontSize: TITLE_FONT_SIZE, bold: true }),
     ...(badge ? buildBadge(badge, badgeBox) : []),
     ...buildLabel(factsText, { ...factsRow, width: factsWidth }, factsStyle),
-    ...buildLabel(imprint, factsRow, { ...factsStyle, anchor: 'end' }),
+    ...buildLabel(dateAndPageNumber, factsRow, { ...factsStyle, anchor: 'end' }),
   ];
 }
 

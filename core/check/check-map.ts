@@ -44,7 +44,7 @@ const getFindingsCache = memoizeByIdentity((translator: Translator) =>
   memoizeByIdentity((document: MapDocument) => mergeFindings(runChecks(document, translator))),
 );
 
-/** Most severe first. `translator` only sizes the title; `describeFinding` words a finding. */
+/** Most severe first. `translator` only sizes the title; `describeFinding` formats a message. */
 export function checkMap(document: MapDocument, translator: Translator): Finding[] {
   return getFindingsCache(translator)(document);
 }

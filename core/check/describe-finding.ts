@@ -27,7 +27,7 @@ export function describeFinding(
     return /^\d+$/.test(name) ? t('course.defaultName', { number: name }) : name;
   });
   return t(`check.findings.${kind}.message`, {
-    // A finding without controls is about its courses, so they select the plural form.
+    // A finding without controls is about its courses, so their count selects the plural form.
     count: controlNames.length || courseNames.length,
     controls: formatNameList(controlNames, translator),
     courses: formatNameList(courseNames, translator),

@@ -31,7 +31,7 @@ const LAYOUT_FIXES: Record<'underPanel' | 'underTitle', [MessageKey, Partial<Lay
   ],
 };
 
-/** Null when the remedy needs the course setter's judgement. */
+/** Null when the finding has no automatic fix. */
 export function findFix(
   document: MapDocument,
   finding: Finding,
@@ -91,13 +91,13 @@ function findStartFix(
   };
 }
 
-/** Offers the first remedy that works for all of the finding's courses. */
+/** Offers the first fix that works for all of the finding's courses. */
 function findPageSetupFix(
   document: MapDocument,
   { courseIds }: Finding,
   { t }: Translator,
 ): FindingFix | null {
-  for (const { kind, changes } of getPageFit(document, courseIds[0] ?? null).remedies) {
+  for (const { kind, changes } of getPageFit(document, courseIds[0] ?? null).fixes) {
     const edit: DocumentEdit = (current) =>
       courseIds.reduce((edited, id) => updatePageSetup(edited, id, changes), current);
     const edited = edit(document);

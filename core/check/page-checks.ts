@@ -1,8 +1,8 @@
 import { invertMatrix, transformPoints } from '@/core/geometry/matrix';
 import { getDistanceToOutline, isPointInPolygon } from '@/core/geometry/polygon';
 import { getBoundingRect, getRectCorners, inflateRect, isPointInRect } from '@/core/geometry/rect';
+import { getSymbolRadius } from '@/core/overprint/control-symbols';
 import type { PlacedBlock } from '@/core/page/blocks';
-import { getSymbolRadius } from '@/core/page/control-symbols';
 import { createPageContext, type PageContext } from '@/core/page/page-context';
 import { findCutOffControls } from '@/core/page/page-fit';
 import { layOutPriorityItems } from '@/core/page/page-layout';

@@ -3,14 +3,14 @@ import { getMean } from '@/core/numbers';
 import { getStandardLength, type DraftCourse } from './draft-course';
 import { getRouteLength, type LegGraph } from './leg-graph';
 
-/** A course to the farthest control needs this much more than the trip there and back. */
+/** The minimum course length, as a multiple of the round trip to the farthest control. */
 const DETOUR_FACTOR = 1.08;
-/** Leaves room for the courses that came out longer than the mean. */
+/** Multiplies the mean draft length, to allow for courses that are longer than the mean. */
 const HEADROOM_FACTOR = 1.08;
-/** A requested length is in reach when a weak pull brings the mean this close to it. */
+/** `requestedLength` is reachable when the mean draft length is within this fraction of it. */
 const MAX_REACHABLE_DEVIATION = 0.04;
 
-/** The length that all standard courses will aim for, judged from a first draft of `courses`. */
+/** The target length of all standard courses, estimated from the draft `courses`. */
 export function chooseCommonLength(
   { start, finish, controls }: LegGraph,
   courses: DraftCourse[],
@@ -30,8 +30,8 @@ export function chooseCommonLength(
 }
 
 /**
- * Equal lengths matter more than any one length, so `commonLength` follows courses that cannot reach
- * it: their mean or, with `followsOutlier`, the one that is furthest off.
+ * Equal lengths take priority over the target. When `courses` are outside `lengthTolerance`,
+ * `commonLength` moves to their mean or, with `followsOutlier`, to the most distant length.
  */
 export function adjustCommonLength(
   commonLength: number,

@@ -1,7 +1,7 @@
 import type { ClassSetKind } from '@/types/class-set';
 
 /**
- * What the search minimises. The large costs stand for requirements and the small ones for taste.
+ * The terms of the objective function. Large costs are constraints, and small ones preferences.
  * Costs and lengths are integers, which an interpreter adds without allocating.
  */
 export const COSTS = {
@@ -28,7 +28,7 @@ export const COSTS = {
 };
 
 export const MAX_COURSES_PER_LEG = 2;
-/** Between the visit counts of the busiest and the quietest control. */
+/** Between the highest and the lowest visit count of any control. */
 export const MAX_LOAD_DIFFERENCE = 3;
 /** Fractions of a tier's mean length. Loops of three controls offer few lengths to choose from. */
 export const LENGTH_TOLERANCES: Record<ClassSetKind, number> = {

@@ -24,7 +24,7 @@ export function getStandardLength(courses: DraftCourse[]): number {
 
 /** How far `course` is from the mean length of its tier, as a fraction of that mean. */
 export function getLengthDeviation(course: DraftCourse, courses: DraftCourse[]): number {
-  const peers = courses.filter(({ tier }) => tier === course.tier);
-  const meanLength = getStandardLength(peers) * TIER_FACTORS[course.tier];
+  const tierCourses = courses.filter(({ tier }) => tier === course.tier);
+  const meanLength = getStandardLength(tierCourses) * TIER_FACTORS[course.tier];
   return meanLength > 0 ? Math.abs(course.length / meanLength - 1) : 0;
 }

@@ -7,14 +7,14 @@ import { getDraftControls } from './draft-course';
 import { buildLegGraph } from './leg-graph';
 import { planLineCourses } from './line-courses';
 import { planCourses } from './request';
-import {
-  findDuplicateShortfalls,
-  findLineShortfalls,
-  findStarShortfalls,
-  findTargetShortfalls,
-} from './shortfalls';
 import { selectSite } from './site';
 import { planStarRotation } from './star-rotation';
+import {
+  findDuplicateViolations,
+  findLineViolations,
+  findStarViolations,
+  findTargetViolations,
+} from './violations';
 
 /**
  * A resumable computation: each `next()` does a few milliseconds of work and yields the progress
@@ -35,14 +35,14 @@ export function* generateClassSetInSteps(
   const courses = isStar
     ? yield* planStarRotation(graph, plans, targetLength, random)
     : yield* planLineCourses(graph, plans, targetLength, lengthTolerance, random);
-  const findShortfalls = isStar ? findStarShortfalls : findLineShortfalls;
-  const shortfalls = [
-    ...findTargetShortfalls(courses, targetLength),
-    ...findShortfalls(graph, courses, lengthTolerance),
-    ...findDuplicateShortfalls(courses),
+  const findViolations = isStar ? findStarViolations : findLineViolations;
+  const violations = [
+    ...findTargetViolations(courses, targetLength),
+    ...findViolations(graph, courses, lengthTolerance),
+    ...findDuplicateViolations(courses),
   ];
   if (site.controls.length < request.controlsPerCourse) {
-    shortfalls.unshift({ kind: 'fewerControls', count: site.controls.length });
+    violations.unshift({ kind: 'fewerControls', count: site.controls.length });
   }
   return {
     kind: request.kind,
@@ -52,7 +52,7 @@ export function* generateClassSetInSteps(
       tier: course.tier,
       controlIds: getDraftControls(course).flatMap(({ control }) => control?.id ?? []),
     })),
-    shortfalls,
+    violations,
   };
 }
 

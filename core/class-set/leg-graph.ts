@@ -8,7 +8,8 @@ import type { MapDocument } from '@/types/document';
 import type { Point } from '@/types/geometry';
 
 import { COSTS } from './costs';
-import { getLegPoints, isOutOfBounds, type Site } from './site';
+import { isOutOfBounds } from './out-of-bounds';
+import { getLegPoints, type Site } from './site';
 
 /** The search mutates `useCount` and `cost`. `cost` is what one more use would add. */
 interface Resource {
@@ -54,7 +55,7 @@ export interface LegGraph {
 export const UNITS_PER_SITE_DIAGONAL = 100_000;
 const CLEARANCE_FRACTION = 0.03;
 
-/** Yields after each node, because testing every leg against out-of-bounds areas can take long. */
+/** Yields after each node, because testing every leg against out-of-bounds areas is slow. */
 export function* buildLegGraph(document: MapDocument, site: Site): Generator<number, LegGraph> {
   const controls = site.controls.map(createNode);
   const start = createNode(site.start, controls.length);
@@ -73,7 +74,9 @@ export function* buildLegGraph(document: MapDocument, site: Site): Generator<num
   };
   for (const from of controls) {
     for (const to of nodes.slice(from.index)) {
-      from.legs[to.index] = to.legs[from.index] = createLeg(document, graph, from, to);
+      const leg = createLeg(document, graph, from, to);
+      from.legs[to.index] = leg;
+      to.legs[from.index] = leg;
     }
     yield 0;
   }
@@ -132,12 +135,12 @@ function getBounds(
   points: Point[],
 ): GraphLeg['bounds'] {
   const { x, y, width, height } = inflateRect(getBoundingRect(points), clearancePixels / 2);
-  const toUnits = (pixels: number) => Math.round(pixels * unitsPerPixel);
+  const convertToUnits = (pixels: number) => Math.round(pixels * unitsPerPixel);
   return {
-    left: toUnits(x),
-    top: toUnits(y),
-    right: toUnits(x + width),
-    bottom: toUnits(y + height),
+    left: convertToUnits(x),
+    top: convertToUnits(y),
+    right: convertToUnits(x + width),
+    bottom: convertToUnits(y + height),
   };
 }
 

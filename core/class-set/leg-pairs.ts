@@ -5,7 +5,7 @@ import type { Point } from '@/types/geometry';
 import { COSTS } from './costs';
 import type { GraphLeg, LegGraph } from './leg-graph';
 
-type PairFlaw = 'dogLeg' | 'crossing' | 'sharpTurn' | 'nearMiss';
+type LegConflict = 'dogLeg' | 'crossing' | 'sharpTurn' | 'nearMiss';
 
 /** cos²(50°). */
 const SHARP_TURN_SQUARED_COSINE = 0.413;
@@ -35,23 +35,27 @@ export function getConflictCost(
 }
 
 function computePairCost(graph: LegGraph, a: GraphLeg, b: GraphLeg): number {
-  const flaw = findPairFlaw(graph, a, b);
-  const cost = flaw ? COSTS[flaw] : 0;
+  const conflict = findLegConflict(graph, a, b);
+  const cost = conflict ? COSTS[conflict] : 0;
   (a.pairCosts ??= new Map()).set(b, cost);
   (b.pairCosts ??= new Map()).set(a, cost);
   return cost;
 }
 
-export function hasRouteFlaw(graph: LegGraph, legs: GraphLeg[], flaw: PairFlaw): boolean {
+export function hasRouteConflict(
+  graph: LegGraph,
+  legs: GraphLeg[],
+  conflict: LegConflict,
+): boolean {
   return legs.some(
     (a, index) =>
-      getConflictCost(graph, a, legs, index + 1, Infinity) >= COSTS[flaw] &&
-      legs.slice(index + 1).some((b) => findPairFlaw(graph, a, b) === flaw),
+      getConflictCost(graph, a, legs, index + 1, Infinity) >= COSTS[conflict] &&
+      legs.slice(index + 1).some((b) => findLegConflict(graph, a, b) === conflict),
   );
 }
 
-/** The worst flaw that two legs of one course have together. */
-function findPairFlaw(graph: LegGraph, a: GraphLeg, b: GraphLeg): PairFlaw | null {
+/** The most costly conflict between two legs of one course. */
+function findLegConflict(graph: LegGraph, a: GraphLeg, b: GraphLeg): LegConflict | null {
   const turn = findTurn(graph, a, b);
   if (turn && isDogLeg(...turn)) return 'dogLeg';
   if (doLegsCross(a, b)) return 'crossing';
@@ -59,7 +63,7 @@ function findPairFlaw(graph: LegGraph, a: GraphLeg, b: GraphLeg): PairFlaw | nul
   return passesNearEnd(graph, a, b) || passesNearEnd(graph, b, a) ? 'nearMiss' : null;
 }
 
-/** The corner at the control that the legs share. Leaving and regaining the start is no turn. */
+/** The corner at the control that `a` and `b` share. Null when they share only the start. */
 function findTurn(graph: LegGraph, a: GraphLeg, b: GraphLeg): [Point, Point, Point] | null {
   for (const endA of a.ends) {
     for (const endB of b.ends) {

@@ -12,11 +12,11 @@ import {
   type GraphNode,
   type LegGraph,
 } from './leg-graph';
-import { hasRouteFlaw } from './leg-pairs';
+import { hasRouteConflict } from './leg-pairs';
 import { createRandomRoute } from './random-route';
 import { TIER_FACTORS, type CoursePlan } from './request';
 import { improveRoute, type LengthGoal } from './route-search';
-import { findLineShortfalls } from './shortfalls';
+import { findLineViolations } from './violations';
 
 interface Planner {
   graph: LegGraph;
@@ -24,10 +24,10 @@ interface Planner {
   /** The range of visit counts that is allowed for every control. */
   minLoad: number;
   maxLoad: number;
-  /** What a standard course aims for, in graph units. Zero leaves the length free. */
+  /** The target length of a standard course, in graph units. Zero means unconstrained. */
   commonLength: number;
   lengthTolerance: number;
-  /** The draft pulls only weakly towards `commonLength`, to find out whether it is in reach. */
+  /** The draft gives `commonLength` a low weight, to test whether it is reachable. */
   isDraft: boolean;
 }
 
@@ -37,19 +37,19 @@ const FULL_PASS_COUNT = 2;
 /** Repairs may take as much work as this many full passes. */
 const REPAIR_PASS_COUNT = 9;
 const MIN_REPAIR_COUNT = 125;
-/** A course that this many passes have not brought to the common length cannot get there. */
+/** After this many passes, a course that misses the common length counts as an outlier. */
 const PASSES_PER_OUTLIER_CHECK = 5;
-/** A flawed course is often in a local minimum that only a fresh route escapes. */
+/** A course that violates a constraint is often in a local minimum, which needs a restart. */
 const RESTART_PROBABILITY = 0.6;
-/** Any one of a control's visitors can relieve it, so a pass tries only some of them. */
+/** Rerouting any one course reduces a control's load, so a pass selects only some of them. */
 const OVERLOAD_REPAIR_PROBABILITY = 0.6;
 /** Fractions of the length tolerance, which applies to the mean and not to the common length. */
 const GOAL_TOLERANCE_FRACTION = 0.5;
 const REPAIR_TOLERANCE_FRACTION = 0.7;
 
 /**
- * Takes one course at a time out of the set and reroutes it against costs that reflect all the
- * others: once as a draft, then to a common length, then as long as flaws remain. Yields its progress.
+ * Reroutes one course at a time against the costs of all the others: once as a draft, then to a
+ * common length, then while constraints are violated. Yields the progress from 0 to 1.
  */
 export function* planLineCourses(
   graph: LegGraph,
@@ -84,7 +84,7 @@ export function* planLineCourses(
   planner.isDraft = false;
   for (let passNumber = 1; rerouteCount < maxRerouteCount; passNumber++) {
     const isRepair = passNumber > FULL_PASS_COUNT;
-    if (isRepair && findLineShortfalls(graph, courses, lengthTolerance).length === 0) break;
+    if (isRepair && findLineViolations(graph, courses, lengthTolerance).length === 0) break;
     for (const course of isRepair ? selectCoursesToRepair(planner, courses) : courses) {
       rerouteCourse(planner, course, isRepair && random() < RESTART_PROBABILITY);
       yield Math.min(1, ++rerouteCount / maxRerouteCount);
@@ -106,7 +106,7 @@ function getLoadRange(graph: LegGraph, plans: CoursePlan[]) {
   return { minLoad, maxLoad: minLoad + MAX_LOAD_DIFFERENCE };
 }
 
-/** The flawed courses and one other, since a flaw may only go when another course frees a leg. */
+/** The courses that violate a constraint, and a random one that may release a leg they need. */
 function selectCoursesToRepair(planner: Planner, courses: DraftCourse[]): DraftCourse[] {
   const { graph, random, maxLoad, commonLength, lengthTolerance } = planner;
   const maxLengthError = commonLength * lengthTolerance * REPAIR_TOLERANCE_FRACTION;
@@ -119,8 +119,8 @@ function selectCoursesToRepair(planner: Planner, courses: DraftCourse[]): DraftC
       (course.route.some(({ useCount }) => useCount > maxLoad) &&
         random() < OVERLOAD_REPAIR_PROBABILITY) ||
       legs.some((leg) => leg.isOutOfBounds || leg.useCount > LEG_CAPACITIES[leg.kind]) ||
-      hasRouteFlaw(graph, legs, 'dogLeg') ||
-      hasRouteFlaw(graph, legs, 'crossing')
+      hasRouteConflict(graph, legs, 'dogLeg') ||
+      hasRouteConflict(graph, legs, 'crossing')
     );
   });
 }

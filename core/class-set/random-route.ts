@@ -5,7 +5,7 @@ import { COSTS } from './costs';
 import { getLeg, type GraphLeg, type GraphNode, type LegGraph } from './leg-graph';
 import { getConflictCost } from './leg-pairs';
 
-/** Bounds the backtracking, which is exponential when no flawless route exists. */
+/** Bounds the backtracking, which is exponential when no conflict-free route exists. */
 const MAX_LEG_TEST_COUNT = 1000;
 
 /** A starting point for `improveRoute`. Its first control is one that the fewest courses begin with. */
@@ -22,13 +22,13 @@ export function createRandomRoute(
   const first = shuffled.reduce((a, b) => (getRank(b) < getRank(a) ? b : a));
   const others = shuffled.filter((node) => node !== first);
   const remainder =
-    findFlawlessRemainder(graph, first, others, controlCount - 1) ??
+    findConflictFreeRemainder(graph, first, others, controlCount - 1) ??
     sortAsShortTour(graph, first, others.slice(0, controlCount - 1));
   return [graph.start, first, ...remainder, graph.finish];
 }
 
 /** Backtracks from the finish to `first` for `count` controls with no crossing or dog-leg. */
-function findFlawlessRemainder(
+function findConflictFreeRemainder(
   graph: LegGraph,
   first: GraphNode,
   candidates: GraphNode[],

@@ -40,7 +40,7 @@ const MAX_ATTEMPTS_PER_STEP = 2;
 const MAX_CANDIDATES_PER_STEP = 40;
 
 /**
- * Anneals `initialRoute` against the fixed costs of the other courses. Returns the best route met,
+ * Anneals `initialRoute` against the fixed costs of the other courses. Returns the best route,
  * or `currentRoute` when none is better. A move is accepted below a random threshold, because the
  * usual exponential differs between engines.
  */

@@ -1,18 +1,15 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { findLegStyle } from '@/core/document/queries';
 import { UserFacingError } from '@/core/errors';
-import { doesPolylineEnterPolygon, getGeometryOutline } from '@/core/geometry/polygon';
 import { getPolylineLength } from '@/core/geometry/polyline';
-import { doRectsOverlap, getBoundingRect } from '@/core/geometry/rect';
-import { memoizeByIdentity } from '@/core/memoize';
 import { clampNumber } from '@/core/numbers';
 import { shuffleItems, type RandomSource } from '@/core/random';
 import type { ClassSetRequest } from '@/types/class-set';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { Point } from '@/types/geometry';
-import type { Overlay } from '@/types/overlay';
 
+import { isOutOfBounds } from './out-of-bounds';
 import { MIN_CONTROLS_PER_COURSE, TIER_FACTORS } from './request';
 
 /** The part of a map that one class set uses. */
@@ -26,8 +23,8 @@ export interface Site {
 /** The leg table grows with the square of the control count, so a big map is sampled. */
 const MIN_SAMPLE_SIZE = 60;
 const MAX_SAMPLE_SIZE = 300;
-/** A control is in reach when going there and back leaves some of the length for other controls. */
-const REACH_FRACTION = 0.85;
+/** The maximum round trip to one control, as a fraction of the target length. */
+const MAX_ROUND_TRIP_FRACTION = 0.85;
 /** With fewer controls than these ratios give, courses cannot differ enough. */
 const MIN_CONTROLS_PER_TEAM = 1.5;
 const MIN_CHOICES_PER_VISIT = 2.5;
@@ -84,13 +81,13 @@ function sampleControls(document: MapDocument, request: ClassSetRequest, site: S
       getPolylineLength(getLegPoints(document, site.start, control)) +
       getPolylineLength(getLegPoints(document, control, site.finish)),
   }));
-  const reach = getReach(request, site.targetPixels);
-  const reachableCount = entries.filter(({ roundTrip }) => roundTrip <= reach).length;
+  const maxRoundTrip = getMaxRoundTrip(request, site.targetPixels);
+  const reachableCount = entries.filter(({ roundTrip }) => roundTrip <= maxRoundTrip).length;
   const minCount = Math.ceil(
     Math.max(MIN_CONTROLS_PER_TEAM * courseCount, MIN_CHOICES_PER_VISIT * controlsPerCourse),
   );
   const maxCount = clampNumber(courseCount * controlsPerCourse, MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE);
-  const getExcess = ({ roundTrip }: { roundTrip: number }) => Math.max(0, roundTrip - reach);
+  const getExcess = ({ roundTrip }: { roundTrip: number }) => Math.max(0, roundTrip - maxRoundTrip);
   return entries
     .sort((a, b) => getExcess(a) - getExcess(b) || a.index - b.index)
     .slice(0, clampNumber(reachableCount, minCount, maxCount))
@@ -99,11 +96,13 @@ function sampleControls(document: MapDocument, request: ClassSetRequest, site: S
 }
 
 /** The longest round trip to one control that suits the request, in pixels. */
-function getReach(request: ClassSetRequest, targetPixels: number | null): number {
+function getMaxRoundTrip(request: ClassSetRequest, targetPixels: number | null): number {
   if (targetPixels === null) return request.kind === 'loops' ? 0 : Infinity;
   // Spokes spread evenly over a disc average two thirds of its radius.
   if (request.kind === 'starRotation') return (1.5 * targetPixels) / request.controlsPerCourse;
-  return targetPixels * REACH_FRACTION * (request.harderCount > 0 ? TIER_FACTORS.harder : 1);
+  return (
+    targetPixels * MAX_ROUND_TRIP_FRACTION * (request.harderCount > 0 ? TIER_FACTORS.harder : 1)
+  );
 }
 
 /** Empty when the map has no start or finish for this leg. */
@@ -114,23 +113,3 @@ export function getLegPoints(
 ): Point[] {
   return from && to ? [from, ...(findLegStyle(document, from.id, to.id)?.bends ?? []), to] : [];
 }
-
-export function isOutOfBounds(document: MapDocument, points: Point[]): boolean {
-  return getOutOfBoundsAreas(document.overlays).some(
-    ({ outline, bounds }) =>
-      doRectsOverlap(bounds, getBoundingRect(points)) && doesPolylineEnterPolygon(points, outline),
-  );
-}
-
-const getOutOfBoundsAreas = memoizeByIdentity((overlays: Overlay[]) =>
-  overlays
-    .filter(({ kind, courseId }) => kind === 'outOfBounds' && courseId === null)
-    .map(({ geometry }) => {
-      // Single precision drops the last digits of an ellipse's sines, which differ between engines.
-      const outline = getGeometryOutline(geometry).map(({ x, y }) => ({
-        x: Math.fround(x),
-        y: Math.fround(y),
-      }));
-      return { outline, bounds: getBoundingRect(outline) };
-    }),
-);

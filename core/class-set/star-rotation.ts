@@ -13,8 +13,8 @@ const COOLING_FACTOR = 0.85;
 const LOAD_WEIGHT = 0.5;
 
 /**
- * Gives each team one control per round. The start is a Latin rectangle, in which no two teams share
- * a control in a round, and every move keeps that true while it evens out the lengths.
+ * Gives each team one control per round. The initial state is a Latin rectangle, in which no two
+ * teams share a control in a round. Every move preserves that invariant and equalises the lengths.
  */
 export function* planStarRotation(
   graph: LegGraph,
@@ -31,15 +31,20 @@ export function* planStarRotation(
 
   let temperature = INITIAL_TEMPERATURE;
   for (let pass = 0; pass < PASS_COUNT; pass++) {
-    // The later passes only equalise, in case the target is out of reach.
+    // The later passes only equalise, in case `requestedLength` is unreachable.
     const standardLength =
       requestedLength && pass < PASS_COUNT / 3 ? requestedLength : getStandardLength(courses);
     for (let step = 0; step < stepCount; step++) {
       const course = pickItem(courses);
       const round = 1 + Math.floor(random() * (course.route.length - 2));
       const node = pickItem(graph.controls);
-      const holder = courses.find((other) => other.route[round] === node);
-      tryAssignment(graph, { course, round, node, holder }, standardLength, temperature * random());
+      const otherCourse = courses.find((other) => other.route[round] === node);
+      tryAssignment(
+        graph,
+        { course, round, node, otherCourse },
+        standardLength,
+        temperature * random(),
+      );
     }
     temperature *= COOLING_FACTOR;
     yield (pass + 1) / PASS_COUNT;
@@ -60,37 +65,37 @@ function getOutAndBackLength(graph: LegGraph, node: GraphNode): number {
   return 2 * getLeg(graph.start, node).length;
 }
 
-/** `course` goes to `node` in `round`. A `holder` that was going there takes its control instead. */
+/** Assigns `node` to `course` in `round`. If `otherCourse` has it, the two swap controls. */
 interface Assignment {
   course: DraftCourse;
   round: number;
   node: GraphNode;
-  holder: DraftCourse | undefined;
+  otherCourse: DraftCourse | undefined;
 }
 
 function tryAssignment(
   graph: LegGraph,
-  { course, round, node, holder }: Assignment,
+  { course, round, node, otherCourse }: Assignment,
   standardLength: number,
   maxCostIncrease: number,
 ): void {
-  const released = course.route[round]!;
-  if (course.route.includes(node) || holder?.route.includes(released)) return;
-  const lengthChange = getOutAndBackLength(graph, node) - getOutAndBackLength(graph, released);
-  const sideEffectCost = holder
-    ? getLengthCostChange(holder, -lengthChange, standardLength)
-    : LOAD_WEIGHT * (node.useCount + 1 - released.useCount);
+  const previousNode = course.route[round]!;
+  if (course.route.includes(node) || otherCourse?.route.includes(previousNode)) return;
+  const lengthChange = getOutAndBackLength(graph, node) - getOutAndBackLength(graph, previousNode);
+  const sideEffectCost = otherCourse
+    ? getLengthCostChange(otherCourse, -lengthChange, standardLength)
+    : LOAD_WEIGHT * (node.useCount + 1 - previousNode.useCount);
   const costChange = getLengthCostChange(course, lengthChange, standardLength) + sideEffectCost;
   if (costChange > maxCostIncrease) return;
 
   course.route[round] = node;
   course.length += lengthChange;
-  if (holder) {
-    holder.route[round] = released;
-    holder.length -= lengthChange;
+  if (otherCourse) {
+    otherCourse.route[round] = previousNode;
+    otherCourse.length -= lengthChange;
   } else {
     node.useCount++;
-    released.useCount--;
+    previousNode.useCount--;
   }
 }
 

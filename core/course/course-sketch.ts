@@ -1,8 +1,8 @@
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
 import { transformPoint, transformPoints } from '@/core/geometry/matrix';
 import { getDirection } from '@/core/geometry/point';
-import { formatSymbolPath } from '@/core/page/control-symbols';
-import { buildCasing } from '@/core/page/overprint-paint';
+import { formatSymbolPath } from '@/core/overprint/control-symbols';
+import { buildCasing } from '@/core/overprint/overprint-paint';
 import { PAPER_WHITE } from '@/core/scene/colours';
 import { formatCirclePath, formatPolylinePath } from '@/core/scene/path-data';
 import type { Matrix } from '@/types/geometry';

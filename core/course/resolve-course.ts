@@ -30,10 +30,10 @@ export function resolveCourse(document: MapDocument, courseId: string | null): R
   let resolved = cache.get(courseId);
   if (!resolved) {
     const course = findCourse(document, courseId);
-    const build = () => buildResolvedCourse(document, course);
+    const buildCourse = () => buildResolvedCourse(document, course);
     resolved = course
-      ? getCachedCourse(course, listDependencies(document, course), build)
-      : build();
+      ? getCachedCourse(course, listDependencies(document, course), buildCourse)
+      : buildCourse();
     cache.set(courseId, resolved);
   }
   return resolved;

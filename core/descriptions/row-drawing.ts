@@ -106,7 +106,7 @@ function drawInstruction(
 /** The texts of columns A and B. */
 function getVisitLabels(visit: Visit, { resolved, audience }: SheetContext): [string, string] {
   const { control } = visit;
-  // Whoever hangs the flags needs both the label and the code.
+  // The setter needs both the label and the code.
   if (resolved.mode === 'allControls') return [control.label ?? '', String(control.code ?? '')];
   const code = audience === 'setter' ? visit.code : visit.participantCode;
   return [String(visit.number ?? control.points ?? ''), code];
@@ -161,7 +161,7 @@ function drawDescription(
   origin: Point,
   { style, translator }: SheetContext,
 ) {
-  // Free text takes the place of six empty cells, so it is never dropped from a symbol sheet.
+  // Free text replaces six empty cells, so it is never dropped from a symbol sheet.
   const showsSymbols =
     style !== 'words' && (hasSymbols(control.description) || control.text.trim() === '');
   const wordsIndex = showsSymbols ? SYMBOL_CELL_COUNT : COLUMN_C_INDEX;

@@ -8,7 +8,7 @@ import { listSheetRows, type SheetRow } from './sheet-rows';
 export const ROW_CELL_COUNTS: Record<DescriptionStyle, number> = { symbols: 8, words: 9, both: 14 };
 export const COLUMN_GAP_CELLS = 0.5;
 
-/** Smaller symbols cannot be read on the run. */
+/** Symbols in smaller cells are illegible. */
 const MIN_REDUCED_CELL_MM = 4;
 const CELL_REDUCTION_STEP_MM = 0.25;
 const ROUNDING_TOLERANCE = 1e-6;

@@ -27,7 +27,7 @@ export function searchSymbols(
   if (words.length === 0) return symbols;
   return symbols.filter((symbol) => {
     const { id, names } = symbol;
-    // Only the column that the symbol belongs to is worded.
+    // `describeControl` ignores `id` in the columns that it does not belong to.
     const description = { c: null, d: id, e: null, f: null, g: id, h: id };
     const wording = describeControl({ text: '', description }, translator);
     const text = normaliseSearchText(`${getSymbolName(symbol, translator)} ${names.en} ${wording}`);

@@ -42,11 +42,7 @@ export function readMapFile(text: string): MapFileContent {
   return { document, hadDanglingReferences: document !== migrated };
 }
 
-export function parseMapFile(text: string): MapDocument {
-  return readMapFile(text).document;
-}
-
-/** Throws for a document that `parseMapFile` would refuse, so it never replaces a readable file. */
+/** Throws for a document that `readMapFile` would refuse, so it never replaces a readable file. */
 export function serialiseMapFile(document: MapDocument): string {
   assertValidDocument(document);
   const text = JSON.stringify(document);

@@ -37,15 +37,15 @@ export function removeDanglingReferences(document: MapDocument): MapDocument {
 /** Sets the id of the map and the `mapId` of everything in it. */
 export function assignMapId(document: MapDocument, mapId: string): MapDocument {
   if (document.id === mapId) return document;
-  const assignToAll = <Entity>(entities: Entity[]) =>
+  const assignToEntities = <Entity>(entities: Entity[]) =>
     entities.map((entity) => ({ ...entity, mapId }));
   return {
     ...document,
     id: mapId,
-    controls: assignToAll(document.controls),
-    punches: assignToAll(document.punches),
-    courses: assignToAll(document.courses),
-    overlays: assignToAll(document.overlays),
+    controls: assignToEntities(document.controls),
+    punches: assignToEntities(document.punches),
+    courses: assignToEntities(document.courses),
+    overlays: assignToEntities(document.overlays),
   };
 }
 

@@ -1,8 +1,8 @@
 import { getBoundingRect } from '@/core/geometry/rect';
+import { placeLeg, placeSymbol } from '@/core/overprint/course-geometry';
+import { buildMapSymbolShapes } from '@/core/overprint/map-symbols';
+import { buildOverprint } from '@/core/overprint/overprint';
 import { buildBlockShape, placeBlockAt, type PlacedBlock } from '@/core/page/blocks';
-import { placeLeg, placeSymbol } from '@/core/page/course-geometry';
-import { buildMapSymbolShapes } from '@/core/page/map-symbols';
-import { buildOverprint } from '@/core/page/overprint';
 import type { PageContext } from '@/core/page/page-context';
 import {
   buildPieceLayers,

@@ -17,7 +17,7 @@ interface Passages {
   distanceSum: number;
 }
 
-/** One reading of a trail as the route through `controls`. */
+/** One interpretation of a trail as the route through `controls`. */
 interface Match {
   trail: Point[];
   controls: Control[];
@@ -64,7 +64,7 @@ export function mergeDrawnLegs(
   return [...legsByKey.values()];
 }
 
-/** Repeated visits and a finish beside the start allow several readings of one trail. */
+/** Repeated visits and a finish beside the start allow several matches for one trail. */
 function listMatches(trail: Point[], route: Control[], tolerance: number): Match[] {
   const matches: Match[] = [];
   for (const first of findNearbyControls(trail[0], route, tolerance)) {

@@ -1,12 +1,12 @@
 import { getDistance } from '@/core/geometry/point';
-import type { CourseGeometry } from '@/core/page/course-geometry';
+import type { CourseGeometry } from '@/core/overprint/course-geometry';
 import type { PageContext } from '@/core/page/page-context';
 import type { Control } from '@/types/control';
 
 import { convertMetresToPixels } from './exercise-scale';
 import { getPuzzleLetters } from './puzzle';
 
-/** Further than this from its circle's centre, a number no longer reads as belonging to it. */
+/** The maximum distance from a circle's centre at which its number is unambiguous. */
 const MAX_NUMBER_DISTANCE_MM = 16;
 
 /** The symbols and legs as the exercise draws them on the map. */
@@ -44,7 +44,7 @@ function appendLetters(course: CourseGeometry, letters: Map<Control, string>): C
   return { ...course, symbols };
 }
 
-/** Keeps numbers off the little map that shows, except where they could be taken for a neighbour's. */
+/** Moves each number outside `windowRadius`, unless its window overlaps another control's. */
 function moveNumbersOutside(course: CourseGeometry, windowRadius: number): CourseGeometry {
   if (windowRadius > MAX_NUMBER_DISTANCE_MM) return course;
   const symbols = course.symbols.map((symbol) => {

@@ -2,9 +2,9 @@ import { getPolarPoint } from '@/core/geometry/point';
 import { inflatePolylines, unitePolygonSets, type PolygonSet } from '@/core/geometry/polygon-set';
 import { createCentredRect, getRectCorners } from '@/core/geometry/rect';
 import { memoizeByIdentity } from '@/core/memoize';
-import { getSymbolRadius } from '@/core/page/control-symbols';
+import { getSymbolRadius } from '@/core/overprint/control-symbols';
+import { buildStrokeShapes } from '@/core/overprint/overprint-paint';
 import type { Masks } from '@/core/page/masks';
-import { buildStrokeShapes } from '@/core/page/overprint-paint';
 import { convertToPaper, type PageContext } from '@/core/page/page-context';
 import { INK_GREY } from '@/core/scene/colours';
 import { formatPolygonSetPath } from '@/core/scene/path-data';
@@ -68,12 +68,12 @@ function buildCorridor(context: PageContext, widthMetres: number): PolygonSet {
   const polylines = getExerciseLegs(resolved).map((leg) => leg.points);
   const halfWidth = convertMetresToPixels(context, widthMetres) / 2;
   const strip = inflatePolylines(polylines, halfWidth);
-  const bulges = resolved.route.flatMap((control) => {
+  const symbolAreas = resolved.route.flatMap((control) => {
     const radiusMm = getSymbolRadius(control.kind, resolved.layout.circleMm) + SYMBOL_MARGIN_MM;
     const radius = radiusMm / frame.mmPerPixel;
     return radius > halfWidth ? buildArea(control, 2 * radius, 'circle') : [];
   });
-  return bulges.length > 0 ? unitePolygonSets([strip, bulges]) : strip;
+  return symbolAreas.length > 0 ? unitePolygonSets([strip, symbolAreas]) : strip;
 }
 
 function buildAreasAround(

@@ -2,7 +2,7 @@ import type { PageContext } from '@/core/page/page-context';
 import { getPrintFrame } from '@/core/page/print-frame';
 import type { MapDocument } from '@/types/document';
 
-/** Exercise sizes are stored in metres. An uncalibrated page counts as this scale to convert them. */
+/** Exercise sizes are stored in metres. An uncalibrated page converts them at this scale. */
 const NOMINAL_SCALE_DENOMINATOR = 5000;
 const MIN_PIECE_TO_CIRCLE_RATIO = 1.5;
 

@@ -40,7 +40,10 @@ export function createExercise(
   if (kind === 'blindCircles') {
     return { kind, diameterMm: resolveCourse(document, courseId).layout.circleMm };
   }
-  const metres = convertAndRound(DEFAULT_SIZES_MM[kind], getMetresPerPaperMm(document, courseId));
+  const metres = convertToRoundedSize(
+    DEFAULT_SIZES_MM[kind],
+    getMetresPerPaperMm(document, courseId),
+  );
   switch (kind) {
     case 'corridor':
       return { kind, widthMetres: metres };
@@ -80,15 +83,15 @@ export function getSizeSetting(
   return {
     unit: isShownInMm ? 'mm' : 'm',
     value: roundToDecimals(getStoredSize(exercise) / storedPerShownUnit, 3),
-    min: convertAndRound(min, shownUnitsPerMm),
-    max: convertAndRound(max, shownUnitsPerMm),
-    step: convertAndRound(1, shownUnitsPerMm),
+    min: convertToRoundedSize(min, shownUnitsPerMm),
+    max: convertToRoundedSize(max, shownUnitsPerMm),
+    step: convertToRoundedSize(1, shownUnitsPerMm),
     applyValue: (value) => setStoredSize(exercise, value * storedPerShownUnit),
   };
 }
 
 /** Converts `paperMm` and rounds it to whole steps, at least one. A step is about 1 mm on paper. */
-function convertAndRound(paperMm: number, unitsPerMm: number): number {
+function convertToRoundedSize(paperMm: number, unitsPerMm: number): number {
   const step = roundUpToSeries(unitsPerMm, STEP_MANTISSAS);
   return roundToDecimals(Math.max(roundToStep(paperMm * unitsPerMm, step), step), 3);
 }

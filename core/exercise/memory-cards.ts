@@ -1,6 +1,6 @@
 import { getBoundingRect, inflateRect } from '@/core/geometry/rect';
 import { getFitFactor, scaleSize } from '@/core/geometry/size';
-import { formatVisitLabel } from '@/core/page/control-labels';
+import { formatVisitLabel } from '@/core/overprint/control-labels';
 import type { PageContext } from '@/core/page/page-context';
 import { findLargestFittingScale } from '@/core/page/round-scale';
 import { formatScaleCaption } from '@/core/page/scale-block';
@@ -114,7 +114,8 @@ function formatCaption(
     visit
       ? String(visit.number ?? visit.participantCode)
       : translator.t(isFinish ? 'common.finish' : 'common.start');
-  const code = to.visit?.number && to.visit.participantCode;
-  const route = `${formatEnd(from, false)} – ${formatEnd(to, isLast && to.control === resolved.finish)}`;
-  return code ? `${route} (${code})` : route;
+  const fromName = formatEnd(from, false);
+  const toName = formatEnd(to, isLast && to.control === resolved.finish);
+  const code = to.visit?.number ? to.visit.participantCode : '';
+  return code ? `${fromName} – ${toName} (${code})` : `${fromName} – ${toName}`;
 }

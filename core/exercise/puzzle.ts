@@ -28,15 +28,15 @@ export function getPuzzleLetters({ visits }: ResolvedCourse, seed: number): Map<
 export function createPuzzleCutOuts(context: PageContext, puzzle: Puzzle): CutOut[] {
   const letters = [...getPuzzleLetters(context.resolved, puzzle.seed)];
   const random = createRandomSource(puzzle.seed + 1);
-  // Dealing each value in turn makes every option visible, even with very few pieces.
-  const dealValues = <Value>(values: Value[]) =>
+  // Round-robin assignment uses every value, even with very few pieces.
+  const distributeValues = <Value>(values: Value[]) =>
     shuffleItems(
       letters.map((_, index) => values[index % values.length] as Value),
       random,
     );
-  const rotations = dealValues(puzzle.rotate ? ROTATIONS : [0]);
-  const mirrorings = dealValues(puzzle.mirror ? MIRRORINGS : [false]);
-  const zooms = dealValues(puzzle.zoom ? ZOOMS : [1]);
+  const rotations = distributeValues(puzzle.rotate ? ROTATIONS : [0]);
+  const mirrorings = distributeValues(puzzle.mirror ? MIRRORINGS : [false]);
+  const zooms = distributeValues(puzzle.zoom ? ZOOMS : [1]);
 
   const side = getPuzzlePieceSide(context, puzzle.sizeMetres);
   const area = getCutOutArea(context);

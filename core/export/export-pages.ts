@@ -14,7 +14,7 @@ import type { Scene } from '@/types/scene';
 
 import { getCardPageSize, getMapPageSize } from './sheet-paper';
 
-/** Leaves room for the course's name in a file name, which is truncated at its end. */
+/** Reserves characters for the course's name in a file name, which is truncated at its end. */
 const MAX_MAP_TITLE_LENGTH = 32;
 
 export const DEFAULT_EXPORT_SETTINGS: ExportSettings = {
@@ -69,10 +69,10 @@ function buildLooseDescriptions(courseId: string | null, options: SheetOptions):
     audience: 'participant',
     maxHeight: pageSize.height - 2 * margin,
   });
-  const slips = columns.map(({ shapes, size }) =>
+  const columnScenes = columns.map(({ shapes, size }) =>
     createShapeScene({ width: size.width + 2 * margin, height: size.height + 2 * margin }, [
       { kind: 'group', shapes, transform: createTranslation(margin, margin) },
     ]),
   );
-  return fillSheetWithCopies(pageSize, slips);
+  return fillSheetWithCopies(pageSize, columnScenes);
 }

@@ -48,7 +48,7 @@ export function groupOmissions({ omissions }: CourseEvent, { t }: Translator): O
   });
 }
 
-/** The points that the user can find on the image. A crossing point has no code to know it by. */
+/** The points that the user can find on the image. A crossing point has no identifying code. */
 export function listNamedPoints({ controls }: CourseEvent, translator: Translator): NamedPoint[] {
   const counts = { start: 0, finish: 0 };
   return controls.flatMap(({ kind, code, position, description, text = '' }) => {

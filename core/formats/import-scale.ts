@@ -82,6 +82,6 @@ export function applyImportScale(
         getPaperSizeMm(document.paper),
       ),
   };
-  const paperRemedy = getPageFit(calibrated, null).remedies.find(({ changes }) => changes.paper);
-  return { ...calibrated, ...paperRemedy?.changes };
+  const paperFix = getPageFit(calibrated, null).fixes.find(({ changes }) => changes.paper);
+  return { ...calibrated, ...paperFix?.changes };
 }

@@ -31,7 +31,7 @@ export function readIof2Event(root: XmlElement): CourseEvent {
   );
   if (hasClasses) omissions.push({ kind: 'assignments' });
 
-  // A course may define a control in place instead of naming its code.
+  // A course may define a control inline instead of naming its code.
   const variations = courseElements.flatMap((course) => getChildren(course, 'CourseVariation'));
   const visits = variations.flatMap((variation) => getChildren(variation, 'CourseControl'));
   const controls = [root, ...variations, ...visits].flatMap(readControls);

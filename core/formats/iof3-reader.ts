@@ -97,7 +97,7 @@ function selectRaces(races: XmlElement[], omissions: Omission[]): XmlElement[] {
   });
 }
 
-/** The schema says that y grows downward, but most programs write it upward. The corners tell. */
+/** Compares the corners, because most programs write y upward although the schema says downward. */
 function isMapYUpward(map: XmlElement | undefined): boolean {
   const top = readAttributeNumber(findChild(map, 'MapPositionTopLeft'), 'y');
   const bottom = readAttributeNumber(findChild(map, 'MapPositionBottomRight'), 'y');

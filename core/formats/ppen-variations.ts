@@ -6,7 +6,7 @@ import { formatLetterIndex } from '@/core/text';
 import { assertWithinLimit } from './limits';
 import { findChild, getChildren, type XmlElement } from './xml';
 
-/** One way through a course, or through a part of it. */
+/** One path through a course, or through a part of it. */
 interface Variation {
   /** The letters of the branches and loops taken, in order. */
   label: string;
@@ -54,7 +54,7 @@ function expandSection(
       node = nextNode;
     } else {
       sharedNodes.push(node);
-      node = advanceFrom(traversal, node);
+      node = advanceToNextNode(traversal, node);
     }
   }
   return appendNodes(variations, sharedNodes);
@@ -63,8 +63,8 @@ function expandSection(
 function expandFork(traversal: Traversal, node: XmlElement, depth: number) {
   const joinNode = traversal.nodesById.get(node.attributes['variation-end']);
   const branches = labelBranches(traversal, getBranchNodes(traversal, node));
-  // Purple Pen letters the forks inside the entry node's own branch last. So must we, for the
-  // course names to match those on its maps and in its exports.
+  // Purple Pen letters the forks inside the entry node's own branch last. The same order
+  // here makes the course names match those on its maps and in its exports.
   const orderedBranches = [
     ...branches.filter((branch) => branch.node !== node),
     ...branches.filter((branch) => branch.node === node),
@@ -93,7 +93,7 @@ function expandLoops(traversal: Traversal, node: XmlElement, depth: number) {
   const orders = listPermutations(loops, Infinity).flatMap((order) =>
     order.reduce(joinVariations, [{ label: '', nodes: [] }]),
   );
-  return { alternatives: appendNodes(orders, [hub]), nextNode: advanceFrom(traversal, hub) };
+  return { alternatives: appendNodes(orders, [hub]), nextNode: advanceToNextNode(traversal, hub) };
 }
 
 function getBranchNodes(traversal: Traversal, node: XmlElement): XmlElement[] {
@@ -110,7 +110,7 @@ function expandBranch(
   endNode: XmlElement | undefined,
   depth: number,
 ): Variation[] {
-  const tails = expandSection(traversal, advanceFrom(traversal, node), endNode, depth);
+  const tails = expandSection(traversal, advanceToNextNode(traversal, node), endNode, depth);
   return joinVariations([{ label, nodes: [node] }], tails);
 }
 
@@ -132,7 +132,7 @@ export function countNodes(variations: Variation[]): number {
 }
 
 /** In a valid course each node is left exactly once, so a second departure is a cycle. */
-function advanceFrom(traversal: Traversal, node: XmlElement): XmlElement | undefined {
+function advanceToNextNode(traversal: Traversal, node: XmlElement): XmlElement | undefined {
   if (traversal.visitedNodes.has(node)) {
     throw new UserFacingError('courseFile.errors.linkCycle', { course: traversal.courseName });
   }

@@ -2,7 +2,7 @@ import type { Matrix, Point } from '@/types/geometry';
 
 import { convertToDegrees } from './angle';
 
-/** The same place in two coordinate systems. In both, y grows downward. */
+/** The same position in two coordinate systems. In both, y grows downward. */
 export interface PointPair {
   source: Point;
   target: Point;

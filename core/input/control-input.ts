@@ -50,10 +50,8 @@ export function validateControlInput(
   const printedCode = getComparableCode(edited);
   const isPrintedCodeChanged = printedCode !== '' && printedCode !== getComparableCode(control);
   if (isPrintedCodeChanged && others.some((other) => getComparableCode(other) === printedCode)) {
-    errors[edited.label === null && isChanged('code') ? 'code' : 'label'] = t(
-      'control.errors.labelTaken',
-      { label: printedCode },
-    );
+    const field = edited.label === null && isChanged('code') ? 'code' : 'label';
+    errors[field] = t('control.errors.labelTaken', { label: printedCode });
   }
   if (isChanged('code')) {
     if (!isInRange(edited.code, MIN_CONTROL_CODE, MAX_CONTROL_CODE)) {

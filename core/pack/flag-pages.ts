@@ -58,8 +58,8 @@ export function buildFlagList(options: SheetOptions): Scene[] {
 }
 
 function fitAllControls(document: MapDocument): MapDocument {
-  const { cutOffControls, remedies } = getPageFit(document, null);
-  const remedy = remedies.find(({ kind }) => kind !== 'largerPaper');
-  const needsRemedy = remedy && cutOffControls.length > 0;
-  return needsRemedy ? updatePageSetup(document, null, remedy.changes) : document;
+  const { cutOffControls, fixes } = getPageFit(document, null);
+  const fix = fixes.find(({ kind }) => kind !== 'largerPaper');
+  const needsFix = fix && cutOffControls.length > 0;
+  return needsFix ? updatePageSetup(document, null, fix.changes) : document;
 }

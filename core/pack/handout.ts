@@ -25,7 +25,7 @@ export interface Handout {
   isCutOff: boolean;
 }
 
-/** Keeps the scale and the whole course, and gives up first the slot's size, then the card. */
+/** Keeps the scale and the whole course. Falls back to a larger slot, then to a separate card. */
 export function buildHandout(
   courseId: string,
   settings: PackSettings,

@@ -17,7 +17,7 @@ export function createSlotBuilder(
   options: MapPageOptions,
 ) {
   const ownPage = buildMapPage(document, courseId, options);
-  const ownLosses = new Set(listLostItems(document, ownPage));
+  const ownLostItems = new Set(listLostItems(document, ownPage));
   const isOwnSize = ({ width, height }: Size) =>
     Math.abs(width - ownPage.scene.width) < SIZE_TOLERANCE_MM &&
     Math.abs(height - ownPage.scene.height) < SIZE_TOLERANCE_MM;
@@ -33,7 +33,7 @@ export function createSlotBuilder(
       const slotSize = isOwnSize(size) ? undefined : size;
       if (findCutOffControls(document, courseId, slotSize).length > 0) return null;
       const page = buildPage(size);
-      const isComplete = listLostItems(document, page).every((item) => ownLosses.has(item));
+      const isComplete = listLostItems(document, page).every((item) => ownLostItems.has(item));
       return isComplete ? listPageScenes(page) : null;
     },
   };
@@ -47,7 +47,7 @@ function listLostItems(document: MapDocument, { scene, regions }: MapPage): stri
   const blocks = [regions.title, regions.descriptionPanel].filter((block) => block !== null);
   const isUnderBlock = (points: readonly Point[]) =>
     blocks.some((block) => doesPolylineEnterPolygon(points, getRectCorners(block)));
-  // The master map's texts label places, so a course that is not near them does not need them.
+  // The master map's texts label locations, so a course that is not near them does not need them.
   const requiredOverlayIds = new Set(
     document.overlays
       .filter(({ kind, courseId }) => kind === 'puzzle' || (kind === 'text' && courseId !== null))

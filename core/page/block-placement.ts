@@ -6,9 +6,8 @@ import {
   intersectRects,
 } from '@/core/geometry/rect';
 import { ANCHOR_FRACTIONS, type RectAnchor } from '@/core/geometry/rect-anchors';
+import { getSegmentClearance, type Segment } from '@/core/overprint/leg-paths';
 import type { Rect, Size } from '@/types/geometry';
-
-import { getSegmentClearance, type Segment } from './leg-paths';
 
 /** What a position costs for each thing that the block would cover there. */
 export const PLACEMENT_COSTS = {
@@ -25,14 +24,14 @@ export const PLACEMENT_COSTS = {
   distance: 0.05,
 };
 
-/** The map that a runner reads round a circle and beside a leg. The former also holds the number. */
+/** Margins around a circle, including its number, and beside a leg that blocks should not cover. */
 const CONTROL_SURROUNDINGS_MM = 8;
 const LEG_SURROUNDINGS_MM = 3;
 const BLOCK_SPACING_MM = 1;
 
 const EDGE_FRACTIONS = [0, 1 / 6, 2 / 6, 3 / 6, 4 / 6, 5 / 6, 1];
 
-/** Positions round the edge of the page, as fractions of the space that a block leaves free. */
+/** Positions along the edge of the page, as fractions of the space that a block leaves free. */
 const ANCHORS = EDGE_FRACTIONS.flatMap((y) => EDGE_FRACTIONS.map((x) => ({ x, y }))).filter(
   ({ x, y }) => Number.isInteger(x) || Number.isInteger(y),
 );

@@ -5,26 +5,26 @@ import { buildExerciseOutline, getExerciseMasks } from '@/core/exercise/exercise
 import { createMemoryCards } from '@/core/exercise/memory-cards';
 import { createPuzzleCutOuts, placeBesideCourse } from '@/core/exercise/puzzle';
 import { doRectsOverlap, inflateRect } from '@/core/geometry/rect';
+import { placeCourse } from '@/core/overprint/course-geometry';
+import { buildMapSymbolShapes, getOverlaySymbolBounds } from '@/core/overprint/map-symbols';
+import { buildOtherControlShapes, placeOtherControls } from '@/core/overprint/other-controls';
+import { buildOverprint } from '@/core/overprint/overprint';
+import { buildImageLayer } from '@/core/overprint/overprint-paint';
 import { reuseEqualParts } from '@/core/structural-sharing';
 import type { MapDocument } from '@/types/document';
 import type { MapPage, MapPageOptions, PageRegions } from '@/types/map-page';
 import type { SceneLayer, Shape } from '@/types/scene';
 
 import { buildBlockShape } from './blocks';
-import { placeCourse } from './course-geometry';
-import { buildMapSymbolShapes, getOverlaySymbolBounds } from './map-symbols';
 import { buildMaskShapes, getHiddenArea } from './masks';
 import { buildNorthLines } from './north';
-import { buildOtherControlShapes, placeOtherControls } from './other-controls';
-import { buildOverprint } from './overprint';
-import { buildImageLayer } from './overprint-paint';
 import type { PageContext } from './page-context';
 import { layOutPage, type PageLayout } from './page-layout';
 import { buildPageRegions } from './page-regions';
 import { buildOverflowPanelScenes } from './panel-placement';
 import { buildPieceLayers, repeatSymbolsOnPiece } from './pieces';
 
-/** The editor shows the map round the page. The limit bounds the hatching of a miscalibrated map. */
+/** How far past the page the editor draws. It bounds the hatching of a miscalibrated map. */
 const OFF_PAGE_RANGE_MM = 500;
 
 const NO_REGIONS: PageRegions = {

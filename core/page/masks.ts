@@ -15,7 +15,7 @@ import type { Matrix } from '@/types/geometry';
 import type { Overlay } from '@/types/overlay';
 import type { PathShape, Shape } from '@/types/scene';
 
-/** Of the image's longer side. A mask that ends exactly at the image's edge leaks a hairline. */
+/** Of the image's longer side. A mask that ends exactly at the image's edge leaves a hairline. */
 const OVERSHOOT_RATIO = 0.01;
 
 /** One owner's masks, in image pixels. */
@@ -88,7 +88,9 @@ function getOwnerMasks({ overlays }: MapDocument, ownerId: string | null): Masks
     if (overlay.kind === 'mask') {
       const polygons = createPolygonSet(getGeometryOutline(overlay.geometry));
       // A window with no area would blank the whole map.
-      if (polygons.length > 0) (overlay.maskInvert ? masks.windows : masks.covers).push(polygons);
+      if (polygons.length === 0) continue;
+      if (overlay.maskInvert) masks.windows.push(polygons);
+      else masks.covers.push(polygons);
     } else if (overlay.kind === 'puzzle' && overlay.puzzle.hideSource) {
       masks.covers.push([getRectCorners(overlay.puzzle.src)]);
     }

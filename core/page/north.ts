@@ -6,6 +6,7 @@ import {
   transformPoints,
 } from '@/core/geometry/matrix';
 import { getRectCorners, intersectRects } from '@/core/geometry/rect';
+import { getInkColour } from '@/core/overprint/overprint-paint';
 import { INK_BLACK } from '@/core/scene/colours';
 import { formatHatchPath } from '@/core/scene/hatching';
 import { formatCirclePath, formatPolygonPath } from '@/core/scene/path-data';
@@ -15,7 +16,6 @@ import type { NorthSettings } from '@/types/layout';
 import type { Shape } from '@/types/scene';
 
 import { BACKGROUND_PAINT, type Block } from './blocks';
-import { getInkColour } from './overprint-paint';
 import type { PageContext } from './page-context';
 import { roundUpToSeries } from './round-scale';
 

@@ -1,14 +1,14 @@
 import { getExerciseMasks } from '@/core/exercise/exercise-masks';
 import { transformPoint } from '@/core/geometry/matrix';
 import { getBoundingRect, getCircleBounds } from '@/core/geometry/rect';
+import { getSymbolRadius } from '@/core/overprint/control-symbols';
+import { placeLeg } from '@/core/overprint/course-geometry';
+import { getLegSegments } from '@/core/overprint/leg-paths';
+import { getOverlaySymbolBounds } from '@/core/overprint/map-symbols';
 import type { Rect } from '@/types/geometry';
 import type { Leg } from '@/types/resolved-course';
 
 import type { PageContent } from './block-placement';
-import { getSymbolRadius } from './control-symbols';
-import { placeLeg } from './course-geometry';
-import { getLegSegments } from './leg-paths';
-import { getOverlaySymbolBounds } from './map-symbols';
 import { convertToPaper, type PageContext } from './page-context';
 
 /** Everything that automatically placed blocks avoid. `blocks` are those already placed. */

@@ -4,12 +4,12 @@ import { updatePageSetup, type PageSetup } from '@/core/edits/layout-edits';
 import { transformPoint } from '@/core/geometry/matrix';
 import { inflateRect, isPointInRect } from '@/core/geometry/rect';
 import { scaleSize } from '@/core/geometry/size';
+import { getSymbolRadius } from '@/core/overprint/control-symbols';
 import type { Control } from '@/types/control';
 import type { MapDocument } from '@/types/document';
 import type { Size } from '@/types/geometry';
 import type { Paper } from '@/types/layout';
 
-import { getSymbolRadius } from './control-symbols';
 import { getPaperSizeMm, getPrintableArea, turnPaper } from './paper';
 import { getCourseBounds, getPrintFrame } from './print-frame';
 import { findLargestFittingScale } from './round-scale';
@@ -26,7 +26,7 @@ const LARGER_PAPERS: Record<Paper, Paper[]> = {
   A3L: [],
 };
 
-interface FitRemedy {
+interface FitFix {
   kind: 'centreFrame' | 'turnPaper' | 'largerPaper' | 'smallerScale';
   /** The argument for `updatePageSetup`. */
   changes: Partial<PageSetup>;
@@ -36,10 +36,10 @@ interface PageFit {
   imageFits: boolean;
   cutOffControls: Control[];
   /**
-   * At most one of each kind. With `cutOffControls`, each remedy brings all of them onto the page;
+   * At most one of each kind. With `cutOffControls`, each fix brings all of them onto the page;
    * otherwise each one makes the whole image fit.
    */
-  remedies: FitRemedy[];
+  fixes: FitFix[];
 }
 
 /** Controls whose symbol is not wholly inside the printable area. */
@@ -60,32 +60,32 @@ export function findCutOffControls(
 export function getPageFit(document: MapDocument, courseId: string | null): PageFit {
   const { imageFits } = getPrintFrame(document, courseId);
   const cutOffControls = findCutOffControls(document, courseId);
-  const remedies: FitRemedy[] = [];
-  if (imageFits && cutOffControls.length === 0) return { imageFits, cutOffControls, remedies };
+  const fixes: FitFix[] = [];
+  if (imageFits && cutOffControls.length === 0) return { imageFits, cutOffControls, fixes };
 
-  for (const candidate of listCandidateRemedies(document, courseId)) {
-    if (remedies.some((remedy) => remedy.kind === candidate.kind)) continue;
+  for (const candidate of listCandidateFixes(document, courseId)) {
+    if (fixes.some((fix) => fix.kind === candidate.kind)) continue;
     const changed = updatePageSetup(document, courseId, candidate.changes);
     const isEffective =
       findCutOffControls(changed, courseId).length === 0 &&
       (cutOffControls.length > 0 || getPrintFrame(changed, courseId).imageFits);
-    if (isEffective) remedies.push(candidate);
+    if (isEffective) fixes.push(candidate);
   }
-  return { imageFits, cutOffControls, remedies };
+  return { imageFits, cutOffControls, fixes };
 }
 
-function listCandidateRemedies(document: MapDocument, courseId: string | null): FitRemedy[] {
+function listCandidateFixes(document: MapDocument, courseId: string | null): FitFix[] {
   const { paper } = getPrintFrame(document, courseId);
-  const createRemedy = (kind: FitRemedy['kind'], changes: Partial<PageSetup>) => ({
+  const createFix = (kind: FitFix['kind'], changes: Partial<PageSetup>) => ({
     kind,
     changes: { ...changes, frameCentre: null },
   });
   return [
-    createRemedy('centreFrame', {}),
-    createRemedy('turnPaper', { paper: turnPaper(paper) }),
-    ...LARGER_PAPERS[paper].map((larger) => createRemedy('largerPaper', { paper: larger })),
+    createFix('centreFrame', {}),
+    createFix('turnPaper', { paper: turnPaper(paper) }),
+    ...LARGER_PAPERS[paper].map((larger) => createFix('largerPaper', { paper: larger })),
     ...listSmallerScales(document, courseId).map((scaleDenominator) =>
-      createRemedy('smallerScale', { scaleDenominator }),
+      createFix('smallerScale', { scaleDenominator }),
     ),
   ];
 }

@@ -1,12 +1,12 @@
 import { getGeometryOutline } from '@/core/geometry/polygon';
 import { getRectCorners } from '@/core/geometry/rect';
+import type { CourseGeometry } from '@/core/overprint/course-geometry';
+import { getOverlaySymbolBounds } from '@/core/overprint/map-symbols';
+import type { PlacedNumber } from '@/core/overprint/number-placement';
 import type { Point } from '@/types/geometry';
 import type { PageRegions } from '@/types/map-page';
 import type { Overlay } from '@/types/overlay';
 
-import type { CourseGeometry } from './course-geometry';
-import { getOverlaySymbolBounds } from './map-symbols';
-import type { PlacedNumber } from './number-placement';
 import { convertToPaper } from './page-context';
 import type { PageLayout } from './page-layout';
 

@@ -21,7 +21,7 @@ const MIN_CELL_MM = 4;
 /** Of the printable height. A lower panel has more columns. */
 const HEIGHT_FRACTIONS = [1, 0.5, 0.25];
 
-/** Rules out any position on a control or on ten legs. */
+/** Excludes any position on a control or on ten legs. */
 const MAX_PANEL_COST = 10 * PLACEMENT_COSTS.leg;
 
 /** Null when the panel is hidden. */

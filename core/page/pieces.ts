@@ -9,15 +9,15 @@ import {
 } from '@/core/geometry/matrix';
 import { intersectPolygonSets } from '@/core/geometry/polygon-set';
 import { getRectCentre, getRectCorners, intersectRects, isPointInRect } from '@/core/geometry/rect';
+import { placeSymbol, type PlacedSymbol } from '@/core/overprint/course-geometry';
+import { buildImageLayer } from '@/core/overprint/overprint-paint';
 import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
 import { formatPolygonPath, formatPolygonSetPath } from '@/core/scene/path-data';
 import type { Matrix, Point, Rect } from '@/types/geometry';
 import type { PuzzleSettings } from '@/types/overlay';
 import type { SceneLayer, Shape } from '@/types/scene';
 
-import { placeSymbol, type PlacedSymbol } from './course-geometry';
 import { buildMaskShapes, getHiddenArea } from './masks';
-import { buildImageLayer } from './overprint-paint';
 import type { PageContext } from './page-context';
 
 const EDGE_WIDTH_MM = 0.25;

@@ -110,15 +110,15 @@ function chooseAutomaticCentre(
   const image = getImageBounds(document);
   const bounds = getCourseBounds(resolved) ?? image;
   const preferredCentre = getRectCentre(resolved.course ? bounds : image);
-  const chooseOnAxis = (axis: 'x' | 'y', extent: 'width' | 'height') => {
-    const spareRoom = (frameSize[extent] - bounds[extent]) / 2;
+  const chooseCoordinate = (axis: 'x' | 'y', extent: 'width' | 'height') => {
+    const freeMargin = (frameSize[extent] - bounds[extent]) / 2;
     // When the course is larger than the frame, any frame within the course serves.
-    const courseSlack = spareRoom < 0 ? -spareRoom : spareRoom - COURSE_MARGIN_MM / mmPerPixel;
+    const courseSlack = freeMargin < 0 ? -freeMargin : freeMargin - COURSE_MARGIN_MM / mmPerPixel;
     const imageSlack = (image[extent] - frameSize[extent]) / 2;
     const onImage = clampToRadius(preferredCentre[axis], image[extent] / 2, imageSlack);
     return clampToRadius(onImage, getRectCentre(bounds)[axis], courseSlack);
   };
-  return { x: chooseOnAxis('x', 'width'), y: chooseOnAxis('y', 'height') };
+  return { x: chooseCoordinate('x', 'width'), y: chooseCoordinate('y', 'height') };
 }
 
 /** A negative `radius` gives `middle`. */

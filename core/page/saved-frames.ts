@@ -12,7 +12,7 @@ import { getPrintFrame, isCourseInFrame } from './print-frame';
 const SHARED_FIELDS = ['legStyles', 'paper', 'scaleDenominator', 'metresPerPixel'] as const;
 
 /**
- * Completes the edit from `previous` to `edited`, so that a course's print frame stays put while the
+ * Completes the edit from `previous` to `edited`, so that a course's print frame is fixed while the
  * course is inside it, and is centred again once the course leaves it.
  */
 export function updateSavedFrames(previous: MapDocument, edited: MapDocument): MapDocument {
@@ -61,6 +61,6 @@ function chooseCentre(previous: MapDocument, edited: MapDocument, course: Course
   const [rect, previousRect] = [frame.imageRect, previousFrame.imageRect];
   const hasSameSize = rect.width === previousRect.width && rect.height === previousRect.height;
   const hasMoved = rect.x !== previousRect.x || rect.y !== previousRect.y;
-  const staysPut = hasSameSize && hasMoved && isCourseInFrame(resolved, previousFrame);
-  return staysPut ? getRectCentre(previousRect) : null;
+  const keepsPreviousFrame = hasSameSize && hasMoved && isCourseInFrame(resolved, previousFrame);
+  return keepsPreviousFrame ? getRectCentre(previousRect) : null;
 }

@@ -2,6 +2,7 @@ import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
 import { formatSheetDistance } from '@/core/descriptions/sheet-header';
 import { getMapTitle } from '@/core/document/queries';
 import { doRectsOverlap } from '@/core/geometry/rect';
+import { getAnchorOnPaper } from '@/core/overprint/map-symbols';
 import { wrapText } from '@/core/scene/text-metrics';
 import { DETAIL_SEPARATOR } from '@/core/text';
 
@@ -13,7 +14,6 @@ import {
   type PlacedBlock,
   type TextLine,
 } from './blocks';
-import { getAnchorOnPaper } from './map-symbols';
 import type { PageContext } from './page-context';
 import { MM_PER_POINT } from './paper';
 

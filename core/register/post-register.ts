@@ -14,7 +14,7 @@ export function listPosts(controls: readonly Control[]): Control[] {
   return controls.filter(({ kind }) => kind !== 'crossing');
 }
 
-/** A short round from the first start and back. Posts that are out of use need checking too. */
+/** A short closed tour from the first start. Posts that are out of use need checking too. */
 export function sortPostsForWalking(posts: readonly Control[]): Control[] {
   const start = posts.find(({ kind }) => kind === 'start') ?? null;
   const otherPosts = posts.filter((post) => post !== start);
@@ -52,7 +52,7 @@ export function describeLastCheck(
   return t('register.checkedOn', { date: formatDate(new Date(post.lastCheckedAt)) });
 }
 
-/** Reporting a post's state counts as checking it. */
+/** Also sets `lastCheckedAt` to `date`. */
 export function setPostState(
   document: MapDocument,
   controlId: string,

@@ -8,7 +8,7 @@ import { createTranslator, type Translator } from '@/locales/translator';
 import type { Course } from '@/types/course';
 import type { MapDocument } from '@/types/document';
 
-/** A round of the post register changes these on every control, and no page shows them. */
+/** Checking the posts changes these on every control, and no page shows them. */
 const UNPRINTED_FIELDS = ['postState', 'postNote', 'lastCheckedAt'];
 
 const getCachedInputHash = createDependencyCache<string>();

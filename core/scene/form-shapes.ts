@@ -3,7 +3,13 @@ import type { PathShape, TextShape } from '@/types/scene';
 
 import { INK_BLACK } from './colours';
 import { formatPolylinePath } from './path-data';
-import { CAP_HEIGHT_RATIO, fitText, LINE_HEIGHT_RATIO, wrapText } from './text-metrics';
+import {
+  CAP_HEIGHT_RATIO,
+  fitText,
+  LINE_HEIGHT_RATIO,
+  TEXT_ANCHOR_FRACTIONS,
+  wrapText,
+} from './text-metrics';
 
 const THIN_RULE_MM = 0.18;
 export const THICK_RULE_MM = 0.4;
@@ -17,7 +23,7 @@ export function buildLabel(text: string, box: Rect, style: LabelStyle): TextShap
   if (text === '') return [];
   const { anchor = 'start', bold, fill = INK_BLACK } = style;
   const fitted = fitText(text, box.width, style.fontSize, bold);
-  const x = box.x + { start: 0, middle: box.width / 2, end: box.width }[anchor];
+  const x = box.x + box.width * TEXT_ANCHOR_FRACTIONS[anchor];
   const y = box.y + (box.height + fitted.fontSize * CAP_HEIGHT_RATIO) / 2;
   return [{ kind: 'text', ...fitted, x, y, anchor, bold, fill }];
 }

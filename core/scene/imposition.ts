@@ -29,12 +29,15 @@ export function imposeScenes(sheetSize: Size, scenes: readonly Scene[]): Scene[]
     const { width, height } = isRotated ? transposeSize(scene) : scene;
     if (x + width > sheetSize.width + FIT_TOLERANCE_MM) {
       y += rowHeight;
-      x = rowHeight = 0;
+      x = 0;
+      rowHeight = 0;
     }
     if (sheets.length === 0 || y + height > sheetSize.height + FIT_TOLERANCE_MM) {
       placements = [];
       sheets.push(placements);
-      x = y = rowHeight = 0;
+      x = 0;
+      y = 0;
+      rowHeight = 0;
     }
     placements.push({ scene, slot: { x, y, width, height }, isRotated });
     x += width;

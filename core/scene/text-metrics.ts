@@ -3,6 +3,8 @@ import { BOLD_WIDTHS, REGULAR_WIDTHS, WIDTH_UNITS_PER_EM } from '@/generated/pag
 /** Height of Arimo's capitals and digits as a fraction of the font size. */
 export const CAP_HEIGHT_RATIO = 0.688;
 export const LINE_HEIGHT_RATIO = 1.2;
+/** The position of each anchor, as a fraction of the text's width. */
+export const TEXT_ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 const ELLIPSIS = '…';
 const DEFAULT_MIN_SIZE_RATIO = 0.7;

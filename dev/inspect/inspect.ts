@@ -79,13 +79,13 @@ function parseClassSetOption(text: string): ClassSetRequest {
 
 function addClassSet(map: OpenedMap, request: ClassSetRequest, translator: Translator): OpenedMap {
   const generatedSet = generateClassSet(map.document, request);
-  const shortfalls = generatedSet.shortfalls.map(({ kind, count }) =>
-    translator.t(`classSet.shortfalls.${kind}`, { count }),
+  const violations = generatedSet.violations.map(({ kind, count }) =>
+    translator.t(`classSet.violations.${kind}`, { count }),
   );
   return {
     ...map,
     document: addGeneratedSet(map.document, generatedSet, { generateId: randomUUID, translator }),
-    warnings: [...map.warnings, ...shortfalls],
+    warnings: [...map.warnings, ...violations],
   };
 }
 

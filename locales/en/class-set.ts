@@ -47,8 +47,8 @@ export const classSet = {
   },
   controls: { title: 'Controls to use', note: 'Tap a control to leave it out of the set.' },
   nearestResult: 'The nearest these controls allow',
-  shortfallAdvice: 'Shuffle, change the settings, or add controls to the map.',
-  shortfalls: {
+  violationAdvice: 'Shuffle, change the settings, or add controls to the map.',
+  violations: {
     fewerControls: 'Only %{count} controls can be used.',
     longerThanTarget: 'The courses are %{count}% longer than you asked.',
     shorterThanTarget: 'The courses are %{count}% shorter than you asked.',

@@ -50,8 +50,8 @@ export const classSet: Catalogue['classSet'] = {
   },
   controls: { title: 'Balises à utiliser', note: 'Touchez une balise pour l’écarter de la série.' },
   nearestResult: 'Le mieux possible avec ces balises',
-  shortfallAdvice: 'Relancez, changez les réglages ou ajoutez des balises à la carte.',
-  shortfalls: {
+  violationAdvice: 'Relancez, changez les réglages ou ajoutez des balises à la carte.',
+  violations: {
     fewerControls: 'Seules %{count} balises sont utilisables.',
     longerThanTarget: 'Les parcours sont %{count} % plus longs que demandé.',
     shorterThanTarget: 'Les parcours sont %{count} % plus courts que demandé.',

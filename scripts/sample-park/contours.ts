@@ -1,9 +1,9 @@
 import { getConsecutivePairs } from '@/core/collections';
-import { SAMPLE_SHEET } from '@/core/document/sample-sites';
 import { interpolatePoint } from '@/core/geometry/point';
 import { getPolygonEdges } from '@/core/geometry/polygon';
 import { getDistanceToSegment } from '@/core/geometry/polyline';
 import { sumNumbers } from '@/core/numbers';
+import { SAMPLE_SHEET } from '@/core/sample/sample-sites';
 import { formatPolylinePath } from '@/core/scene/path-data';
 import type { Point } from '@/types/geometry';
 

@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { SAMPLE_SHEET } from '@/core/document/sample-sites';
+import { SAMPLE_SHEET } from '@/core/sample/sample-sites';
 
 import { drawBuiltFeatures } from './built-features';
 import { drawLegend } from './legend';

@@ -1,7 +1,7 @@
 import { createCanvas, GlobalFonts, Path2D } from '@napi-rs/canvas';
 
-import { SAMPLE_SHEET } from '@/core/document/sample-sites';
 import { convertToRadians } from '@/core/geometry/angle';
+import { SAMPLE_SHEET } from '@/core/sample/sample-sites';
 import type { Point } from '@/types/geometry';
 
 const { widthMm, heightMm, pixelsPerMm } = SAMPLE_SHEET;

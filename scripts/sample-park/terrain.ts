@@ -1,4 +1,4 @@
-import { SAMPLE_SITES as SITES } from '@/core/document/sample-sites';
+import { SAMPLE_SITES as SITES } from '@/core/sample/sample-sites';
 
 import { drawContours } from './contours';
 import {

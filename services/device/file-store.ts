@@ -28,7 +28,7 @@ export function moveTemporaryFile(uri: string, destination: FilePath): Promise<v
   return new File(uri).move(prepareDestination(destination), { overwrite: true });
 }
 
-function withFileHandle<Result>(
+function runWithFileHandle<Result>(
   file: File,
   mode: FileMode,
   action: (handle: FileHandle) => Result,
@@ -45,7 +45,7 @@ export const deviceFileStore: FileStore = {
   readText: async (path) => getFile(path).text(),
   readBytes: async (path) => getFile(path).bytes(),
   readByteRange: async (path, offset, length) =>
-    withFileHandle(getFile(path), FileMode.ReadOnly, (handle) => {
+    runWithFileHandle(getFile(path), FileMode.ReadOnly, (handle) => {
       handle.offset = offset;
       return handle.readBytes(length);
     }),
@@ -56,7 +56,7 @@ export const deviceFileStore: FileStore = {
     const file = prepareDestination(path);
     if (!file.exists) file.create();
     // On iOS, `write` with `append` uses an API that raises an uncatchable error on a full disk.
-    withFileHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+    runWithFileHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
   },
   copyFile: async (source, destination) => getFile(source).copy(prepareDestination(destination)),
   renameFile: async (source, destination) => getFile(source).move(prepareDestination(destination)),

@@ -6,6 +6,7 @@ import {
   type ImageRef,
 } from 'expo-image-manipulator';
 
+import { getFitFactor } from '@/core/geometry/size';
 import { clampNumber } from '@/core/numbers';
 import type { ImageProcessor } from '@/services/ports';
 import type { Rect, Size } from '@/types/geometry';
@@ -40,7 +41,7 @@ async function loadUprightImage(uri: string, maxSize: Size): Promise<ImageRef> {
   if (isAnimated) decoded.release();
   const image = await transformImage(isAnimated ? uri : decoded);
 
-  const scale = Math.min(maxSize.width / image.width, maxSize.height / image.height);
+  const scale = getFitFactor(image, maxSize);
   if (scale >= 1) return image;
   const width = Math.max(1, Math.round(image.width * scale));
   const height = Math.max(1, Math.round(image.height * scale));

@@ -2,7 +2,7 @@ import { UserFacingError } from '@/core/errors';
 import type { FileStore } from '@/services/ports';
 import { createStorageError, isDeviceFullError } from '@/services/storage-errors';
 
-/** Names a full device when that is the likely cause. */
+/** The message reports a full device when the free space is low. */
 export async function createExportError(
   files: FileStore,
   cause: unknown,

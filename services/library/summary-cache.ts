@@ -46,7 +46,7 @@ export function createSummaryCache({
   let lastOpenedMapId: string | null = null;
   let isLoaded = false;
 
-  async function loadOnce() {
+  async function loadCacheOnce() {
     if (isLoaded) return;
     isLoaded = true;
     const [indexText, summariesText] = await Promise.all([
@@ -81,7 +81,7 @@ export function createSummaryCache({
   }
 
   async function rebuildSummary(mapId: string) {
-    await loadOnce();
+    await loadCacheOnce();
     setSummary(await readMapSummary(files, mapId, summariesById.get(mapId)?.name));
   }
 
@@ -90,7 +90,7 @@ export function createSummaryCache({
 
     /** `mapIds` lists every map directory. */
     async getSummaries(mapIds: string[]): Promise<MapSummary[]> {
-      await loadOnce();
+      await loadCacheOnce();
       const existingIds = new Set(mapIds);
       const removedIds = [...summariesById.keys(), ...upToDateIds].filter(
         (id) => !existingIds.has(id),
@@ -109,7 +109,7 @@ export function createSummaryCache({
 
     /** Must complete before the map's file is written. */
     async markOpened(mapId: string): Promise<void> {
-      await loadOnce();
+      await loadCacheOnce();
       if (mapId === lastOpenedMapId) return;
       lastOpenedMapId = mapId;
       await writeCache();

@@ -104,7 +104,7 @@ test('too many pages for one PNG are refused with the limit', async () => {
   expect(screen.getByText(/One picture holds up to 3 pages/)).toBeOnTheScreen();
 });
 
-test('the fit warning names the cut-off controls, and a remedy brings them back', async () => {
+test('the fit warning names the cut-off controls, and a fix brings them back', async () => {
   const documentFields = { scaleDenominator: 3000 };
   await renderExport(
     buildLessonDocument({ controlsPerCourse: 12, radiusMetres: 320, documentFields }),

@@ -31,7 +31,7 @@ export function generateAndMeasure(site, requestFields = {}) {
     orders,
     legs,
     lengths,
-    shortfalls: generatedSet.shortfalls,
+    violations: generatedSet.violations,
     lengthDeviation: getMaxDeviation(lengths),
     firstControlCount: new Set(orders.map(([firstId]) => firstId)).size,
     loadDifference: Math.max(...visitCounts) - Math.min(...visitCounts),

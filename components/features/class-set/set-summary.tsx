@@ -13,8 +13,8 @@ export function SetSummary({ preview }: { preview: SetPreview }) {
   const { t } = translator;
   const palette = usePalette();
   const returnWithTool = useReturnWithTool();
-  const { kind, shortfalls, startId } = preview.generatedSet;
-  const messages = shortfalls.map(({ kind, count }) => t(`classSet.shortfalls.${kind}`, { count }));
+  const { kind, violations, startId } = preview.generatedSet;
+  const messages = violations.map(({ kind, count }) => t(`classSet.violations.${kind}`, { count }));
   const isFair = messages.length === 0 && startId !== null;
 
   return (
@@ -34,7 +34,7 @@ export function SetSummary({ preview }: { preview: SetPreview }) {
         <Banner
           tone="warning"
           title={t('classSet.nearestResult')}
-          message={[...messages, t('classSet.shortfallAdvice')].join('\n')}
+          message={[...messages, t('classSet.violationAdvice')].join('\n')}
         />
       )}
       {startId === null && (

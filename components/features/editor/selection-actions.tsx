@@ -27,13 +27,13 @@ export function SelectionActions({ model, selection, handleIndex }: SelectionAct
         />
       )}
       {getSelectionActions(model, selection, handleIndex).map(
-        ({ labelKey, isChecked, resolve }) => (
+        ({ labelKey, isChecked, resolveOutcome }) => (
           <ChoicePill
             key={labelKey}
             role={isChecked === undefined ? 'button' : 'checkbox'}
             label={t(labelKey)}
             isSelected={isChecked ?? false}
-            onPress={() => applyOutcome(resolve())}
+            onPress={() => applyOutcome(resolveOutcome())}
           />
         ),
       )}

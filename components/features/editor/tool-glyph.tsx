@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
 
-import { formatSymbolPath } from '@/core/page/control-symbols';
+import { formatSymbolPath } from '@/core/overprint/control-symbols';
 import { usePalette } from '@/hooks/use-palette';
 
 const SIZE = 22;

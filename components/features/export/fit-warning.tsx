@@ -14,7 +14,7 @@ export function FitWarning({ courseId }: { courseId: string | null }) {
   const applyEdit = useApplyEdit();
   const translator = useTranslator();
   const { t } = translator;
-  const { imageFits, cutOffControls, remedies } = getPageFit(document, courseId);
+  const { imageFits, cutOffControls, fixes } = getPageFit(document, courseId);
   const isCutOff = cutOffControls.length > 0;
   if (imageFits && !isCutOff) return null;
 
@@ -30,7 +30,7 @@ export function FitWarning({ courseId }: { courseId: string | null }) {
       tone={isCutOff ? 'error' : 'warning'}
       title={t(imageFits ? 'exporting.fit.cutOffTitle' : 'exporting.fit.title')}
       message={t(isCutOff ? 'exporting.fit.cutOff' : 'exporting.fit.cropped', getParams(frame))}
-      actions={remedies.map(({ kind, changes }) => ({
+      actions={fixes.map(({ kind, changes }) => ({
         label: t(`exporting.fit.${kind}`, getParams(changes)),
         onPress: () => applyEdit((current) => updatePageSetup(current, courseId, changes)),
       }))}

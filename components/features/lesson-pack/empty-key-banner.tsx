@@ -7,7 +7,7 @@ import { useTranslator } from '@/hooks/use-translator';
 
 import type { PackOptionsProps } from './pack-options';
 
-/** Offers remedies when nothing on the cards could show that a team visited a control. */
+/** Offers fixes when nothing on the cards could show that a team visited a control. */
 export function EmptyKeyBanner({ settings, onChange }: PackOptionsProps) {
   const navigation = useNavigation();
   const { t } = useTranslator();

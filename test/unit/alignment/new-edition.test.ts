@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { applyNewEdition, findControlsOutsideImage } from '@/core/alignment/new-edition';
 import { resolveCourse } from '@/core/course/resolve-course';
-import { parseMapFile, serialiseMapFile } from '@/core/document/map-file';
+import { serialiseMapFile } from '@/core/document/map-file';
 import {
   composeMatrices,
   createRotation,
@@ -13,6 +13,7 @@ import {
 import { getDistance } from '@/core/geometry/point';
 import { solveSimilarity } from '@/core/geometry/similarity';
 import { buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
+import { parseMapFile } from '@/test/fixtures/map-files';
 
 /** A quarter turn clockwise at twice the resolution: (x, y) becomes (1600 − 2y, 2x). */
 const QUARTER_TURN = [0, 2, -2, 0, 1600, 0];

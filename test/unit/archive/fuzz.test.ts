@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
-import { parseMapFile, serialiseMapFile } from '@/core/document/map-file';
+import { serialiseMapFile } from '@/core/document/map-file';
 import { UserFacingError } from '@/core/errors';
 import { buildMapPage } from '@/core/page/map-page';
 import { buildPrintHtml } from '@/core/scene/print-html';
 import { createTranslator } from '@/locales/translator';
 import { getImagePath } from '@/services/library/paths';
 import { buildDocument } from '@/test/fixtures/documents';
+import { parseMapFile } from '@/test/fixtures/map-files';
 import { createPng, createZip, launchLibrary, readFixture } from '@/test/support/library';
 
 // The yields only let the screen render, and each would cost a timer tick here.

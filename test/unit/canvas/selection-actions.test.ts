@@ -22,7 +22,7 @@ function findAction(document, item, name, handleIndex = null) {
 
 test('"Add bend" splits the longest segment and selects the new bend', () => {
   const bent = updateLegStyle(buildDocumentWithCourse(), 'A', 'B', { bends: [{ x: 500, y: 200 }] });
-  const { document, view } = findAction(bent, legAB, 'addBend').resolve();
+  const { document, view } = findAction(bent, legAB, 'addBend').resolveOutcome();
   expect(findLegStyle(document, 'A', 'B').bends).toEqual([
     { x: 500, y: 200 },
     { x: 450, y: 400 },
@@ -32,7 +32,7 @@ test('"Add bend" splits the longest segment and selects the new bend', () => {
 
 test('removing the only bend of an unmarked leg leaves no leg style', () => {
   const bent = updateLegStyle(buildDocumentWithCourse(), 'A', 'B', { bends: [{ x: 500, y: 400 }] });
-  expect(findAction(bent, legAB, 'removeBend', 0).resolve().document.legStyles).toEqual([]);
+  expect(findAction(bent, legAB, 'removeBend', 0).resolveOutcome().document.legStyles).toEqual([]);
 });
 
 test('marking a leg keeps bends that were stored in the other direction', () => {
@@ -41,7 +41,7 @@ test('marking a leg keeps bends that were stored in the other direction', () => 
     { x: 500, y: 300 },
   ];
   const bent = updateLegStyle(buildDocumentWithCourse(), 'B', 'A', { bends });
-  const { document } = findAction(bent, legAB, 'marked').resolve();
+  const { document } = findAction(bent, legAB, 'marked').resolveOutcome();
   expect(document.legStyles).toHaveLength(1);
   expect(findLegStyle(document, 'B', 'A')).toMatchObject({ bends, marked: true });
 });
@@ -51,7 +51,7 @@ test('"Add corner" splits the closing edge when that is the longest', () => {
     buildDocument({ overlays: [triangle] }),
     polygonItem,
     'addCorner',
-  ).resolve();
+  ).resolveOutcome();
   expect(document.overlays[0].geometry.points).toEqual([
     { x: 150, y: 300 },
     ...triangle.geometry.points,

@@ -57,7 +57,7 @@ test.each([
   (targetLengthMetres, kind) => {
     const set = generateAndMeasure(SITE, { targetLengthMetres });
     expect(set.lengthDeviation).toBeLessThan(0.03);
-    expect(set.shortfalls[0].kind).toBe(kind);
+    expect(set.violations[0].kind).toBe(kind);
   },
 );
 
@@ -133,9 +133,9 @@ test('an uncalibrated map ignores the target and gives the set that a calibrated
 });
 
 test('too few controls give the nearest result and say so', () => {
-  const { orders, shortfalls } = generateAndMeasure(buildSite({ controlCount: 4 }));
+  const { orders, violations } = generateAndMeasure(buildSite({ controlCount: 4 }));
   expect(orders.map((order) => new Set(order).size)).toEqual(Array(10).fill(4));
-  expect(shortfalls).toEqual(
+  expect(violations).toEqual(
     expect.arrayContaining([
       { kind: 'fewerControls', count: 4 },
       { kind: 'sharedFirstControls', count: 6 },
@@ -176,8 +176,8 @@ describe('a star rotation', () => {
   });
 
   test('with more teams than controls reports the sharing', () => {
-    const { shortfalls } = generateAndMeasure(SITE, { kind: 'starRotation', courseCount: 30 });
-    expect(shortfalls).toContainEqual({ kind: 'sharedRounds', count: 2 });
+    const { violations } = generateAndMeasure(SITE, { kind: 'starRotation', courseCount: 30 });
+    expect(violations).toContainEqual({ kind: 'sharedRounds', count: 2 });
   });
 
   test('needs a start', () => {

@@ -39,7 +39,7 @@ describe.each(CASES)(
 
     test.each(['clustered', 'thin'])('a %s site reports exactly what it misses', (shape) => {
       checkRandomSites(shape, 1, (set) => {
-        expect(set.shortfalls.map(({ kind }) => kind)).toEqual(listMissedRequirements(set));
+        expect(set.violations.map(({ kind }) => kind)).toEqual(listMissedRequirements(set));
       });
     });
   },

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { parseMapFile, serialiseMapFile } from '@/core/document/map-file';
+import { serialiseMapFile } from '@/core/document/map-file';
 import { createDocumentStore } from '@/store/document-store';
+import { parseMapFile } from '@/test/fixtures/map-files';
 import { applyRandomEdit, EDIT_NAMES } from '@/test/fixtures/random-edits';
 import { addUnknownFields, readFixture } from '@/test/support/library';
 import { createTestServices } from '@/test/support/test-services';

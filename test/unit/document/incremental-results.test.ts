@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { checkMap } from '@/core/check/check-map';
 import { resolveCourse } from '@/core/course/resolve-course';
-import { parseMapFile } from '@/core/document/map-file';
 import { addControl, deleteControl, moveControl } from '@/core/edits/control-edits';
 import { moveVisit } from '@/core/edits/visit-edits';
 import { createRandomSource } from '@/core/random';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { parseMapFile } from '@/test/fixtures/map-files';
 import { applyRandomEdit, EDIT_NAMES } from '@/test/fixtures/random-edits';
 import { readFixture } from '@/test/support/library';
 import { buildDocumentFromPositions, buildPage, PAGE_OPTIONS } from '@/test/support/map-page';

@@ -1,7 +1,8 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { CURRENT_SCHEMA_VERSION } from '@/core/document/defaults';
-import { parseMapFile, readMapFile, serialiseMapFile } from '@/core/document/map-file';
+import { readMapFile, serialiseMapFile } from '@/core/document/map-file';
 import { buildControl, buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { parseMapFile } from '@/test/fixtures/map-files';
 import { addUnknownFields, describeInEnglish, readFixture } from '@/test/support/library';
 
 const SCHEMA_VERSIONS = Array.from({ length: CURRENT_SCHEMA_VERSION }, (_, index) => index + 1);

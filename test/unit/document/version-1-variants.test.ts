@@ -1,5 +1,6 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { parseMapFile, readMapFile } from '@/core/document/map-file';
+import { readMapFile } from '@/core/document/map-file';
+import { parseMapFile } from '@/test/fixtures/map-files';
 import { readFixture } from '@/test/support/library';
 
 const FIXTURE_TEXT = readFixture('version-1.json').toString();

@@ -1,6 +1,7 @@
-import { parseMapFile, serialiseMapFile } from '@/core/document/map-file';
+import { serialiseMapFile } from '@/core/document/map-file';
 import { clearLayoutOverrides, updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
 import { setOverlayPoints, updatePuzzle } from '@/core/edits/overlay-edits';
+import { parseMapFile } from '@/test/fixtures/map-files';
 import { addUnknownFields, readFixture } from '@/test/support/library';
 
 const POINT = { x: 7, y: 8 };

@@ -187,7 +187,7 @@ test('a marker shows the label and the answer of its control', () => {
 });
 
 describe.each(['line', 'score', 'star'])('a %s course with hidden codes', (mode) => {
-  // Pages that are identical for different secrets cannot reveal one.
+  // Pages that are identical for different codes, answers and punches reveal none of them.
   const documents = [0, 12].map((offset) =>
     buildLessonDocument({
       courseFields: { mode, hideCodes: true },

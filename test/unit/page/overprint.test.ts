@@ -2,7 +2,7 @@ import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
 import { moveControl, updateControl } from '@/core/edits/control-edits';
 import { getDistance } from '@/core/geometry/point';
 import { getBoundingRect } from '@/core/geometry/rect';
-import { getSymbolRadius } from '@/core/page/control-symbols';
+import { getSymbolRadius } from '@/core/overprint/control-symbols';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
   buildDocumentFromPositions,

@@ -108,7 +108,7 @@ describe('page fit', () => {
   });
 
   test('offers turned paper, larger paper and the largest scale that shows the course', () => {
-    expect(getPageFit(tallCourse, 'Blue').remedies).toMatchObject([
+    expect(getPageFit(tallCourse, 'Blue').fixes).toMatchObject([
       { kind: 'turnPaper', changes: { paper: 'A4P' } },
       { kind: 'largerPaper', changes: { paper: 'A3L' } },
       { kind: 'smallerScale', changes: { scaleDenominator: 7500 } },
@@ -118,12 +118,12 @@ describe('page fit', () => {
   test('first offers to centre a frame that was dragged off the course', () => {
     const document = buildDocumentFromPositions(CORNER_COURSE, {}, LARGE_IMAGE);
     const dragged = updatePageSetup(document, 'Blue', { frameCentre: { x: 800, y: 600 } });
-    expect(getPageFit(dragged, 'Blue').remedies[0].kind).toBe('centreFrame');
+    expect(getPageFit(dragged, 'Blue').fixes[0].kind).toBe('centreFrame');
   });
 
   test('offers only what fits the whole image when no control is cut off', () => {
     const document = buildDocumentFromPositions(CORNER_COURSE, {}, LARGE_IMAGE);
-    expect(getPageFit(document, 'Blue').remedies).toMatchObject([
+    expect(getPageFit(document, 'Blue').fixes).toMatchObject([
       { kind: 'smallerScale', changes: { scaleDenominator: 15000 } },
     ]);
   });

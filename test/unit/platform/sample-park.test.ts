@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import { checkMap } from '@/core/check/check-map';
 import { describeControl } from '@/core/descriptions/description-words';
-import { parseMapFile, serialiseMapFile } from '@/core/document/map-file';
+import { serialiseMapFile } from '@/core/document/map-file';
 import { parseImageHeader } from '@/core/image/image-header';
 import { createTranslator } from '@/locales/translator';
 import { createSamplePark } from '@/services/sample-park';
+import { parseMapFile } from '@/test/fixtures/map-files';
 import { createTestServices } from '@/test/support/test-services';
 
 const english = createTranslator('en');

@@ -3,6 +3,8 @@ import { getCircleBounds, inflateRect } from '@/core/geometry/rect';
 import { createSpatialIndex, type SpatialIndex } from '@/core/geometry/spatial-index';
 import { memoizePerOwner } from '@/core/memoize';
 import { sumNumbers } from '@/core/numbers';
+import type { PageContext } from '@/core/page/page-context';
+import { MM_PER_POINT } from '@/core/page/paper';
 import type { Rect, Size } from '@/types/geometry';
 import type { Shape, TextShape } from '@/types/scene';
 
@@ -17,8 +19,6 @@ import {
 } from './leg-paths';
 import { placeNumbers, type PlacedNumber } from './number-placement';
 import { buildStrokeShapes, getInkColour, getEdgeWidth, type Stroke } from './overprint-paint';
-import type { PageContext } from './page-context';
-import { MM_PER_POINT } from './paper';
 
 const MARKED_LEG_DASH_MM = [2, 0.75];
 const NUMBER_TO_LEG_GAP_MM = 0.5;

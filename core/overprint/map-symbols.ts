@@ -11,6 +11,7 @@ import { getGeometryOutline } from '@/core/geometry/polygon';
 import { createPolygonSet, intersectPolygonSets } from '@/core/geometry/polygon-set';
 import { getCircleBounds, getRectCorners, isPointInRect } from '@/core/geometry/rect';
 import { memoizePerOwner } from '@/core/memoize';
+import type { PageContext } from '@/core/page/page-context';
 import { formatHatchPath } from '@/core/scene/hatching';
 import { formatPolygonPath, formatPolylinePath } from '@/core/scene/path-data';
 import type { Matrix, Point, Rect } from '@/types/geometry';
@@ -19,7 +20,6 @@ import type { Shape } from '@/types/scene';
 
 import { formatSymbolPath, REFERENCE_CIRCLE_MM, UP_DIRECTION } from './control-symbols';
 import { buildStrokeShapes, getInkColour } from './overprint-paint';
-import type { PageContext } from './page-context';
 
 const HATCH_LINE_MM = 0.25;
 const HATCH_PITCH_MM = 0.8;
@@ -97,12 +97,15 @@ function formatOverlaySymbolPath(
     createRotation(rotation),
     createTranslation(centre.x, centre.y),
   );
-  const toPaper = (points: Point[]) => transformPoints(symbolToPaper, points);
+  const transformToPaper = (points: Point[]) => transformPoints(symbolToPaper, points);
   switch (symbol) {
     case 'firstAid':
-      return formatPolygonPath(toPaper(FIRST_AID_OUTLINE));
+      return formatPolygonPath(transformToPaper(FIRST_AID_OUTLINE));
     case 'water':
-      return formatPolygonPath(toPaper(CUP_RIM)) + formatPolylinePath(toPaper(CUP_BODY));
+      return (
+        formatPolygonPath(transformToPaper(CUP_RIM)) +
+        formatPolylinePath(transformToPaper(CUP_BODY))
+      );
     case 'optionalCrossing':
       return formatSymbolPath(
         'crossing',

@@ -1,15 +1,10 @@
-import { getDisplayCode } from '@/core/document/codes';
 import { findOverlay } from '@/core/document/queries';
-import { translatePoint } from '@/core/geometry/point';
 import { getBoundingRect, getRectCentre, getRectCorners } from '@/core/geometry/rect';
-import { INK_GREY } from '@/core/scene/colours';
 import { formatCirclePath, formatPolygonPath, formatPolylinePath } from '@/core/scene/path-data';
 import type { CanvasModel, EditorViewState } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { PageItem } from '@/types/map-page';
-import type { Shape } from '@/types/scene';
 
-import { getCircleRadius, getOutOfUseControls } from './canvas-model';
 import { getHandles } from './handles';
 import { getItemMovable } from './movables';
 
@@ -39,33 +34,6 @@ export function buildSelectionMarks(
   };
 }
 
-/** A struck-out grey circle with its code for each control that is out of use. */
-export function buildOutOfUseShapes(model: CanvasModel): Shape[] {
-  const radius = getCircleRadius(model);
-  return getOutOfUseControls(model).flatMap((control): Shape[] => {
-    const strike = [
-      translatePoint(control, -radius, -radius),
-      translatePoint(control, radius, radius),
-    ];
-    return [
-      {
-        kind: 'path',
-        data: formatCirclePath(control, radius) + formatPolylinePath(strike),
-        stroke: INK_GREY,
-        strokeWidth: radius / 8,
-      },
-      {
-        kind: 'text',
-        ...translatePoint(control, radius, -radius / 2),
-        text: getDisplayCode(control),
-        fontSize: radius * 1.5,
-        fill: INK_GREY,
-        haloWidth: radius / 12,
-      },
-    ];
-  });
-}
-
 function formatOutline(model: CanvasModel, item: PageItem, scale: number): string {
   if (item.kind === 'leg')
     return formatPolylinePath(model.resolved.legs[item.legIndex]?.points ?? []);
@@ -73,9 +41,9 @@ function formatOutline(model: CanvasModel, item: PageItem, scale: number): strin
   if (!preview?.outline) return '';
   // When zoomed out, a ring that fits the control would cover it.
   const minRadius = MIN_RING_RADIUS / scale;
-  const isTooTight =
+  const isBelowMinRadius =
     item.kind === 'control' && getBoundingRect(preview.outline).width < 2 * minRadius;
-  return isTooTight
+  return isBelowMinRadius
     ? formatCirclePath(preview.point, minRadius)
     : formatPolygonPath(preview.outline);
 }

@@ -1,6 +1,7 @@
 import { transformPoint } from '@/core/geometry/matrix';
 import { getDirection, getPolarPoint } from '@/core/geometry/point';
 import { memoizePerOwner } from '@/core/memoize';
+import type { PageContext } from '@/core/page/page-context';
 import type { Control } from '@/types/control';
 import type { NumberOffset } from '@/types/course';
 import type { Circle, Matrix, Point } from '@/types/geometry';
@@ -8,7 +9,6 @@ import type { Leg, ResolvedCourse } from '@/types/resolved-course';
 
 import { getControlLabels } from './control-labels';
 import { getSymbolRadius, UP_DIRECTION } from './control-symbols';
-import type { PageContext } from './page-context';
 
 /** A control's symbol in paper millimetres. `radius` reaches the outer edge of the stroke. */
 export interface PlacedSymbol extends Circle {

@@ -1,9 +1,9 @@
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
+import type { PageContext } from '@/core/page/page-context';
 import type { Control } from '@/types/control';
 import type { Visit } from '@/types/resolved-course';
 
 import { findColourName } from './colour-names';
-import type { PageContext } from './page-context';
 
 /** The text beside each circle: "3", "2/5" for repeated visits, or "45(10)" for code and points. */
 export function getControlLabels(context: PageContext): Map<Control, string> {

@@ -20,7 +20,7 @@ interface NumberedPage extends PageInput {
 
 type NumberPlacer = (symbol: PlacedSymbol) => PlacedNumber;
 
-/** Affects only how many numbers the next page places anew, never their positions. */
+/** Affects only how many numbers the next page recomputes, never their positions. */
 let latestPage: NumberedPage | null = null;
 
 /**

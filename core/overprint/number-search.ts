@@ -51,10 +51,10 @@ interface NumberSearch {
 
 /** Only obstacles that overlap this area can affect the number. */
 export function getSearchArea(symbol: PlacedSymbol, size: Size, fontSize: number): Rect {
-  const reach = symbol.radius + 2 * symbol.numberMargin + (OWN_CIRCLE_GAP + MAX_GAP) * fontSize;
+  const extent = symbol.radius + 2 * symbol.numberMargin + (OWN_CIRCLE_GAP + MAX_GAP) * fontSize;
   return createCentredRect(symbol.centre, {
-    width: 2 * (reach + size.width + NUMBER_SIDE_GAP * fontSize),
-    height: 2 * (reach + size.height),
+    width: 2 * (extent + size.width + NUMBER_SIDE_GAP * fontSize),
+    height: 2 * (extent + size.height),
   });
 }
 
@@ -130,8 +130,9 @@ function getObstaclePenalty(bounds: Rect, search: NumberSearch, limit: number): 
   const circleGap = OTHER_CIRCLE_GAP * fontSize;
   for (const other of symbols) {
     const { x, y } = other.centre;
-    const reach = other.radius + symbol.numberMargin + circleGap;
-    if (y + reach < top || y - reach > bottom || x + reach < left || x - reach > right) continue;
+    const extent = other.radius + symbol.numberMargin + circleGap;
+    if (y + extent < top || y - extent > bottom || x + extent < left || x - extent > right)
+      continue;
     if (other === symbol) continue;
     const gap = getDistanceToRect(other.centre, bounds) - other.radius - symbol.numberMargin;
     penalty += getGapPenalty(gap, circleGap);

@@ -1,12 +1,12 @@
 import { resolveCourse } from '@/core/course/resolve-course';
 import { getDisplayCode } from '@/core/document/codes';
+import type { PageContext } from '@/core/page/page-context';
+import { MM_PER_POINT } from '@/core/page/paper';
 import type { Shape, TextShape } from '@/types/scene';
 
 import { formatSymbolPath } from './control-symbols';
 import { placeSymbol, type PlacedSymbol } from './course-geometry';
 import { buildCasing } from './overprint-paint';
-import type { PageContext } from './page-context';
-import { MM_PER_POINT } from './paper';
 
 const FAINT_COLOUR = '#7D7480';
 const EDGE_MM = 0.25;

@@ -1,9 +1,8 @@
 import { DEFAULT_OVERPRINT_COLOUR } from '@/core/document/defaults';
+import type { PageContext } from '@/core/page/page-context';
 import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
 import type { Matrix, Rect } from '@/types/geometry';
 import type { ImageLayer, PathShape } from '@/types/scene';
-
-import type { PageContext } from './page-context';
 
 /** No map detail is then darker than mid grey, so a copier keeps it apart from the course. */
 const COPIER_IMAGE_OPACITY = 0.5;
