@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getMapFilePath } from '@/services/library/paths';
 import { buildDocument, buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
-import { buildMaskOverlay } from '@/test/fixtures/editor';
+import { buildMaskOverlay } from '@/test/fixtures/overlays';
 import { renderApp } from '@/test/support/render-app';
 import { touchCanvas } from '@/test/support/touch-canvas';
 

@@ -3,7 +3,7 @@ import svgpath from 'svgpath';
 import { isPointInPolygon } from '@/core/geometry/polygon';
 import { buildMapPage } from '@/core/page/map-page';
 import { createTranslator } from '@/locales/translator';
-import { buildControl, buildCourse, buildDocument, MAP_ID } from '@/test/fixtures/documents';
+import { buildControl, buildCourse, buildDocument } from '@/test/fixtures/documents';
 
 export const PAGE_OPTIONS = { translator: createTranslator('en'), date: null };
 
@@ -22,11 +22,6 @@ export function buildDocumentFromPositions(positions, courseFields = {}, documen
     courseFields,
   );
   return buildDocument({ controls, courses: [course], ...documentFields });
-}
-
-export function buildOverlay(id, kind, shape, positions, fields = {}) {
-  const geometry = { shape, points: positions.map(([x, y]) => ({ x, y })) };
-  return { id, mapId: MAP_ID, courseId: null, kind, geometry, ...fields };
 }
 
 function flattenShapes(shapes) {

@@ -1,6 +1,7 @@
 import { openMapArchive } from '@/core/archive/map-archive';
 import { detectFileKind } from '@/core/file-kind';
 import { buildDocument, MAP_ID } from '@/test/fixtures/documents';
+import { buildPngHeader } from '@/test/fixtures/image-headers';
 import { createPng, createZip, describeInEnglish, launchLibrary } from '@/test/support/library';
 
 const PARK = buildDocument({ imageUri: 'image-1.png' });
@@ -21,13 +22,6 @@ function patchDirectoryHeader(archive, entryName, fieldOffset, value) {
 function corruptImageByte(archive) {
   archive[archive.indexOf('IDAT') + 8] ^= 1;
   return archive;
-}
-
-function createPngHeader(side) {
-  const png = Buffer.from(createPng());
-  png.writeUInt32BE(side, 16);
-  png.writeUInt32BE(side, 20);
-  return new Uint8Array(png);
 }
 
 function patchEntryCount(archive, entryCount) {
@@ -55,7 +49,11 @@ test.each([
     createArchive({ image: '<svg width="1" height="1"/>' }),
     /not a JPEG or PNG/,
   ],
-  ['an image of 900 megapixels', createArchive({ image: createPngHeader(30000) }), /25 megapixels/],
+  [
+    'an image of 900 megapixels',
+    createArchive({ image: buildPngHeader({ width: 30_000, height: 30_000 }) }),
+    /25 megapixels/,
+  ],
   [
     'an encrypted entry',
     patchDirectoryHeader(createArchive(), 'map.json', FLAGS_OFFSET, 1),

@@ -15,7 +15,7 @@ jest.mock('@/services/sliced-work', () => ({ yieldToEventLoop: async () => {} })
 
 const SEED = 7;
 const MARKUP = '"><script>alert(1)</script>';
-const HOSTILE_VALUES = [
+const EDGE_CASE_VALUES = [
   undefined,
   null,
   true,
@@ -58,13 +58,13 @@ function mutateBytes(original, mutations) {
 }
 
 /** Every `[container, key]` pair in a JSON value. */
-function listSlots(value) {
+function listProperties(value) {
   if (typeof value !== 'object' || value === null) return [];
-  return Object.keys(value).flatMap((key) => [[value, key], ...listSlots(value[key])]);
+  return Object.keys(value).flatMap((key) => [[value, key], ...listProperties(value[key])]);
 }
 
 /** Null when the file is refused with a message for the user. */
-function parseOrRefuse(text) {
+function tryParseMapFile(text) {
   try {
     return parseMapFile(text);
   } catch (error) {
@@ -78,7 +78,7 @@ describe.each(['version-1.json', 'version-2.json'])('%s', (fileName) => {
 
   test('with mutated bytes is refused with a message, or can be saved again', () => {
     const property = fc.property(byteMutationsArbitrary, (mutations) => {
-      const document = parseOrRefuse(mutateBytes(fixture, mutations).toString());
+      const document = tryParseMapFile(mutateBytes(fixture, mutations).toString());
       if (!document) return;
       const savedText = serialiseMapFile(document);
       expect(serialiseMapFile(parseMapFile(savedText))).toBe(savedText);
@@ -86,16 +86,16 @@ describe.each(['version-1.json', 'version-2.json'])('%s', (fileName) => {
     fc.assert(property, { seed: SEED, numRuns: 500 });
   });
 
-  test('with a hostile value is refused with a message, or prints without markup or NaN', () => {
+  test('with an edge-case value is refused with a message, or prints without markup or NaN', () => {
     const property = fc.property(
       fc.noBias(fc.nat()),
-      fc.constantFrom(...HOSTILE_VALUES),
+      fc.constantFrom(...EDGE_CASE_VALUES),
       (position, value) => {
         const file = JSON.parse(fixture);
-        const slots = listSlots(file);
-        const [container, key] = slots[position % slots.length];
+        const properties = listProperties(file);
+        const [container, key] = properties[position % properties.length];
         container[key] = value;
-        const document = parseOrRefuse(JSON.stringify(file));
+        const document = tryParseMapFile(JSON.stringify(file));
         if (!document) return;
         const scenes = [null, ...document.courses.map(({ id }) => id)].map(
           (courseId) => buildMapPage(document, courseId, { translator, date: null }).scene,

@@ -81,7 +81,7 @@ describe('a map sent as a file', () => {
   });
 });
 
-test('the frozen archive of version 2 opens whole', async () => {
+test('the frozen archive of version 2 opens completely', async () => {
   const app = await launchLibrary();
   const { importedMaps } = await app.importContent(readFixture('version-2.pinpunch'));
   expect(importedMaps).toMatchObject([{ isImageMissing: false }]);
@@ -107,7 +107,7 @@ test('a bare map file opens, and its missing image is reported', async () => {
 });
 
 describe('a backup', () => {
-  test('brings every map to a fresh install', async () => {
+  test('restores every map on a fresh install', async () => {
     const [oldPhone, newPhone] = [await launchWithMaps(PARK, SCHOOL), await launchLibrary()];
     await newPhone.importContent(await oldPhone.exportBackup());
     for (const document of [PARK, SCHOOL]) {
@@ -118,7 +118,7 @@ describe('a backup', () => {
     }
   });
 
-  test('carries an unreadable map, which does not block the others', async () => {
+  test('includes an unreadable map, which does not block the others', async () => {
     const oldPhone = await launchWithMaps({ ...PARK, schemaVersion: 99 }, SCHOOL);
     const newPhone = await launchLibrary();
     const { errors } = await newPhone.importContent(await oldPhone.exportBackup());
@@ -126,7 +126,7 @@ describe('a backup', () => {
     expect(errors.map(describeInEnglish)).toEqual([expect.stringMatching(/newer version/)]);
   });
 
-  test('is not called unreadable when its readable maps were only skipped', async () => {
+  test('is not reported as unreadable when its readable maps were only skipped', async () => {
     const app = await launchWithMaps({ ...PARK, schemaVersion: 99 }, SCHOOL);
     const result = await app.importContent(await app.exportBackup(), 'skip');
     const { message } = describeImportProblems(result, createTranslator('en'));

@@ -4,7 +4,8 @@ import { resolveNudge } from '@/core/canvas/outcome';
 import { findControl, findLegStyle } from '@/core/document/queries';
 import { getRectCentre } from '@/core/geometry/rect';
 import { buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
-import { buildEditorContext, buildMaskOverlay, buildTouch } from '@/test/fixtures/editor';
+import { buildEditorContext, buildTouch } from '@/test/fixtures/editor';
+import { buildMaskOverlay, buildPuzzleSettings } from '@/test/fixtures/overlays';
 
 const courseView = { activeCourseId: 'Blue' };
 const overlayView = { selection: { kind: 'overlay', overlayId: 'area' } };
@@ -63,15 +64,10 @@ test('a corner handle resizes about the opposite corner, also past it', () => {
 });
 
 test('a puzzle source keeps its size when it is moved against the image edge', () => {
-  const puzzle = {
+  const puzzle = buildPuzzleSettings({
     src: { x: 100, y: 100, width: 200, height: 100 },
     dest: { x: 700, y: 500 },
-    rotation: 0,
-    mirrorH: false,
-    mirrorV: false,
-    zoom: 1,
-    hideSource: false,
-  };
+  });
   const overlays = [{ ...rectangle, kind: 'puzzle', puzzle }];
   const document = applyDrag(
     buildDocument({ overlays }),
@@ -121,12 +117,15 @@ describe('a locked map', () => {
     selection: { kind: 'control', controlId: 'A' },
   });
 
-  test('pans instead of dragging a control, and says why', () => {
+  test('pans instead of dragging a control', () => {
     expect(findEditorDrag(context, buildTouch(400, 200))).toBeNull();
+  });
+
+  test('shows a notice when a pan starts on a control', () => {
     expect(resolvePanStart(context, buildTouch(400, 200)).noticeKey).toBe('editor.notices.locked');
   });
 
-  test('pans silently from the background', () => {
+  test('shows no notice when a pan starts on the background', () => {
     expect(resolvePanStart(context, buildTouch(700, 400))).toEqual({});
   });
 

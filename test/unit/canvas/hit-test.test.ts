@@ -2,7 +2,8 @@ import { convertToImagePoint } from '@/core/canvas/canvas-model';
 import { findItemAt } from '@/core/canvas/hit-test';
 import { getRectCentre } from '@/core/geometry/rect';
 import { buildControl, buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
-import { buildEditorContext, buildMaskOverlay, buildTouch } from '@/test/fixtures/editor';
+import { buildEditorContext, buildTouch } from '@/test/fixtures/editor';
+import { buildMaskOverlay } from '@/test/fixtures/overlays';
 
 function findItem(document, touch, activeCourseId = null) {
   return findItemAt(buildEditorContext(document, { activeCourseId }).model, touch);

@@ -3,7 +3,8 @@ import { DEFAULT_LAYOUT } from '@/core/document/defaults';
 import { findLegStyle } from '@/core/document/queries';
 import { updateLegStyle } from '@/core/edits/leg-edits';
 import { buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
-import { buildEditorContext, buildMaskOverlay } from '@/test/fixtures/editor';
+import { buildEditorContext } from '@/test/fixtures/editor';
+import { buildMaskOverlay } from '@/test/fixtures/overlays';
 
 const legAB = { kind: 'leg', legIndex: 1 };
 const polygonItem = { kind: 'overlay', overlayId: 'area' };

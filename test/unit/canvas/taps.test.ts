@@ -41,7 +41,7 @@ describe('the control tool', () => {
     });
   });
 
-  test('says so when no code is left', () => {
+  test('shows a notice when no code is free', () => {
     const controls = Array.from({ length: 969 }, (_, index) =>
       buildControl(`c${index}`, (index % 40) * 20, Math.floor(index / 40) * 20, {
         code: 31 + index,

@@ -63,19 +63,19 @@ describe('getRevealOffset', () => {
   const area = { x: 0, y: 0, width: 400, height: 300 };
 
   test.each([
-    ['leaves a visible item alone', { x: 50, y: 50, width: 20, height: 20 }, { x: 0, y: 0 }],
+    ['is zero for a visible item', { x: 50, y: 50, width: 20, height: 20 }, { x: 0, y: 0 }],
     [
-      'lifts a covered item just clear',
+      'moves a covered item to the nearest edge',
       { x: 50, y: 400, width: 20, height: 20 },
       { x: 0, y: -120 },
     ],
     [
-      'leaves a partly visible oversized item alone',
+      'is zero for a partly visible oversized item',
       { x: 200, y: 100, width: 900, height: 900 },
       { x: 0, y: 0 },
     ],
     [
-      'brings a hidden oversized item to the edge',
+      'moves a hidden oversized item to the edge',
       { x: 500, y: 50, width: 900, height: 20 },
       { x: -500, y: 0 },
     ],

@@ -1,5 +1,6 @@
 import { buildDescription, buildPunch, applyControlFields } from '@/test/fixtures/control-details';
 import { buildCourse, buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
+import { buildPuzzleSettings } from '@/test/fixtures/overlays';
 
 const PUNCHES = [
   buildPunch('row', [
@@ -41,15 +42,7 @@ function buildMapWithOverlay(fields) {
 /** The piece is 100 px wide, and the circle of control A reaches x = 415. */
 function buildMapWithPieceAt(x) {
   const src = { x: 700, y: 600, width: 100, height: 100 };
-  const puzzle = {
-    src,
-    dest: { x, y: 200 },
-    rotation: 0,
-    mirrorH: false,
-    mirrorV: false,
-    zoom: 1,
-    hideSource: false,
-  };
+  const puzzle = buildPuzzleSettings({ src, dest: { x, y: 200 } });
   return buildMapWithOverlay({ kind: 'puzzle', puzzle });
 }
 

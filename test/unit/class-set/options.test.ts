@@ -132,7 +132,7 @@ test('an uncalibrated map ignores the target and gives the set that a calibrated
   expect(orders).toEqual(generateAndMeasure(SITE).orders);
 });
 
-test('too few controls give the nearest result and say so', () => {
+test('too few controls give shorter courses and report the violations', () => {
   const { orders, violations } = generateAndMeasure(buildSite({ controlCount: 4 }));
   expect(orders.map((order) => new Set(order).size)).toEqual(Array(10).fill(4));
   expect(violations).toEqual(

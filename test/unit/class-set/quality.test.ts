@@ -8,9 +8,9 @@ const CASES = ['middle', 'corner'].flatMap((startPosition) => [
   { courseCount: 30, controlsPerCourse: 8, controlCount: 30, startPosition },
 ]);
 
-function listMissedRequirements(set) {
+function listViolatedConstraints(set) {
   const courseCount = set.orders.length;
-  const misses = {
+  const isViolated = {
     unequalLengths: set.lengthDeviation > 0.01,
     unevenLoad: set.loadDifference > 3,
     sharedFirstControls: set.firstControlCount < courseCount,
@@ -18,7 +18,7 @@ function listMissedRequirements(set) {
     dogLegs: set.dogLegCourseCount > 0,
     crossings: set.crossingCourseCount > courseCount / 10,
   };
-  return Object.keys(misses).filter((kind) => misses[kind]);
+  return Object.keys(isViolated).filter((kind) => isViolated[kind]);
 }
 
 describe.each(CASES)(
@@ -33,13 +33,13 @@ describe.each(CASES)(
         { seed: 1, numRuns },
       );
 
-    test('a uniform site meets every requirement', () => {
-      checkRandomSites('uniform', 4, (set) => expect(listMissedRequirements(set)).toEqual([]));
+    test('a uniform site satisfies every constraint', () => {
+      checkRandomSites('uniform', 4, (set) => expect(listViolatedConstraints(set)).toEqual([]));
     });
 
-    test.each(['clustered', 'thin'])('a %s site reports exactly what it misses', (shape) => {
+    test.each(['clustered', 'thin'])('a %s site reports exactly its violations', (shape) => {
       checkRandomSites(shape, 1, (set) => {
-        expect(set.violations.map(({ kind }) => kind)).toEqual(listMissedRequirements(set));
+        expect(set.violations.map(({ kind }) => kind)).toEqual(listViolatedConstraints(set));
       });
     });
   },

@@ -2,7 +2,7 @@ import { resolveCourse } from '@/core/course/resolve-course';
 import { updateControl } from '@/core/edits/control-edits';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 
-function resolveWith(courseFields) {
+function resolveTestCourse(courseFields) {
   return resolveCourse(buildDocumentWithCourse(courseFields), 'Blue');
 }
 
@@ -11,7 +11,7 @@ function formatVisits({ visits }) {
 }
 
 test('each visit to a repeated control has its own number', () => {
-  expect(formatVisits(resolveWith({ controlIds: [...'ABAC'] }))).toEqual([
+  expect(formatVisits(resolveTestCourse({ controlIds: [...'ABAC'] }))).toEqual([
     '1:31',
     '2:32',
     '3:31',
@@ -20,25 +20,25 @@ test('each visit to a repeated control has its own number', () => {
 });
 
 test('a return to the start has no number', () => {
-  expect(formatVisits(resolveWith({ controlIds: [...'ASB'] }))).toEqual(['1:31', '2:32']);
+  expect(formatVisits(resolveTestCourse({ controlIds: [...'ASB'] }))).toEqual(['1:31', '2:32']);
 });
 
 test('score mode has no legs', () => {
-  expect(resolveWith({ mode: 'score' }).legs).toEqual([]);
+  expect(resolveTestCourse({ mode: 'score' }).legs).toEqual([]);
 });
 
 test.each(['score', 'star'])('%s mode ignores repeats', (mode) => {
-  const { visits } = resolveWith({ mode, controlIds: [...'ABAC'] });
+  const { visits } = resolveTestCourse({ mode, controlIds: [...'ABAC'] });
   expect(visits.map((visit) => visit.code)).toEqual(['31', '32', '33']);
 });
 
 test('every star leg begins at the start', () => {
-  const { legs } = resolveWith({ mode: 'star' });
+  const { legs } = resolveTestCourse({ mode: 'star' });
   expect(legs.map((leg) => leg.from.id + leg.to.id)).toEqual(['SA', 'SB', 'SC']);
 });
 
 test('a score course with hidden codes shows neutral letters', () => {
-  const { visits } = resolveWith({ mode: 'score', hideCodes: true });
+  const { visits } = resolveTestCourse({ mode: 'score', hideCodes: true });
   expect(visits.map((visit) => visit.participantCode)).toEqual(['A', 'B', 'C']);
 });
 
@@ -48,7 +48,7 @@ test('a label replaces the code', () => {
 });
 
 test("a course's layout overrides only the values that it sets", () => {
-  expect(resolveWith({ layout: { circleMm: 5 } }).layout).toMatchObject({
+  expect(resolveTestCourse({ layout: { circleMm: 5 } }).layout).toMatchObject({
     circleMm: 5,
     numberPt: 16,
   });

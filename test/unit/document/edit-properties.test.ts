@@ -3,27 +3,25 @@ import fc from 'fast-check';
 import { serialiseMapFile } from '@/core/document/map-file';
 import { createDocumentStore } from '@/store/document-store';
 import { parseMapFile } from '@/test/fixtures/map-files';
-import { applyRandomEdit, EDIT_NAMES } from '@/test/fixtures/random-edits';
+import { applyRandomEdit, createEditStepsArbitrary } from '@/test/fixtures/random-edits';
 import { addUnknownFields, readFixture } from '@/test/support/library';
 import { createTestServices } from '@/test/support/test-services';
 
 const ENTITY_LISTS = ['controls', 'punches', 'courses', 'courseSets', 'overlays'];
 
 /** Frozen, so that an edit which mutates its argument throws. */
-const ORIGINAL = freezeDeeply(
+const ORIGINAL = freezeObjectTree(
   parseMapFile(JSON.stringify(addUnknownFields(JSON.parse(readFixture('version-2.json'))))),
 );
 
-function freezeDeeply(value) {
-  if (typeof value === 'object' && value !== null) Object.values(value).forEach(freezeDeeply);
+function freezeObjectTree(value) {
+  if (typeof value === 'object' && value !== null) Object.values(value).forEach(freezeObjectTree);
   return Object.freeze(value);
 }
 
 /** Calls `assertProperty` with the final document and the store for each random edit sequence. */
 function checkEditSequences(assertProperty) {
-  const stepArbitrary = fc.record({ editName: fc.constantFrom(...EDIT_NAMES), seed: fc.nat() });
-  const stepsArbitrary = fc.array(fc.noBias(stepArbitrary), { maxLength: 50, size: 'max' });
-  const property = fc.property(stepsArbitrary, (steps) => {
+  const property = fc.property(createEditStepsArbitrary(50), (steps) => {
     const services = createTestServices();
     const store = createDocumentStore(services);
     store.getState().loadDocument(ORIGINAL);

@@ -7,7 +7,7 @@ import { moveVisit } from '@/core/edits/visit-edits';
 import { createRandomSource } from '@/core/random';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { parseMapFile } from '@/test/fixtures/map-files';
-import { applyRandomEdit, EDIT_NAMES } from '@/test/fixtures/random-edits';
+import { applyRandomEdit, createEditStepsArbitrary } from '@/test/fixtures/random-edits';
 import { readFixture } from '@/test/support/library';
 import { buildDocumentFromPositions, buildPage, PAGE_OPTIONS } from '@/test/support/map-page';
 import { createTestServices } from '@/test/support/test-services';
@@ -20,9 +20,7 @@ function expectSameAsUncached(versions, derive) {
 
 function checkRandomEdits(derive) {
   const original = parseMapFile(readFixture('version-2.json').toString());
-  const stepArbitrary = fc.record({ editName: fc.constantFrom(...EDIT_NAMES), seed: fc.nat() });
-  const stepsArbitrary = fc.array(fc.noBias(stepArbitrary), { maxLength: 30, size: 'max' });
-  const property = fc.property(stepsArbitrary, (steps) => {
+  const property = fc.property(createEditStepsArbitrary(30), (steps) => {
     const { generateId } = createTestServices();
     const versions = [original];
     for (const step of steps) versions.push(applyRandomEdit(versions.at(-1), step, generateId));
@@ -47,7 +45,7 @@ test('a course is not resolved again when a control is added to the master map',
   expect(resolveCourse(edited, 'Blue')).toBe(resolveCourse(document, 'Blue'));
 });
 
-describe('reused numbers on a crowded page equal newly placed ones', () => {
+describe('reused numbers on a dense page equal newly placed ones', () => {
   const random = createRandomSource(7);
   const pickPoint = () => ({ x: 100 + random() * 500, y: 100 + random() * 400 });
   const positions = Array.from({ length: 90 }, pickPoint).map(({ x, y }) => [x, y]);

@@ -2,7 +2,7 @@ import { resolveCourse } from '@/core/course/resolve-course';
 import { CURRENT_SCHEMA_VERSION } from '@/core/document/defaults';
 import { readMapFile, serialiseMapFile } from '@/core/document/map-file';
 import { buildControl, buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
-import { parseMapFile } from '@/test/fixtures/map-files';
+import { listUnknownFields, parseMapFile } from '@/test/fixtures/map-files';
 import { addUnknownFields, describeInEnglish, readFixture } from '@/test/support/library';
 
 const SCHEMA_VERSIONS = Array.from({ length: CURRENT_SCHEMA_VERSION }, (_, index) => index + 1);
@@ -43,7 +43,6 @@ describe.each(SCHEMA_VERSIONS)('the frozen fixture of version %i', (version) => 
 
   test('keeps unknown fields at every depth', () => {
     const extendedText = JSON.stringify(addUnknownFields(JSON.parse(text)));
-    const listUnknownFields = (json) => json.match(/"unknownField":"[^"]*"/g).sort();
     const savedText = serialiseMapFile(parseMapFile(extendedText));
     expect(listUnknownFields(savedText)).toEqual(listUnknownFields(extendedText));
   });

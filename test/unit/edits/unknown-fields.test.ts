@@ -1,7 +1,7 @@
 import { serialiseMapFile } from '@/core/document/map-file';
 import { clearLayoutOverrides, updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
 import { setOverlayPoints, updatePuzzle } from '@/core/edits/overlay-edits';
-import { parseMapFile } from '@/test/fixtures/map-files';
+import { listUnknownFields, parseMapFile } from '@/test/fixtures/map-files';
 import { addUnknownFields, readFixture } from '@/test/support/library';
 
 const POINT = { x: 7, y: 8 };
@@ -10,8 +10,6 @@ const DOCUMENT = parseMapFile(JSON.stringify(addUnknownFields(FILE)));
 const [COURSE] = DOCUMENT.courses;
 const [, MASK, , PUZZLE] = DOCUMENT.overlays;
 
-const listUnknownFields = (document) => serialiseMapFile(document).match(/"unknownField":"[^"]*"/g);
-
 test.each([
   ['the title', () => updateLayout(DOCUMENT, null, { titlePos: POINT })],
   ['a panel', () => updateLayout(DOCUMENT, COURSE.id, { descPanelPos: POINT })],
@@ -19,7 +17,8 @@ test.each([
   ['the corners of a mask', () => setOverlayPoints(DOCUMENT, MASK.id, [POINT, { x: 90, y: 90 }])],
   ['a puzzle piece', () => updatePuzzle(DOCUMENT, PUZZLE.id, { dest: POINT })],
 ])('moving %s keeps every unknown field', (_name, applyEdit) => {
-  expect(listUnknownFields(applyEdit())).toEqual(listUnknownFields(DOCUMENT));
+  const expected = listUnknownFields(serialiseMapFile(DOCUMENT));
+  expect(listUnknownFields(serialiseMapFile(applyEdit()))).toEqual(expected);
 });
 
 test('resetting the layout of a course keeps only its unknown fields', () => {

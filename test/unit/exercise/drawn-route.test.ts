@@ -53,7 +53,7 @@ test('a trail drawn backwards gives the same legs', () => {
   expect(splitTrail([...corners].reverse())).toEqual(splitTrail(corners));
 });
 
-test('a trail round a course that finishes at its start covers every leg', () => {
+test('a trail around a course that finishes at its start covers every leg', () => {
   expect(listLegNames(splitTrail([S, A, B, C, S], { finishId: 'S' }))).toEqual([
     'SA',
     'AB',

@@ -10,10 +10,10 @@ import {
 } from '@/core/geometry/rect';
 import { buildCourseScenes, buildSolutionScene } from '@/core/page/course-scenes';
 import { getPrintableArea } from '@/core/page/paper';
-import { buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { buildDocumentWithCourse, EXERCISE_KINDS } from '@/test/fixtures/documents';
+import { buildOverlay } from '@/test/fixtures/overlays';
 import {
   buildDocumentFromPositions,
-  buildOverlay,
   buildPage,
   findByKey,
   isPixelHidden,
@@ -23,7 +23,6 @@ import {
   PAGE_OPTIONS,
 } from '@/test/support/map-page';
 
-const KINDS = ['corridor', 'windows', 'blindCircles', 'memory', 'line', 'puzzle'];
 const ZIGZAG_POSITIONS = Array.from({ length: 40 }, (_, index) => [
   50 + index * 22,
   index % 2 ? 100 : 700,
@@ -43,7 +42,7 @@ function listPieceBounds(scene) {
   );
 }
 
-describe.each(KINDS)('%s', (kind) => {
+describe.each(EXERCISE_KINDS)('%s', (kind) => {
   const document = addExercise(buildDocumentWithCourse(), kind);
 
   test('keeps every control and leg selectable in the editor', () => {
@@ -51,9 +50,13 @@ describe.each(KINDS)('%s', (kind) => {
     expect(buildPage(document, { isEditing: true }).regions).toMatchObject({ controls, legs });
   });
 
-  test('has a solution page with the whole map and every number', () => {
+  test('has a solution page with no mask', () => {
     const scene = buildSolutionScene(document, 'Blue', PAGE_OPTIONS);
     expect(findByKey(scene, 'masks')).toBeUndefined();
+  });
+
+  test('has a solution page with every number', () => {
+    const scene = buildSolutionScene(document, 'Blue', PAGE_OPTIONS);
     expect(listTexts(scene, 'course').map((label) => label[0])).toEqual(['1', '2', '3']);
   });
 

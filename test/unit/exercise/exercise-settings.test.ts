@@ -18,11 +18,17 @@ test.each([
   });
 });
 
-test('an uncalibrated map takes sizes in paper millimetres', () => {
+describe('on an uncalibrated map', () => {
   const document = buildDocumentWithCourse({}, { metresPerPixel: null });
   const setting = getDefaultWidth(document);
-  const { scene, frame } = buildPage(setExercise(document, 'Blue', setting.applyValue(16)));
-  const isHiddenAt = (offsetMm) => isPixelHidden(scene, 250, 200 + offsetMm / frame.mmPerPixel);
-  expect(setting.unit).toBe('mm');
-  expect([isHiddenAt(7.9), isHiddenAt(8.1)]).toEqual([false, true]);
+
+  test('the unit is millimetres', () => {
+    expect(setting.unit).toBe('mm');
+  });
+
+  test('a size is measured on the paper', () => {
+    const { scene, frame } = buildPage(setExercise(document, 'Blue', setting.applyValue(16)));
+    const isHiddenAt = (offsetMm) => isPixelHidden(scene, 250, 200 + offsetMm / frame.mmPerPixel);
+    expect([isHiddenAt(7.9), isHiddenAt(8.1)]).toEqual([false, true]);
+  });
 });

@@ -37,17 +37,23 @@ test('y grows downward when the top corner has the smaller y', () => {
   expect(isStartAboveFinish(xml)).toBe(false);
 });
 
-test('latitude and longitude alone give ground lengths with north at the top', () => {
+describe('with latitude and longitude alone', () => {
   const xml = GEO_XML.replace(/<MapPosition .*?>/g, '');
-  expect(getLength(xml)).toBeCloseTo(GEO_COURSE_LENGTH, 0);
-  expect(isStartAboveFinish(xml)).toBe(true);
+
+  test('lengths are ground lengths', () => {
+    expect(getLength(xml)).toBeCloseTo(GEO_COURSE_LENGTH, 0);
+  });
+
+  test('north is at the top', () => {
+    expect(isStartAboveFinish(xml)).toBe(true);
+  });
 });
 
 test('map positions take precedence over latitude and longitude', () => {
   expect(getLength(GEO_XML)).toBe(1000);
 });
 
-test('map positions that the stated lengths contradict give way to latitude and longitude', () => {
+test('map positions that the stated lengths contradict are replaced by latitude and longitude', () => {
   const xml = GEO_XML.replace('x="40.5" y="20"', 'x="-9500" y="3000"');
   expect(getLength(xml)).toBeCloseTo(GEO_COURSE_LENGTH, 0);
 });
@@ -58,7 +64,7 @@ test('an implausible scale is reported, and the stated leg lengths replace it', 
   expect(getLength(xml)).toBe(1000);
 });
 
-test('a file with no scale and no lengths comes in uncalibrated', () => {
+test('a file with no scale and no lengths is imported uncalibrated', () => {
   expect(getLength(UNMEASURED_XML.replace('<Scale>10000</Scale>', ''))).toBeNull();
 });
 
@@ -88,7 +94,7 @@ describe('a second race', () => {
   const [race] = /<RaceCourseData>[^]*<\/RaceCourseData>/.exec(IOF3_XML);
   const secondRace = race.replace('Été', 'Day 2');
 
-  test('comes in when it is on the same map', () => {
+  test('is imported when it is on the same map', () => {
     const { courses, controls } = readEvent(IOF3_XML.replace(race, race + secondRace));
     expect([courses.length, controls.length]).toEqual([2, 4]);
   });

@@ -19,7 +19,7 @@ const DOCUMENT = buildDocument({
   courses: [buildCourse('Été', ['A', 'B'], { startId: 'S' })],
 });
 
-function mergeWith(resolutions = {}) {
+function mergeTestEvent(resolutions = {}) {
   return mergeEvent(DOCUMENT, EVENT, {
     eventToImage: EVENT_TO_IMAGE,
     resolutions: new Map(Object.entries(resolutions)),
@@ -36,19 +36,19 @@ test('a clash defaults to one control at the same site, and to two otherwise', (
 });
 
 test('the defaults leave every existing control untouched', () => {
-  expect(mergeWith().controls.slice(0, 3)).toEqual(DOCUMENT.controls);
+  expect(mergeTestEvent().controls.slice(0, 3)).toEqual(DOCUMENT.controls);
 });
 
 test('keeping both gives the imported control a free code', () => {
-  expect(summariseCourses(mergeWith())[1].codes).toEqual(['31', '33']);
+  expect(summariseCourses(mergeTestEvent())[1].codes).toEqual(['31', '33']);
 });
 
 test('keeping the existing control routes the imported course through it', () => {
-  expect(mergeWith({ 32: 'keepExisting' }).courses[1].controlIds).toEqual(['A', 'B']);
+  expect(mergeTestEvent({ 32: 'keepExisting' }).courses[1].controlIds).toEqual(['A', 'B']);
 });
 
 test('replacing moves the control and keeps what the file does not state', () => {
-  expect(mergeWith({ 32: 'replace' }).controls[2]).toMatchObject({
+  expect(mergeTestEvent({ 32: 'replace' }).controls[2]).toMatchObject({
     id: 'B',
     x: 405,
     y: 600,
@@ -57,9 +57,9 @@ test('replacing moves the control and keeps what the file does not state', () =>
 });
 
 test('a start at the same site is reused', () => {
-  expect(mergeWith().courses[1].startId).toBe('S');
+  expect(mergeTestEvent().courses[1].startId).toBe('S');
 });
 
 test('an imported course does not take an existing name', () => {
-  expect(mergeWith().courses.map(({ name }) => name)).toEqual(['Été', 'Été 2']);
+  expect(mergeTestEvent().courses.map(({ name }) => name)).toEqual(['Été', 'Été 2']);
 });

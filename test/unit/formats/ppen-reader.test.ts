@@ -20,14 +20,14 @@ function listOrders(nodes) {
   );
 }
 
-test('description symbols, sizes and text come in', () => {
+test('description symbols, sizes and text are imported', () => {
   const { control } = importControl(
     '<description box="D" iof-2004-ref="1.10"/><description box="F">8 x 4</description><description-text>Oak</description-text>',
   );
   expect(control).toMatchObject({ description: { c: null, d: '1.10', f: '8x4' }, text: 'Oak' });
 });
 
-test('a punch pattern comes in with its top row first', () => {
+test('a punch pattern is imported with its top row first', () => {
   const rows = ['0100000', ...Array(5).fill('0000000'), '0000001'];
   const { document, control } = importControl(
     `<punch-pattern size="7">${rows.join('\n')}</punch-pattern>`,
@@ -75,7 +75,7 @@ test('a course with a dragged number is imported in manual number mode', () => {
   expect(importDocument(buildPpenXml({ nodes })).courses[0].layout.autoNumbers).toBe(false);
 });
 
-test('a score course comes in with its points', () => {
+test('a score course is imported with its points', () => {
   const nodes = [buildPpenNode(1, 2, null, { attributes: 'points="20"' })];
   const document = importDocument(
     buildPpenXml({ nodes }).replace('"normal"><name>', '"score"><name>'),

@@ -1,6 +1,4 @@
-import { validateName } from '@/core/input/name-input';
 import { parseDecimal, parseInteger, parseScale } from '@/core/input/number-input';
-import { createTranslator } from '@/locales/translator';
 
 describe('parseDecimal', () => {
   test.each([
@@ -71,13 +69,4 @@ describe('parseScale', () => {
       expect(parseScale(text).errorKey).toBe('common.input.notAScale');
     },
   );
-});
-
-test.each([
-  ['P', true],
-  [` ${'x'.repeat(60)} `, true],
-  ['  ', 'Enter a name.'],
-  ['x'.repeat(61), 'Use at most 60 characters.'],
-])('validateName(%j) is %j', (name, expected) => {
-  expect(validateName(name, createTranslator('en'))).toBe(expected);
 });

@@ -86,10 +86,10 @@ describe('copying a kit', () => {
     ],
     [ROW, DOT],
   );
-  const copyTo = (document) => copyKit(document, source, createIdGenerator());
+  const copySourceKit = (document) => copyKit(document, source, createIdGenerator());
 
-  test('each code brings its label and punch', () => {
-    const result = copyTo(buildMap([{ code: 31 }, { code: 32 }]));
+  test('each code is copied with its label and punch', () => {
+    const result = copySourceKit(buildMap([{ code: 31 }, { code: 32 }]));
     const flags = result.controls.map(({ code, label, punchId }) => [
       code,
       label,
@@ -102,17 +102,17 @@ describe('copying a kit', () => {
   });
 
   test('a control that already has a code of the kit keeps it', () => {
-    const result = copyTo(buildMap([{ code: 31 }, { code: 32 }, { code: 50 }]));
+    const result = copySourceKit(buildMap([{ code: 31 }, { code: 32 }, { code: 50 }]));
     expect(getValues(result, 'code')).toEqual([60, 32, 50]);
   });
 
   test('a surplus control loses a label that the kit also has', () => {
-    const result = copyTo(buildMap([{ code: 31 }, { code: 32 }, { code: 33, label: 'a' }]));
+    const result = copySourceKit(buildMap([{ code: 31 }, { code: 32 }, { code: 33, label: 'a' }]));
     expect(getValues(result, 'label')).toEqual(['A', 'B', null]);
   });
 
   test('copying a second time changes nothing', () => {
-    const result = copyTo(buildMap([{ code: 31 }, { code: 32 }]));
-    expect(copyTo(result)).toBe(result);
+    const result = copySourceKit(buildMap([{ code: 31 }, { code: 32 }]));
+    expect(copySourceKit(result)).toBe(result);
   });
 });

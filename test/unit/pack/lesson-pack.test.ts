@@ -1,4 +1,5 @@
 import { buildExportPages, DEFAULT_EXPORT_SETTINGS } from '@/core/export/export-pages';
+import { getSimilarityScale } from '@/core/geometry/similarity';
 import { buildLessonPack } from '@/core/pack/lesson-pack';
 import { findPackScale } from '@/core/pack/pack-scale';
 import { createPackSettings } from '@/core/pack/pack-settings';
@@ -22,6 +23,10 @@ function buildPack(document, changes = {}) {
 function buildTeacherPages(document, changes) {
   const { pages } = buildPack(document, { ...NO_TEACHER_PAGES, ...changes });
   return pages.slice(buildPack(document, NO_TEACHER_PAGES).pages.length);
+}
+
+function getImageScale({ layers }) {
+  return getSimilarityScale(layers.find(({ kind }) => kind === 'image').transform);
 }
 
 test('the default pack has a sheet per course and four pages for the teacher', () => {
@@ -69,16 +74,21 @@ test('a course that fills its sheet gets a separate card', () => {
   expect(listPrintedTexts(pages.slice(1))).toContain('Name');
 });
 
-test('a course that is larger than the paper is reported and keeps its scale', () => {
+describe('a course that is larger than the paper', () => {
   const document = buildLessonDocument({
     courseCount: 1,
     controlsPerCourse: 12,
     radiusMetres: 390,
   });
   const { exceptions, pages } = buildPack(document, { paperFormat: 'A5' });
-  const [a, b] = pages[0].layers.find(({ kind }) => kind === 'image').transform;
-  expect(exceptions.cutOff).toEqual(['Course 1']);
-  expect(Math.hypot(a, b)).toBeCloseTo(0.2, 8);
+
+  test('is reported', () => {
+    expect(exceptions.cutOff).toEqual(['Course 1']);
+  });
+
+  test('keeps its scale', () => {
+    expect(getImageScale(pages[0])).toBeCloseTo(0.2, 8);
+  });
 });
 
 describe('a course that is too large for a quarter sheet', () => {
@@ -96,8 +106,7 @@ describe('a course that is too large for a quarter sheet', () => {
 
   test('is drawn at the scale that its page states', () => {
     const [page] = buildPack(document, { mapsPerSheet: 4, scaleDenominator: 7500 }).pages;
-    const [a, b] = page.layers.find(({ kind }) => kind === 'image').transform;
-    expect(Math.hypot(a, b)).toBeCloseTo(1000 / 7500, 8);
+    expect(getImageScale(page)).toBeCloseTo(1000 / 7500, 8);
     expect(listPrintedTexts([page])).toContainEqual(expect.stringContaining('1:7500'));
   });
 
@@ -128,12 +137,12 @@ test.each(PAPER_FORMATS)('every label of a full pack on %s lies on its page', (p
     controlsPerCourse: 12,
   });
   const { pages } = buildPack(document, { paperFormat, includeMarkers: true, cards: 'table' });
-  const strayLabels = pages.flatMap((page) =>
+  const offPageLabels = pages.flatMap((page) =>
     listPrintedLabels(page).filter(
       ({ x, y }) => !(Math.min(x, y, page.width - x, page.height - y) > 4.5),
     ),
   );
-  expect(strayLabels).toEqual([]);
+  expect(offPageLabels).toEqual([]);
 });
 
 test('all pages have one size when the courses have different papers', () => {
@@ -198,11 +207,11 @@ describe.each(['line', 'score', 'star'])('a %s course with hidden codes', (mode)
       }),
     }),
   );
-  const paintBoth = (buildPages) =>
+  const paintBothDocuments = (buildPages) =>
     documents.map((document) => buildPages(document).map((page) => paintScene(page, 'page')));
 
   test.each(['onMap', 'table', 'grid'])('reveals no secret in a pack with %s cards', (cards) => {
-    const [first, second] = paintBoth(
+    const [first, second] = paintBothDocuments(
       (document) => buildPack(document, { ...NO_TEACHER_PAGES, cards }).pages,
     );
     expect(first).toEqual(second);
@@ -210,14 +219,14 @@ describe.each(['line', 'score', 'star'])('a %s course with hidden codes', (mode)
 
   test('reveals no secret in a single export', () => {
     const settings = { ...DEFAULT_EXPORT_SETTINGS, includeDescriptionSheets: true };
-    const [first, second] = paintBoth((document) =>
+    const [first, second] = paintBothDocuments((document) =>
       buildExportPages('course-1', settings, createPrintContext(document)),
     );
     expect(first).toEqual(second);
   });
 
   test('reveals its secrets on the answer key', () => {
-    const [first, second] = paintBoth((document) =>
+    const [first, second] = paintBothDocuments((document) =>
       buildTeacherPages(document, { includeAnswerKey: true }),
     );
     expect(first).not.toEqual(second);

@@ -11,9 +11,9 @@ import {
 import { layOutPage } from '@/core/page/page-layout';
 import { getPrintableArea } from '@/core/page/paper';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { buildOverlay } from '@/test/fixtures/overlays';
 import {
   buildDocumentFromPositions,
-  buildOverlay,
   buildPage,
   findByKey,
   listSubpaths,
@@ -93,15 +93,15 @@ describe('scale block', () => {
 });
 
 describe('automatic description panel', () => {
-  const crowded = buildDocumentFromPositions(GRID_POSITIONS, {}, FULL_PAGE_IMAGE);
+  const denseDocument = buildDocumentFromPositions(GRID_POSITIONS, {}, FULL_PAGE_IMAGE);
 
   test('goes on a sheet of its own when it would cover a control', () => {
-    const { regions, extraScenes } = buildPage(crowded);
+    const { regions, extraScenes } = buildPage(denseDocument);
     expect(regions.descriptionPanel).toBeNull();
     expect(listTexts(extraScenes[0])).toEqual(expect.arrayContaining(['31', '78']));
   });
 
-  test('shows on the master map when blank paper has room for it', () => {
+  test('shows on the master map when it fits beside the image', () => {
     expect(buildPage(buildDocumentWithCourse(), {}, null).regions.descriptionPanel).not.toBeNull();
   });
 

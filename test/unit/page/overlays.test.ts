@@ -3,8 +3,8 @@ import { transformPoint } from '@/core/geometry/matrix';
 import { getDirection } from '@/core/geometry/point';
 import { getBoundingRect, getRectCentre } from '@/core/geometry/rect';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
+import { buildOverlay, buildPuzzleSettings } from '@/test/fixtures/overlays';
 import {
-  buildOverlay,
   buildPage,
   expectPointNear,
   findByKey,
@@ -38,16 +38,11 @@ function buildWindow(left, right, courseId = null) {
 
 /** The source is centred on control A, and the piece on the page. */
 function buildPiece(settings = {}, courseId = 'Blue') {
-  const puzzle = {
+  const puzzle = buildPuzzleSettings({
     src: { x: 350, y: 150, width: 100, height: 100 },
     dest: { x: 500, y: 400 },
-    rotation: 0,
-    mirrorH: false,
-    mirrorV: false,
-    zoom: 1,
-    hideSource: false,
     ...settings,
-  };
+  });
   return buildOverlay('piece', 'puzzle', 'rectangle', [], { puzzle, courseId });
 }
 
@@ -104,7 +99,7 @@ describe('masks', () => {
     expect(listVisibleColumns(buildScene(buildWindow(100, 100)))).toHaveLength(5);
   });
 
-  test('the mask round a window overshoots the image', () => {
+  test('the mask around a window overshoots the image', () => {
     expect(isPixelHidden(buildScene(buildWindow(100, 300)), -5, -5)).toBe(true);
   });
 });
@@ -192,7 +187,7 @@ describe('north lines', () => {
     expect(second.x - first.x).toBeCloseTo(20);
   });
 
-  test('lean clockwise by the set angle', () => {
+  test('are rotated clockwise by the set angle', () => {
     const [top, bottom] = listLines(15)[2];
     expect(convertToDegrees(getDirection(bottom, top))).toBeCloseTo(-90 + 15, 1);
   });

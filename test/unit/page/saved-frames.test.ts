@@ -32,13 +32,13 @@ test('the frame starts centred on the course', () => {
   expectPointNear(openCourse().getCentre(), 2200, 1650);
 });
 
-test('the frame stays put when a control moves inside it', () => {
+test('the frame is unchanged when a control moves inside it', () => {
   const { moveFirstControl, getCentre } = openCourse();
   moveFirstControl(1550, 1200);
   expectPointNear(getCentre(), 2200, 1650);
 });
 
-test('the frame stays put when a control is removed from the course', () => {
+test('the frame is unchanged when a control is removed from the course', () => {
   const { applyEdit, getCentre } = openCourse();
   applyEdit((document) => removeVisit(document, 'Blue', 0));
   expectPointNear(getCentre(), 2200, 1650);
@@ -71,7 +71,7 @@ test('an edit that would not move the frame saves none', () => {
   expect(getDocument().courses[0].frameCentre).toBeNull();
 });
 
-test('one undo takes back both the edit and the frame that it saved', () => {
+test('one undo reverts both the edit and the frame that it saved', () => {
   const { moveFirstControl, undoLastEdit, getDocument } = openCourse();
   const { controls, courses } = getDocument();
   moveFirstControl(1550, 1200);

@@ -11,28 +11,28 @@ import { createTestServices } from '@/test/support/test-services';
 
 const english = createTranslator('en');
 
-async function createSampleDocument(translator = english) {
+async function loadSampleDocument(translator = english) {
   return (await createSamplePark(createTestServices(), translator)).document;
 }
 
 test.each(['en', 'fr'])('raises no course-check finding in %s', async (language) => {
   const translator = createTranslator(language);
-  expect(checkMap(await createSampleDocument(translator), translator)).toEqual([]);
+  expect(checkMap(await loadSampleDocument(translator), translator)).toEqual([]);
 });
 
 test('is a valid map file', async () => {
-  const document = await createSampleDocument();
+  const document = await loadSampleDocument();
   expect(parseMapFile(serialiseMapFile(document))).toEqual(document);
 });
 
 test('has the size of the bundled image', async () => {
-  const { imageWidth, imageHeight } = await createSampleDocument();
+  const { imageWidth, imageHeight } = await loadSampleDocument();
   const { size } = parseImageHeader(new Uint8Array(readFileSync('assets/sample-park.png')));
   expect(size).toEqual({ width: imageWidth, height: imageHeight });
 });
 
 test('gives each of its 20 controls a different description', async () => {
-  const { controls } = await createSampleDocument();
+  const { controls } = await loadSampleDocument();
   const descriptions = controls
     .filter(({ kind }) => kind === 'control')
     .map((control) => describeControl(control, english));

@@ -37,11 +37,11 @@ function createImportScenario(document, choice, prepareLibrary = async (_app) =>
   const bytes = createZip({ 'map.json': document, [document.imageUri]: createPng(9) });
   const file = { path: 'cache/picked/archive', name: 'archive', byteCount: bytes.length };
   return {
-    async prepare(app) {
+    async prepareState(app) {
       await prepareLibrary(app);
       await app.services.files.writeBytes(file.path, bytes);
     },
-    async run(app) {
+    async runAction(app) {
       const { errors } = await app.library.importFile(file, async () => choice);
       if (errors.length > 0) throw errors[0];
     },
@@ -49,29 +49,41 @@ function createImportScenario(document, choice, prepareLibrary = async (_app) =>
   };
 }
 
-/** `run` rejects when the app reports a failure to the user. */
+/** `runAction` rejects when the app reports a failure to the user. */
 const SCENARIOS = {
-  'the first save': { prepare: openPark, run: (app) => saveEdit(app, { name: 'Renamed' }) },
-  'a later save': { prepare: openAndSavePark, run: (app) => saveEdit(app, { courses: [] }) },
+  'the first save': {
+    prepareState: openPark,
+    runAction: (app) => saveEdit(app, { name: 'Renamed' }),
+  },
+  'a later save': {
+    prepareState: openAndSavePark,
+    runAction: (app) => saveEdit(app, { courses: [] }),
+  },
   'recovery from a damaged file': {
-    async prepare(app) {
+    async prepareState(app) {
       await openAndSavePark(app);
       await app.services.files.writeText(getMapFilePath(MAP_ID), '{"schemaVer');
     },
-    async run(app) {
+    async runAction(app) {
       await openPark(app);
       await saveEdit(app, { titleText: 'After recovery' });
     },
   },
-  'importing an image': { run: (app) => app.library.createMap(BEACH, NEW_IMAGE_PATH) },
-  renaming: { run: (app) => app.library.renameMap(MAP_ID, 'Renamed') },
-  duplicating: { prepare: openAndSavePark, run: (app) => app.library.duplicateMap(MAP_ID) },
-  deleting: { run: deletePark },
-  restoring: { prepare: deletePark, run: (app) => app.library.restoreMap(MAP_ID) },
-  'deleting permanently': { prepare: deletePark, run: (app) => app.library.purgeMaps([MAP_ID]) },
+  'importing an image': { runAction: (app) => app.library.createMap(BEACH, NEW_IMAGE_PATH) },
+  renaming: { runAction: (app) => app.library.renameMap(MAP_ID, 'Renamed') },
+  duplicating: {
+    prepareState: openAndSavePark,
+    runAction: (app) => app.library.duplicateMap(MAP_ID),
+  },
+  deleting: { runAction: deletePark },
+  restoring: { prepareState: deletePark, runAction: (app) => app.library.restoreMap(MAP_ID) },
+  'deleting permanently': {
+    prepareState: deletePark,
+    runAction: (app) => app.library.purgeMaps([MAP_ID]),
+  },
   'replacing the image': {
-    prepare: openAndSavePark,
-    async run(app) {
+    prepareState: openAndSavePark,
+    async runAction(app) {
       const imageUri = await app.library.prepareNewEdition(NEW_IMAGE_PATH);
       await saveEdit(app, { imageUri, imageWidth: 2000 });
       await openPark(app);
@@ -103,16 +115,16 @@ async function readLibraryState(services) {
   };
 }
 
-async function runScenario({ prepare, run }, fault = null) {
+async function runScenario({ prepareState, runAction }, fault = null) {
   const services = createServicesWithMaps(PARK, SCHOOL);
   await services.files.writeBytes(NEW_IMAGE_PATH, createPng(8));
   const injector = createFaultInjector(services);
   const app = await launchLibrary(injector.services);
-  await prepare?.(app);
+  await prepareState?.(app);
   await waitForBackgroundWork();
 
   injector.startRecording(fault);
-  const [{ status }] = await Promise.allSettled([run?.(app)]);
+  const [{ status }] = await Promise.allSettled([runAction?.(app)]);
   await waitForBackgroundWork();
   return {
     hasSucceeded: status === 'fulfilled',
@@ -151,7 +163,7 @@ function listStatesAfterFailure({ isReplacement }, oldState, newState) {
 test.each(Object.entries(SCENARIOS))(
   'after any fault during %s, every map is wholly old or wholly new',
   async (_name, scenario) => {
-    const { state: oldState } = await runScenario({ prepare: scenario.prepare });
+    const { state: oldState } = await runScenario({ prepareState: scenario.prepareState });
     const { state: newState } = await runScenario(scenario);
     expect(newState).not.toEqual(oldState);
     const statesAfterFailure = listStatesAfterFailure(scenario, oldState, newState);

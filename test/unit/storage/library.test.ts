@@ -45,7 +45,7 @@ describe('the listing', () => {
     expect(await countLaunchOperations(200)).toEqual(await countLaunchOperations(1));
   });
 
-  test.each([null, 'not JSON', '{"mapIds":["ghost"],"lastOpenedMapId":"ghost"}'])(
+  test.each([null, 'not JSON', '{"mapIds":["missing"],"lastOpenedMapId":"missing"}'])(
     'rebuilds the index from the directory when it holds %s',
     async (indexText) => {
       const { services } = await launchWithTwoMaps();

@@ -37,7 +37,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('autosave', () => {
-  test('writes an edit without being asked', async () => {
+  test('writes an edit without a flush', async () => {
     const app = await openPark();
     app.editMap({ titleText: 'Spring' });
     await jest.runAllTimersAsync();
@@ -121,7 +121,7 @@ describe('on a full device', () => {
     expect(app.getDocument().titleText).toBe('Spring');
   });
 
-  test('a retry during a rename does not bring back the old name', async () => {
+  test('a retry during a rename does not restore the old name', async () => {
     const app = await failToSave();
     app.services.files.shouldFailWrites = false;
     flushDuringWriteOf(app, 'Renamed');
@@ -165,7 +165,7 @@ describe('a damaged file', () => {
     return launchLibrary(app.services);
   }
 
-  test('falls back to the last good copy and says so', async () => {
+  test('falls back to the last good copy with a warning', async () => {
     const app = await relaunchWithFile(DAMAGED_TEXT);
     expect(await app.library.openMap(MAP_ID)).toBe('recovered');
     expect(app.getDocument().titleText).toBe('Good');

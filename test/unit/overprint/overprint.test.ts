@@ -183,7 +183,7 @@ describe('labels', () => {
     expect(listLabels(buildPage(document))).toEqual(['31', '32(20)', '33']);
   });
 
-  test('the all-controls map shows a label in place of its code', () => {
+  test('the all-controls map shows a label instead of its code', () => {
     const document = updateControl(buildDocumentWithCourse(), 'A', { label: 'Z' });
     expect(listLabels(buildPage(document, {}, null))).toEqual(['Z', '32', '33']);
   });

@@ -27,7 +27,7 @@ function buildRandomCourse(seed) {
   return buildDocumentFromPositions(points.map(({ x, y }) => [x, y]));
 }
 
-function isClear(number, { controls, numbers, legs }) {
+function isUnobstructed(number, { controls, numbers, legs }) {
   const outline = getRectCorners(inflateRect(number.bounds, HALF_LINE_MM));
   return (
     controls.every(({ centre, radius }) => getDistanceToRect(centre, number.bounds) > radius) &&
@@ -54,17 +54,17 @@ describe('on 200 random courses', () => {
     { length: 200 },
     (_, seed) => buildPage(buildRandomCourse(seed)).regions,
   );
-  const getShare = (predicate) =>
+  const getPassingFraction = (predicate) =>
     allRegions.flatMap((regions) => regions.numbers.filter((number) => predicate(number, regions)))
       .length /
     (200 * 15);
 
   test('at least 99% of the numbers touch no leg, circle or other number', () => {
-    expect(getShare(isClear)).toBeGreaterThanOrEqual(0.99);
+    expect(getPassingFraction(isUnobstructed)).toBeGreaterThanOrEqual(0.99);
   });
 
   test('at least 99% of the numbers are nearest to their own circle', () => {
-    expect(getShare(isNearestToOwnCircle)).toBeGreaterThanOrEqual(0.99);
+    expect(getPassingFraction(isNearestToOwnCircle)).toBeGreaterThanOrEqual(0.99);
   });
 });
 
