@@ -74,14 +74,17 @@ describe('after any sequence of edits', () => {
 
   test('undoing them all restores the document', () => {
     checkEditSequences(({ updatedAt }, store) => {
-      expect(repeatHistoryAction(store, 'undo', 'past')).toEqual({ ...ORIGINAL, updatedAt });
+      expect(repeatHistoryAction(store, 'undoLastEdit', 'past')).toEqual({
+        ...ORIGINAL,
+        updatedAt,
+      });
     });
   });
 
   test('redoing them all restores the result', () => {
     checkEditSequences((document, store) => {
-      repeatHistoryAction(store, 'undo', 'past');
-      expect(repeatHistoryAction(store, 'redo', 'future')).toEqual(document);
+      repeatHistoryAction(store, 'undoLastEdit', 'past');
+      expect(repeatHistoryAction(store, 'redoLastEdit', 'future')).toEqual(document);
     });
   });
 
