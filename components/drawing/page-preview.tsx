@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, IconButton } from '@/components/ui';
+import { AppText, BarTextScope, IconButton } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { convertToViewRect } from '@/core/canvas/viewport';
@@ -78,9 +78,11 @@ export function PagePreview({ scenes, focusRect, findDrag }: PagePreviewProps) {
               disabled={pageIndex === 0}
               onPress={() => setPageIndex(pageIndex - 1)}
             />
-            <AppText variant="labelStrong" aria-live="polite" style={styles.pageNumber}>
-              {t('editor.preview.pageNumber', { number: pageIndex + 1, total: scenes.length })}
-            </AppText>
+            <BarTextScope>
+              <AppText variant="labelStrong" aria-live="polite" style={styles.pageNumber}>
+                {t('editor.preview.pageNumber', { number: pageIndex + 1, total: scenes.length })}
+              </AppText>
+            </BarTextScope>
             <IconButton
               icon="chevron-forward"
               label={t('editor.preview.nextPage')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow, NavigationRow, RowGroup, Tag } from '@/components/ui';
+import { ListRow, NavigationRow, RowGroup } from '@/components/ui';
 import { findCourse, getSetCourseIds } from '@/core/document/queries';
 import { useOpenDocument } from '@/hooks/use-document';
 import { useIofExport } from '@/hooks/use-iof-export';
@@ -33,13 +33,10 @@ export function MoreExports({ courseId }: { courseId: string | null }) {
         icon="refresh-outline"
         label={t('exporting.reprint.title')}
         description={t('exporting.reprint.hint')}
-        trailing={
-          outdatedCount > 0 && (
-            <Tag
-              tone="warning"
-              label={t('exporting.reprint.changedCount', { count: outdatedCount })}
-            />
-          )
+        value={
+          outdatedCount > 0
+            ? t('exporting.reprint.changedCount', { count: outdatedCount })
+            : undefined
         }
         onPress={() => navigation.navigate('Reprint')}
       />
