@@ -76,19 +76,19 @@ async function getDisplayUri(path: FilePath): Promise<string> {
   return uri;
 }
 
-const toBytes = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
-const toBlob = (bytes: Uint8Array) => new Blob([bytes as Uint8Array<ArrayBuffer>]);
+const readBlobBytes = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+const createBlob = (bytes: Uint8Array) => new Blob([bytes as Uint8Array<ArrayBuffer>]);
 
 export const browserFileStore: FileStore = {
   readText: async (path) => (await readBlob(path)).text(),
-  readBytes: async (path) => toBytes(await readBlob(path)),
+  readBytes: async (path) => readBlobBytes(await readBlob(path)),
   readByteRange: async (path, offset, length) =>
-    toBytes((await readBlob(path)).slice(offset, offset + length)),
+    readBlobBytes((await readBlob(path)).slice(offset, offset + length)),
   readBase64,
   writeText: (path, text) => writeBlob(path, new Blob([text])),
-  writeBytes: (path, bytes) => writeBlob(path, toBlob(bytes)),
+  writeBytes: (path, bytes) => writeBlob(path, createBlob(bytes)),
   appendBytes: async (path, bytes) =>
-    writeBlob(path, new Blob([(await findBlob(path)) ?? '', toBlob(bytes)])),
+    writeBlob(path, new Blob([(await findBlob(path)) ?? '', createBlob(bytes)])),
   copyFile,
   renameFile,
   deletePath,

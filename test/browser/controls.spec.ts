@@ -1,10 +1,12 @@
 import { buildPunch, applyControlFields } from '@/test/fixtures/control-details';
 import { buildCourse, buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
-  catchDownload,
   expect,
+  exportPdf,
+  getButton,
+  openExportScreen,
   openMap,
-  readPdf,
+  tapButton,
   tapImagePoint,
   test,
 } from '@/test/support/browser';
@@ -24,24 +26,22 @@ function buildSharedControlMap(courseNames) {
 /** Starts and ends in the editor. */
 async function exportAnswerKey(page, courseName) {
   await page.getByRole('tab', { name: courseName }).tap();
-  await page.getByRole('button', { name: 'Export' }).tap();
+  await openExportScreen(page);
   await page.getByRole('radio', { name: 'Card' }).tap();
   await page.getByRole('switch', { name: /^Answer key/ }).check();
-  const { bytes } = await catchDownload(page, () =>
-    page.getByRole('button', { name: 'Share PDF' }).tap(),
-  );
-  await page.getByRole('button', { name: 'Back' }).tap();
-  return (await readPdf(bytes)).pages[0];
+  const { pages } = await exportPdf(page);
+  await tapButton(page, 'Back');
+  return pages[0];
 }
 
 test('acceptance check 3: an edited punch appears on both answer cards', async ({ page }) => {
   await openMap(page, buildSharedControlMap(['Blue', 'Red']));
   await tapImagePoint(page, CONTROL_45);
-  await page.getByRole('button', { name: 'Edit punch P' }).tap();
+  await tapButton(page, 'Edit punch P');
   await page.getByRole('checkbox', { name: 'Row 1, column 7' }).tap();
   await page.getByRole('checkbox', { name: 'Row 7, column 1' }).tap();
-  await page.getByRole('button', { name: 'Save' }).tap();
-  await page.getByRole('button', { name: 'Close' }).tap();
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Close');
 
   for (const courseName of ['Blue', 'Red']) {
     const { circles } = await (await exportAnswerKey(page, courseName)).readGeometry();
@@ -58,7 +58,7 @@ test('acceptance check 4: a duplicate code shows an error and disables Save', as
   await page.getByRole('textbox', { name: 'Code' }).fill('45');
 
   await expect(page.getByText('Code 45 is already used on this map.')).toBeInViewport();
-  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await expect(getButton(page, 'Save')).toBeDisabled();
 });
 
 test('acceptance check 11: deleting a control names its 3 courses and leaves it in none', async ({
@@ -67,7 +67,7 @@ test('acceptance check 11: deleting a control names its 3 courses and leaves it 
   const courseNames = ['Blue', 'Red', 'Green'];
   await openMap(page, buildSharedControlMap(courseNames));
   await tapImagePoint(page, CONTROL_45);
-  await page.getByRole('button', { name: 'Delete from map' }).tap();
+  await tapButton(page, 'Delete from map');
 
   const confirmation = page.getByRole('alertdialog');
   await expect(confirmation).toContainText('3 courses: Blue, Red and Green');

@@ -1,8 +1,12 @@
 import { IOF2_XML } from '@/test/fixtures/course-files';
-import { expect, tapImagePoint, test } from '@/test/support/browser';
-
-import { openCourseFile } from './steps/course-import';
-import { createImageFile } from './steps/import';
+import {
+  createImageFile,
+  expect,
+  openCourseFile,
+  tapButton,
+  tapImagePoint,
+  test,
+} from '@/test/support/browser';
 
 test('a file with no extent becomes a new map after two controls are matched', async ({ page }) => {
   const courseFile = { name: 'CLUB.XML', mimeType: 'text/xml', buffer: Buffer.from(IOF2_XML) };
@@ -13,9 +17,9 @@ test('a file with no extent becomes a new map after two controls are matched', a
   await tapImagePoint(page, { x: 600, y: 600 }, image);
   await expect(page.getByText(/tap where Start is/)).toBeVisible();
   await tapImagePoint(page, { x: 300, y: 200 }, image);
-  await page.getByRole('button', { name: 'Next' }).tap();
+  await tapButton(page, 'Next');
   await expect(page.getByRole('textbox', { name: 'Map name' })).toHaveValue('CLUB');
-  await page.getByRole('button', { name: 'Create map' }).tap();
+  await tapButton(page, 'Create map');
 
   await page.getByRole('tab', { name: 'Été' }).tap();
   await expect(page.getByText('3 legs · 1.0 km')).toBeVisible();

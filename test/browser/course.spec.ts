@@ -1,34 +1,35 @@
-import { buildDocumentWithCourse } from '@/test/fixtures/documents';
-import { catchDownload, dragFinger, expect, openMap, readPdf, test } from '@/test/support/browser';
-
-async function openCourse(page, courseFields = {}, documentFields = {}) {
-  await openMap(page, buildDocumentWithCourse(courseFields, documentFields));
-  await page.getByRole('tab', { name: 'Blue' }).tap();
-}
+import { getRectCentre } from '@/core/geometry/rect';
+import {
+  dragFinger,
+  expect,
+  exportPdf,
+  getButton,
+  openBlueCourse,
+  openExportScreen,
+  tapButton,
+  test,
+} from '@/test/support/browser';
 
 async function locateDragHandle(page, code) {
   const handle = page.getByRole('img', { name: `Drag ${code}` });
   // A trial tap waits until the sheet has stopped moving.
   await handle.tap({ trial: true });
-  const { x, y, width, height } = await handle.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  return getRectCentre(await handle.boundingBox());
 }
 
 async function exportPages(page, content) {
-  await page.getByRole('button', { name: 'Close' }).tap();
-  await page.getByRole('button', { name: 'Export' }).tap();
+  await tapButton(page, 'Close');
+  await openExportScreen(page);
   await page.getByRole('radio', { name: content, exact: true }).tap();
-  const { bytes } = await catchDownload(page, () =>
-    page.getByRole('button', { name: /^Share/ }).tap(),
-  );
-  return (await readPdf(bytes)).pages;
+  const { pages } = await exportPdf(page);
+  return pages;
 }
 
-test('acceptance 2: dragging C to first renumbers the course and its answer card', async ({
+test('acceptance check 2: dragging C to first renumbers the course and its answer card', async ({
   page,
 }) => {
-  await openCourse(page);
-  await page.getByRole('button', { name: 'Control order' }).tap();
+  await openBlueCourse(page);
+  await tapButton(page, 'Control order');
   const firstRow = await locateDragHandle(page, 31);
   await dragFinger(
     page,
@@ -47,9 +48,9 @@ test('acceptance 2: dragging C to first renumbers the course and its answer card
   expect(card.text).toMatch(/1\s+33\s+2\s+31\s+3\s+32/);
 });
 
-test('acceptance 5: score mode draws no legs and shows codes', async ({ page }) => {
-  await openCourse(page, { layout: { showDescPanel: false } });
-  await page.getByRole('button', { name: 'Course settings' }).tap();
+test('acceptance check 5: score mode draws no legs and shows codes', async ({ page }) => {
+  await openBlueCourse(page, { layout: { showDescPanel: false } });
+  await tapButton(page, 'Course settings');
   await page.getByRole('radio', { name: 'Score' }).tap();
 
   const [map] = await exportPages(page, 'Map');
@@ -61,21 +62,23 @@ test('acceptance 5: score mode draws no legs and shows codes', async ({ page }) 
   expect(longLines).toEqual([]);
 });
 
-test('acceptance 6: 2.0 km at intermediate level and medium difficulty takes 22 min', async ({
+test('acceptance check 6: 2.0 km at intermediate level and medium difficulty takes 22 min', async ({
   page,
 }) => {
-  await openCourse(page, { finishId: null }, { metresPerPixel: 2, scaleDenominator: 10000 });
-  await page.getByRole('button', { name: 'Course settings' }).tap();
+  await openBlueCourse(page, { finishId: null }, { metresPerPixel: 2, scaleDenominator: 10000 });
+  await tapButton(page, 'Course settings');
   await page.getByRole('radio', { name: 'Intermediate' }).tap();
   await page.getByRole('radio', { name: 'Medium' }).tap();
-  await page.getByRole('button', { name: 'Close' }).tap();
+  await tapButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await expect(page.getByText('3 legs · 2.0 km · 22 min')).toBeVisible();
 });
 
-test('acceptance 7: a course on an uncalibrated map shows "Calibrate map"', async ({ page }) => {
-  await openCourse(page, {}, { metresPerPixel: null, scaleDenominator: null });
+test('acceptance check 7: a course on an uncalibrated map shows "Calibrate map"', async ({
+  page,
+}) => {
+  await openBlueCourse(page, {}, { metresPerPixel: null, scaleDenominator: null });
 
-  await expect(page.getByRole('button', { name: 'Calibrate map' })).toBeVisible();
+  await expect(getButton(page, 'Calibrate map')).toBeVisible();
 });

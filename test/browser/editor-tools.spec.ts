@@ -1,16 +1,17 @@
-import { getMapFilePath } from '@/services/library/paths';
 import { buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
   dragFinger,
   expect,
-  getMapCard,
+  getButton,
   locateImagePoint,
+  openBlueCourse,
   openMap,
-  seedFiles,
+  openMapWithoutImage,
+  pollSavedMap,
+  tapButton,
   tapImagePoint,
   test,
 } from '@/test/support/browser';
-import { getButton, pollSavedMap } from '@/test/support/browser/editor';
 
 async function dragOnImage(page, from, to) {
   await dragFinger(page, await locateImagePoint(page, from), await locateImagePoint(page, to));
@@ -23,9 +24,9 @@ function matchPoint(x, y) {
 
 test('an armed tool places one control per tap', async ({ page }) => {
   await openMap(page, buildDocument());
-  await getButton(page, 'Start').tap();
+  await tapButton(page, 'Start');
   await tapImagePoint(page, { x: 100, y: 400 });
-  await getButton(page, 'Control').tap();
+  await tapButton(page, 'Control');
   await tapImagePoint(page, { x: 300, y: 300 });
   await tapImagePoint(page, { x: 600, y: 500 });
 
@@ -40,10 +41,9 @@ test('an armed tool places one control per tap', async ({ page }) => {
 });
 
 test('a window is drawn in a course and reshaped by its handle', async ({ page }) => {
-  await openMap(page, buildDocumentWithCourse());
-  await page.getByRole('tab', { name: 'Blue' }).tap();
-  await getButton(page, 'Tools').tap();
-  await getButton(page, 'Mask').tap();
+  await openBlueCourse(page);
+  await tapButton(page, 'Tools');
+  await tapButton(page, 'Mask');
   await page.getByRole('radio', { name: 'Hide outside' }).tap();
   await dragOnImage(page, { x: 300, y: 100 }, { x: 600, y: 400 });
   await dragOnImage(page, { x: 600, y: 400 }, { x: 800, y: 500 });
@@ -56,14 +56,14 @@ test('a window is drawn in a course and reshaped by its handle', async ({ page }
 
 test('a puzzle piece is made, placed and transformed without dragging', async ({ page }) => {
   await openMap(page, buildDocument());
-  await getButton(page, 'Puzzle').tap();
+  await tapButton(page, 'Puzzle');
   await tapImagePoint(page, { x: 100, y: 200 });
   await tapImagePoint(page, { x: 300, y: 350 });
-  await getButton(page, 'Move with a tap').tap();
+  await tapButton(page, 'Move with a tap');
   await tapImagePoint(page, { x: 700, y: 500 });
-  await getButton(page, 'Edit').tap();
-  await getButton(page, 'Turn a quarter').tap();
-  await getButton(page, 'Increase Zoom').tap();
+  await tapButton(page, 'Edit');
+  await tapButton(page, 'Turn a quarter');
+  await tapButton(page, 'Increase Zoom');
   await page.getByRole('switch', { name: 'Mirror left to right' }).tap();
 
   await pollSavedMap(page).toMatchObject({
@@ -73,24 +73,21 @@ test('a puzzle piece is made, placed and transformed without dragging', async ({
 
 test('a text box is placed, typed over and deleted', async ({ page }) => {
   await openMap(page, buildDocument());
-  await getButton(page, 'Text').tap();
+  await tapButton(page, 'Text');
   await tapImagePoint(page, { x: 300, y: 300 });
   await expect(page.getByRole('textbox', { name: 'Text', exact: true })).toBeFocused();
   await page.keyboard.type('Back by 3 pm');
   await pollSavedMap(page).toMatchObject({ overlays: [{ text: 'Back by 3 pm' }] });
 
-  await getButton(page, 'Delete').tap();
+  await tapButton(page, 'Delete');
   await pollSavedMap(page).toMatchObject({ overlays: [] });
 });
 
 test('a missing image keeps the courses and offers a replacement', async ({ page }) => {
-  const document = buildDocumentWithCourse();
-  await seedFiles(page, [[getMapFilePath(document.id), JSON.stringify(document)]]);
-  await page.goto('/');
-  await getMapCard(page, document.name).tap();
+  await openMapWithoutImage(page, buildDocumentWithCourse());
 
   await expect(page.getByText('The map image is missing')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Blue' })).toBeVisible();
-  await getButton(page, 'Replace image').tap();
+  await tapButton(page, 'Replace image');
   await expect(page.getByRole('tab', { name: 'Blue' })).toBeHidden();
 });

@@ -3,14 +3,16 @@ import {
   connectTouchscreen,
   dragFinger,
   expect,
+  getButton,
   getCanvas,
   locateImagePoint,
   openMap,
   pinchFingers,
+  pollSavedMap,
+  tapButton,
   tapImagePoint,
   test,
 } from '@/test/support/browser';
-import { getButton, pollSavedMap } from '@/test/support/browser/editor';
 
 const CONTROL_A = { x: 400, y: 200 };
 const CONTROL_B = { x: 400, y: 600 };
@@ -62,7 +64,7 @@ test('a pinch that starts on a control zooms, and neither places, moves nor sele
   page,
 }) => {
   await openMap(page, buildDocumentWithCourse());
-  await getButton(page, 'Control').tap();
+  await tapButton(page, 'Control');
   const span = await measureSpan(page);
   const control = await locateImagePoint(page, CONTROL_A);
   await pinchFingers(page, { x: control.x + 40, y: control.y }, 80, 200);
@@ -82,7 +84,7 @@ test('the wheel zooms about the pointer, and Fit restores the view', async ({ pa
   await expect.poll(() => measureSpan(page)).toBeGreaterThan(span * 1.1);
   expect(Math.abs((await locateImagePoint(page, CONTROL_A)).x - pointer.x)).toBeLessThan(2);
 
-  await getButton(page, 'Fit to screen').tap();
+  await tapButton(page, 'Fit to screen');
   await expect.poll(() => measureSpan(page)).toBeCloseTo(span, 1);
 });
 
@@ -96,15 +98,15 @@ test('Control Detail leaves its control in view, and nudges undo as one step', a
   await expect.poll(async () => (await locateImagePoint(page, CONTROL_B)).y).toBeLessThan(sheetTop);
 
   await page.keyboard.press('Escape');
-  await getButton(page, 'Nudge right').tap();
-  await getButton(page, 'Nudge right').tap();
+  await tapButton(page, 'Nudge right');
+  await tapButton(page, 'Nudge right');
   await page.keyboard.press('ArrowUp');
   await pollSavedControl(page, 'B').toMatchObject({ x: 402, y: 599 });
   await page.keyboard.press('Control+z');
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
-test('a locked map refuses a drag and says why', async ({ page }) => {
+test('a locked map rejects a drag with a notice', async ({ page }) => {
   await openMap(page, buildDocumentWithCourse({}, { locked: true }));
   const from = await locateImagePoint(page, CONTROL_A);
   await dragFinger(page, from, { x: from.x + 60, y: from.y });
@@ -112,7 +114,7 @@ test('a locked map refuses a drag and says why', async ({ page }) => {
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
-test('the map stays put when another course has another print frame', async ({ page }) => {
+test('the map does not move when another course has another print frame', async ({ page }) => {
   await openMap(page, buildDocumentWithCourse({ scaleDenominator: 2000, paper: 'A4P' }));
   const position = await locateImagePoint(page, CONTROL_B);
   await page.getByRole('tab', { name: 'Blue' }).tap();

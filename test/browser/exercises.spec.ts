@@ -1,14 +1,14 @@
 import { getConsecutivePairs } from '@/core/collections';
 import { interpolatePoint } from '@/core/geometry/point';
-import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
-  catchDownload,
   connectTouchscreen,
   dragFinger,
   expect,
+  exportPdf,
   locateImagePoint,
-  openMap,
-  readPdf,
+  openBlueCourse,
+  openExportScreen,
+  tapButton,
   test,
 } from '@/test/support/browser';
 
@@ -21,14 +21,9 @@ const EXERCISE_NAMES = [
   'Puzzle',
 ];
 
-async function openCourse(page, courseFields = {}) {
-  await openMap(page, buildDocumentWithCourse(courseFields));
-  await page.getByRole('tab', { name: 'Blue' }).tap();
-}
-
 async function openExerciseScreen(page) {
-  await page.getByRole('button', { name: 'Blue', exact: true }).tap();
-  await page.getByRole('button', { name: /^Exercise/ }).tap();
+  await tapButton(page, 'Blue');
+  await tapButton(page, /^Exercise/);
 }
 
 function getPreview(page) {
@@ -43,7 +38,7 @@ async function readPreviewPaths(page) {
 
 for (const name of EXERCISE_NAMES) {
   test(`${name} takes three taps and follows a moved control`, async ({ page, tapCounter }) => {
-    await openCourse(page);
+    await openBlueCourse(page);
     tapCounter.count = 0;
     await openExerciseScreen(page);
     const plainPaths = await readPreviewPaths(page);
@@ -52,7 +47,7 @@ for (const name of EXERCISE_NAMES) {
     expect(tapCounter.count).toBe(3);
     const exercisePaths = await readPreviewPaths(page);
 
-    await page.getByRole('button', { name: 'Back' }).tap();
+    await tapButton(page, 'Back');
     await dragFinger(
       page,
       await locateImagePoint(page, { x: 400, y: 600 }),
@@ -68,17 +63,15 @@ test('a 20 m corridor is 4 mm wide in a 1:5000 PDF and has no hole at a crossing
   page,
 }) => {
   // S–B and A–C cross at (250, 400). B–A runs due north at x = 400.
-  await openCourse(page, {
+  await openBlueCourse(page, {
     controlIds: ['B', 'A', 'C'],
     exercise: { kind: 'corridor', widthMetres: 20 },
   });
   await openExerciseScreen(page);
-  await page.getByRole('button', { name: 'Export' }).tap();
-  const { bytes } = await catchDownload(page, () =>
-    page.getByRole('button', { name: 'Share PDF' }).tap(),
-  );
+  await openExportScreen(page);
+  const { pages } = await exportPdf(page);
 
-  const [mapPage] = (await readPdf(bytes)).pages;
+  const [mapPage] = pages;
   const [image] = (await mapPage.readGeometry()).images;
   const raster = await mapPage.renderRaster(20);
   const showsMap = (point) => {
@@ -96,14 +89,18 @@ test('a 20 m corridor is 4 mm wide in a 1:5000 PDF and has no hole at a crossing
 });
 
 test('a route drawn by finger sets the length', async ({ page }) => {
-  await openCourse(page, { exercise: { kind: 'line', drawnLegs: [] } });
+  await openBlueCourse(page, { exercise: { kind: 'line', drawnLegs: [] } });
   await openExerciseScreen(page);
-  await page.getByRole('button', { name: /^Draw the route/ }).tap();
+  await tapButton(page, /^Draw the route/);
   await expect(page.getByText('Length: 1.2 km')).toBeVisible();
 
   // The detour replaces the 400 m leg A–B with 500 + 300 m.
-  const locate = (x, y) => locateImagePoint(page, { x, y }, getPreview(page));
-  const corners = [await locate(400, 200), await locate(700, 600), await locate(400, 600)];
+  const locatePreviewPoint = (x, y) => locateImagePoint(page, { x, y }, getPreview(page));
+  const corners = [
+    await locatePreviewPoint(400, 200),
+    await locatePreviewPoint(700, 600),
+    await locatePreviewPoint(400, 600),
+  ];
   const touchscreen = await connectTouchscreen(page);
   await touchscreen.pressFingers([corners[0]]);
   for (const [from, to] of getConsecutivePairs(corners)) {

@@ -6,8 +6,18 @@ import {
   buildDocumentWithCourse,
   MAP_ID,
 } from '@/test/fixtures/documents';
-import { createMapImage, expect, readImage, readPdf, test } from '@/test/support/browser';
-import { openExportScreen, openFirstCourse, shareFile } from '@/test/support/browser/exports';
+import {
+  createMapImage,
+  expect,
+  exportPdf,
+  openExportScreen,
+  openFirstCourse,
+  readImage,
+  readPdf,
+  shareFile,
+  tapButton,
+  test,
+} from '@/test/support/browser';
 
 const PAPER_SIZES_MM = { A4P: [210, 297], A4L: [297, 210], A3P: [297, 420], A3L: [420, 297] };
 
@@ -30,7 +40,7 @@ for (const [paper, [widthMm, heightMm]] of Object.entries(PAPER_SIZES_MM)) {
     const mark = { x: 1820, y: 1460, radius: 8 };
     await openFirstCourse(page, document, createMapImage(document, [mark]));
     await openExportScreen(page);
-    const { pages } = await readPdf((await shareFile(page)).bytes);
+    const { pages } = await exportPdf(page);
 
     expect(pages.map(({ text }) => text)).toEqual([
       expect.stringContaining('1:5000'),
@@ -97,7 +107,7 @@ test('acceptance check 12: help on Export shows export tips', async ({ page }) =
   await openFirstCourse(page, buildDocumentWithCourse());
   await openExportScreen(page);
   await expect(page.getByRole('heading', { name: 'Export' })).toBeVisible();
-  await page.getByRole('button', { name: 'Help' }).tap();
+  await tapButton(page, 'Help');
   await expect(page.getByRole('dialog', { name: 'Export tips' })).toContainText('true scale');
 });
 

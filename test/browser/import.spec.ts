@@ -1,25 +1,24 @@
 import {
+  calibrateByPoints,
+  calibrateByScale,
+  createImageFile,
   dragFinger,
   expect,
+  getButton,
+  getCalibrationCanvas,
   getCanvas,
   getMapCard,
+  importMap,
   locateImagePoint,
+  nameMap,
+  pickMapImage,
   readImage,
+  tapButton,
   tapImagePoint,
   test,
 } from '@/test/support/browser';
 
-import {
-  calibrateByPoints,
-  calibrateByScale,
-  createImageFile,
-  getCalibrationCanvas,
-  importMap,
-  nameMap,
-  pickMapImage,
-} from './steps/import';
-
-test('acceptance 1: a first import is calibrated and then listed on Home', async ({
+test('acceptance check 1: a first import is calibrated and then listed on Home', async ({
   page,
   tapCounter,
 }) => {
@@ -31,27 +30,27 @@ test('acceptance 1: a first import is calibrated and then listed on Home', async
   await expect(getCanvas(page)).toBeVisible();
   // The tap in the system's picker makes one more.
   expect(tapCounter.count).toBe(7);
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await tapButton(page, 'Back');
   await expect(getMapCard(page, 'Park')).toBeVisible();
 });
 
-test('acceptance 10: a refused photo permission offers Open Settings', async ({ page }) => {
+test('acceptance check 10: a refused photo permission offers Open Settings', async ({ page }) => {
   await page.goto('/?photosDenied');
-  await page.getByRole('button', { name: 'Import an image' }).tap();
+  await tapButton(page, 'Import an image');
 
   const dialog = page.getByRole('dialog', { name: 'No access to your photos' });
   await expect(dialog.getByText('Access to the photo library was refused')).toBeVisible();
   await expect(dialog.getByRole('button', { name: 'Open Settings' })).toBeInViewport();
 });
 
-test('the stored image is the turned part inside the dragged crop frame', async ({ page }) => {
+test('the stored image is the rotated part inside the dragged crop frame', async ({ page }) => {
   await page.goto('/');
   // A quarter turn clockwise brings this bottom-left mark to the top left.
   await pickMapImage(
     page,
     createImageFile({ width: 800, height: 800 }, [{ x: 200, y: 600, radius: 40 }]),
   );
-  await page.getByRole('button', { name: 'Turn' }).tap();
+  await tapButton(page, 'Turn');
   const { x, y, width, height } = await page
     .getByRole('img', { name: 'crop frame' })
     .locator('img')
@@ -84,8 +83,8 @@ test('a calibration by scale is shown again from the map menu', async ({ page })
   await page.goto('/');
   await importMap(page, 'Park');
   await calibrateByScale(page, '1:4000', 200);
-  await page.getByRole('button', { name: 'Park', exact: true }).tap();
-  await page.getByRole('button', { name: 'Calibrate' }).tap();
+  await tapButton(page, 'Park');
+  await tapButton(page, 'Calibrate');
 
   await expect(page.getByText('0.8 m per pixel')).toBeVisible();
 });
@@ -93,8 +92,8 @@ test('a calibration by scale is shown again from the map menu', async ({ page })
 test('sheets open and close when the system asks for reduced motion', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/');
-  await page.getByRole('button', { name: 'Menu' }).tap();
-  await expect(page.getByRole('button', { name: 'About' })).toBeInViewport();
-  await page.getByRole('button', { name: 'Close' }).tap();
+  await tapButton(page, 'Menu');
+  await expect(getButton(page, 'About')).toBeInViewport();
+  await tapButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -5,12 +5,15 @@ import {
   createMapImage,
   dragFinger,
   expect,
+  exportPdf,
   locateImagePoint,
+  openExportScreen,
   openMap,
   readPdf,
+  shareFile,
+  tapButton,
   test,
 } from '@/test/support/browser';
-import { openExportScreen, shareFile } from '@/test/support/browser/exports';
 import { runToCompletion } from '@/test/support/printed-pages';
 
 async function openCourseOfSet(page, document) {
@@ -20,7 +23,7 @@ async function openCourseOfSet(page, document) {
 
 async function openLessonPack(page) {
   await openExportScreen(page);
-  await page.getByRole('button', { name: /^Lesson pack/ }).tap();
+  await tapButton(page, /^Lesson pack/);
   await expect(page.getByRole('heading', { name: 'Lesson pack' })).toBeVisible();
 }
 
@@ -49,7 +52,7 @@ for (const mapsPerSheet of [2, 4]) {
     await openCourseOfSet(page, document);
     await openLessonPack(page);
     await page.getByRole('radio', { name: String(mapsPerSheet) }).tap();
-    const [sheet] = (await readPdf((await shareFile(page)).bytes)).pages;
+    const [sheet] = (await exportPdf(page)).pages;
     const { circles, images } = await sheet.readGeometry();
     const centres = circles
       .filter(({ colour }) => colour === '#A0289C')
@@ -82,9 +85,9 @@ test('moving a post and reprinting its courses takes at most 12 taps', async ({
   await dragFinger(page, from, { x: from.x + 25, y: from.y + 25 });
   await expect(page.getByRole('tab', { name: /reprint/ })).toHaveText([/Course 1/, /Course 2/]);
 
-  await page.getByRole('button', { name: 'Park', exact: true }).tap();
-  await page.getByRole('button', { name: /^Reprint/ }).tap();
-  const { pages } = await readPdf((await shareFile(page)).bytes);
+  await tapButton(page, 'Park');
+  await tapButton(page, /^Reprint/);
+  const { pages } = await exportPdf(page);
 
   expect(pages.map(({ text }) => text.match(/Course \d/)[0])).toEqual([
     'Course 1',

@@ -5,20 +5,19 @@ import {
   createTranslation,
   transformPoint,
 } from '@/core/geometry/matrix';
-import { getMapFilePath } from '@/services/library/paths';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
   chooseFile,
+  createImageFile,
   expect,
   getCanvas,
-  getMapCard,
   openMap,
-  seedFiles,
+  openMapWithoutImage,
+  SYSTEM_PICKER_TAP_COUNT,
+  tapButton,
   tapImagePoint,
   test,
 } from '@/test/support/browser';
-
-import { createImageFile } from './steps/import';
 
 const DOCUMENT = buildDocumentWithCourse();
 const NEW_IMAGE_SIZE = { width: 2000, height: 1800 };
@@ -27,10 +26,6 @@ const OLD_TO_NEW = composeMatrices(
   createScaling(1.5),
   createTranslation(480, 60),
 );
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function pickNewImage(page) {
   await tapButton(page, 'Replace image');
@@ -71,15 +66,12 @@ test('a new edition takes at most 12 taps from Home', async ({ page, tapCounter 
   }
   await finishWizard(page);
 
-  const systemPickerTapCount = 1;
-  expect(tapCounter.count + systemPickerTapCount).toBeLessThanOrEqual(12);
+  expect(tapCounter.count + SYSTEM_PICKER_TAP_COUNT).toBeLessThanOrEqual(12);
   await expectControlOnNewImage(page, 32);
 });
 
 test('a missing image is replaced by matching two controls', async ({ page }) => {
-  await seedFiles(page, [[getMapFilePath(DOCUMENT.id), JSON.stringify(DOCUMENT)]]);
-  await page.goto('/');
-  await getMapCard(page, 'Park').tap();
+  await openMapWithoutImage(page, DOCUMENT);
   await pickNewImage(page);
 
   await expect(page.getByText('tap where 32 is')).toBeVisible();

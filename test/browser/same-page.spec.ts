@@ -1,14 +1,18 @@
 import { getPrintFrame } from '@/core/page/print-frame';
-import { buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
+import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import {
   createMapImage,
   expect,
+  exportPdf,
   locateImagePoint,
+  openExportScreen,
+  openFirstCourse,
   readImage,
-  readPdf,
+  shareFile,
+  tapButton,
   test,
 } from '@/test/support/browser';
-import { openExportScreen, openFirstCourse, shareFile } from '@/test/support/browser/exports';
+import { buildOverlay } from '@/test/fixtures/overlays';
 
 /** Two pixels per millimetre of landscape A4. */
 const COMPARISON_SIZE = { width: 594, height: 420 };
@@ -18,40 +22,30 @@ const CHANNEL_TOLERANCE = 35;
 const PURPLE_TOLERANCE = 20;
 const MAX_MISMATCH_RATIO = 0.02;
 
-const buildOverlay = (id, shape, points, fields) => ({
-  id,
-  mapId: MAP_ID,
-  courseId: 'Blue',
-  geometry: { shape, points },
-  ...fields,
-});
-const WINDOW_FIELDS = { kind: 'mask', maskInvert: true };
+const WINDOW_FIELDS = { courseId: 'Blue', maskInvert: true };
 const OVERLAYS = [
   buildOverlay(
     'box',
+    'mask',
     'rectangle',
     [
-      { x: 50, y: 100 },
-      { x: 500, y: 300 },
+      [50, 100],
+      [500, 300],
     ],
     WINDOW_FIELDS,
   ),
   buildOverlay(
     'oval',
+    'mask',
     'ellipse',
     [
-      { x: 250, y: 250 },
-      { x: 520, y: 700 },
+      [250, 250],
+      [520, 700],
     ],
     WINDOW_FIELDS,
   ),
-  buildOverlay('note', 'point', [{ x: 600, y: 700 }], {
-    kind: 'text',
-    text: 'Mind the road',
-    fontPt: 20,
-  }),
-  buildOverlay('piece', 'point', [{ x: 0, y: 0 }], {
-    kind: 'puzzle',
+  buildOverlay('note', 'text', 'point', [[600, 700]], { text: 'Mind the road', fontPt: 20 }),
+  buildOverlay('piece', 'puzzle', 'point', [[0, 0]], {
     puzzle: {
       src: { x: 300, y: 120, width: 180, height: 140 },
       dest: { x: 750, y: 420 },
@@ -108,14 +102,14 @@ test('editor, PNG and PDF show the same page', async ({ page }) => {
   await openFirstCourse(page, document, createMapImage(document, MARKS));
   await openExportScreen(page);
   await page.getByRole('radio', { name: 'Map', exact: true }).tap();
-  const [pdfPage] = (await readPdf((await shareFile(page)).bytes)).pages;
+  const [pdfPage] = (await exportPdf(page)).pages;
   const pdf = await readImage((await pdfPage.renderRaster(12)).encodePng(), COMPARISON_SIZE);
 
   await page.getByRole('radio', { name: 'PNG' }).tap();
   const png = await readImage((await shareFile(page, 'PNG')).bytes, COMPARISON_SIZE);
   expect(getMismatchRatio(pdf, png)).toBeLessThan(MAX_MISMATCH_RATIO);
 
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await tapButton(page, 'Back');
   const { x, y, width, height } = getPrintFrame(document, 'Blue').imageRect;
   const compareEditor = async () => {
     const topLeft = await locateImagePoint(page, { x, y });

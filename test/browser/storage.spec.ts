@@ -4,27 +4,26 @@ import {
   catchDownload,
   chooseFile,
   expect,
+  getButton,
   getMapCard,
   openMap,
+  placeItems,
   seedMap,
   simulateConditions,
-  tapImagePoint,
+  tapButton,
   test,
 } from '@/test/support/browser';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
 /** The fixture's highest code is 33, so this places control 34. */
 async function placeControl(page) {
-  await getButton(page, 'Control').tap();
-  await tapImagePoint(page, { x: 650, y: 400 });
+  await placeItems(page, 'Control', [{ x: 650, y: 400 }]);
 }
 
 async function readSavedCodes(page) {
   return (await readSavedMap(page, MAP_ID))?.controls.map(({ code }) => code) ?? [];
 }
 
-test('an edit that nobody saved is still there after a reload', async ({ page }) => {
+test('an autosaved edit persists after a reload', async ({ page }) => {
   await openMap(page, buildDocumentWithCourse());
   await placeControl(page);
   await expect.poll(() => readSavedCodes(page)).toContain(34);
@@ -33,7 +32,7 @@ test('an edit that nobody saved is still there after a reload', async ({ page })
   await getMapCard(page, 'Park').tap();
 
   await expect(page.getByRole('tab', { name: 'Blue' })).toBeVisible();
-  await getButton(page, 'Control list').tap();
+  await tapButton(page, 'Control list');
   await expect(getButton(page, /^34/)).toBeAttached();
 });
 
@@ -44,8 +43,8 @@ test('a failed save stays visible across screens and recovers', async ({ page })
   await placeControl(page);
   await expect(banner).toContainText('This device is full');
 
-  await getButton(page, 'Back').tap();
-  await getButton(page, 'Save again').tap();
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Save again');
   await expect(banner).toBeVisible();
   expect(await readSavedCodes(page)).toEqual([null, 31, 32, 33, null]);
 
@@ -60,10 +59,8 @@ test('all maps move to a new phone in at most 6 taps', async ({ page, tapCounter
   for (const document of documents) await seedMap(page, document);
   await page.goto('/');
 
-  await getButton(page, 'Menu').tap();
-  const { name, bytes } = await catchDownload(page, () =>
-    getButton(page, /^Back up all maps/).tap(),
-  );
+  await tapButton(page, 'Menu');
+  const { name, bytes } = await catchDownload(page, () => tapButton(page, /^Back up all maps/));
 
   const { origin } = new URL(page.url());
   await page.goto('about:blank');
@@ -73,7 +70,7 @@ test('all maps move to a new phone in at most 6 taps', async ({ page, tapCounter
   await expect(page.getByText('No maps yet')).toBeVisible();
 
   const backupFile = { name, mimeType: 'application/octet-stream', buffer: bytes };
-  await chooseFile(page, backupFile, () => getButton(page, 'Open a file').tap());
+  await chooseFile(page, backupFile, () => tapButton(page, 'Open a file'));
 
   for (const document of documents) {
     await expect(getMapCard(page, document.name).locator('img')).toBeVisible();

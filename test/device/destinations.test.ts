@@ -18,7 +18,7 @@ jest.mock('expo-media-library', () => ({
 
 const PDF = { path: 'cache/Park.pdf', mimeType: 'application/pdf' };
 
-test('shares a file URI without claiming that it was sent', async () => {
+test('shares a file URI and reports only the handover', async () => {
   expect(await deviceShareSheet.shareFile(PDF)).toBe('handedOver');
   expect(shareAsync).toHaveBeenCalledWith(getFileUri(PDF.path), { mimeType: PDF.mimeType });
 });
@@ -30,7 +30,14 @@ test.each([
 ])('reports the mail status %s as %s', async (status, expectedOutcome) => {
   composeAsync.mockResolvedValue({ status });
   expect(await deviceMailComposer.composeMail('Park', PDF)).toBe(expectedOutcome);
-  expect(composeAsync).toHaveBeenCalledWith({
+});
+
+test('attaches the file URI to an e-mail', async () => {
+  composeAsync.mockResolvedValue({ status: 'sent' });
+
+  await deviceMailComposer.composeMail('Park', PDF);
+
+  expect(composeAsync).toHaveBeenLastCalledWith({
     subject: 'Park',
     attachments: [getFileUri(PDF.path)],
   });

@@ -57,6 +57,9 @@ describe.each([
     await files.writeText('documents/maps/a/map.json', '');
     await files.writeText('documents/maps/b', '');
     expect((await files.listDirectory('documents/maps')).sort()).toEqual(['a', 'b']);
+  });
+
+  test('lists a missing directory as empty', async () => {
     expect(await files.listDirectory('documents/missing')).toEqual([]);
   });
 

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import { getPolarPoint } from '@/core/geometry/point';
 import { sumNumbers } from '@/core/numbers';
-import { catchDownload, expect, openMap, readPdf, test } from '@/test/support/browser';
+import { expect, exportPdf, openExportScreen, openFirstCourse, test } from '@/test/support/browser';
 import { buildDocumentFromPositions, buildPage } from '@/test/support/map-page';
+import { getSamplePath } from '@/test/support/samples';
 
 /** In dark trees, in shadow, on asphalt and on sunlit grass. */
 const POSITIONS = [
@@ -34,29 +34,24 @@ test('copier mode keeps circles and numbers distinct on a drone photo in pure bl
     { mode: 'score' },
     { imageWidth: 4000, imageHeight: 2250, metresPerPixel: 0.07, scaleDenominator: 1000 },
   );
-  const photo = await readFile(
-    path.join(process.env.SAMPLES_DIRECTORY, 'images/brighton-drone.JPG'),
-  );
-  await openMap(page, document, photo);
-  await page.getByRole('tab', { name: 'Blue' }).tap();
-  await page.getByRole('button', { name: 'Export' }).tap();
+  const photo = await readFile(getSamplePath('images/brighton-drone.JPG'));
+  await openFirstCourse(page, document, photo);
+  await openExportScreen(page);
   await page.getByRole('switch', { name: /^Copier mode/ }).tap();
-  const { bytes } = await catchDownload(page, () =>
-    page.getByRole('button', { name: 'Share PDF' }).tap(),
-  );
+  const { pages } = await exportPdf(page);
 
-  const raster = await (await readPdf(bytes)).pages[0].renderRaster(12);
-  const getBlackShare = (points) =>
+  const raster = await pages[0].renderRaster(12);
+  const getBlackFraction = (points) =>
     points.filter((point) => sumNumbers(raster.getColour(point)) / 3 < 128).length / points.length;
   const { controls, numbers } = buildPage(document, { copierMode: true }).regions;
   for (const { centre } of controls) {
-    expect([2.45, 3, 3.55].map((radius) => getBlackShare(sampleRing(centre, radius)))).toEqual([
+    expect([2.45, 3, 3.55].map((radius) => getBlackFraction(sampleRing(centre, radius)))).toEqual([
       0, 1, 0,
     ]);
   }
   for (const { bounds } of numbers) {
     // The digits alone cover about a third of their bounds.
-    expect(getBlackShare(sampleRect(bounds))).toBeGreaterThan(0.2);
-    expect(getBlackShare(sampleRect(bounds))).toBeLessThan(0.4);
+    expect(getBlackFraction(sampleRect(bounds))).toBeGreaterThan(0.2);
+    expect(getBlackFraction(sampleRect(bounds))).toBeLessThan(0.4);
   }
 });

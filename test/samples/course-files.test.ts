@@ -1,18 +1,23 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { serialiseMapFile } from '@/core/document/map-file';
 import { buildIofXml } from '@/core/formats/iof-export';
 import { measureCourses } from '@/dev/inspect/report';
 import { IOF_EXPORT_CASES } from '@/test/fixtures/iof-export-cases';
 import { importDocument } from '@/test/support/course-import';
+import { getSamplePath } from '@/test/support/samples';
 
-const getSamplePath = (name) => join(process.env.SAMPLES_DIRECTORY, name);
 const readSample = (name) => readFileSync(getSamplePath(name));
 const COURSE_FILES = readdirSync(getSamplePath(''), { recursive: true }).filter((name) =>
   /\.(xml|ppen)$/.test(name),
 );
+
+function runInspectCommand(name) {
+  return spawnSync('npm', ['run', '-s', 'inspect', '--', getSamplePath(name)], {
+    encoding: 'utf8',
+  });
+}
 
 function validateAgainstSchema(xml) {
   const args = ['--noout', '--schema', getSamplePath('iof-standard/IOF.xsd'), '-'];
@@ -85,24 +90,14 @@ test.each(IOF_EXPORT_CASES)('the export of %s validates against IOF.xsd', (_case
 });
 
 test('the inspect command prints a report', () => {
-  const output = execFileSync('npm', [
-    'run',
-    '-s',
-    'inspect',
-    '--',
-    getSamplePath('iof3/mapper.xml'),
-  ]);
-  expect(JSON.parse(output).courses).toMatchObject([
+  const { stdout } = runInspectCommand('iof3/mapper.xml');
+  expect(JSON.parse(stdout).courses).toMatchObject([
     { codes: ['101'], lengthM: expect.closeTo(500, 0) },
   ]);
 });
 
 test('the inspect command refuses a foreign file with exit code 1', () => {
-  const result = spawnSync(
-    'npm',
-    ['run', '-s', 'inspect', '--', getSamplePath('images/pwllddu.jgw')],
-    { encoding: 'utf8' },
-  );
+  const result = runInspectCommand('images/pwllddu.jgw');
   expect(result).toMatchObject({
     status: 1,
     stdout: '',

@@ -1,9 +1,16 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { getDistance } from '@/core/geometry/point';
-import { getPlacementPreview, openCourseFile } from '@/test/browser/steps/course-import';
-import { catchDownload, expect, readPdf, test } from '@/test/support/browser';
+import {
+  expect,
+  exportPdf,
+  getPlacementPreview,
+  openCourseFile,
+  openExportScreen,
+  tapButton,
+  test,
+} from '@/test/support/browser';
+import { getSamplePath } from '@/test/support/samples';
 
 const PIXELS_PER_MM = 150 / 25.4;
 const IMAGE_HEIGHT = 1091;
@@ -11,21 +18,19 @@ const IMAGE_HEIGHT = 1091;
 test('the pwllddu pair imports with no matching step and prints its circles in place', async ({
   page,
 }) => {
-  const xmlPath = join(process.env.SAMPLES_DIRECTORY, 'iof3/purplepen3-pwllddu.xml');
-  await openCourseFile(page, xmlPath, join(process.env.SAMPLES_DIRECTORY, 'images/pwllddu.jpg'));
+  const xmlPath = getSamplePath('iof3/purplepen3-pwllddu.xml');
+  await openCourseFile(page, xmlPath, getSamplePath('images/pwllddu.jpg'));
   await expect(getPlacementPreview(page)).toBeVisible();
   const scaleField = page.getByRole('textbox', { name: 'Map scale' });
   await expect(scaleField).toHaveValue('15000');
   await scaleField.fill('10000');
-  await page.getByRole('button', { name: 'Create map' }).tap();
+  await tapButton(page, 'Create map');
 
   await page.getByRole('tab', { name: '1', exact: true }).tap();
   await expect(page.getByText('6 legs · 2.18 km')).toBeVisible();
-  await page.getByRole('button', { name: 'Export' }).tap();
-  const { bytes } = await catchDownload(page, () =>
-    page.getByRole('button', { name: 'Share PDF' }).tap(),
-  );
-  const { circles, images } = await (await readPdf(bytes)).pages[0].readGeometry();
+  await openExportScreen(page);
+  const { pages } = await exportPdf(page);
+  const { circles, images } = await pages[0].readGeometry();
 
   const xml = readFileSync(xmlPath, 'utf8');
   for (const code of [101, 102, 103, 104, 105]) {

@@ -1,17 +1,21 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { importMap, pickMapImage } from '@/test/browser/steps/import';
-import { catchDownload, expect, readImage, readPdf, test } from '@/test/support/browser';
+import {
+  expect,
+  exportPdf,
+  importMap,
+  pickMapImage,
+  readImage,
+  tapButton,
+  test,
+} from '@/test/support/browser';
+import { getSamplePath } from '@/test/support/samples';
 
 const CELLS_PER_SIDE = 8;
 const SAMPLES_PER_CELL_SIDE = 16;
 /** Of 255. An upside-down sample differs by more than 12. */
 const MAX_MEAN_DIFFERENCE = 5;
-
-function getSamplePath(...segments) {
-  return path.join(process.env.SAMPLES_DIRECTORY, ...segments);
-}
 
 function listImages(directory) {
   return readdirSync(getSamplePath(directory))
@@ -47,12 +51,10 @@ function measureCells(getColour) {
 }
 
 async function printMasterMap(page) {
-  await page.getByRole('button', { name: 'Park', exact: true }).tap();
-  await page.getByRole('button', { name: /^Export/ }).tap();
-  const { bytes } = await catchDownload(page, () =>
-    page.getByRole('button', { name: 'Share PDF' }).tap(),
-  );
-  return (await readPdf(bytes)).pages;
+  await tapButton(page, 'Park');
+  await tapButton(page, /^Export/);
+  const { pages } = await exportPdf(page);
+  return pages;
 }
 
 // Every EXIF sample shows the same picture once its orientation tag is applied.
@@ -68,7 +70,7 @@ for (const { file, uprightFile } of SAMPLES) {
   test(`${path.basename(file)} imports upright and prints`, async ({ page }) => {
     await page.goto('/');
     await importMap(page, 'Park', file);
-    await page.getByRole('button', { name: 'Skip' }).tap();
+    await tapButton(page, 'Skip');
     const pdfPages = await printMasterMap(page);
     expect(pdfPages).toHaveLength(1);
 
@@ -78,10 +80,10 @@ for (const { file, uprightFile } of SAMPLES) {
     expect(printedImage).toMatchObject({ width, height });
 
     const raster = await pdfPages[0].renderRaster(3);
-    const toPixels = ({ x, y }) => ({ x: x * width, y: y * height });
-    const expected = measureCells((point) => upright.getColour(toPixels(point)));
+    const convertToPixels = ({ x, y }) => ({ x: x * width, y: y * height });
+    const expected = measureCells((point) => upright.getColour(convertToPixels(point)));
     const actual = measureCells((point) =>
-      raster.getColour(printedImage.locatePixel(toPixels(point))),
+      raster.getColour(printedImage.locatePixel(convertToPixels(point))),
     );
     const differences = actual.map((brightness, index) => Math.abs(brightness - expected[index]));
     expect(getMean(differences)).toBeLessThan(MAX_MEAN_DIFFERENCE);

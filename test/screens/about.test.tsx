@@ -1,13 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildDocument } from '@/test/fixtures/documents';
 import { renderApp, storeMap } from '@/test/support/render-app';
 import { createTestServices } from '@/test/support/test-services';
-import { pressButton } from '@/test/support/user-actions';
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 test('choosing French translates the screen', async () => {
   await renderApp({ route: 'About' });
-  await userEvent.press(screen.getByRole('radio', { name: 'Français' }));
+  await pressByRole('radio', 'Français');
 
   expect(screen.getByRole('heading', { name: 'À propos' })).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/user-actions';
 
 function renderOrders(controlIds) {
   return renderApp({
@@ -13,7 +14,7 @@ function renderOrders(controlIds) {
 
 test('two loops become two lettered courses', async () => {
   const { getDocument } = await renderOrders([...'ABACA']);
-  await userEvent.press(await screen.findByRole('button', { name: 'Create 2 courses' }));
+  await pressButton('Create 2 courses');
   expect(getDocument().courses.map((course) => course.name)).toEqual([
     'Blue',
     'Blue AB',
@@ -21,7 +22,7 @@ test('two loops become two lettered courses', async () => {
   ]);
 });
 
-test('a course without loops says so', async () => {
+test('a course without loops shows the empty state', async () => {
   await renderOrders([...'ABC']);
   expect(await screen.findByText('No loops in this course')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { buildDocument } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
-import { pressButton } from '@/test/support/user-actions';
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 function renderCalibration(fields = { metresPerPixel: null, scaleDenominator: null }) {
   return renderApp({ document: buildDocument(fields), route: 'Calibration' });
@@ -48,9 +48,9 @@ test('opening a sheet dismisses the keyboard that would cover it', async () => {
 
 test('a known scale and a paper calibrate the map', async () => {
   const { getDocument } = await renderCalibration();
-  await userEvent.press(screen.getByRole('radio', { name: 'Known scale' }));
+  await pressByRole('radio', 'Known scale');
   fireEvent.changeText(screen.getByLabelText('Map scale'), '1/5 000');
-  await userEvent.press(screen.getByRole('radio', { name: 'Portrait' }));
+  await pressByRole('radio', 'Portrait');
   await pressButton('Save');
 
   expect(getDocument()).toMatchObject({
@@ -73,11 +73,14 @@ test('saving an ambiguous distance shows the cause and changes nothing', async (
 test.each([
   ['Keep editing', 'Calibration'],
   ['Discard', 'Editor'],
-])('leaving with typed text asks first, and "%s" ends on %s', async (answer, expectedRoute) => {
-  const { getRoute } = await renderCalibration();
-  enterDistance('250');
-  await pressButton('Back');
-  await pressButton(answer);
+])(
+  'leaving with typed text asks for confirmation, and "%s" ends on %s',
+  async (answer, expectedRoute) => {
+    const { getRoute } = await renderCalibration();
+    enterDistance('250');
+    await pressButton('Back');
+    await pressButton(answer);
 
-  expect(getRoute().name).toBe(expectedRoute);
-});
+    expect(getRoute().name).toBe(expectedRoute);
+  },
+);

@@ -1,9 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildDocument } from '@/test/fixtures/documents';
 import { buildSite } from '@/test/fixtures/sites';
 import { renderApp } from '@/test/support/render-app';
-import { pressButton } from '@/test/support/user-actions';
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 const GENERATION_TIMEOUT_MS = 20_000;
 
@@ -41,17 +41,17 @@ test('a map without a start leads to the Start tool', async () => {
 });
 
 test('one undo removes the whole set', async () => {
-  const { getDocument, stores } = await renderClassSet();
+  const { getDocument, undoLastEdit } = await renderClassSet();
   await pressButton('Add 10 courses');
-  await act(async () => stores.documentStore.getState().undoLastEdit());
+  await undoLastEdit();
 
   expect(getDocument()).toMatchObject({ courses: [], courseSets: [] });
 });
 
-test('a control that is left out in the options is in no course', async () => {
+test('a control that is excluded in the options is in no course', async () => {
   const { getDocument } = await renderClassSet();
   await pressButton(/^More options/);
-  await userEvent.press(await screen.findByRole('checkbox', { name: '35' }));
+  await pressByRole('checkbox', '35');
   await pressButton('Done');
   await waitForSet();
   await pressButton('Add 10 courses');
@@ -60,12 +60,12 @@ test('a control that is left out in the options is in no course', async () => {
   expect(getDocument().courses.flatMap(({ controlIds }) => controlIds)).not.toContain('c35');
 });
 
-test('a request that cannot be met says what fell short', async () => {
+test('an unsatisfiable request lists the violated constraints', async () => {
   await renderClassSet(buildSite({ controlCount: 6 }));
   expect(screen.getByText(/4 courses begin at the same control as another/)).toBeOnTheScreen();
 });
 
-test('a map with no controls says what to do first', async () => {
+test('a map without controls shows the empty state', async () => {
   await renderApp({ document: buildDocument(), route: 'ClassSet' });
   expect(await screen.findByText('Place some controls first')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { findControl } from '@/core/document/queries';
 import { updateControl } from '@/core/edits/control-edits';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
-import { enterText, pressButton } from '@/test/support/user-actions';
+import { enterText, pressButton, pressByRole } from '@/test/support/user-actions';
 
 async function openControlDetail(controlId, courseId = null) {
   const app = await renderApp({ document: buildDocumentWithCourse(), courseId });
@@ -17,14 +17,14 @@ async function openControlDetail(controlId, courseId = null) {
 }
 
 test('Save stores the typed fields as one undo step', async () => {
-  const { getControl, stores } = await openControlDetail('A');
+  const { getControl, getUndoStepCount } = await openControlDetail('A');
   await enterText('Code', '45');
   await enterText('Description', ' Gate ');
   await enterText('Points', '20');
   await pressButton('Save');
 
   expect(getControl('A')).toMatchObject({ code: 45, text: 'Gate', points: 20 });
-  expect(stores.documentStore.getState().history.past).toHaveLength(1);
+  expect(getUndoStepCount()).toBe(1);
 });
 
 test('a duplicate code shows an error and disables Save', async () => {
@@ -70,18 +70,17 @@ test('opening the punch library saves valid input', async () => {
 test('choosing a colour keeps unsaved input', async () => {
   const { getControl } = await openControlDetail('A');
   await enterText('Description', 'Gate');
-  await userEvent.press(screen.getByRole('radio', { name: 'Red' }));
+  await pressByRole('radio', 'Red');
 
   expect(getControl('A').colour).not.toBe(getControl('B').colour);
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Gate');
 });
 
 test('an undo updates the unedited fields and keeps unsaved input', async () => {
-  const { getControl, stores } = await openControlDetail('A');
-  const { applyEdit, undoLastEdit } = stores.documentStore.getState();
-  await act(async () => applyEdit((document) => updateControl(document, 'A', { code: 60 })));
+  const { getControl, applyEdit, undoLastEdit } = await openControlDetail('A');
+  await applyEdit((document) => updateControl(document, 'A', { code: 60 }));
   await enterText('Description', 'Gate');
-  await act(async () => undoLastEdit());
+  await undoLastEdit();
   await pressButton('Save');
 
   expect(getControl('A')).toMatchObject({ code: 31, text: 'Gate' });
@@ -98,14 +97,22 @@ test('the input of a deleted control does not reach the next one', async () => {
   expect(screen.queryByText(/^Enter a whole number/)).toBeNull();
 });
 
-test('a symbol is found by search and recorded as recent', async () => {
-  const { getControl, stores } = await openControlDetail('A');
+test('a symbol is found by search', async () => {
+  const { getControl } = await openControlDetail('A');
   await pressButton('D: Feature');
   await enterText('Search symbols', 'stair');
   await pressButton('Stairway');
 
   expect(getControl('A').description.d).toBe('5.24');
-  expect(stores.settingsStore.getState().recentSymbolIds).toEqual(['5.24']);
+});
+
+test('a chosen symbol is recorded as recent', async () => {
+  const { stores } = await openControlDetail('A');
+
+  await pressButton('D: Feature');
+  await pressButton('Terrace');
+
+  expect(stores.settingsStore.getState().recentSymbolIds).toEqual(['1.1']);
 });
 
 test('a size is typed into column F', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { deleteControl } from '@/core/edits/control-edits';
 import { applyControlFields } from '@/test/fixtures/control-details';
@@ -10,10 +10,8 @@ const openCourseCheck = (document) =>
   renderApp({ document, route: 'CourseCheck', params: { courseId: null } });
 
 test('the editor counts findings after a delay, not as part of an edit', async () => {
-  const { stores } = await renderApp({ document: buildDocumentWithCourse() });
-  await act(async () =>
-    stores.documentStore.getState().applyEdit((document) => deleteControl(document, 'S')),
-  );
+  const { applyEdit } = await renderApp({ document: buildDocumentWithCourse() });
+  await applyEdit((document) => deleteControl(document, 'S'));
 
   expect(screen.getByRole('button', { name: 'Course check' })).toBeOnTheScreen();
   expect(
@@ -30,7 +28,7 @@ test('a fix clears its finding', async () => {
 });
 
 test('tapping a finding shows its control on its course', async () => {
-  const { stores, getRoute } = await openCourseCheck(
+  const { getRoute, stores } = await openCourseCheck(
     applyControlFields(buildDocumentWithCourse(), { C: { x: 380, y: 400 } }),
   );
   await pressButton(/Dog-leg at 32 on Blue/);
@@ -60,12 +58,18 @@ test('a finding with several controls opens the chosen one', async () => {
   expect(await screen.findByLabelText('Code')).toHaveDisplayValue('33');
 });
 
-test('a row of the control table counts visits and opens its control', async () => {
+test('a row of the control table counts its visits', async () => {
   await renderApp({
     document: buildDocumentWithCourse({ controlIds: ['A', 'B', 'A'] }),
     route: 'ControlTable',
   });
-  await pressButton('31: 2 visits. Blue');
+  expect(await screen.findByRole('button', { name: '31: 2 visits. Blue' })).toBeOnTheScreen();
+});
+
+test('a row of the control table opens its control', async () => {
+  await renderApp({ document: buildDocumentWithCourse(), route: 'ControlTable' });
+
+  await pressButton(/^31: /);
 
   expect(await screen.findByLabelText('Code')).toHaveDisplayValue('31');
 });

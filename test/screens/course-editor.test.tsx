@@ -3,10 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { addCourseSet } from '@/core/edits/course-edits';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
-
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 async function renderCourse(courseFields = {}) {
   const app = await renderApp({
@@ -27,52 +24,52 @@ function buildDocumentWithSet() {
 
 test('a new star course starts in star mode', async () => {
   const { getDocument } = await renderCourse();
-  await pressControl('New course');
-  await pressControl(/^Star\b/);
+  await pressButton('New course');
+  await pressButton(/^Star\b/);
   expect(getDocument().courses[1]).toMatchObject({ name: 'Course 2', mode: 'star' });
 });
 
 test('a control is reordered without dragging', async () => {
   const { getCourse } = await renderCourse();
-  await pressControl('Control order');
-  await pressControl(/^3, 33/);
-  await pressControl('Move up');
+  await pressButton('Control order');
+  await pressButton(/^3, 33/);
+  await pressButton('Move up');
   expect(getCourse().controlIds).toEqual([...'ACB']);
 });
 
 test('a move that would repeat a control twice in a row is refused with the reason', async () => {
   await renderCourse({ controlIds: [...'ABA'] });
-  await pressControl('Control order');
-  await pressControl(/^2, 32/);
-  await pressControl('Move up');
+  await pressButton('Control order');
+  await pressButton(/^2, 32/);
+  await pressButton('Move up');
   expect(await screen.findByText('A control cannot come twice in a row.')).toBeOnTheScreen();
 });
 
 test('a control is added from the list', async () => {
   const { getCourse } = await renderCourse({ controlIds: ['A'] });
-  await pressControl('Control order');
-  await pressControl('Add from list');
-  await pressControl(/^Add 33/);
+  await pressButton('Control order');
+  await pressButton('Add from list');
+  await pressButton(/^Add 33/);
   expect(getCourse().controlIds).toEqual([...'AC']);
 });
 
 test('the control list shows leg lengths', async () => {
   await renderCourse();
-  await pressControl('Control order');
+  await pressButton('Control order');
   expect(await screen.findByRole('button', { name: /^2, 32/ })).toHaveTextContent(/400.m/);
 });
 
 test('"Finish at start" ends the course at its start', async () => {
   const { getCourse } = await renderCourse();
-  await pressControl('Course settings');
-  await pressControl('Finish at start', 'radio');
+  await pressButton('Course settings');
+  await pressByRole('radio', 'Finish at start');
   expect(getCourse().finishId).toBe('S');
 });
 
-test('a deleted course comes back with the Undo action of its notice', async () => {
+test('a deleted course is restored by the Undo action of its notice', async () => {
   const { getDocument } = await renderCourse();
-  await pressControl(/^Blue/);
-  await pressControl('Delete course');
+  await pressButton(/^Blue/);
+  await pressButton('Delete course');
   expect(getDocument().courses).toEqual([]);
   await userEvent.press(screen.getByText('Undo'));
   expect(getDocument().courses).toHaveLength(1);
@@ -81,6 +78,6 @@ test('a deleted course comes back with the Undo action of its notice', async () 
 test('a set lists its courses only after it is opened', async () => {
   await renderApp({ document: buildDocumentWithSet() });
   expect(screen.queryByRole('tab', { name: 'Team B' })).toBeNull();
-  await pressControl('Year 5, 2 courses', 'tab');
+  await pressByRole('tab', 'Year 5, 2 courses');
   expect(screen.getByRole('tab', { name: 'Team B' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPpenXml, encodeText, IOF2_XML, IOF3_XML } from '@/test/fixtures/course-files';
 import { buildControl, buildCourse, buildDocument } from '@/test/fixtures/documents';
@@ -10,11 +10,17 @@ async function renderImport(content, document = buildDocument()) {
   const services = createTestServices();
   const app = await renderApp({ services, document });
   const file = await storePickedFile(services, 'event.xml', new Uint8Array(Buffer.from(content)));
-  await app.navigate('CourseImport', { file, target: 'openMap' });
+  await app.openRoute('CourseImport', { file, target: 'openMap' });
   return app;
 }
 
-test('the summary names what comes in and what does not, before anything changes', async () => {
+async function importAtScale(scaleText) {
+  await pressButton('Next');
+  await enterText('Map scale', scaleText);
+  await pressButton('Add to map');
+}
+
+test('the summary lists imported and omitted contents before any edit', async () => {
   const { getDocument } = await renderImport(
     buildPpenXml({ controlChildren: '<circle-gaps>0:9</circle-gaps>' }),
   );
@@ -24,14 +30,20 @@ test('the summary names what comes in and what does not, before anything changes
   expect(getDocument().controls).toEqual([]);
 });
 
-test('an import with a corrected scale is one undo step', async () => {
-  const { getDocument, stores } = await renderImport(IOF3_XML);
-  await pressButton('Next');
-  await enterText('Map scale', '5000');
-  await pressButton('Add to map');
-  expect(getDocument()).toMatchObject({ metresPerPixel: 0.5, courses: [{ name: 'Été' }] });
+test('a corrected scale calibrates the map', async () => {
+  const { getDocument } = await renderImport(IOF3_XML);
 
-  await act(async () => stores.documentStore.getState().undoLastEdit());
+  await importAtScale('5000');
+
+  expect(getDocument()).toMatchObject({ metresPerPixel: 0.5, courses: [{ name: 'Été' }] });
+});
+
+test('an import with a corrected scale is one undo step', async () => {
+  const { getDocument, undoLastEdit } = await renderImport(IOF3_XML);
+  await importAtScale('5000');
+
+  await undoLastEdit();
+
   expect(getDocument()).toMatchObject({ metresPerPixel: 1, controls: [], courses: [] });
 });
 

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
 import { touchCanvas } from '@/test/support/touch-canvas';
-import { pressButton } from '@/test/support/user-actions';
+import { pressButton, pressSystemBack } from '@/test/support/user-actions';
 
 const UNDO_KEYS = { key: 'z', commandKey: true };
 
@@ -76,8 +76,6 @@ test.each([
 });
 
 if (Platform.OS === 'android') {
-  const pressSystemBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-
   test('Back closes the symbol picker, then Control Detail, then the editor', async () => {
     const { getRoute } = await openControlFromList();
     await pressButton(/^D: Feature/);

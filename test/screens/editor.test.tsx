@@ -1,17 +1,14 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getMapFilePath } from '@/services/library/paths';
 import { buildDocument, buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
 import { buildMaskOverlay } from '@/test/fixtures/overlays';
 import { renderApp } from '@/test/support/render-app';
 import { touchCanvas } from '@/test/support/touch-canvas';
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 /** The view is 390 × 600, so its centre shows the centre of the image. */
 const VIEW_CENTRE = { x: 195, y: 300 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('places a control where the map is tapped', async () => {
   const { getDocument } = await renderApp({ document: buildDocumentWithCourse() });
@@ -33,9 +30,8 @@ test('hints lead from an empty map to the Control tool', async () => {
 });
 
 test('undoing a calibration is announced', async () => {
-  const { stores } = await renderApp({ document: buildDocument({ metresPerPixel: null }) });
-  const { applyEdit } = stores.documentStore.getState();
-  await act(async () => applyEdit((document) => ({ ...document, metresPerPixel: 0.5 })));
+  const { applyEdit } = await renderApp({ document: buildDocument({ metresPerPixel: null }) });
+  await applyEdit((document) => ({ ...document, metresPerPixel: 0.5 }));
   await pressButton('Undo');
   expect(await screen.findByText(/^Calibration undone/)).toBeOnTheScreen();
 });
@@ -43,7 +39,7 @@ test('undoing a calibration is announced', async () => {
 test('draws a mask by dragging', async () => {
   const { getDocument } = await renderApp({ document: buildDocumentWithCourse() });
   await pressButton('Mask');
-  await userEvent.press(screen.getByRole('radio', { name: 'Ellipse' }));
+  await pressByRole('radio', 'Ellipse');
   await touchCanvas([VIEW_CENTRE, { x: 260, y: 350 }]);
   expect(getDocument().overlays).toMatchObject([{ kind: 'mask', geometry: { shape: 'ellipse' } }]);
 });
@@ -67,7 +63,7 @@ test('sets north lines from More tools', async () => {
   const { getDocument } = await renderApp({ document: buildDocumentWithCourse() });
   await pressButton('More tools');
   await pressButton('North arrow or lines');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Lines' }));
+  await pressByRole('radio', 'Lines');
   await pressButton('Increase Angle');
   expect(getDocument().north).toEqual({ style: 'lines', angleDegrees: 1 });
 });
@@ -84,9 +80,9 @@ test.each([
 });
 
 test('saves on leaving, without waiting for the autosave delay', async () => {
-  const { services, stores } = await renderApp({ document: buildDocumentWithCourse() });
+  const { services, applyEdit } = await renderApp({ document: buildDocumentWithCourse() });
   await screen.findByRole('button', { name: 'Back' });
-  act(() => void stores.documentStore.getState().applyEdit((map) => ({ ...map, name: 'Forest' })));
+  await applyEdit((map) => ({ ...map, name: 'Forest' }));
   await pressButton('Back');
   expect(JSON.parse(await services.files.readText(getMapFilePath(MAP_ID))).name).toBe('Forest');
 });

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 const CORRIDOR = { kind: 'corridor', widthMetres: 50 };
 
@@ -15,10 +16,6 @@ async function renderExercise(courseFields = {}) {
   return { ...app, getCourse: () => app.getDocument().courses[0] };
 }
 
-async function pressByRole(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 test('choosing a card sets the exercise', async () => {
   const { getCourse } = await renderExercise();
   await pressByRole('radio', 'Corridor');
@@ -27,13 +24,13 @@ test('choosing a card sets the exercise', async () => {
 
 test('the stepper changes the size', async () => {
   const { getCourse } = await renderExercise({ exercise: CORRIDOR });
-  await pressByRole('button', 'Decrease Corridor width');
+  await pressButton('Decrease Corridor width');
   expect(getCourse().exercise.widthMetres).toBe(45);
 });
 
 test('Remove clears the exercise', async () => {
   const { getCourse } = await renderExercise({ exercise: CORRIDOR });
-  await pressByRole('button', 'Remove exercise');
+  await pressButton('Remove exercise');
   expect(getCourse().exercise).toBeNull();
 });
 
@@ -44,11 +41,11 @@ test('a drawn route that another exercise replaced can be restored', async () =>
   };
   const { getCourse } = await renderExercise({ exercise });
   await pressByRole('radio', 'Puzzle');
-  await pressByRole('button', 'Undo');
+  await pressButton('Undo');
   expect(getCourse().exercise).toEqual(exercise);
 });
 
-test('line orienteering switches a score course to line mode and says so', async () => {
+test('line orienteering switches a score course to line mode with a notice', async () => {
   const { getCourse } = await renderExercise({ mode: 'score' });
   await pressByRole('radio', 'Line orienteering');
   expect(getCourse().mode).toBe('line');
@@ -57,7 +54,7 @@ test('line orienteering switches a score course to line mode and says so', async
 
 test('an empty course leads back to adding controls', async () => {
   const { getRoute, stores } = await renderExercise({ controlIds: [] });
-  await pressByRole('button', 'Add controls');
+  await pressButton('Add controls');
   expect(getRoute().name).toBe('Editor');
   expect(stores.editorStore.getState().isAddingVisits).toBe(true);
 });

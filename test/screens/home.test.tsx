@@ -1,16 +1,17 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getMapFilePath } from '@/services/library/paths';
 import { buildDocumentWithCourse, MAP_ID } from '@/test/fixtures/documents';
 import { createPng, createServicesWithMaps, createZip } from '@/test/support/library';
 import { renderApp } from '@/test/support/render-app';
 import { createTestServices, storePickedFile } from '@/test/support/test-services';
+import { pressButton } from '@/test/support/user-actions';
 
 const PARK = buildDocumentWithCourse({}, { imageUri: 'image-1.png' });
+const NEWER_PARK = { ...PARK, schemaVersion: 99 };
 const PARK_ARCHIVE = createZip({ 'map.json': PARK, 'image-1.png': createPng() });
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
 const renderHomeWithPark = () => renderApp({ services: createServicesWithMaps(PARK) });
 
 async function chooseMapOption(optionName) {
@@ -62,9 +63,15 @@ test('a listing that failed can be retried', async () => {
 });
 
 describe('a map', () => {
-  test('shows its course count and date, and opens in the editor', async () => {
+  test('shows its course count and date', async () => {
+    await renderHomeWithPark();
+
+    expect(await findButton('Park, 1 course, 1 Jan 2027')).toBeOnTheScreen();
+  });
+
+  test('opens in the editor', async () => {
     const { getRoute, getDocument } = await renderHomeWithPark();
-    await pressButton('Park, 1 course, 1 Jan 2027');
+    await pressButton(/^Park, /);
     expect([getRoute().name, getDocument()]).toEqual(['Editor', PARK]);
   });
 
@@ -83,7 +90,7 @@ describe('a map', () => {
     expect(await findButton(/^Park 2, 1 course/)).toBeOnTheScreen();
   });
 
-  test('is sent as a file, and a cancelled share is reported', async () => {
+  test('reports a cancelled share', async () => {
     const { services } = await renderHomeWithPark();
     services.shareSheet.shareFile.mockResolvedValue('cancelled');
     await chooseMapOption('Send as file');
@@ -98,7 +105,7 @@ describe('a map', () => {
     expect(await screen.findByText(/^No maps yet/)).toBeOnTheScreen();
   });
 
-  test('comes back when its deletion is undone', async () => {
+  test('is restored when its deletion is undone', async () => {
     await renderHomeWithPark();
     await chooseMapOption('Delete');
     await pressButton('Delete');
@@ -106,15 +113,21 @@ describe('a map', () => {
     expect(await findButton(/^Park, /)).toBeOnTheScreen();
   });
 
-  test('from a newer version is tagged and explains itself', async () => {
-    await renderApp({ services: createServicesWithMaps({ ...PARK, schemaVersion: 99 }) });
-    const tile = await findButton(/^Park, /);
-    expect(within(tile).getByText('Update needed')).toBeOnTheScreen();
-    await userEvent.press(tile);
+  test('from a newer version is tagged', async () => {
+    await renderApp({ services: createServicesWithMaps(NEWER_PARK) });
+
+    expect(await screen.findByText('Update needed')).toBeOnTheScreen();
+  });
+
+  test('from a newer version shows an error when it is opened', async () => {
+    await renderApp({ services: createServicesWithMaps(NEWER_PARK) });
+
+    await pressButton(/^Park, /);
+
     expect(await screen.findByText(/newer version of Pinpunch/)).toBeOnTheScreen();
   });
 
-  test('can be deleted for good when the device is too full to keep it', async () => {
+  test('can be deleted permanently when the device is full', async () => {
     const { services } = await renderHomeWithPark();
     await chooseMapOption('Delete');
     services.files.shouldFailWrites = true;
@@ -133,12 +146,12 @@ describe('a damaged map with a last good copy', () => {
     await renderApp({ services });
   });
 
-  test('says so when it is opened', async () => {
+  test('shows a warning when it is opened', async () => {
     await pressButton(/^Park, /);
     expect(await screen.findByText('Opened the last good copy')).toBeOnTheScreen();
   });
 
-  test.each(['Duplicate', 'Send as file'])('says so after %s', async (optionName) => {
+  test.each(['Duplicate', 'Send as file'])('shows a warning after %s', async (optionName) => {
     await chooseMapOption(optionName);
     expect(await screen.findByText(/“Park” was damaged/)).toBeOnTheScreen();
   });
@@ -154,7 +167,7 @@ describe('Open a file', () => {
     expect(app.getRoute()).toMatchObject({ name: expectedRoute, params: { file } });
   });
 
-  test('asks before adding a map that is already there', async () => {
+  test('asks before adding a map that already exists', async () => {
     await openFile(await renderHomeWithPark(), PARK_ARCHIVE);
     await pressButton(/^Keep both/);
     expect(await findButton(/^Park 2, /)).toBeOnTheScreen();

@@ -9,7 +9,7 @@ const SIZE = { width: 1000, height: 800 };
 
 async function renderImport({ imageSize = SIZE, content = buildJpegHeader(imageSize) } = {}) {
   const app = await renderApp({ services: createTestServices({ imageSize }) });
-  await app.navigate('ImageImport', {
+  await app.openRoute('ImageImport', {
     file: await storePickedFile(app.services, 'map.jpg', content),
   });
   return app;
@@ -24,17 +24,34 @@ function listImportFiles({ files }) {
   return [...files.contents.keys()].filter((path) => /^cache\/(picked|imports)/.test(path));
 }
 
-test('a new map opens in Calibration, above the Editor, with the preset punches', async () => {
-  const { getDocument, getRoute } = await renderImport();
-  await submitName(' Park ');
+test('a new map opens in Calibration, above the Editor', async () => {
+  const { getRoute } = await renderImport();
+
+  await submitName('Park');
   await pressButton('Skip');
 
   expect(getRoute().name).toBe('Editor');
+});
+
+test('a new map has the trimmed name, the image size and no calibration', async () => {
+  const { getDocument } = await renderImport();
+
+  await submitName(' Park ');
+  await screen.findByRole('heading', { name: 'Calibration' });
+
   expect(getDocument()).toMatchObject({ name: 'Park', imageWidth: 1000, metresPerPixel: null });
+});
+
+test('a new map has the preset punches', async () => {
+  const { getDocument } = await renderImport();
+
+  await submitName('Park');
+  await screen.findByRole('heading', { name: 'Calibration' });
+
   expect(getDocument().punches.length).toBeGreaterThanOrEqual(40);
 });
 
-test('the image can be turned and cropped without dragging', async () => {
+test('the image can be rotated and cropped without dragging', async () => {
   const { getDocument } = await renderImport();
   await pressButton('Turn');
   await pressButton('Trim');
@@ -67,10 +84,17 @@ test('the user is told when the image was reduced', async () => {
   expect(await screen.findByText(/reduced from 8000 × 6000/)).toBeOnTheScreen();
 });
 
-test('a file that is not an image gets a message and is deleted', async () => {
-  const { services } = await renderImport({ content: 'Dear parents,' });
+test('a file that is not an image shows an error', async () => {
+  await renderImport({ content: 'Dear parents,' });
 
   expect(await screen.findByText(/It is not an image/)).toBeOnTheScreen();
+});
+
+test('a rejected file is deleted from the cache', async () => {
+  const { services } = await renderImport({ content: 'Dear parents,' });
+
+  await screen.findByText(/It is not an image/);
+
   expect(listImportFiles(services)).toEqual([]);
 });
 

@@ -1,8 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { moveControl } from '@/core/edits/control-edits';
 import { buildLessonDocument } from '@/test/fixtures/lessons';
 import { renderApp } from '@/test/support/render-app';
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 /** The search for a scale lays out the courses several times. */
 const LAYOUT_TIMEOUT_MS = 20_000;
@@ -10,17 +11,16 @@ const LAYOUT_TIMEOUT_MS = 20_000;
 const waitForLayoutText = (text) => screen.findByText(text, {}, { timeout: LAYOUT_TIMEOUT_MS });
 const renderLessonPack = (document = buildLessonDocument()) =>
   renderApp({ document, route: 'LessonPack', params: { courseIds: null } });
-const pressByRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const listPrintedCourses = ({ printer }) => [
   ...new Set(printer.printToPdf.mock.lastCall[0].html.match(/Course \d/g)),
 ];
 
 test('the pack holds the chosen courses', async () => {
   const { services, getDocument } = await renderLessonPack();
-  await pressByRole('button', /^Courses/);
+  await pressButton(/^Courses/);
   await pressByRole('checkbox', 'Course 2');
-  await pressByRole('button', 'Done');
-  await pressByRole('button', 'Share PDF');
+  await pressButton('Done');
+  await pressButton('Share PDF');
   await waitFor(() => expect(Object.keys(getDocument().exportedPageHashes)).toHaveLength(3));
   expect(listPrintedCourses(services)).toEqual(['Course 1', 'Course 3', 'Course 4']);
 });
@@ -53,11 +53,11 @@ describe('courses that are too large for a quarter sheet', () => {
 
 test('an answer key with nothing to check offers to hide the codes', async () => {
   await renderLessonPack(buildLessonDocument({ getControlFields: () => ({ punchId: null }) }));
-  await pressByRole('button', 'Hide codes');
+  await pressButton('Hide codes');
   expect(screen.getByRole('switch', { name: /^Hide codes/ })).toBeChecked();
 });
 
-test('a map without courses says what to do', async () => {
+test('a map without courses shows the empty state', async () => {
   await renderLessonPack(buildLessonDocument({ courseCount: 0 }));
   expect(await screen.findByText('No courses yet')).toBeOnTheScreen();
 });
@@ -68,15 +68,14 @@ test('Reprint is empty before any export', async () => {
 });
 
 async function reprintMovedPost() {
-  const { services, stores, navigate, getDocument } = await renderLessonPack();
-  await pressByRole('button', 'Share PDF');
+  const { services, openRoute, getDocument, applyEdit } = await renderLessonPack();
+  await pressButton('Share PDF');
   await waitFor(() => expect(Object.keys(getDocument().exportedPageHashes)).toHaveLength(4));
-  const { applyEdit } = stores.documentStore.getState();
-  await act(async () => applyEdit((document) => moveControl(document, 'C1', { x: 640, y: 470 })));
+  await applyEdit((document) => moveControl(document, 'C1', { x: 640, y: 470 }));
 
-  await navigate('Reprint');
+  await openRoute('Reprint');
   await screen.findByRole('checkbox', { name: /^Course 2/ });
-  await pressByRole('button', 'Share PDF');
+  await pressButton('Share PDF');
   await screen.findByText('Everything is up to date');
   return services;
 }

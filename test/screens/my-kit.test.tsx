@@ -60,7 +60,7 @@ test('the kit of another map is copied', async () => {
   expect(getValues('code')).toEqual([31, 32, 77]);
 });
 
-test('a map without controls says what to do first', async () => {
+test('a map without controls shows the empty state', async () => {
   await renderApp({ document: buildDocument(), route: 'Kit' });
 
   expect(screen.getByText(/^Place your controls on the master map/)).toBeOnTheScreen();

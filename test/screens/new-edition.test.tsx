@@ -4,7 +4,7 @@ import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { buildJpegHeader } from '@/test/fixtures/image-headers';
 import { renderApp } from '@/test/support/render-app';
 import { createTestServices, storePickedFile } from '@/test/support/test-services';
-import { pressButton } from '@/test/support/user-actions';
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 const DOCUMENT = buildDocumentWithCourse();
 
@@ -75,7 +75,7 @@ test('"Keep positions" is not offered for an image of another shape', async () =
 test('a third landmark reports its error in metres', async () => {
   await renderMatchStep();
   matchShiftedImage(50);
-  await userEvent.press(screen.getByRole('radio', { name: 'C (check)' }));
+  await pressByRole('radio', 'C (check)');
   matchLandmark({ x: 100, y: 700 }, 90);
 
   expect(screen.getByText(/C is 40 m from.*Check all three points/)).toBeOnTheScreen();
@@ -89,7 +89,7 @@ test('the preview names the controls that fall outside the new image', async () 
   expect(screen.getByText(/outside the new image: Start, 33, Finish/)).toBeOnTheScreen();
 });
 
-test('the new image can be turned before matching', async () => {
+test('the new image can be rotated before matching', async () => {
   const app = await renderMatchStep({ width: 1600, height: 2000 });
   await pressButton('Crop or change the image');
   await pressButton('Turn');

@@ -5,8 +5,7 @@ import { updateControl } from '@/core/edits/control-edits';
 import { buildDocument, buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
 import { TEST_DATE } from '@/test/support/test-services';
-
-const pressByRole = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+import { pressButton, pressByRole } from '@/test/support/user-actions';
 
 /** `changes` apply to post 32. */
 async function renderRegister(changes = {}) {
@@ -15,14 +14,14 @@ async function renderRegister(changes = {}) {
   return { ...app, getPost: () => findControl(app.getDocument(), 'B') };
 }
 
-test('ticking a post records today and counts it', async () => {
+test('checking a post records today and counts it', async () => {
   const { getPost } = await renderRegister();
   await pressByRole('checkbox', '32 checked today');
   expect(getPost().lastCheckedAt).toBe(TEST_DATE.toISOString());
   expect(screen.getByText('1 of 5 checked today')).toBeOnTheScreen();
 });
 
-test('unticking a post brings back its earlier date', async () => {
+test('unchecking a post restores its previous date', async () => {
   const lastCheckedAt = '2026-10-01T12:00:00.000Z';
   const { getPost } = await renderRegister({ lastCheckedAt });
   await pressByRole('checkbox', '32 checked today');
@@ -30,20 +29,20 @@ test('unticking a post brings back its earlier date', async () => {
   expect(getPost().lastCheckedAt).toBe(lastCheckedAt);
 });
 
-test('taking a post out of use names the courses that lose it', async () => {
+test('taking a post out of use names the affected courses', async () => {
   const { getPost } = await renderRegister();
-  await pressByRole('button', /^32, /);
+  await pressButton(/^32, /);
   await pressByRole('radio', 'Out of use');
   expect(getPost().postState).toBe('outOfUse');
   expect(screen.getByText(/^Blue\. The post returns/)).toBeOnTheScreen();
 });
 
 test('a note is kept as it is typed, as one undo step', async () => {
-  const { getPost, stores } = await renderRegister();
-  await pressByRole('button', /^32, /);
+  const { getPost, getUndoStepCount } = await renderRegister();
+  await pressButton(/^32, /);
   await userEvent.type(screen.getByLabelText('Note'), 'Loose');
   expect(getPost().postNote).toBe('Loose');
-  expect(stores.documentStore.getState().history.past).toHaveLength(1);
+  expect(getUndoStepCount()).toBe(1);
 });
 
 test('To fix lists only the posts with a problem', async () => {
@@ -54,8 +53,8 @@ test('To fix lists only the posts with a problem', async () => {
 
 test('Show on map selects the post on the master map', async () => {
   const { getRoute, stores } = await renderRegister();
-  await pressByRole('button', /^32, /);
-  await pressByRole('button', 'Show on map');
+  await pressButton(/^32, /);
+  await pressButton('Show on map');
   expect(getRoute().name).toBe('Editor');
   expect(stores.editorStore.getState()).toMatchObject({
     activeCourseId: null,
@@ -66,6 +65,6 @@ test('Show on map selects the post on the master map', async () => {
 
 test('a map without controls leads back to the editor', async () => {
   const { getRoute } = await renderApp({ document: buildDocument(), route: 'PostRegister' });
-  await pressByRole('button', 'Back to the map');
+  await pressButton('Back to the map');
   expect(getRoute().name).toBe('Editor');
 });

@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { findControl, findPunch } from '@/core/document/queries';
 import { buildPins, buildPunch, applyControlFields } from '@/test/fixtures/control-details';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
-import { enterText, pressButton } from '@/test/support/user-actions';
+import { enterText, pressButton, pressByRole } from '@/test/support/user-actions';
 
 const document = applyControlFields(
   buildDocumentWithCourse({}, { punches: [buildPunch('Dot', [[3, 3]])] }),
@@ -14,17 +14,22 @@ const document = applyControlFields(
   },
 );
 
+const openPunchLibrary = (controlId) =>
+  renderApp({ document, route: 'PunchLibrary', params: { controlId } });
 const openPunchEditor = (punchId, controlId = null) =>
   renderApp({ document, route: 'PunchEditor', params: { punchId, controlId } });
-const togglePin = (name) => userEvent.press(screen.getByRole('checkbox', { name }));
+const togglePin = (name) => pressByRole('checkbox', name);
 
-test('the library shows use counts and assigns the picked punch', async () => {
-  const { getDocument, getRoute } = await renderApp({
-    document,
-    route: 'PunchLibrary',
-    params: { controlId: 'C' },
-  });
-  await pressButton(/Used by 2 controls: 31 and 32/);
+test('the library names the controls that use a punch', async () => {
+  await openPunchLibrary('C');
+
+  expect(await screen.findByText('Used by 2 controls: 31 and 32')).toBeOnTheScreen();
+});
+
+test('the library assigns the picked punch', async () => {
+  const { getDocument, getRoute } = await openPunchLibrary('C');
+
+  await pressButton(/^Dot/);
 
   expect(findControl(getDocument(), 'C').punchId).toBe('Dot');
   expect(getRoute().name).toBe('Editor');
@@ -66,10 +71,15 @@ test('a look-alike of a punch in use shows a warning', async () => {
 });
 
 test('deleting a used punch names its controls', async () => {
-  const { getDocument } = await openPunchEditor('Dot');
+  await openPunchEditor('Dot');
   await pressButton('Delete punch');
   expect(screen.getByText('Controls 31 and 32 will be left without a punch.')).toBeOnTheScreen();
+});
 
+test('a confirmed deletion removes the punch', async () => {
+  const { getDocument } = await openPunchEditor('Dot');
+
+  await pressButton('Delete punch');
   await pressButton('Delete');
   expect(getDocument().punches).toEqual([]);
 });

@@ -1,11 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MAPS_DIRECTORY } from '@/services/library/paths';
 import { buildDocument } from '@/test/fixtures/documents';
 import { createServicesWithMaps, launchLibrary } from '@/test/support/library';
 import { renderApp } from '@/test/support/render-app';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+import { pressButton } from '@/test/support/user-actions';
 
 async function renderWithDeletedMaps() {
   const documents = ['Park', 'School'].map((name) => buildDocument({ id: name, name }));
@@ -14,7 +13,7 @@ async function renderWithDeletedMaps() {
   return renderApp({ services, route: 'RecentlyDeleted' });
 }
 
-test('a restored map is back on Home', async () => {
+test('a restored map is listed on Home', async () => {
   await renderWithDeletedMaps();
   await pressButton('Restore Park');
   await pressButton('Back');

@@ -10,8 +10,7 @@ const FAILURE_TITLE = 'Your changes are not saved';
 /** Fake timers keep the autosave delay from elapsing. */
 async function renderWithPendingEdit() {
   const app = await renderApp({ document: buildDocument() });
-  const { applyEdit } = app.stores.documentStore.getState();
-  await act(async () => applyEdit((document) => ({ ...document, titleText: 'Spring' })));
+  await app.applyEdit((document) => ({ ...document, titleText: 'Spring' }));
   const readSavedTitle = async () =>
     JSON.parse(await app.services.files.readText(getMapFilePath(MAP_ID))).titleText;
   expect(await readSavedTitle()).toBe('');
@@ -25,8 +24,8 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('leaving a screen writes pending edits', async () => {
-  const { navigate, readSavedTitle } = await renderWithPendingEdit();
-  await navigate('PostRegister');
+  const { openRoute, readSavedTitle } = await renderWithPendingEdit();
+  await openRoute('PostRegister');
   expect(await readSavedTitle()).toBe('Spring');
 });
 
@@ -50,9 +49,8 @@ test('a failed save stays visible until an automatic retry succeeds', async () =
   expect(await readSavedTitle()).toBe('Spring');
 });
 
-test('an edit that could not be saved is refused with a message', async () => {
-  const { stores } = await renderApp({ document: buildDocument() });
-  const { applyEdit } = stores.documentStore.getState();
-  await act(async () => applyEdit((document) => ({ ...document, metresPerPixel: NaN })));
+test('an edit that fails validation is rejected with a message', async () => {
+  const { applyEdit } = await renderApp({ document: buildDocument() });
+  await applyEdit((document) => ({ ...document, metresPerPixel: NaN }));
   expect(screen.getByText(/^That change was not made/)).toBeOnTheScreen();
 });

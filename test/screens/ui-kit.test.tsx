@@ -1,14 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { ActionButton, AppText, Sheet, Stepper } from '@/components/ui';
 import { useUndoableEdit } from '@/hooks/use-undoable-edit';
 import { buildDocument } from '@/test/fixtures/documents';
 import { renderApp } from '@/test/support/render-app';
-import { pressButton, typeKeystrokes } from '@/test/support/user-actions';
+import { pressButton, pressSystemBack, typeKeystrokes } from '@/test/support/user-actions';
 
-// The components under test take the place of one screen inside the real shell.
+// The components under test replace one screen inside the real shell.
 let mockScreenContent = null;
 jest.mock('@/app/about', () => ({ AboutScreen: () => mockScreenContent }));
 
@@ -105,8 +105,6 @@ describe('Sheet', () => {
   });
 
   if (Platform.OS === 'android') {
-    const pressSystemBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-
     test('Back closes only the top sheet', async () => {
       await renderAsScreen(nestedSheets);
       await pressButton('Open outer');
@@ -118,9 +116,9 @@ describe('Sheet', () => {
     });
 
     test('Back ignores the sheet of a covered screen', async () => {
-      const { navigate, getRoute } = await renderAsScreen(nestedSheets);
+      const { openRoute, getRoute } = await renderAsScreen(nestedSheets);
       await pressButton('Open outer');
-      await navigate('RecentlyDeleted');
+      await openRoute('RecentlyDeleted');
       await pressSystemBack();
 
       expect(getRoute().name).toBe('About');
@@ -129,7 +127,7 @@ describe('Sheet', () => {
   }
 });
 
-test('a screen that throws offers a way back', async () => {
+test('a screen that throws shows a button that navigates back', async () => {
   function FailingContent() {
     throw new Error('render failed');
   }

@@ -16,16 +16,16 @@ const truncateBytes = (content, fraction) => {
   return bytes.subarray(0, Math.floor(bytes.length * fraction));
 };
 
-const writeStart = (files, fraction, path, content) =>
+const writePrefix = (files, fraction, path, content) =>
   files.writeBytes(path, truncateBytes(content, fraction));
 
 const PARTIAL_EFFECTS = {
-  writeText: writeStart,
-  writeBytes: writeStart,
+  writeText: writePrefix,
+  writeBytes: writePrefix,
   appendBytes: (files, fraction, path, bytes) =>
     files.appendBytes(path, truncateBytes(bytes, fraction)),
   copyFile: async (files, fraction, source, destination) =>
-    writeStart(files, fraction, destination, await files.readBytes(source)),
+    writePrefix(files, fraction, destination, await files.readBytes(source)),
   async deletePath(files, fraction, path) {
     const names = await files.listDirectory(path);
     for (const name of names.slice(0, Math.floor(names.length * fraction))) {

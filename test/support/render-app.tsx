@@ -9,6 +9,8 @@ import * as appStoresModule from '@/store/app-stores';
 
 import { createTestServices } from './test-services';
 
+const PHONE_METRICS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
 /** Writes `document` and a stub image into the library's directory. */
 export async function storeMap({ files }, document) {
   await files.writeText(getMapFilePath(document.id), JSON.stringify(document));
@@ -25,10 +27,8 @@ export async function renderApp({
   document = null,
   courseId = null,
   services = createTestServices(),
-  windowSize = { width: 390, height: 844 },
 } = {}) {
-  const metrics = { ...windowSize, scale: 3, fontScale: 1 };
-  Dimensions.set({ window: metrics, screen: metrics });
+  Dimensions.set({ window: PHONE_METRICS, screen: PHONE_METRICS });
   if (document) await storeMap(services, document);
 
   const createStoresSpy = jest.spyOn(appStoresModule, 'createAppStores');
@@ -37,20 +37,23 @@ export async function renderApp({
   createStoresSpy.mockRestore();
 
   const { navigation } = screen.UNSAFE_getByType(HomeScreen).props;
-  const navigate = (name, routeParams) => act(async () => navigation.navigate(name, routeParams));
+  const openRoute = (name, routeParams) => act(async () => navigation.navigate(name, routeParams));
   if (document) {
     await act(async () => {
       await stores.libraryStore.getState().openMap(document.id);
       stores.editorStore.getState().showCourse(courseId);
     });
-    await navigate('Editor');
+    await openRoute('Editor');
   }
-  if (route) await navigate(route, params);
+  if (route) await openRoute(route, params);
 
   return {
     services,
     stores,
-    navigate,
+    openRoute,
+    applyEdit: (edit) => act(async () => stores.documentStore.getState().applyEdit(edit)),
+    undoLastEdit: () => act(async () => stores.documentStore.getState().undoLastEdit()),
+    getUndoStepCount: () => stores.documentStore.getState().history.past.length,
     getDocument: () => stores.documentStore.getState().history?.present,
     getRoute: () => navigation.getState().routes.at(-1),
   };

@@ -24,19 +24,15 @@ function createImageProcessor(files, defaultSourceSize) {
   return { renderImage: jest.fn(renderImage) };
 }
 
-/** `emitWheel` and `emitKeyPress` call the current subscribers. */
+/** `emitKeyPress` calls the current subscribers. */
 function createHardwareInput() {
-  const wheelListeners = new Set();
   const keyListeners = new Set();
-  const subscribe = (listeners, listener) => {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  };
   return {
-    subscribeToWheel: (_view, listener) => subscribe(wheelListeners, listener),
-    subscribeToKeys: (listener) => subscribe(keyListeners, listener),
-    emitWheel: (zoomFactor, focalPoint) =>
-      wheelListeners.forEach((listener) => listener(zoomFactor, focalPoint)),
+    subscribeToWheel: () => () => {},
+    subscribeToKeys: (listener) => {
+      keyListeners.add(listener);
+      return () => void keyListeners.delete(listener);
+    },
     emitKeyPress: (keyPress) =>
       keyListeners.forEach((listener) =>
         listener({ shiftKey: false, commandKey: false, ...keyPress }),

@@ -1,7 +1,17 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+export async function pressByRole(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressByRole('button', name);
+}
+
+/** Android only. */
+export function pressSystemBack() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 /** Replaces the text of the field labelled `label`. */

@@ -33,20 +33,20 @@ export function listControls(page) {
   }, CONTROL_SELECTOR);
 }
 
-/** Texts and controls that cross a side of the window, outside canvases and sideways scrollers. */
+/** Texts and controls that cross a side of the window, outside canvases and horizontal ScrollViews. */
 export function listOverflowingElements(page) {
   return page.evaluate((selector) => {
-    const isInScroller = ({ parentElement }) =>
+    const isInScrollContainer = ({ parentElement }) =>
       parentElement !== null &&
       (/auto|scroll/.test(getComputedStyle(parentElement).overflowX) ||
-        isInScroller(parentElement));
+        isInScrollContainer(parentElement));
     return [...document.querySelectorAll(`${selector}, [dir=auto]`)]
       .filter((element) => !element.closest('[aria-hidden=true], [role=img]'))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
         return Math.round(left) < 0 || Math.round(right) > document.documentElement.clientWidth;
       })
-      .filter((element) => !isInScroller(element))
+      .filter((element) => !isInScrollContainer(element))
       .map((element) => element.ariaLabel ?? element.textContent);
   }, CONTROL_SELECTOR);
 }

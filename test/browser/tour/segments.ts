@@ -7,7 +7,7 @@ import {
   tourNewMap,
 } from './library-segments';
 import { tourControls, tourMapMenu, tourTools } from './master-map-segments';
-import { tourProblems } from './problem-segments';
+import { tourErrorStates } from './error-segments';
 
 /** Together they reach every screen, sheet and wizard step. Each starts from an empty app. */
 export const TOUR_SEGMENTS = {
@@ -23,5 +23,5 @@ export const TOUR_SEGMENTS = {
   'course pages': tourCoursePages,
   exercises: tourExercises,
   'class set': tourClassSet,
-  problems: tourProblems,
+  problems: tourErrorStates,
 };

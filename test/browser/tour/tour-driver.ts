@@ -19,9 +19,12 @@ export async function waitUntilIdle(page) {
 
 /**
  * The actions that tour segments are written in. Controls are addressed by message key, so a segment
- * runs in either language. `inspectStop(name)` is called on each screen, sheet and wizard step.
+ * runs in either language. `inspectCheckpoint(name)` is called on each screen, sheet and wizard step.
  */
-export function createTourDriver(page, { language, inspectStop, createName = createLongestName }) {
+export function createTourDriver(
+  page,
+  { language, inspectCheckpoint, createName = createLongestName },
+) {
   const { t } = createTranslator(language);
   const map = buildTourMap(createName);
 
@@ -33,13 +36,13 @@ export function createTourDriver(page, { language, inspectStop, createName = cre
       .last();
   const tapLabel = (label, role = 'button') => getControl(label, role).tap();
   const tapControl = (key, role = 'button') => tapLabel(t(key), role);
-  const recordStop = async (name) => {
+  const recordCheckpoint = async (name) => {
     await waitUntilIdle(page);
-    await inspectStop(name);
+    await inspectCheckpoint(name);
   };
-  const openStop = async (key, role = 'button') => {
+  const openCheckpoint = async (key, role = 'button') => {
     await tapControl(key, role);
-    await recordStop(key);
+    await recordCheckpoint(key);
   };
 
   return {
@@ -48,8 +51,8 @@ export function createTourDriver(page, { language, inspectStop, createName = cre
     t,
     tapLabel,
     tapControl,
-    recordStop,
-    openStop,
+    recordCheckpoint,
+    openCheckpoint,
     waitForControl: (key) => getControl(t(key)).waitFor(),
     openTourMap: () => openMap(page, map),
     pickFile: (key, file) => chooseFile(page, file, () => tapControl(key)),

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@/core/document/names';
-import { buildControl, buildCourse, MAP_ID } from '@/test/fixtures/documents';
+import { buildControl, buildCourse } from '@/test/fixtures/documents';
 import { buildLessonDocument } from '@/test/fixtures/lessons';
+import { buildOverlay } from '@/test/fixtures/overlays';
 
 /** Image pixels of the items that the tour taps. */
 export const TOUR_POINTS = {
@@ -17,13 +18,12 @@ export function createLongestName(prefix) {
     .slice(0, MAX_NAME_LENGTH);
 }
 
-function buildOverlay(kind, { x, y }, fields) {
-  const points = [
-    { x: x - 60, y: y - 50 },
-    { x: x + 60, y: y + 50 },
+function buildCentredOverlay(kind, { x, y }, fields) {
+  const corners = [
+    [x - 60, y - 50],
+    [x + 60, y + 50],
   ];
-  const geometry = { shape: 'rectangle', points };
-  return { id: kind, mapId: MAP_ID, courseId: null, kind, geometry, ...fields };
+  return buildOverlay(kind, kind, 'rectangle', corners, fields);
 }
 
 /** A map with something to show on every screen. `createName` turns a prefix into a name. */
@@ -57,8 +57,8 @@ export function buildTourMap(createName) {
     courses: [butterfly, ...lesson.courses],
     courseSets: [{ ...lesson.courseSets[0], name: createName('Year 5') }],
     overlays: [
-      buildOverlay('mask', TOUR_POINTS.mask, { maskInvert: false }),
-      buildOverlay('puzzle', TOUR_POINTS.puzzle, { puzzle }),
+      buildCentredOverlay('mask', TOUR_POINTS.mask, { maskInvert: false }),
+      buildCentredOverlay('puzzle', TOUR_POINTS.puzzle, { puzzle }),
     ],
     exportedPageHashes: { blue: 'outdated' },
   };

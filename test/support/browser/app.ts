@@ -2,8 +2,17 @@ import { readFile } from 'node:fs/promises';
 
 import { getMapCard, listMapFiles, seedFiles } from '@/dev/automation/library';
 import type { SimulatedCondition } from '@/dev/stand-ins/simulated-conditions';
+import { getMapFilePath } from '@/services/library/paths';
 
 import { createMapImage } from './images';
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function tapButton(page, name) {
+  return getButton(page, name).tap();
+}
 
 /** Stores the map without loading the app. */
 export function seedMap(page, document, image = createMapImage(document)) {
@@ -17,6 +26,12 @@ export async function openMap(page, document, image = createMapImage(document)) 
   const card = getMapCard(page, document.name);
   await card.tap();
   await card.waitFor({ state: 'hidden' });
+}
+
+export async function openMapWithoutImage(page, document) {
+  await seedFiles(page, [[getMapFilePath(document.id), JSON.stringify(document)]]);
+  await page.goto('/');
+  await getMapCard(page, document.name).tap();
 }
 
 /** Replaces the simulated conditions without reloading the app. */

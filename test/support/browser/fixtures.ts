@@ -1,5 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
+/** The tap in the system's picker, which `tapCounter` cannot observe. */
+export const SYSTEM_PICKER_TAP_COUNT = 1;
+
 export const test = base.extend({
   /** Any entry left here fails the test. A test that provokes an error removes it. */
   pageErrors: [

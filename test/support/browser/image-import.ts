@@ -1,4 +1,9 @@
-import { chooseFile, createMapImage, expect, tapImagePoint } from '@/test/support/browser';
+import { expect } from '@playwright/test';
+
+import { tapImagePoint } from '@/dev/automation/canvas';
+
+import { chooseFile, tapButton } from './app';
+import { createMapImage } from './images';
 
 /** A generated JPEG for a file chooser. See `createMapImage` for `marks`. */
 export function createImageFile({ width = 1000, height = 800 } = {}, marks = []) {
@@ -12,13 +17,13 @@ export function getCalibrationCanvas(page) {
 
 /** From Home to the crop step. */
 export function pickMapImage(page, file = createImageFile()) {
-  return chooseFile(page, file, () => page.getByRole('button', { name: 'New map' }).tap());
+  return chooseFile(page, file, () => tapButton(page, 'New map'));
 }
 
 /** From the crop step to Calibration. */
 export async function nameMap(page, name) {
   await enterText(page, 'Map name', name);
-  await page.getByRole('button', { name: 'Continue' }).tap();
+  await tapButton(page, 'Continue');
   await expect(getCalibrationCanvas(page)).toBeVisible();
 }
 
@@ -52,6 +57,6 @@ async function enterText(page, fieldName, value) {
 }
 
 async function saveCalibration(page) {
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
   await expect(getCalibrationCanvas(page)).toBeHidden();
 }

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export function getSamplePath(...segments) {
+  return path.join(process.env.SAMPLES_DIRECTORY, ...segments);
+}
