@@ -5,6 +5,7 @@ import { describeControl } from '@/core/descriptions/description-words';
 import { getControlName } from '@/core/document/control-name';
 import { insertVisit } from '@/core/edits/visit-edits';
 import { useApplyEdit, useOpenDocument } from '@/hooks/use-document';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Control } from '@/types/control';
@@ -18,10 +19,16 @@ interface ControlPickerProps {
 
 export function ControlPicker({ course, ...sheetProps }: ControlPickerProps) {
   const { t } = useTranslator();
+  const isWide = useIsWideLayout();
   const controls = listAddableControls(useOpenDocument(), course);
 
   return (
-    <Sheet {...sheetProps} title={t('course.list.pickerTitle')} size="half" isScrollable={false}>
+    <Sheet
+      {...sheetProps}
+      title={t('course.list.pickerTitle')}
+      size={isWide ? 'full' : 'half'}
+      isScrollable={false}
+    >
       <VirtualList
         data={controls}
         keyExtractor={(control) => control.id}
