@@ -5,12 +5,19 @@ import { writeBlob } from './file-store';
 import { isSimulated } from './simulated-conditions';
 
 async function pickFile(accept: string): Promise<PickedFile | null> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept,
+    hidden: true,
+  });
+  // A detached input can be garbage-collected while its chooser is open.
+  document.body.append(input);
   await new Promise((resolve) => {
     input.onchange = resolve;
     input.oncancel = resolve;
     input.click();
   });
+  input.remove();
   const file = input.files?.[0];
   if (!file) return null;
   const path: FilePath = `cache/picked/${crypto.randomUUID()}`;

@@ -4,6 +4,12 @@ import { test as base, expect } from '@playwright/test';
 export const SYSTEM_PICKER_TAP_COUNT = 1;
 
 export const test = base.extend({
+  page: async ({ page }, runTest) => {
+    // The first listener enables interception asynchronously, which could lose a race with a tap.
+    page.on('filechooser', () => {});
+    await runTest(page);
+  },
+
   /** Any entry left here fails the test. A test that provokes an error removes it. */
   pageErrors: [
     async ({ page }, runTest) => {
