@@ -30,12 +30,12 @@ interface ImportDestination {
 export function useOpenMapDestination(): ImportDestination | null {
   const navigation = useNavigation();
   const document = useDocumentStore(({ history }) => history?.present);
-  const { uri } = useMapImage();
+  const { image } = useMapImage();
   const applyUndoableEdit = useUndoableEdit();
   if (!document) return null;
   return {
     document,
-    image: uri ? { uri, width: document.imageWidth, height: document.imageHeight } : null,
+    image,
     originalWidth: document.imageWidth,
     commitEdit: async (edit, message) => {
       applyUndoableEdit(edit, message);

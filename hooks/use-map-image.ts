@@ -1,8 +1,13 @@
-import type { MapImage } from '@/types/library';
+import type { DisplayImage } from '@/types/canvas';
 
+import { useDocumentStore } from './use-document';
 import { useLibraryStore } from './use-library-store';
 
-/** The open map's image. */
-export function useMapImage(): MapImage {
-  return useLibraryStore((state) => state.mapImage);
+/** The open map's image. `image` is null until it is loaded, and when it is missing. */
+export function useMapImage() {
+  const { status, uri } = useLibraryStore((state) => state.mapImage);
+  const width = useDocumentStore(({ history }) => history?.present.imageWidth);
+  const height = useDocumentStore(({ history }) => history?.present.imageHeight);
+  const image: DisplayImage | null = uri && width && height ? { uri, width, height } : null;
+  return { image, isMissing: status === 'missing' };
 }

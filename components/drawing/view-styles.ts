@@ -6,8 +6,8 @@ import type { Matrix, Rect } from '@/types/geometry';
 export const MARK_WIDTH = 2;
 export const MARK_CASING_WIDTH = 5;
 
-export function getRectStyle({ x, y, width, height }: Rect): ViewStyle {
-  return { position: 'absolute', left: x, top: y, width, height };
+export function getRectStyle({ x, y, width, height }: Rect) {
+  return { position: 'absolute', left: x, top: y, width, height } as const;
 }
 
 /** `matrix` must have no skew. Use with `layerStyles.origin`. */

@@ -1,3 +1,5 @@
+import { getFitFactor } from '@/core/geometry/size';
+import { getRotatedSize } from '@/core/image/crop';
 import type { ImageProcessor } from '@/services/ports';
 
 import { readBlob, writeBlob } from './file-store';
@@ -6,11 +8,10 @@ export const browserImageProcessor: ImageProcessor = {
   async renderImage({ sourcePath, outputPath, format, quality, maxSize, quarterTurns, crop }) {
     // Decoding applies the EXIF orientation.
     const bitmap = await createImageBitmap(await readBlob(sourcePath));
-    const scale = Math.min(1, maxSize.width / bitmap.width, maxSize.height / bitmap.height);
+    const scale = Math.min(1, getFitFactor(bitmap, maxSize));
     const width = Math.max(1, Math.round(bitmap.width * scale));
     const height = Math.max(1, Math.round(bitmap.height * scale));
-    const rotatedSize =
-      quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+    const rotatedSize = getRotatedSize({ width, height }, quarterTurns);
     const output = crop ?? { x: 0, y: 0, ...rotatedSize };
 
     const canvas = new OffscreenCanvas(output.width, output.height);

@@ -4,8 +4,8 @@ import {
   buildCourse,
   buildDocument,
   buildDocumentWithCourse,
-  MAP_ID,
 } from '@/test/fixtures/documents';
+import { buildOverlay } from '@/test/fixtures/overlays';
 import {
   createMapImage,
   expect,
@@ -62,20 +62,11 @@ for (const [paper, [widthMm, heightMm]] of Object.entries(PAPER_SIZES_MM)) {
 }
 
 test('acceptance check 8: a PNG shows the map only inside a window', async ({ page }) => {
-  const windowMask = {
-    id: 'window',
-    mapId: MAP_ID,
-    courseId: null,
-    kind: 'mask',
-    maskInvert: true,
-    geometry: {
-      shape: 'rectangle',
-      points: [
-        { x: 500, y: 300 },
-        { x: 700, y: 450 },
-      ],
-    },
-  };
+  const corners = [
+    [500, 300],
+    [700, 450],
+  ];
+  const windowMask = buildOverlay('window', 'mask', 'rectangle', corners, { maskInvert: true });
   await openFirstCourse(page, buildDocumentWithCourse({}, { overlays: [windowMask] }));
   await openExportScreen(page);
   await page.getByRole('radio', { name: 'Map', exact: true }).tap();

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenShapes } from '@/components/drawing/screen-shapes';
+import { getRectStyle } from '@/components/drawing/view-styles';
 import { AppText, Tappable } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS, type Palette } from '@/constants/palette';
@@ -41,11 +42,7 @@ export function CourseThumbnail({
     lengthMetres === null
       ? t('common.controlCount', { count: resolved.visits.length })
       : t('common.metres', { value: formatNumber(lengthMetres) });
-  const {
-    x: left,
-    y: top,
-    ...imageSize
-  } = convertToViewRect(frame.viewport, getImageBounds(document));
+  const imageRect = convertToViewRect(frame.viewport, getImageBounds(document));
 
   return (
     <Tappable aria-label={`${course.name}, ${detail}`} onPress={onPress} style={styles.card}>
@@ -57,7 +54,7 @@ export function CourseThumbnail({
             allowDownscaling={false}
             contentFit="fill"
             accessibilityLabel=""
-            style={[styles.image, { left, top, ...imageSize }]}
+            style={[styles.image, getRectStyle(imageRect)]}
           />
         )}
         <ScreenShapes
@@ -84,7 +81,7 @@ const createStyles = (palette: Palette) =>
       overflow: 'hidden',
     },
     picture: { backgroundColor: CANVAS_COLOURS.paper, overflow: 'hidden' },
-    image: { position: 'absolute', opacity: 0.45 },
+    image: { opacity: 0.45 },
     caption: {
       flexDirection: 'row',
       flexWrap: 'wrap',

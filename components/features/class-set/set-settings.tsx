@@ -8,6 +8,7 @@ import {
   MIN_CONTROLS_PER_COURSE,
   MIN_COURSE_COUNT,
 } from '@/core/class-set/request';
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { ClassSetForm } from '@/hooks/use-class-set';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ClassSetKind } from '@/types/class-set';
@@ -57,7 +58,7 @@ export function SetSettings({ form }: { form: ClassSetForm }) {
         />
         <NavigationRow
           label={t('classSet.options')}
-          description={activeOptions.join(' · ') || t('classSet.optionsHint')}
+          description={activeOptions.join(DETAIL_SEPARATOR) || t('classSet.optionsHint')}
           onPress={() => setOptionsOpen(true)}
         />
       </RowGroup>

@@ -2,6 +2,7 @@ import { ActionButton, Banner, ListRow, RowGroup } from '@/components/ui';
 import { ScrollBody, StickyFooter } from '@/components/ui/scroll-body';
 import { countEventContents, groupOmissions, type ContentKind } from '@/core/formats/event-summary';
 import { formatNameList } from '@/core/name-list';
+import { DETAIL_SEPARATOR } from '@/core/text';
 import { useTranslator } from '@/hooks/use-translator';
 import type { CourseEvent } from '@/types/course-event';
 
@@ -18,7 +19,7 @@ export function EventContents({ event, onConfirm }: EventContentsProps) {
     kinds
       .filter((kind) => counts[kind] > 0)
       .map((kind) => t(`courseFile.contents.${kind}`, { count: counts[kind] }))
-      .join(' · ');
+      .join(DETAIL_SEPARATOR);
   const details = formatCounts([
     'descriptions',
     'punches',

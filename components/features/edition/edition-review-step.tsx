@@ -3,6 +3,7 @@ import { ActionButton, Banner, ListRow, RowGroup, SplitLayout } from '@/componen
 import { applyNewEdition, findControlsOutsideImage } from '@/core/alignment/new-edition';
 import { getControlName } from '@/core/document/control-name';
 import { getSimilarityRotation } from '@/core/geometry/similarity';
+import { DETAIL_SEPARATOR } from '@/core/text';
 import type { EditionWizard } from '@/hooks/use-new-edition';
 import { useTranslator } from '@/hooks/use-translator';
 
@@ -52,7 +53,7 @@ export function EditionReviewStep({ wizard }: { wizard: EditionWizard }) {
         <ListRow
           icon="layers-outline"
           label={t(transform ? 'edition.review.matched' : 'edition.review.kept')}
-          description={details.join(' · ')}
+          description={details.join(DETAIL_SEPARATOR)}
         />
       </RowGroup>
       {preparation.status === 'ready' && <ReductionBanner image={preparation.image} />}

@@ -10,7 +10,8 @@ import type { ExportFormat } from '@/types/export';
 export function MissingImageBanner() {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  if (useMapImage().status !== 'missing') return null;
+  const { isMissing } = useMapImage();
+  if (!isMissing) return null;
   return (
     <Banner
       tone="error"

@@ -5,7 +5,6 @@ import { PngStage } from '@/components/drawing/png-stage';
 import { ActionButton, EmptyState, ProgressBar } from '@/components/ui';
 import type { Palette } from '@/constants/palette';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { useOpenDocument } from '@/hooks/use-document';
 import type { ExportProgress } from '@/hooks/use-export-runner';
 import { useMapImage } from '@/hooks/use-map-image';
 import { useStyles } from '@/hooks/use-styles';
@@ -27,8 +26,7 @@ interface ExportProgressFrameProps {
 export function ExportProgressFrame({ progress, onCancel, children }: ExportProgressFrameProps) {
   const styles = useStyles(createStyles);
   const { t } = useTranslator();
-  const { imageWidth: width, imageHeight: height } = useOpenDocument();
-  const { uri } = useMapImage();
+  const { image } = useMapImage();
   useAndroidBack(progress !== null, onCancel);
 
   return (
@@ -36,9 +34,7 @@ export function ExportProgressFrame({ progress, onCancel, children }: ExportProg
       <View aria-hidden={progress !== null} collapsable={false} style={styles.frame}>
         {children}
       </View>
-      {progress?.pngStage && (
-        <PngStage {...progress.pngStage} image={uri ? { uri, width, height } : null} />
-      )}
+      {progress?.pngStage && <PngStage {...progress.pngStage} image={image} />}
       {progress && (
         <View aria-live="polite" style={styles.cover}>
           <EmptyState

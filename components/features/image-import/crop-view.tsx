@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS } from '@/constants/palette';
+import { getFitFactor, scaleSize } from '@/core/geometry/size';
 import { getRotatedSize, type Crop } from '@/core/image/crop';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useTranslator } from '@/hooks/use-translator';
@@ -40,11 +41,11 @@ export function CropView(props: CropViewProps) {
 function FittedImage({ image, crop, onChange, viewSize }: CropViewProps & { viewSize: Size }) {
   const overhang = 2 * HANDLE_OVERHANG;
   const rotated = getRotatedSize(image, crop.quarterTurns);
-  const scale = Math.min(
-    Math.max(viewSize.width - overhang, 1) / rotated.width,
-    Math.max(viewSize.height - overhang, 1) / rotated.height,
-  );
-  const size = { width: rotated.width * scale, height: rotated.height * scale };
+  const maxSize = {
+    width: Math.max(viewSize.width - overhang, 1),
+    height: Math.max(viewSize.height - overhang, 1),
+  };
+  const size = scaleSize(rotated, getFitFactor(rotated, maxSize));
 
   return (
     <View
