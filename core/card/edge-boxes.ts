@@ -1,3 +1,4 @@
+import { createRectFromSize } from '@/core/geometry/rect';
 import { ALL_EDGES, insetEdges, type Edge } from '@/core/geometry/rect-edges';
 import { clampNumber, sumNumbers } from '@/core/numbers';
 import { getPrintableArea, UNPRINTABLE_MARGIN_MM } from '@/core/page/paper';
@@ -12,8 +13,8 @@ const BOX_DEPTH_MM = 19;
 export const EDGE_STRIP_MM = UNPRINTABLE_MARGIN_MM + BOX_DEPTH_MM;
 
 /** The part of a card that boxes along `edges` leave free. It reaches the other edges. */
-export function getInteriorRect({ width, height }: Size, edges: readonly Edge[]): Rect {
-  return insetEdges({ x: 0, y: 0, width, height }, edges, EDGE_STRIP_MM);
+export function getInteriorRect(size: Size, edges: readonly Edge[]): Rect {
+  return insetEdges(createRectFromSize(size), edges, EDGE_STRIP_MM);
 }
 
 export function getBoxCapacity(cardSize: Size, edges: readonly Edge[]): number {

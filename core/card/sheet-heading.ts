@@ -1,5 +1,5 @@
 import { getMapTitle } from '@/core/document/queries';
-import { inflateRect } from '@/core/geometry/rect';
+import { createRectFromSize, inflateRect } from '@/core/geometry/rect';
 import { INK_BLACK, INK_GREY, PAPER_WHITE } from '@/core/scene/colours';
 import { buildLabel } from '@/core/scene/form-shapes';
 import { formatRectPath } from '@/core/scene/path-data';
@@ -34,8 +34,8 @@ const BADGE_FONT_SIZE = 3;
 const BADGE_PADDING_MM = 2.2;
 const GAP_MM = 3;
 
-export function getSheetContentRect({ width, height }: Size): Rect {
-  return inflateRect({ x: 0, y: 0, width, height }, -SHEET_MARGIN_MM);
+export function getSheetContentRect(size: Size): Rect {
+  return inflateRect(createRectFromSize(size), -SHEET_MARGIN_MM);
 }
 
 /** Occupies the top `HEADING_HEIGHT_MM` of `area`. */

@@ -25,8 +25,8 @@ const MIN_AGREEING_CONTROL_COUNT = 3;
 const MIN_AGREEING_FRACTION = 0.6;
 
 /**
- * Where the file's own figures put the event on the document's image, or null when the user has to
- * match controls. `originalWidth` is the image's width in pixels before our reduction of it.
+ * The transform onto the document's image that the file's data implies, or null when the user has
+ * to match controls. `originalWidth` is the image's width in pixels before it was reduced.
  */
 export function proposePlacement(
   event: CourseEvent,

@@ -4,7 +4,7 @@ export interface Span {
   end: number;
 }
 
-/** Shorter remnants between two gaps would print as stray dots. */
+/** Shorter remnants between two gaps would print as isolated dots. */
 const MIN_SPAN_MM = 0.6;
 
 /** The parts of 0…`length` that no gap covers. `gaps` may overlap and exceed that range. */

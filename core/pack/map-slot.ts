@@ -1,5 +1,10 @@
 import { doesPolylineEnterPolygon } from '@/core/geometry/polygon';
-import { getDistanceToRect, getRectCorners, isPointInRect } from '@/core/geometry/rect';
+import {
+  createRectFromSize,
+  getDistanceToRect,
+  getRectCorners,
+  isPointInRect,
+} from '@/core/geometry/rect';
 import { listPageScenes } from '@/core/page/course-scenes';
 import { buildMapPage } from '@/core/page/map-page';
 import { findCutOffControls } from '@/core/page/page-fit';
@@ -41,7 +46,7 @@ export function createSlotBuilder(
 
 /** Keys of the covered controls and legs, and of the legs, texts and pieces that leave the page. */
 function listLostItems(document: MapDocument, { scene, regions }: MapPage): string[] {
-  const pageRect = { x: 0, y: 0, width: scene.width, height: scene.height };
+  const pageRect = createRectFromSize(scene);
   const leavesPage = (points: readonly Point[]) =>
     points.some((point) => !isPointInRect(point, pageRect));
   const blocks = [regions.title, regions.descriptionPanel].filter((block) => block !== null);

@@ -9,7 +9,7 @@ import { ANCHOR_FRACTIONS, type RectAnchor } from '@/core/geometry/rect-anchors'
 import { getSegmentClearance, type Segment } from '@/core/overprint/leg-paths';
 import type { Rect, Size } from '@/types/geometry';
 
-/** What a position costs for each thing that the block would cover there. */
+/** The cost of each kind of item that a block would cover. */
 export const PLACEMENT_COSTS = {
   block: 100_000,
   /** Outweighs all the lesser costs of a position together. */

@@ -1,3 +1,4 @@
+import { createRectFromSize } from '@/core/geometry/rect';
 import { getFitFactor, scaleSize } from '@/core/geometry/size';
 import { clampNumber, sumNumbers } from '@/core/numbers';
 import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
@@ -32,7 +33,7 @@ export interface TextLine {
 /** A framed white box, which keeps a block legible over an aerial photo. */
 export function buildBackground(size: Size, isOverImage: boolean): Shape[] {
   if (!isOverImage) return [];
-  const data = formatRectPath({ x: 0, y: 0, ...size });
+  const data = formatRectPath(createRectFromSize(size));
   return [{ kind: 'path', key: 'background', data, ...BACKGROUND_PAINT }];
 }
 

@@ -1,4 +1,4 @@
-import { inflateRect } from '@/core/geometry/rect';
+import { createRectFromSize, inflateRect } from '@/core/geometry/rect';
 import type { Translator } from '@/locales/translator';
 import type { Rect, Size } from '@/types/geometry';
 import type { Paper } from '@/types/layout';
@@ -43,6 +43,6 @@ export function formatPaperName(paper: Paper, { t }: Translator): string {
   return t(`layout.paperNames.${orientation}`, { format });
 }
 
-export function getPrintableArea({ width, height }: Size): Rect {
-  return inflateRect({ x: 0, y: 0, width, height }, -UNPRINTABLE_MARGIN_MM);
+export function getPrintableArea(size: Size): Rect {
+  return inflateRect(createRectFromSize(size), -UNPRINTABLE_MARGIN_MM);
 }

@@ -1,7 +1,7 @@
 import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
 import { formatSheetDistance } from '@/core/descriptions/sheet-header';
 import { getMapTitle } from '@/core/document/queries';
-import { doRectsOverlap } from '@/core/geometry/rect';
+import { createRectFromSize, doRectsOverlap } from '@/core/geometry/rect';
 import { getAnchorOnPaper } from '@/core/overprint/map-symbols';
 import { wrapText } from '@/core/scene/text-metrics';
 import { DETAIL_SEPARATOR } from '@/core/text';
@@ -46,7 +46,7 @@ export function placeTextOverlays(context: PageContext): PlacedBlock[] {
       const lines = wrapLines(text, getMaxLineWidth(context, fontSize), fontSize, false);
       const block = createTextBlock(id, lines);
       const bounds = { ...getAnchorOnPaper(geometry, frame.imageToPaper), ...block.size };
-      const isOnPage = doRectsOverlap(bounds, { x: 0, y: 0, ...size });
+      const isOnPage = doRectsOverlap(bounds, createRectFromSize(size));
       return isOnPage ? placeBlockAt(block, bounds, printableArea) : { block, bounds };
     });
 }

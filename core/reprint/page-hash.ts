@@ -1,5 +1,6 @@
 import { getCardContent } from '@/core/card/card-content';
 import { resolveCourse } from '@/core/course/resolve-course';
+import { listCourseOverlays } from '@/core/document/queries';
 import { omitKeys } from '@/core/immutable';
 import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
 import { buildCourseScenes } from '@/core/page/course-scenes';
@@ -74,13 +75,12 @@ const hashSharedFields = memoizeByIdentity((document: MapDocument) => {
 function hashPageInputs(document: MapDocument, course: Course): string {
   const resolved = resolveCourse(document, course.id);
   const sharedHash = hashSharedFields(document);
-  const { overlays } = document;
-  return getCachedInputHash(resolved, [sharedHash, overlays], () => {
+  return getCachedInputHash(resolved, [sharedHash, document.overlays], () => {
     const entities = [
       course,
       ...resolved.route,
       ...resolved.visits.flatMap((visit) => visit.punch ?? []),
-      ...overlays.filter(({ courseId }) => courseId === null || courseId === course.id),
+      ...listCourseOverlays(document, course.id),
     ];
     return hashText(sharedHash + entities.map(hashEntity).join(''));
   });

@@ -1,5 +1,6 @@
 import { composeMatrices, createTranslation, transformPoints } from '@/core/geometry/matrix';
 import {
+  createRectFromSize,
   getBoundingRect,
   getRectCentre,
   getRectCorners,
@@ -36,7 +37,7 @@ function placeLayers({ scene, slot, isRotated }: ScenePlacement, index: number):
     ...(isRotated ? [QUARTER_TURN] : []),
     createTranslation(slotCentre.x, slotCentre.y),
   );
-  const sceneRect = { x: 0, y: 0, width: scene.width, height: scene.height };
+  const sceneRect = createRectFromSize(scene);
   const clip = intersectRects(slot, transformRect(transform, sceneRect));
   return scene.layers.map((layer) => {
     const key = `${index}/${layer.key}`;

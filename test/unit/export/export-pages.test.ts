@@ -41,7 +41,7 @@ test('an exercise gets its solution as the last page', () => {
   expect(listPrintedTexts(pages.slice(-1)).join()).toContain('Solution');
 });
 
-test('a long map title leaves room for the course in the file name', () => {
+test('the file name keeps the course name when the map title is long', () => {
   const document = buildLessonDocument({ documentFields: { titleText: 'Riverside '.repeat(12) } });
   expect(createSafeFileName(formatExportTitle(document, 'Course 12'), 'pdf')).toMatch(
     /^Riverside .* - Course 12\.pdf$/,

@@ -223,7 +223,7 @@ describe('a replaced image', () => {
     expect(app.services.files.contents.has(oldImagePath)).toBe(true);
   });
 
-  test('stays in Recently deleted, with its edition, after the undo history is gone', async () => {
+  test('stays in Recently deleted, with its edition, after the undo history is cleared', async () => {
     const app = await replaceImage();
     await app.saveEdit({ titleText: 'One' });
     await reopenMap(app);
