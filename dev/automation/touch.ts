@@ -4,6 +4,8 @@ import { interpolatePoint } from '@/core/geometry/point';
 import type { Point } from '@/types/geometry';
 
 const DEFAULT_STEP_COUNT = 10;
+/** A finger that lifts while moving starts a fling, and Chromium drops the tap that cancels it. */
+const LIFT_DELAY_MS = 100;
 
 function waitForFrame(page: Page): Promise<unknown> {
   return page.evaluate('new Promise(requestAnimationFrame)');
@@ -56,6 +58,7 @@ async function performGesture(page: Page, getPoints: GesturePath, options: Gestu
     await waitForFrame(page);
   }
   await beforeLift?.();
+  await page.waitForTimeout(LIFT_DELAY_MS);
   await touchscreen.liftFingers();
   await waitForFrame(page);
 }

@@ -36,7 +36,7 @@ test('a teacher gets from an empty app to a ten-course lesson pack in at most 45
   await tapButton(page, 'Lesson pack');
   const { pages } = await exportPdf(page);
 
-  expect(tapCounter.count + SYSTEM_PICKER_TAP_COUNT).toBeLessThanOrEqual(45);
+  expect((await tapCounter.getCount()) + SYSTEM_PICKER_TAP_COUNT).toBeLessThanOrEqual(45);
   const text = pages.map((pdfPage) => pdfPage.text).join(' ');
   for (let number = 1; number <= 10; number++) expect(text).toMatch(new RegExp(`\\bA${number}\\b`));
   for (let code = 31; code <= 50; code++) expect(text).toContain(String(code));

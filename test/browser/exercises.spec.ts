@@ -39,12 +39,12 @@ async function readPreviewPaths(page) {
 for (const name of EXERCISE_NAMES) {
   test(`${name} takes three taps and follows a moved control`, async ({ page, tapCounter }) => {
     await openBlueCourse(page);
-    tapCounter.count = 0;
+    await tapCounter.resetCount();
     await openExerciseScreen(page);
     const plainPaths = await readPreviewPaths(page);
     await page.getByRole('radio', { name }).tap();
     await expect.poll(() => readPreviewPaths(page)).not.toEqual(plainPaths);
-    expect(tapCounter.count).toBe(3);
+    expect(await tapCounter.getCount()).toBe(3);
     const exercisePaths = await readPreviewPaths(page);
 
     await tapButton(page, 'Back');

@@ -29,7 +29,7 @@ test('acceptance check 1: a first import is calibrated and then listed on Home',
 
   await expect(getCanvas(page)).toBeVisible();
   // The tap in the system's picker makes one more.
-  expect(tapCounter.count).toBe(7);
+  expect(await tapCounter.getCount()).toBe(7);
   await tapButton(page, 'Back');
   await expect(getMapCard(page, 'Park')).toBeVisible();
 });

@@ -33,12 +33,12 @@ test('a 30-page pack of the active set takes 3 taps and stores the image once', 
 }) => {
   const document = buildLessonDocument({ courseCount: 22 });
   await openCourseOfSet(page, document);
-  tapCounter.count = 0;
+  await tapCounter.resetCount();
   await openLessonPack(page);
   const { bytes } = await shareFile(page);
   const { pages, storedImageCount } = await readPdf(bytes);
 
-  expect(tapCounter.count).toBe(3);
+  expect(await tapCounter.getCount()).toBe(3);
   expect(pages.length).toBeGreaterThanOrEqual(30);
   expect(pages.filter(({ text }) => text === '')).toEqual([]);
   expect(storedImageCount).toBe(1);
@@ -95,6 +95,6 @@ test('moving a post and reprinting its courses takes at most 12 taps', async ({
     'Course 2',
     'Course 2',
   ]);
-  expect(tapCounter.count).toBeLessThanOrEqual(12);
+  expect(await tapCounter.getCount()).toBeLessThanOrEqual(12);
   await expect(page.getByText('Everything is up to date')).toBeVisible();
 });

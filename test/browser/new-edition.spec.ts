@@ -66,7 +66,7 @@ test('a new edition takes at most 12 taps from Home', async ({ page, tapCounter 
   }
   await finishWizard(page);
 
-  expect(tapCounter.count + SYSTEM_PICKER_TAP_COUNT).toBeLessThanOrEqual(12);
+  expect((await tapCounter.getCount()) + SYSTEM_PICKER_TAP_COUNT).toBeLessThanOrEqual(12);
   await expectControlOnNewImage(page, 32);
 });
 

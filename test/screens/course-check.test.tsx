@@ -14,9 +14,7 @@ test('the editor counts findings after a delay, not as part of an edit', async (
   await applyEdit((document) => deleteControl(document, 'S'));
 
   expect(screen.getByRole('button', { name: 'Course check' })).toBeOnTheScreen();
-  expect(
-    await screen.findByRole('button', { name: 'Course check, 1 finding' }, { timeout: 5000 }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Course check, 1 finding' })).toBeOnTheScreen();
 });
 
 test('a fix clears its finding', async () => {

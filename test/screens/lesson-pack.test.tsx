@@ -5,10 +5,6 @@ import { buildLessonDocument } from '@/test/fixtures/lessons';
 import { renderApp } from '@/test/support/render-app';
 import { pressButton, pressByRole } from '@/test/support/user-actions';
 
-/** The search for a scale lays out the courses several times. */
-const LAYOUT_TIMEOUT_MS = 20_000;
-
-const waitForLayoutText = (text) => screen.findByText(text, {}, { timeout: LAYOUT_TIMEOUT_MS });
 const renderLessonPack = (document = buildLessonDocument()) =>
   renderApp({ document, route: 'LessonPack', params: { courseIds: null } });
 const listPrintedCourses = ({ printer }) => [
@@ -36,8 +32,8 @@ describe('courses that are too large for a quarter sheet', () => {
   beforeEach(async () => {
     await renderLessonPack(buildLessonDocument({ controlCount: 4, radiusMetres: 300 }));
     await pressByRole('radio', '4');
-    await userEvent.press(await waitForLayoutText(/^Use 1:/));
-    await waitForLayoutText(/^Every course fits/);
+    await userEvent.press(await screen.findByText(/^Use 1:/));
+    await screen.findByText(/^Every course fits/);
   });
 
   test('share one sheet at the offered scale', () => {
@@ -46,7 +42,7 @@ describe('courses that are too large for a quarter sheet', () => {
 
   test('return to their own scale on whole sheets', async () => {
     await pressByRole('radio', '1');
-    await waitForLayoutText('8 pages');
+    await screen.findByText('8 pages');
     expect(screen.queryByText(/^Every course fits/)).toBeNull();
   });
 });

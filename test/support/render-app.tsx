@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { act, configure, renderAsync, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { AppRoot } from '@/app/app-root';
@@ -10,6 +10,9 @@ import * as appStoresModule from '@/store/app-stores';
 import { createTestServices } from './test-services';
 
 const PHONE_METRICS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+// Page layout runs in slices, which can exceed the default 1 s timeout on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 /** Writes `document` and a stub image into the library's directory. */
 export async function storeMap({ files }, document) {

@@ -25,13 +25,18 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  /** `count` is the number of touches that began, across reloads. It may be reset. */
+  /** Counts the touches that began. sessionStorage keeps the count across reloads. */
   tapCounter: async ({ page }, runTest) => {
-    const counter = { count: 0 };
-    await page.exposeFunction('recordTap', () => void counter.count++);
-    await page.addInitScript(() =>
-      addEventListener('pointerdown', (event) => event.isPrimary && window.recordTap(), true),
-    );
-    await runTest(counter);
+    await page.addInitScript(() => {
+      const recordTap = (event) => {
+        if (event.isPrimary) sessionStorage.tapCount = Number(sessionStorage.tapCount ?? 0) + 1;
+      };
+      addEventListener('pointerdown', recordTap, true);
+    });
+    await runTest({
+      // NaN until the first tap, so a counter that never ran fails every comparison.
+      getCount: () => page.evaluate(() => Number(sessionStorage.tapCount)),
+      resetCount: () => page.evaluate(() => sessionStorage.removeItem('tapCount')),
+    });
   },
 });
