@@ -62,6 +62,8 @@ test('all maps move to a new phone in at most 6 taps', async ({ page, tapCounter
   await tapButton(page, 'Menu');
   const { name, bytes } = await catchDownload(page, () => tapButton(page, /^Back up all maps/));
 
+  // Clearing the origin's data also resets the counter.
+  const backupTapCount = await tapCounter.getCount();
   const { origin } = new URL(page.url());
   await page.goto('about:blank');
   const devTools = await page.context().newCDPSession(page);
@@ -77,5 +79,5 @@ test('all maps move to a new phone in at most 6 taps', async ({ page, tapCounter
     expect(await readSavedMap(page, document.id)).toEqual(document);
   }
   // This leaves three of the six for the system's share sheet and file picker.
-  expect(await tapCounter.getCount()).toBe(3);
+  expect(backupTapCount + (await tapCounter.getCount())).toBe(3);
 });
