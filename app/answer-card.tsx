@@ -13,7 +13,7 @@ import {
   TopBar,
 } from '@/components/ui';
 import { CARD_STYLES } from '@/core/card/answer-card';
-import { useAnswerCard } from '@/hooks/use-answer-card';
+import { useAnswerCard } from '@/hooks/export/use-answer-card';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -13,7 +13,7 @@ import {
   TopBar,
 } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
-import { useButterflyOrders } from '@/hooks/use-butterfly-orders';
+import { useButterflyOrders } from '@/hooks/course/use-butterfly-orders';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -9,7 +9,7 @@ import {
   SplitLayout,
   TopBar,
 } from '@/components/ui';
-import { useCalibration } from '@/hooks/use-calibration';
+import { useCalibration } from '@/hooks/import/use-calibration';
 import { useTranslator } from '@/hooks/use-translator';
 
 const METHODS = ['points', 'scale'] as const;

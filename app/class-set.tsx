@@ -9,8 +9,8 @@ import {
   TopBar,
 } from '@/components/ui';
 import { MIN_CONTROLS_PER_COURSE } from '@/core/class-set/request';
-import { useClassSet } from '@/hooks/use-class-set';
-import { useReturnWithTool } from '@/hooks/use-return-with-tool';
+import { useClassSet } from '@/hooks/course/use-class-set';
+import { useReturnWithTool } from '@/hooks/editor/use-return-with-tool';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function ClassSetScreen() {

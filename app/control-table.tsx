@@ -1,6 +1,6 @@
 import { VisitTable } from '@/components/features/control-table/visit-table';
 import { EmptyState, IconButton, ScreenFrame, TopBar } from '@/components/ui';
-import { useControlTable } from '@/hooks/use-control-table';
+import { useControlTable } from '@/hooks/control/use-control-table';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

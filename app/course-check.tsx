@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FindingCard } from '@/components/features/check/finding-card';
 import { AppText, EmptyState, PillGroup, ScreenFrame, TopBar, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
-import { useCourseCheck } from '@/hooks/use-course-check';
+import { useCourseCheck } from '@/hooks/course/use-course-check';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

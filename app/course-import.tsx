@@ -1,7 +1,7 @@
 import { ImportWizard } from '@/components/features/course-import/import-wizard';
 import { ActionButton, EmptyState, LoadingState, ScreenFrame, TopBar } from '@/components/ui';
 import { describeError } from '@/core/errors';
-import { useCourseFile } from '@/hooks/use-course-file';
+import { useCourseFile } from '@/hooks/import/use-course-file';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -7,7 +7,7 @@ import { BottomDock, SideDock } from '@/components/features/editor/editor-dock';
 import { EditorTopBar } from '@/components/features/editor/editor-top-bar';
 import { OverlayPanels } from '@/components/features/overlay/overlay-panels';
 import { BarTextScope, ScreenFrame } from '@/components/ui';
-import { useEditor } from '@/hooks/use-editor';
+import { useEditor } from '@/hooks/editor/use-editor';
 
 export function EditorScreen() {
   const { mapId, isDockBeside } = useEditor();

@@ -11,7 +11,7 @@ import {
   SplitLayout,
   TopBar,
 } from '@/components/ui';
-import { useExercise } from '@/hooks/use-exercise';
+import { useExercise } from '@/hooks/course/use-exercise';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -9,7 +9,7 @@ import { ExportProgressFrame } from '@/components/features/export/export-progres
 import { FitWarning } from '@/components/features/export/fit-warning';
 import { MoreExports } from '@/components/features/export/more-exports';
 import { Banner, PillGroup, PillGroupRow, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
-import { useExport } from '@/hooks/use-export';
+import { useExport } from '@/hooks/export/use-export';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ExportFormat } from '@/types/export';
 import type { ScreenProps } from '@/types/navigation';

@@ -3,9 +3,9 @@ import { HomeMenu } from '@/components/features/home/home-menu';
 import { MapGrid } from '@/components/features/home/map-grid';
 import { NoMapsState } from '@/components/features/home/no-maps-state';
 import { ActionButton, EmptyState, HelpButton, LoadingState, ScreenFrame } from '@/components/ui';
-import { useHome } from '@/hooks/use-home';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { useHome } from '@/hooks/library/use-home';
 import { useTranslator } from '@/hooks/use-translator';
+import { useIsWideLayout } from '@/hooks/window/use-is-wide-layout';
 
 export function HomeScreen() {
   const { t } = useTranslator();

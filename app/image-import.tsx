@@ -4,7 +4,7 @@ import { ImageChoice } from '@/components/features/image-import/image-choice';
 import { ReductionBanner } from '@/components/features/image-import/reduction-banner';
 import { ActionButton, FormTextField, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
 import { validateName } from '@/core/input/name-input';
-import { useImageImport } from '@/hooks/use-image-import';
+import { useImageImport } from '@/hooks/import/use-image-import';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { MIN_CONTROL_CODE } from '@/core/document/codes';
 import { formatLetterIndex } from '@/core/text';
-import { useKit } from '@/hooks/use-kit';
+import { useKit } from '@/hooks/control/use-kit';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -6,7 +6,7 @@ import { PageSection } from '@/components/features/layout/page-section';
 import { SymbolSection } from '@/components/features/layout/symbol-section';
 import { TitleSettings } from '@/components/features/layout/title-settings';
 import { Banner, BarTextScope, PillGroup, ScreenFrame, SplitLayout, TopBar } from '@/components/ui';
-import { useLayoutSettings } from '@/hooks/use-layout-settings';
+import { useLayoutSettings } from '@/hooks/course/use-layout-settings';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

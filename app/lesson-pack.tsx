@@ -18,7 +18,7 @@ import {
   SplitLayout,
   TopBar,
 } from '@/components/ui';
-import { useLessonPack } from '@/hooks/use-lesson-pack';
+import { useLessonPack } from '@/hooks/export/use-lesson-pack';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

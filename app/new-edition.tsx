@@ -2,7 +2,7 @@ import { EditionImageStep } from '@/components/features/edition/edition-image-st
 import { EditionMatchStep } from '@/components/features/edition/edition-match-step';
 import { EditionReviewStep } from '@/components/features/edition/edition-review-step';
 import { IconButton, WizardFrame } from '@/components/ui';
-import { EDITION_STEPS, useNewEdition } from '@/hooks/use-new-edition';
+import { EDITION_STEPS, useNewEdition } from '@/hooks/import/use-new-edition';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function NewEditionScreen() {

@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { getControlName } from '@/core/document/control-name';
-import { usePostRegister } from '@/hooks/use-post-register';
+import { usePostRegister } from '@/hooks/control/use-post-register';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

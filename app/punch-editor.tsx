@@ -13,9 +13,9 @@ import {
 } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { validateName } from '@/core/input/name-input';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
-import { usePunchEditor } from '@/hooks/use-punch-editor';
+import { usePunchEditor } from '@/hooks/control/use-punch-editor';
 import { useTranslator } from '@/hooks/use-translator';
+import { useIsWideLayout } from '@/hooks/window/use-is-wide-layout';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PunchEditorScreen(props: ScreenProps<'PunchEditor'>) {

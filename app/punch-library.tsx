@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PunchRow } from '@/components/features/punch/punch-row';
 import { ActionButton, EmptyState, ScreenFrame, TopBar, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
-import { usePunchLibrary } from '@/hooks/use-punch-library';
+import { usePunchLibrary } from '@/hooks/control/use-punch-library';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -10,7 +10,7 @@ import {
   VirtualList,
 } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
-import { useRecentlyDeleted } from '@/hooks/use-recently-deleted';
+import { useRecentlyDeleted } from '@/hooks/library/use-recently-deleted';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function RecentlyDeletedScreen() {

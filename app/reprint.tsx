@@ -13,7 +13,7 @@ import {
   Tag,
   TopBar,
 } from '@/components/ui';
-import { useReprint } from '@/hooks/use-reprint';
+import { useReprint } from '@/hooks/export/use-reprint';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function ReprintScreen() {

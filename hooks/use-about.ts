@@ -1,6 +1,6 @@
+import { useMapSharing } from '@/hooks/library/use-map-sharing';
 import type { Settings } from '@/services/settings-file';
 
-import { useMapSharing } from './use-map-sharing';
 import { useNotices } from './use-notices';
 import { useSettings } from './use-settings';
 

@@ -9,7 +9,7 @@ import { Path } from 'react-native-svg';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { getDraggedViewPoint, convertToViewPoint } from '@/core/canvas/viewport';
 import { formatPolygonPath } from '@/core/scene/path-data';
-import type { DecodedImage } from '@/hooks/use-decoded-image';
+import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
 import type { DragPreview, ViewFrame, Viewport } from '@/types/canvas';
 import type { Point } from '@/types/geometry';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getViewportMatrix, convertToViewRect } from '@/core/canvas/viewport';
 import { composeMatrices, createTranslation, IDENTITY_MATRIX } from '@/core/geometry/matrix';
 import { createRectFromSize } from '@/core/geometry/rect';
-import type { DecodedImage } from '@/hooks/use-decoded-image';
+import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
 import type { Viewport } from '@/types/canvas';
 import type { ImageLayer } from '@/types/scene';
 

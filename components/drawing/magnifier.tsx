@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { getDraggedViewPoint } from '@/core/canvas/viewport';
 import { PAPER_WHITE } from '@/core/scene/colours';
-import type { DecodedImage } from '@/hooks/use-decoded-image';
+import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
 import type { ViewFrame } from '@/types/canvas';
 import type { Point } from '@/types/geometry';
 

@@ -6,12 +6,12 @@ import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { convertToViewRect } from '@/core/canvas/viewport';
 import { createRectFromSize } from '@/core/geometry/rect';
-import type { CanvasHandlers } from '@/hooks/use-canvas-gesture';
-import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
+import type { CanvasHandlers } from '@/hooks/canvas/use-canvas-gesture';
+import { useDecodedMapImage } from '@/hooks/canvas/use-decoded-map-image';
+import type { ViewportCommands } from '@/hooks/canvas/use-viewport';
 import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
-import type { ViewportCommands } from '@/hooks/use-viewport';
 import type { Rect } from '@/types/geometry';
 import type { Scene } from '@/types/scene';
 

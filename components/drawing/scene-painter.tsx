@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
 import { outlineLayerText } from '@/core/canvas/text-outlines';
-import type { DecodedImage } from '@/hooks/use-decoded-image';
+import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
 import type { ViewFrame } from '@/types/canvas';
 import type { ImageLayer, SceneLayer, ShapeLayer } from '@/types/scene';
 

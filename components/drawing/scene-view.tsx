@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PAPER_WHITE } from '@/core/scene/colours';
-import { useDecodedImage } from '@/hooks/use-decoded-image';
+import { useDecodedImage } from '@/hooks/canvas/use-decoded-image';
 import type { DisplayImage } from '@/types/canvas';
 import type { Scene } from '@/types/scene';
 

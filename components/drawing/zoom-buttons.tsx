@@ -1,8 +1,8 @@
 import type { RefObject } from 'react';
 
 import { IconButton } from '@/components/ui';
+import type { ViewportCommands } from '@/hooks/canvas/use-viewport';
 import { useTranslator } from '@/hooks/use-translator';
-import type { ViewportCommands } from '@/hooks/use-viewport';
 
 const ZOOM_STEP = 1.6;
 

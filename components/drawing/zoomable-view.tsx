@@ -6,9 +6,9 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { SPACING } from '@/constants/metrics';
 import { getViewportMatrix } from '@/core/canvas/viewport';
 import { invertMatrix } from '@/core/geometry/matrix';
-import { useCanvasGesture, type CanvasHandlers } from '@/hooks/use-canvas-gesture';
-import type { DecodedImage } from '@/hooks/use-decoded-image';
-import { useViewport, type ViewportCommands } from '@/hooks/use-viewport';
+import { useCanvasGesture, type CanvasHandlers } from '@/hooks/canvas/use-canvas-gesture';
+import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
+import { useViewport, type ViewportCommands } from '@/hooks/canvas/use-viewport';
 import type { ViewFrame, Viewport } from '@/types/canvas';
 import type { Rect, Size } from '@/types/geometry';
 

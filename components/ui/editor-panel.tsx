@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SIDE_PANEL_SIZE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
+import { useIsWideLayout } from '@/hooks/window/use-is-wide-layout';
 
 import { IconButton } from './icon-button';
 import { PanelBody, PanelHeader, type PanelProps } from './panel-parts';

@@ -3,10 +3,10 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Tone } from '@/constants/palette';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
-import { useIsCompactHeight } from '@/hooks/use-is-compact-height';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslator } from '@/hooks/use-translator';
+import { useHasLargeText } from '@/hooks/window/use-has-large-text';
+import { useIsCompactHeight } from '@/hooks/window/use-is-compact-height';
 import type { IconName } from '@/types/ui';
 
 import { AppText } from './app-text';

@@ -3,9 +3,9 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SPACING } from '@/constants/metrics';
 import type { Palette, Tone } from '@/constants/palette';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
+import { useHasLargeText } from '@/hooks/window/use-has-large-text';
 import type { IconName } from '@/types/ui';
 
 import { AppText } from './app-text';

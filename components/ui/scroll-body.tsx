@@ -10,9 +10,9 @@ import {
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
-import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
 import { useStyles } from '@/hooks/use-styles';
+import { useKeyboardHeight } from '@/hooks/window/use-keyboard-height';
+import { useScrollToFocusedInput } from '@/hooks/window/use-scroll-to-focused-input';
 
 export const CONTENT_COLUMN = {
   width: '100%',

@@ -9,9 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SHADOWS, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
-import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useStyles } from '@/hooks/use-styles';
+import { useKeyboardHeight } from '@/hooks/window/use-keyboard-height';
+import { useLayoutSize } from '@/hooks/window/use-layout-size';
 
 import { PanelBody, PanelHeader, type PanelProps } from './panel-parts';
 import { InputContext, SheetInputContext } from './text-input';

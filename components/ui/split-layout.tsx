@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIDE_PANEL_SIZE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
-import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useStyles } from '@/hooks/use-styles';
+import { useIsWideLayout } from '@/hooks/window/use-is-wide-layout';
+import { useKeyboardHeight } from '@/hooks/window/use-keyboard-height';
 
 import { ScrollBody, StickyFooter } from './scroll-body';
 

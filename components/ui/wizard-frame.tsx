@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/metrics';
-import { useIsCompactHeight } from '@/hooks/use-is-compact-height';
+import { useIsCompactHeight } from '@/hooks/window/use-is-compact-height';
 
 import { StepIndicator } from './progress';
 import { ScreenFrame } from './screen-frame';

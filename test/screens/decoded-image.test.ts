@@ -1,7 +1,7 @@
 import { renderHookAsync } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { useDecodedImage } from '@/hooks/use-decoded-image';
+import { useDecodedImage } from '@/hooks/canvas/use-decoded-image';
 
 const MAP_IMAGE = { uri: 'file:///map.jpg', width: 1000, height: 800 };
 

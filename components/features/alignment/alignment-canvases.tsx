@@ -5,11 +5,11 @@ import { Tag } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { createRectFromSize, getBoundingRect, inflateRect } from '@/core/geometry/rect';
-import type { Alignment } from '@/hooks/use-alignment';
-import { useDecodedImage } from '@/hooks/use-decoded-image';
-import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useDecodedImage } from '@/hooks/canvas/use-decoded-image';
+import type { Alignment } from '@/hooks/import/use-alignment';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
+import { useLayoutSize } from '@/hooks/window/use-layout-size';
 import type { Point } from '@/types/geometry';
 
 import { KnownPoints } from './known-points';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ChoiceRow, PillGroup, RowGroup, SplitLayout } from '@/components/ui';
 import { isMatchComplete } from '@/core/alignment/point-matching';
 import { formatLetterIndex } from '@/core/text';
-import type { Alignment } from '@/hooks/use-alignment';
+import type { Alignment } from '@/hooks/import/use-alignment';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { AlignmentCanvases } from './alignment-canvases';

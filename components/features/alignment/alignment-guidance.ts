@@ -1,5 +1,5 @@
 import { formatLetterIndex } from '@/core/text';
-import type { Alignment } from '@/hooks/use-alignment';
+import type { Alignment } from '@/hooks/import/use-alignment';
 import type { Translator } from '@/locales/translator';
 
 import type { Guidance } from './guidance-text';

@@ -7,8 +7,8 @@ import { convertToViewPoint, convertToViewRect } from '@/core/canvas/viewport';
 import { getDistance, translatePoint } from '@/core/geometry/point';
 import { clampNumber } from '@/core/numbers';
 import { formatLetterIndex } from '@/core/text';
+import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
 import { useServices } from '@/hooks/use-app-context';
-import type { DecodedImage } from '@/hooks/use-decoded-image';
 import type { Drag, ViewFrame } from '@/types/canvas';
 import type { Point, Rect } from '@/types/geometry';
 

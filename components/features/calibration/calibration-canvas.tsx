@@ -3,8 +3,8 @@ import { ViewportSvg } from '@/components/drawing/scene-painter';
 import { MarkingCanvas } from '@/components/features/alignment/marking-canvas';
 import { getImageBounds } from '@/core/document/image-extent';
 import { formatPolylinePath } from '@/core/scene/path-data';
-import type { Calibration } from '@/hooks/use-calibration';
-import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
+import { useDecodedMapImage } from '@/hooks/canvas/use-decoded-map-image';
+import type { Calibration } from '@/hooks/import/use-calibration';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { ScaleBar } from './scale-bar';

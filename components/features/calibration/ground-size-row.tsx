@@ -1,6 +1,6 @@
 import { ListRow } from '@/components/ui';
 import { getGroundSize } from '@/core/document/image-extent';
-import type { Calibration } from '@/hooks/use-calibration';
+import type { Calibration } from '@/hooks/import/use-calibration';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function GroundSizeRow({ calibration }: { calibration: Calibration }) {

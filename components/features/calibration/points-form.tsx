@@ -4,7 +4,7 @@ import { GuidanceText } from '@/components/features/alignment/guidance-text';
 import { PaperRow } from '@/components/features/layout/paper-row';
 import { ActionButton, NavigationRow, RowGroup, Sheet, TextField } from '@/components/ui';
 import { formatPaperName } from '@/core/page/paper';
-import type { Calibration } from '@/hooks/use-calibration';
+import type { Calibration } from '@/hooks/import/use-calibration';
 import { useTranslator } from '@/hooks/use-translator';
 import type { MessageKey } from '@/locales/translator';
 

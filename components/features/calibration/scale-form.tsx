@@ -1,6 +1,6 @@
 import { PaperRow } from '@/components/features/layout/paper-row';
 import { RowGroup, TextField } from '@/components/ui';
-import type { Calibration } from '@/hooks/use-calibration';
+import type { Calibration } from '@/hooks/import/use-calibration';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { GroundSizeRow } from './ground-size-row';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '@/components/ui';
 import { RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { useFindingCount } from '@/hooks/use-finding-count';
+import { useFindingCount } from '@/hooks/course/use-finding-count';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
 

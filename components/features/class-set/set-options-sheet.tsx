@@ -13,7 +13,7 @@ import { SPACING } from '@/constants/metrics';
 import { getTierCounts } from '@/core/class-set/request';
 import { listUsableStarts } from '@/core/class-set/site';
 import { getControlName } from '@/core/document/control-name';
-import type { ClassSetForm } from '@/hooks/use-class-set';
+import type { ClassSetForm } from '@/hooks/course/use-class-set';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { TargetRows } from './target-rows';

@@ -4,8 +4,8 @@ import { ActionButton, AppText, EmptyState, ProgressBar, Surface } from '@/compo
 import { DISABLED_OPACITY, SPACING } from '@/constants/metrics';
 import { listUsableStarts } from '@/core/class-set/site';
 import { describeError } from '@/core/errors';
-import type { ClassSetForm } from '@/hooks/use-class-set';
-import { useReturnWithTool } from '@/hooks/use-return-with-tool';
+import type { ClassSetForm } from '@/hooks/course/use-class-set';
+import { useReturnWithTool } from '@/hooks/editor/use-return-with-tool';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { ThumbnailGrid } from './thumbnail-grid';

@@ -9,7 +9,7 @@ import {
   MIN_COURSE_COUNT,
 } from '@/core/class-set/request';
 import { DETAIL_SEPARATOR } from '@/core/text';
-import type { ClassSetForm } from '@/hooks/use-class-set';
+import type { ClassSetForm } from '@/hooks/course/use-class-set';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ClassSetKind } from '@/types/class-set';
 

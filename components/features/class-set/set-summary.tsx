@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Icon } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { describeSet, type SetPreview } from '@/core/class-set/set-preview';
+import { useReturnWithTool } from '@/hooks/editor/use-return-with-tool';
 import { usePalette } from '@/hooks/use-palette';
-import { useReturnWithTool } from '@/hooks/use-return-with-tool';
 import { useTranslator } from '@/hooks/use-translator';
 
 /** Shows that the set meets its constraints, or else which ones it violates. */

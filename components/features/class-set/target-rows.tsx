@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ChoiceRow, NavigationRow, PillRow, RowGroup, StepperRow } from '@/components/ui';
 import { TARGET_RANGES } from '@/core/class-set/settings';
 import { COURSE_LEVELS } from '@/core/course/course-options';
-import type { ClassSetForm } from '@/hooks/use-class-set';
+import type { ClassSetForm } from '@/hooks/course/use-class-set';
 import { useTranslator } from '@/hooks/use-translator';
 
 const TARGET_CHOICES = ['automatic', 'metres', 'minutes'] as const;

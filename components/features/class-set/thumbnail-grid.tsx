@@ -6,8 +6,8 @@ import { SPACING } from '@/constants/metrics';
 import { fitViewport } from '@/core/canvas/viewport';
 import type { SetPreview } from '@/core/class-set/set-preview';
 import { clampNumber } from '@/core/numbers';
-import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useThumbnail } from '@/hooks/use-thumbnail';
+import { useThumbnail } from '@/hooks/library/use-thumbnail';
+import { useLayoutSize } from '@/hooks/window/use-layout-size';
 
 import { CoursePageSheet } from './course-page-sheet';
 import { CourseThumbnail } from './course-thumbnail';

@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
+import { useTableMetrics } from '@/hooks/control/use-table-metrics';
 import { useStyles } from '@/hooks/use-styles';
-import { useTableMetrics } from '@/hooks/use-table-metrics';
 
 /** The leading cells of a row. They offset the horizontal scroll, and so stay in view. */
 export function PinnedCells({

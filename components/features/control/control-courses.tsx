@@ -1,5 +1,5 @@
 import { ListRow, RowGroup } from '@/components/ui';
-import { useControlCourses } from '@/hooks/use-control-courses';
+import { useControlCourses } from '@/hooks/control/use-control-courses';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Control } from '@/types/control';
 

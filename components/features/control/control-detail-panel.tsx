@@ -3,7 +3,7 @@ import { ActionButton, ColourSwatches, EditorPanel, Section } from '@/components
 import { getDisplayCode } from '@/core/document/codes';
 import { getControlName } from '@/core/document/control-name';
 import { updateControl } from '@/core/edits/control-edits';
-import { useControlForm } from '@/hooks/use-control-form';
+import { useControlForm } from '@/hooks/control/use-control-form';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';
 import type { Control } from '@/types/control';

@@ -6,8 +6,8 @@ import { FormTextField } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { describeControl } from '@/core/descriptions/description-words';
 import type { ControlInput } from '@/core/input/control-input';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useTranslator } from '@/hooks/use-translator';
+import { useHasLargeText } from '@/hooks/window/use-has-large-text';
 import type { Control } from '@/types/control';
 
 interface ControlTextFieldsProps {

@@ -11,7 +11,7 @@ import {
 import { CONTENT_COLUMN, StickyFooter } from '@/components/ui/scroll-body';
 import { SPACING } from '@/constants/metrics';
 import type { ClashResolution, CodeClash } from '@/core/formats/code-clashes';
-import type { CourseImport, ImportDraft } from '@/hooks/use-course-import';
+import type { CourseImport, ImportDraft } from '@/hooks/import/use-course-import';
 import { useDialogs } from '@/hooks/use-dialogs';
 import { useTranslator } from '@/hooks/use-translator';
 

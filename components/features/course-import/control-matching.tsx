@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AlignmentEditor } from '@/components/features/alignment/alignment-editor';
 import { ActionButton, EmptyState } from '@/components/ui';
-import type { CourseImport } from '@/hooks/use-course-import';
+import type { CourseImport } from '@/hooks/import/use-course-import';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function ControlMatching({ wizard }: { wizard: CourseImport }) {

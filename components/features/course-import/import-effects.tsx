@@ -1,8 +1,8 @@
 import { Banner } from '@/components/ui';
 import { describeImportEffects } from '@/core/formats/import-effects';
 import { mergeEvent } from '@/core/formats/merge-event';
+import type { CourseImport, ImportDraft } from '@/hooks/import/use-course-import';
 import { useServices } from '@/hooks/use-app-context';
-import type { CourseImport, ImportDraft } from '@/hooks/use-course-import';
 import { useTranslator } from '@/hooks/use-translator';
 
 /** Warns of what the import changes on the courses that the map already has. */

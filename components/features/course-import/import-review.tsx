@@ -8,7 +8,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { countControlsOutside } from '@/core/formats/placement';
-import type { CourseImport, ImportDraft } from '@/hooks/use-course-import';
+import type { CourseImport, ImportDraft } from '@/hooks/import/use-course-import';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { ImportEffects } from './import-effects';

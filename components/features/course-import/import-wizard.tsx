@@ -1,6 +1,6 @@
 import { ImageChoice } from '@/components/features/image-import/image-choice';
 import { WizardFrame } from '@/components/ui';
-import { useCourseImport, type ImportSource } from '@/hooks/use-course-import';
+import { useCourseImport, type ImportSource } from '@/hooks/import/use-course-import';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { ClashList } from './clash-list';

@@ -6,7 +6,7 @@ import { getViewportMatrix } from '@/core/canvas/viewport';
 import { buildControlSketch } from '@/core/course/course-sketch';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { getImageBounds } from '@/core/document/image-extent';
-import { useDecodedImage } from '@/hooks/use-decoded-image';
+import { useDecodedImage } from '@/hooks/canvas/use-decoded-image';
 import { useTranslator } from '@/hooks/use-translator';
 import type { DisplayImage } from '@/types/canvas';
 import type { MapDocument } from '@/types/document';

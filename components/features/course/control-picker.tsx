@@ -5,9 +5,9 @@ import { describeControl } from '@/core/descriptions/description-words';
 import { getControlName } from '@/core/document/control-name';
 import { insertVisit } from '@/core/edits/visit-edits';
 import { useApplyEdit, useOpenDocument } from '@/hooks/use-document';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslator } from '@/hooks/use-translator';
+import { useIsWideLayout } from '@/hooks/window/use-is-wide-layout';
 import type { Control } from '@/types/control';
 import type { Course } from '@/types/course';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { MenuSheet, type MenuItem } from '@/components/ui';
-import { useActiveCourse } from '@/hooks/use-active-course';
-import { useCourseActions } from '@/hooks/use-course-actions';
+import { useCourseActions } from '@/hooks/course/use-course-actions';
+import { useActiveCourse } from '@/hooks/editor/use-active-course';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function CourseMenu(props: { isOpen: boolean; onClose: () => void }) {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MenuSheet, type MenuItem } from '@/components/ui';
 import { getSetCourseIds } from '@/core/document/queries';
 import { renameCourseSet } from '@/core/edits/course-edits';
-import { useCourseActions } from '@/hooks/use-course-actions';
+import { useCourseActions } from '@/hooks/course/use-course-actions';
 import { useDialogs } from '@/hooks/use-dialogs';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';

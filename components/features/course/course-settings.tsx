@@ -18,7 +18,7 @@ import {
 import { getControlName } from '@/core/document/control-name';
 import { setCourseStart, setCourseType, updateCourse } from '@/core/edits/course-edits';
 import { getSettingMergeKey } from '@/core/edits/history';
-import { useCourseActions } from '@/hooks/use-course-actions';
+import { useCourseActions } from '@/hooks/course/use-course-actions';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ControlKind } from '@/types/control';

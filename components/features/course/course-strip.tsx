@@ -2,11 +2,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChoicePill } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
-import { useCourseStrip } from '@/hooks/use-course-strip';
-import { useOutdatedCourseIds } from '@/hooks/use-outdated-course-ids';
+import { useCourseStrip } from '@/hooks/course/use-course-strip';
+import { useOutdatedCourseIds } from '@/hooks/export/use-outdated-course-ids';
 import { usePalette } from '@/hooks/use-palette';
-import { useScrollToActive } from '@/hooks/use-scroll-to-active';
 import { useTranslator } from '@/hooks/use-translator';
+import { useScrollToActive } from '@/hooks/window/use-scroll-to-active';
 
 import { CourseSetMenu } from './course-set-menu';
 import { NewCourseMenu } from './new-course-menu';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { MenuSheet, type IconName, type MenuItem } from '@/components/ui';
 import { COURSE_TYPES } from '@/core/course/course-options';
-import { useCourseActions } from '@/hooks/use-course-actions';
+import { useCourseActions } from '@/hooks/course/use-course-actions';
 import { useTranslator } from '@/hooks/use-translator';
 import type { CourseType } from '@/types/course';
 

@@ -6,8 +6,8 @@ import Sortable from 'react-native-sortables';
 import { AppText } from '@/components/ui';
 import { ToolButton } from '@/components/ui/tool-button';
 import { SPACING } from '@/constants/metrics';
+import { useVisitList } from '@/hooks/course/use-visit-list';
 import { useTranslator } from '@/hooks/use-translator';
-import { useVisitList } from '@/hooks/use-visit-list';
 import type { Course } from '@/types/course';
 
 import { ControlPicker } from './control-picker';

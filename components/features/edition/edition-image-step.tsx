@@ -2,7 +2,7 @@ import { CropControls } from '@/components/features/image-import/crop-controls';
 import { CropView } from '@/components/features/image-import/crop-view';
 import { ImageChoice } from '@/components/features/image-import/image-choice';
 import { ActionButton, SplitLayout } from '@/components/ui';
-import type { EditionWizard } from '@/hooks/use-new-edition';
+import type { EditionWizard } from '@/hooks/import/use-new-edition';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function EditionImageStep({ wizard }: { wizard: EditionWizard }) {

@@ -1,6 +1,6 @@
 import { AlignmentEditor } from '@/components/features/alignment/alignment-editor';
 import { ActionButton, ButtonRow } from '@/components/ui';
-import type { EditionWizard } from '@/hooks/use-new-edition';
+import type { EditionWizard } from '@/hooks/import/use-new-edition';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function EditionMatchStep({ wizard }: { wizard: EditionWizard }) {

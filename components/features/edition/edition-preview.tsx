@@ -5,7 +5,7 @@ import { convertToViewRect } from '@/core/canvas/viewport';
 import { updateLayout } from '@/core/edits/layout-edits';
 import { createRectFromSize } from '@/core/geometry/rect';
 import { buildMapPage } from '@/core/page/map-page';
-import { useDecodedImage } from '@/hooks/use-decoded-image';
+import { useDecodedImage } from '@/hooks/canvas/use-decoded-image';
 import { useTranslator } from '@/hooks/use-translator';
 import type { DisplayImage } from '@/types/canvas';
 import type { MapDocument } from '@/types/document';

@@ -4,7 +4,7 @@ import { applyNewEdition, findControlsOutsideImage } from '@/core/alignment/new-
 import { getControlName } from '@/core/document/control-name';
 import { getSimilarityRotation } from '@/core/geometry/similarity';
 import { DETAIL_SEPARATOR } from '@/core/text';
-import type { EditionWizard } from '@/hooks/use-new-edition';
+import type { EditionWizard } from '@/hooks/import/use-new-edition';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { EditionPreview } from './edition-preview';

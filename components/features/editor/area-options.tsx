@@ -5,7 +5,7 @@ import { ToolButton } from '@/components/ui/tool-button';
 import { SPACING } from '@/constants/metrics';
 import { MIN_POLYGON_VERTEX_COUNT } from '@/core/canvas/new-overlays';
 import { resolveNewArea } from '@/core/canvas/outcome';
-import { useEditorActions } from '@/hooks/use-editor-actions';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 import type { AreaShape } from '@/types/editor';

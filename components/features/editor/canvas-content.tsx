@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui';
 import { LIGHT_PALETTE } from '@/constants/palette';
 import { convertToViewRect } from '@/core/canvas/viewport';
 import { getImageBounds } from '@/core/document/image-extent';
-import { useCanvasModel } from '@/hooks/use-canvas-model';
-import type { DecodedImage } from '@/hooks/use-decoded-image';
+import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
+import { useCanvasModel } from '@/hooks/editor/use-canvas-model';
 import { usePalette } from '@/hooks/use-palette';
 import type { ViewFrame } from '@/types/canvas';
 

@@ -6,11 +6,11 @@ import { useCoveredHeight } from '@/components/ui';
 import { getCourseViewRect } from '@/core/canvas/canvas-model';
 import { getSelectedMovable } from '@/core/canvas/outcome';
 import { getBoundingRect } from '@/core/geometry/rect';
-import { useActiveCourseId } from '@/hooks/use-active-course-id';
+import type { ViewportCommands } from '@/hooks/canvas/use-viewport';
+import { useActiveCourseId } from '@/hooks/editor/use-active-course-id';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useDocumentValue } from '@/hooks/use-document';
-import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
-import type { ViewportCommands } from '@/hooks/use-viewport';
 
 /** Leaves some of the item's surroundings visible above the sheet. */
 const SHEET_CLEARANCE = 24;

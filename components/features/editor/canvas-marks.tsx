@@ -6,7 +6,7 @@ import { ShapeList } from '@/components/drawing/shape-painter';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { buildOutOfUseShapes } from '@/core/canvas/out-of-use-marks';
 import { buildSelectionMarks } from '@/core/canvas/selection-marks';
-import { useCanvasModel } from '@/hooks/use-canvas-model';
+import { useCanvasModel } from '@/hooks/editor/use-canvas-model';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import type { ViewFrame } from '@/types/canvas';
 

@@ -9,14 +9,14 @@ import { Banner, IconButton } from '@/components/ui';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { getCanvasBounds } from '@/core/canvas/canvas-model';
-import { useActiveCourseId } from '@/hooks/use-active-course-id';
-import { useDecodedMapImage } from '@/hooks/use-decoded-map-image';
+import { useDecodedMapImage } from '@/hooks/canvas/use-decoded-map-image';
+import type { ViewportCommands } from '@/hooks/canvas/use-viewport';
+import { useActiveCourseId } from '@/hooks/editor/use-active-course-id';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useDocumentValue } from '@/hooks/use-document';
-import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
-import type { ViewportCommands } from '@/hooks/use-viewport';
 
 import { CanvasContent } from './canvas-content';
 import { CanvasFocus } from './canvas-focus';

@@ -5,11 +5,11 @@ import { CourseToolbar } from '@/components/features/course/course-toolbar';
 import { SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { findControl, findOverlay } from '@/core/document/queries';
-import { useActiveCourseId } from '@/hooks/use-active-course-id';
+import { useActiveCourseId } from '@/hooks/editor/use-active-course-id';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useStyles } from '@/hooks/use-styles';
+import { useIsWideLayout } from '@/hooks/window/use-is-wide-layout';
 
 import { AreaOptions } from './area-options';
 import { SelectionCard } from './selection-card';

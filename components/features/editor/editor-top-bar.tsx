@@ -4,8 +4,8 @@ import { CourseMenu } from '@/components/features/course/course-menu';
 import { MapMenu } from '@/components/features/map-menu/map-menu';
 import { HelpButton, IconButton, TopBar } from '@/components/ui';
 import { findCourse, findOverlay } from '@/core/document/queries';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useDocumentStore, useDocumentValue } from '@/hooks/use-document';
-import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 

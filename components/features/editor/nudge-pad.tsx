@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, type IconName } from '@/components/ui';
-import { useEditorActions } from '@/hooks/use-editor-actions';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 import type { MessageKey } from '@/locales/translator';

@@ -1,7 +1,7 @@
 import { ChoicePill, IconButton } from '@/components/ui';
 import { getSelectionActions } from '@/core/canvas/selection-actions';
-import { useDeleteOverlay } from '@/hooks/use-delete-overlay';
-import { useEditorActions } from '@/hooks/use-editor-actions';
+import { useDeleteOverlay } from '@/hooks/editor/use-delete-overlay';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useTranslator } from '@/hooks/use-translator';
 import type { CanvasModel } from '@/types/editor';
 import type { PageItem } from '@/types/map-page';

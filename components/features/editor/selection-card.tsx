@@ -6,7 +6,7 @@ import { MIN_TOUCH_TARGET, RADII, SHADOWS, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { getItemName } from '@/core/canvas/item-names';
 import { getSelectedMovable } from '@/core/canvas/outcome';
-import { useCanvasModel } from '@/hooks/use-canvas-model';
+import { useCanvasModel } from '@/hooks/editor/use-canvas-model';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ToolButton } from '@/components/ui/tool-button';
 import { SPACING } from '@/constants/metrics';
 import { resolveBlockTool } from '@/core/canvas/selection-actions';
-import { useEditorActions } from '@/hooks/use-editor-actions';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 

@@ -5,7 +5,7 @@ import { RADII, SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { getAddingHintKey, getToolHintKey } from '@/core/canvas/tool-hints';
 import { findCourse } from '@/core/document/queries';
-import { useActiveCourseId } from '@/hooks/use-active-course-id';
+import { useActiveCourseId } from '@/hooks/editor/use-active-course-id';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';

@@ -2,10 +2,10 @@ import type { RefObject } from 'react';
 
 import { IconButton } from '@/components/ui';
 import { getCourseViewRect } from '@/core/canvas/canvas-model';
+import type { ViewportCommands } from '@/hooks/canvas/use-viewport';
+import { useEditorActions } from '@/hooks/editor/use-editor-actions';
 import { useDocumentValue } from '@/hooks/use-document';
-import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useTranslator } from '@/hooks/use-translator';
-import type { ViewportCommands } from '@/hooks/use-viewport';
 
 interface ZoomToControlsButtonProps {
   commandsRef: RefObject<ViewportCommands | null>;

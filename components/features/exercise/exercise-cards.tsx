@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, Tappable, type IconName } from '@/components/ui';
 import { RADII, SHADOWS, SPACING } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
+import { useHasLargeText } from '@/hooks/window/use-has-large-text';
 import type { ExerciseKind } from '@/types/exercise';
 
 const CARDS: { kind: ExerciseKind; icon: IconName }[] = [

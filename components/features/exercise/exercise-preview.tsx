@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PagePreview } from '@/components/drawing/page-preview';
 import { PillGroup } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
-import { useExercisePreview } from '@/hooks/use-exercise-preview';
+import { useExercisePreview } from '@/hooks/course/use-exercise-preview';
 import { useTranslator } from '@/hooks/use-translator';
 
 const VIEWS = ['participant', 'solution'] as const;

@@ -1,6 +1,6 @@
 import { PagePreview } from '@/components/drawing/page-preview';
 import { ActionButton, AppText, ButtonRow, SplitLayout } from '@/components/ui';
-import { useRouteDrawing } from '@/hooks/use-route-drawing';
+import { useRouteDrawing } from '@/hooks/course/use-route-drawing';
 import { useTranslator } from '@/hooks/use-translator';
 
 interface RouteDrawingProps {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '@/components/ui';
 import { describeError } from '@/core/errors';
 import { findPageLimitError } from '@/core/export/page-limits';
-import { useMapImage } from '@/hooks/use-map-image';
+import { useMapImage } from '@/hooks/library/use-map-image';
 import { useTranslator } from '@/hooks/use-translator';
 import type { ExportFormat } from '@/types/export';
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { PngStage } from '@/components/drawing/png-stage';
 import { ActionButton, EmptyState, ProgressBar } from '@/components/ui';
 import type { Palette } from '@/constants/palette';
+import type { ExportProgress } from '@/hooks/export/use-export-runner';
+import { useMapImage } from '@/hooks/library/use-map-image';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import type { ExportProgress } from '@/hooks/use-export-runner';
-import { useMapImage } from '@/hooks/use-map-image';
 import { useStyles } from '@/hooks/use-styles';
 import { useTranslator } from '@/hooks/use-translator';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow, NavigationRow, RowGroup } from '@/components/ui';
 import { findCourse, getSetCourseIds } from '@/core/document/queries';
+import { useIofExport } from '@/hooks/export/use-iof-export';
+import { useOutdatedCourseIds } from '@/hooks/export/use-outdated-course-ids';
 import { useOpenDocument } from '@/hooks/use-document';
-import { useIofExport } from '@/hooks/use-iof-export';
-import { useOutdatedCourseIds } from '@/hooks/use-outdated-course-ids';
 import { useTranslator } from '@/hooks/use-translator';
 
 /** The exports of several courses. A course in a set preselects that set for the lesson pack. */

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/metrics';
 import { clampNumber } from '@/core/numbers';
-import type { MapActionName } from '@/hooks/use-map-actions';
+import type { MapActionName } from '@/hooks/library/use-map-actions';
 import type { MapSummary } from '@/types/library';
 
 import { MapOptionsMenu } from './map-options-menu';

@@ -1,6 +1,6 @@
 import { MenuSheet, type IconName } from '@/components/ui';
 import { describeMapContents, getMapName } from '@/core/document/summary-text';
-import type { MapActionName } from '@/hooks/use-map-actions';
+import type { MapActionName } from '@/hooks/library/use-map-actions';
 import { useTranslator } from '@/hooks/use-translator';
 import type { MessageKey } from '@/locales/translator';
 import type { MapSummary } from '@/types/library';

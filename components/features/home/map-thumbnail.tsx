@@ -4,9 +4,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui';
 import { DISABLED_OPACITY } from '@/constants/metrics';
 import { CANVAS_COLOURS, type Palette } from '@/constants/palette';
+import { useThumbnail } from '@/hooks/library/use-thumbnail';
 import { usePalette } from '@/hooks/use-palette';
 import { useStyles } from '@/hooks/use-styles';
-import { useThumbnail } from '@/hooks/use-thumbnail';
 import type { MapSummary } from '@/types/library';
 
 interface MapThumbnailProps {

@@ -5,8 +5,8 @@ import { SPACING } from '@/constants/metrics';
 import { CANVAS_COLOURS } from '@/constants/palette';
 import { getFitFactor, scaleSize } from '@/core/geometry/size';
 import { getRotatedSize, type Crop } from '@/core/image/crop';
-import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useTranslator } from '@/hooks/use-translator';
+import { useLayoutSize } from '@/hooks/window/use-layout-size';
 import type { DisplayImage } from '@/types/canvas';
 import type { Size } from '@/types/geometry';
 

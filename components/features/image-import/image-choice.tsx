@@ -1,7 +1,7 @@
 import { ActionButton, EmptyState, LoadingState } from '@/components/ui';
 import { describeError } from '@/core/errors';
-import { useImageSource } from '@/hooks/use-image-source';
-import type { ImagePreparation } from '@/hooks/use-prepared-image';
+import { useImageSource } from '@/hooks/import/use-image-source';
+import type { ImagePreparation } from '@/hooks/import/use-prepared-image';
 import { useTranslator } from '@/hooks/use-translator';
 import type { PickedFile } from '@/types/files';
 

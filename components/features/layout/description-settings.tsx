@@ -1,5 +1,5 @@
 import { PillRow, RowGroup, StepperRow, SwitchRow } from '@/components/ui';
-import { useLayoutSettings } from '@/hooks/use-layout-settings';
+import { useLayoutSettings } from '@/hooks/course/use-layout-settings';
 import { useTranslator } from '@/hooks/use-translator';
 import type { DescriptionStyle } from '@/types/layout';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { FitWarning } from '@/components/features/export/fit-warning';
 import { Banner, ListRow, RowGroup, TextField } from '@/components/ui';
 import { checkScale } from '@/core/input/range-input';
-import type { LayoutSettingsModel } from '@/hooks/use-layout-settings';
+import type { LayoutSettingsModel } from '@/hooks/course/use-layout-settings';
 import { useTranslator } from '@/hooks/use-translator';
 
 import { PaperRow } from './paper-row';

@@ -4,7 +4,7 @@ import {
   STANDARD_SYMBOL_SIZES,
   SYMBOL_STANDARDS,
 } from '@/core/course/symbol-sizes';
-import type { LayoutSettingsModel } from '@/hooks/use-layout-settings';
+import type { LayoutSettingsModel } from '@/hooks/course/use-layout-settings';
 import { useTranslator } from '@/hooks/use-translator';
 
 export function SymbolSection({ layout, changeLayout }: LayoutSettingsModel) {

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui';
 import { formatNameList } from '@/core/name-list';
 import type { LessonPack } from '@/core/pack/lesson-pack';
 import { findPackScale } from '@/core/pack/pack-scale';
-import { usePrintContext } from '@/hooks/use-print-context';
+import { usePrintContext } from '@/hooks/export/use-print-context';
 import { useSlicedResult } from '@/hooks/use-sliced-result';
 import { useTranslator } from '@/hooks/use-translator';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { MenuSheet, type MenuItem } from '@/components/ui';
-import { useOpenMapActions } from '@/hooks/use-open-map-actions';
+import { useOpenMapActions } from '@/hooks/editor/use-open-map-actions';
 import { useTranslator } from '@/hooks/use-translator';
 
 const MASTER_MAP = { courseId: null };

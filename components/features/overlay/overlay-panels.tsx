@@ -3,7 +3,7 @@ import { TitleSettings } from '@/components/features/layout/title-settings';
 import { EditorPanel } from '@/components/ui';
 import { getOverlayNameKey } from '@/core/canvas/item-names';
 import { findOverlay } from '@/core/document/queries';
-import { useActiveCourseId } from '@/hooks/use-active-course-id';
+import { useActiveCourseId } from '@/hooks/editor/use-active-course-id';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';

@@ -1,6 +1,6 @@
 import { ActionButton, ChoiceRow, PillGroup, RowGroup, Section } from '@/components/ui';
 import { updateOverlay } from '@/core/edits/overlay-edits';
-import { useDeleteOverlay } from '@/hooks/use-delete-overlay';
+import { useDeleteOverlay } from '@/hooks/editor/use-delete-overlay';
 import { useApplyEdit, useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useEditErrorNotice } from '@/hooks/use-edit-error-notice';
+import { useEditErrorNotice } from '@/hooks/library/use-edit-error-notice';
+import { useSaveTriggers } from '@/hooks/library/use-save-triggers';
 import { useLibraryStore } from '@/hooks/use-library-store';
-import { useSaveTriggers } from '@/hooks/use-save-triggers';
 
 import { SaveFailureBanner } from './save-failure-banner';
 import { TransferOverlay } from './transfer-overlay';

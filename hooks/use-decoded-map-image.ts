@@ -1,9 +1,0 @@
-import { useDecodedImage } from './use-decoded-image';
-import { useMapImage } from './use-map-image';
-
-/** The open map's image. A file that cannot be decoded counts as missing. */
-export function useDecodedMapImage() {
-  const { image, isMissing } = useMapImage();
-  const { decodedImage, hasFailed } = useDecodedImage(image);
-  return { decodedImage, isMissing: isMissing || hasFailed };
-}
