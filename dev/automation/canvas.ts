@@ -24,6 +24,8 @@ export function locateImagePoint(
 }
 
 export async function tapImagePoint(page: Page, point: Point, canvas?: Locator): Promise<void> {
+  // A closing sheet intercepts touches until it has left the screen.
+  await page.locator('[role=dialog][aria-hidden=true]').first().waitFor({ state: 'hidden' });
   const { x, y } = await locateImagePoint(page, point, canvas);
   await page.touchscreen.tap(x, y);
 }
