@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIDE_PANEL_SIZE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { useStyles } from '@/hooks/use-styles';
+import { useIsCompactHeight } from '@/hooks/window/use-is-compact-height';
 import { useIsWideLayout } from '@/hooks/window/use-is-wide-layout';
 import { useKeyboardHeight } from '@/hooks/window/use-keyboard-height';
 
@@ -28,8 +29,9 @@ export function SplitLayout({ preview, children, footer, hasFixedSplit }: SplitL
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
   const isPreviewCovered = keyboardHeight > 0 && height - keyboardHeight < MIN_HEIGHT_FOR_PREVIEW;
+  const belowStyle = useIsCompactHeight() ? styles.compactSettingsBelow : styles.settingsBelow;
   const stackedStyle = [
-    isPreviewCovered ? styles.settingsOverPreview : styles.settingsBelow,
+    isPreviewCovered ? styles.settingsOverPreview : belowStyle,
     hasFixedSplit && styles.fullHeight,
   ];
 
@@ -50,6 +52,8 @@ const createStyles = (palette: Palette) =>
     sideBySide: { flexDirection: 'row' },
     preview: { flex: 1, backgroundColor: palette.inset, overflow: 'hidden' },
     settingsBelow: { maxHeight: '60%' },
+    // The preview's own button rows have a fixed height, so it needs a larger share here.
+    compactSettingsBelow: { maxHeight: '48%' },
     settingsOverPreview: { ...StyleSheet.absoluteFill, backgroundColor: palette.page },
     fullHeight: { height: '100%' },
     settingsBeside: SIDE_PANEL_SIZE,
