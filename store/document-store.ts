@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { assertValidDocument } from '@/core/document/map-file';
+import { assertValidDocument } from '@/core/document/validation';
 import {
   createHistory,
   recordEdit,
