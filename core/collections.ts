@@ -5,7 +5,28 @@ export function getConsecutivePairs<Item>(items: readonly Item[]): [Item, Item][
 
 /** Compares by identity and in order. */
 export function haveSameItems(a: readonly unknown[], b: readonly unknown[]): boolean {
-  return a.length === b.length && a.every((item, index) => item === b[index]);
+  if (a.length !== b.length) return false;
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index]) return false;
+  }
+  return true;
+}
+
+/** The items of both lists that lie between their common prefix and their common suffix. */
+export function listChangedItems<Item>(previous: readonly Item[], next: readonly Item[]): Item[] {
+  let start = 0;
+  let previousEnd = previous.length;
+  let nextEnd = next.length;
+  while (start < previousEnd && start < nextEnd && previous[start] === next[start]) start++;
+  while (
+    start < previousEnd &&
+    start < nextEnd &&
+    previous[previousEnd - 1] === next[nextEnd - 1]
+  ) {
+    previousEnd--;
+    nextEnd--;
+  }
+  return [...previous.slice(start, previousEnd), ...next.slice(start, nextEnd)];
 }
 
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {

@@ -16,6 +16,14 @@ export function memoizeByIdentity<Key extends object, Value>(
   };
 }
 
+/** Like React's `useMemo`. Unlike a cache per document, it does not grow with the undo history. */
+export function createLatestValueCache<Value>() {
+  const getCachedValue = createDependencyCache<Value>();
+  const owner = {};
+  return (dependencies: readonly unknown[], compute: () => Value) =>
+    getCachedValue(owner, dependencies, compute);
+}
+
 /** Like React's `useMemo`, with one cached value for each `owner`. */
 export function createDependencyCache<Value>() {
   const cache = new WeakMap<object, { dependencies: readonly unknown[]; value: Value }>();

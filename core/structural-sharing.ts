@@ -22,16 +22,18 @@ export function isDeepEqual(a: unknown, b: unknown): boolean {
       a.every((item, index) => item === b[index] || isDeepEqual(item, b[index]))
     );
   }
-  const names = Object.keys(a);
-  return (
-    names.length === Object.keys(b).length &&
-    names.every((name) => a[name] === b[name] || isDeepEqual(a[name], b[name]))
-  );
+  let propertyCount = 0;
+  for (const name in a) {
+    if (a[name] !== b[name] && !isDeepEqual(a[name], b[name])) return false;
+    propertyCount++;
+  }
+  return propertyCount === Object.keys(b).length;
 }
 
 function reuseItems(previous: unknown[], next: unknown[]): unknown[] {
   let previousByKey: Map<unknown, unknown> | undefined;
   const items = next.map((item, index) => {
+    if (item === previous[index]) return item;
     const key = getKey(item);
     if (key === getKey(previous[index])) return reuseEqualParts(previous[index], item);
     previousByKey ??= new Map(previous.map((other) => [getKey(other), other]));

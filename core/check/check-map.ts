@@ -1,6 +1,7 @@
+import { appendToGroup } from '@/core/collections';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { doesCourseUseControl, findCourse } from '@/core/document/queries';
-import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
+import { createDependencyCache, createLatestValueCache, memoizeByIdentity } from '@/core/memoize';
 import type { Translator } from '@/locales/translator';
 import type { MapDocument } from '@/types/document';
 import type { Finding, FindingKind } from '@/types/finding';
@@ -40,13 +41,13 @@ export const FINDING_SEVERITIES: Record<FindingKind, 'error' | 'warning' | 'info
   dogLeg: 'info',
 };
 
-const getFindingsCache = memoizeByIdentity((translator: Translator) =>
-  memoizeByIdentity((document: MapDocument) => mergeFindings(runChecks(document, translator))),
-);
+const getCachedFindings = createLatestValueCache<Finding[]>();
 
 /** Most severe first. `translator` only sizes the title; `describeFinding` formats a message. */
 export function checkMap(document: MapDocument, translator: Translator): Finding[] {
-  return getFindingsCache(translator)(document);
+  return getCachedFindings([document, translator], () =>
+    sortFindings(runChecks(document, translator)),
+  );
 }
 
 /** The findings that affect one course, or all of them for a null or unknown `courseId`. */
@@ -68,26 +69,36 @@ export function checkCourse(
   });
 }
 
-const getCachedCourseFindings = createDependencyCache<Finding[]>();
-
-/** After an edit of a control or a course, only the courses that it affects are checked again. */
 function runChecks(document: MapDocument, translator: Translator): Finding[] {
-  const { controls, courses, updatedAt, exportedPageHashes, ...sharedFields } = document;
-  const dependencies = [translator, ...Object.values(sharedFields)];
   const { visits } = resolveCourse(document, null);
-  const resolvedCourses = courses.map(({ id }) => resolveCourse(document, id));
   return [
     ...checkCodes(visits),
     ...checkMissingDetails(visits),
-    ...checkUnusedControls(visits, resolvedCourses),
-    ...checkCompetition(document, resolvedCourses),
-    ...resolvedCourses.flatMap((resolved) =>
-      getCachedCourseFindings(resolved, dependencies, () =>
-        runCourseChecks(document, resolved, translator),
-      ),
-    ),
-    ...checkPage(document, null, translator),
+    ...checkUnusedControls(visits, document.courses),
+    ...checkCoursesAndMasterPage(document, translator),
   ];
+}
+
+const getCachedMergedFindings = createLatestValueCache<Finding[]>();
+const getCachedCourseFindings = createDependencyCache<Finding[]>();
+
+/** After an edit of a control or a course, only the courses that it affects are checked again. */
+function checkCoursesAndMasterPage(document: MapDocument, translator: Translator): Finding[] {
+  const { controls, courses, updatedAt, exportedPageHashes, ...sharedFields } = document;
+  const dependencies = [translator, ...Object.values(sharedFields)];
+  const resolvedCourses = courses.map(({ id }) => resolveCourse(document, id));
+  const masterPageFindings = checkPage(document, null, translator);
+  return getCachedMergedFindings([...dependencies, ...resolvedCourses, ...masterPageFindings], () =>
+    mergeFindings([
+      ...checkCompetition(document, resolvedCourses),
+      ...resolvedCourses.flatMap((resolved) =>
+        getCachedCourseFindings(resolved, dependencies, () =>
+          runCourseChecks(document, resolved, translator),
+        ),
+      ),
+      ...masterPageFindings,
+    ]),
+  );
 }
 
 function runCourseChecks(
@@ -118,11 +129,13 @@ function mergeFindings(findings: Finding[]): Finding[] {
     if (group) group.courseIds = group.courseIds.concat(courseIds);
     else groupsByKey.set(key, { first: finding, courseIds });
   }
-  const merged = [...groupsByKey.values()].map(({ first, courseIds }) => ({
-    ...first,
-    courseIds: [...new Set(courseIds)],
-  }));
-  return Object.keys(FINDING_SEVERITIES).flatMap((kind) =>
-    merged.filter((finding) => finding.kind === kind),
+  return [...groupsByKey.values()].map(({ first, courseIds }) =>
+    courseIds.length > 1 ? { ...first, courseIds: [...new Set(courseIds)] } : first,
   );
+}
+
+function sortFindings(findings: Finding[]): Finding[] {
+  const findingsByKind = new Map<string, Finding[]>();
+  findings.forEach((finding) => appendToGroup(findingsByKind, finding.kind, finding));
+  return Object.keys(FINDING_SEVERITIES).flatMap((kind) => findingsByKind.get(kind) ?? []);
 }

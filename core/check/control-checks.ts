@@ -1,6 +1,8 @@
 import { hasDescription } from '@/core/descriptions/symbols';
 import { getComparableCode } from '@/core/document/codes';
+import { createLatestValueCache } from '@/core/memoize';
 import { getLookAlikeKey } from '@/core/punch/pins';
+import type { Course } from '@/types/course';
 import type { Finding, FindingKind } from '@/types/finding';
 import type { ResolvedCourse, Visit } from '@/types/resolved-course';
 
@@ -24,8 +26,13 @@ export function checkCodes(visits: Visit[]): Finding[] {
   return findings;
 }
 
-export function checkUnusedControls(visits: Visit[], courses: ResolvedCourse[]): Finding[] {
-  const usedIds = new Set(courses.flatMap(({ course }) => course?.controlIds ?? []));
+const getCachedUsedIds = createLatestValueCache<Set<string>>();
+
+export function checkUnusedControls(visits: Visit[], courses: Course[]): Finding[] {
+  const usedIds = getCachedUsedIds(
+    [courses],
+    () => new Set(courses.flatMap(({ controlIds }) => controlIds)),
+  );
   return checkCompleteness('unusedControl', visits, [], ({ control }) => usedIds.has(control.id));
 }
 

@@ -1,5 +1,5 @@
 import { resolveCourse } from '@/core/course/resolve-course';
-import { listFreeCodes } from '@/core/document/codes';
+import { generateFreeCodes } from '@/core/document/codes';
 import { deleteControl, updateControl, updateControls } from '@/core/edits/control-edits';
 import { updateCourse } from '@/core/edits/course-edits';
 import { updateLayout, updatePageSetup } from '@/core/edits/layout-edits';
@@ -136,7 +136,7 @@ function findCodeFix(
   { t }: Translator,
 ): FindingFix | null {
   const [, control] = getFindingControls(document, finding);
-  const code = listFreeCodes(document).find(
+  const code = [...generateFreeCodes(document)].find(
     (freeCode) => readUpsideDown(String(freeCode)) === null,
   );
   if (!control || code === undefined) return null;

@@ -1,6 +1,12 @@
 import { getConsecutivePairs } from '@/core/collections';
 import { compareControlCodes, getDisplayCode } from '@/core/document/codes';
-import { findControl, findCourse, findLegStyle, findPunch } from '@/core/document/queries';
+import {
+  findControl,
+  findCourse,
+  findLegStyle,
+  findPunch,
+  getControlIndex,
+} from '@/core/document/queries';
 import { getPolylineLength } from '@/core/geometry/polyline';
 import { createDependencyCache, memoizeByIdentity } from '@/core/memoize';
 import { formatLetterIndex } from '@/core/text';
@@ -42,9 +48,11 @@ export function resolveCourse(document: MapDocument, courseId: string | null): R
 /** Everything that `buildResolvedCourse` reads from `document`. */
 function listDependencies(document: MapDocument, course: Course): unknown[] {
   const { layout, titlePos, metresPerPixel, punches, legStyles } = document;
-  const controlIds = [course.startId, course.finishId, ...course.controlIds];
-  const controls = controlIds.map((controlId) => findControl(document, controlId));
-  return [layout, titlePos, metresPerPixel, punches, legStyles, ...controls];
+  const start = findControl(document, course.startId);
+  const finish = findControl(document, course.finishId);
+  const controlsById = getControlIndex(document.controls);
+  const controls = course.controlIds.map((controlId) => controlsById.get(controlId));
+  return [...controls, start, finish, layout, titlePos, metresPerPixel, punches, legStyles];
 }
 
 function buildResolvedCourse(document: MapDocument, course: Course | null): ResolvedCourse {

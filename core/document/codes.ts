@@ -5,13 +5,14 @@ export const MIN_CONTROL_CODE = 31;
 export const MAX_CONTROL_CODE = 999;
 
 /** The codes that no control has as its code or as its label, in ascending order. */
-export function listFreeCodes(document: MapDocument): number[] {
-  const usedCodes = new Set(document.controls.flatMap(({ code, label }) => [code, Number(label)]));
-  const freeCodes: number[] = [];
-  for (let code = MIN_CONTROL_CODE; code <= MAX_CONTROL_CODE; code++) {
-    if (!usedCodes.has(code)) freeCodes.push(code);
+export function* generateFreeCodes({ controls }: MapDocument): Generator<number> {
+  const usedCodes = new Set(controls.map(({ code }) => code));
+  for (const { label } of controls) {
+    if (label !== null) usedCodes.add(Number(label));
   }
-  return freeCodes;
+  for (let code = MIN_CONTROL_CODE; code <= MAX_CONTROL_CODE; code++) {
+    if (!usedCodes.has(code)) yield code;
+  }
 }
 
 /** The label, or else the code, or else an empty string. */

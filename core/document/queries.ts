@@ -12,7 +12,7 @@ function indexById<Entity extends { id: string }>(entities: Entity[]): Map<strin
   return index;
 }
 
-const getControlIndex = memoizeByIdentity(indexById<Control>);
+export const getControlIndex = memoizeByIdentity(indexById<Control>);
 const getPunchIndex = memoizeByIdentity(indexById<Punch>);
 const getCourseIndex = memoizeByIdentity(indexById<Course>);
 

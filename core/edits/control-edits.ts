@@ -1,4 +1,4 @@
-import { listFreeCodes } from '@/core/document/codes';
+import { generateFreeCodes } from '@/core/document/codes';
 import { createControl } from '@/core/document/defaults';
 import { filterControlReferences, filterLegs } from '@/core/document/references';
 import { applyChanges, mapPreservingIdentity, updateEntity } from '@/core/immutable';
@@ -14,7 +14,7 @@ export function addControl(
   kind: ControlKind,
   position: Point,
 ): MapDocument {
-  const code = kind === 'control' ? (listFreeCodes(document)[0] ?? null) : null;
+  const [code = null] = kind === 'control' ? generateFreeCodes(document) : [];
   const control = createControl({
     id,
     mapId: document.id,

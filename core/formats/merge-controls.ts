@@ -1,5 +1,5 @@
 import { hasSymbols } from '@/core/descriptions/symbols';
-import { listFreeCodes } from '@/core/document/codes';
+import { generateFreeCodes } from '@/core/document/codes';
 import { createControl } from '@/core/document/defaults';
 import { createUniqueName } from '@/core/document/names';
 import { transformPoint } from '@/core/geometry/matrix';
@@ -92,7 +92,7 @@ export function mergeControls(
 /** A control whose code is taken gets the lowest code that neither the map nor the file uses. */
 function createCodeAssigner(document: MapDocument, event: CourseEvent) {
   const fileCodes = new Set(event.controls.map(({ code }) => Number(code)));
-  const freeCodes = listFreeCodes(document).filter((code) => !fileCodes.has(code));
+  const freeCodes = [...generateFreeCodes(document)].filter((code) => !fileCodes.has(code));
   const assignedCodes = new Set<string>();
   return (fileCode: string, isClashing: boolean): Pick<Control, 'code' | 'label'> => {
     if (fileCode && !isClashing && !assignedCodes.has(fileCode)) {

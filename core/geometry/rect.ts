@@ -76,5 +76,5 @@ export function getRectClearance(a: Rect, b: Rect): number {
 }
 
 export function getCircleBounds({ centre, radius }: Circle): Rect {
-  return createCentredRect(centre, { width: 2 * radius, height: 2 * radius });
+  return { x: centre.x - radius, y: centre.y - radius, width: 2 * radius, height: 2 * radius };
 }

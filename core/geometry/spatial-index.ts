@@ -31,45 +31,48 @@ export function createSpatialIndex<Item>(
   const cells: Entry<Item>[][] = [];
   let queryId = 0;
 
-  const getGridIndex = (coordinate: number, lastIndex: number) =>
-    coordinate <= 0 ? 0 : Math.min(Math.floor(coordinate / cellSize), lastIndex);
-
-  const getCells = (left: number, top: number, right: number, bottom: number) => {
-    const startColumn = getGridIndex(left, lastColumn);
-    const endColumn = getGridIndex(right, lastColumn);
-    const endRow = getGridIndex(bottom, lastRow);
-    const result: Entry<Item>[][] = [];
-    for (let row = getGridIndex(top, lastRow); row <= endRow; row++) {
-      for (let column = startColumn; column <= endColumn; column++) {
-        result.push((cells[row * (lastColumn + 1) + column] ??= []));
-      }
-    }
-    return result;
+  const getGridIndex = (coordinate: number, lastIndex: number) => {
+    const index = coordinate <= 0 ? 0 : Math.floor(coordinate / cellSize);
+    return index < lastIndex ? index : lastIndex;
   };
 
+  // Without a JIT, an array of cells or a `for…of` iterator costs more than these loops' bodies.
   return {
     insertItem: (item, { x: left, y: top, width, height }) => {
       const entry = { item, left, top, right: left + width, bottom: top + height, lastQueryId: 0 };
-      getCells(left, top, entry.right, entry.bottom).forEach((cell) => cell.push(entry));
+      const startColumn = getGridIndex(left, lastColumn);
+      const endColumn = getGridIndex(entry.right, lastColumn);
+      const endRow = getGridIndex(entry.bottom, lastRow);
+      for (let row = getGridIndex(top, lastRow); row <= endRow; row++) {
+        for (let column = startColumn; column <= endColumn; column++) {
+          (cells[row * (lastColumn + 1) + column] ??= []).push(entry);
+        }
+      }
     },
     findItems: ({ x: left, y: top, width, height }) => {
       const items: Item[] = [];
       if (cells.length === 0) return items;
       const right = left + width;
       const bottom = top + height;
+      const startColumn = getGridIndex(left, lastColumn);
+      const endColumn = getGridIndex(right, lastColumn);
+      const endRow = getGridIndex(bottom, lastRow);
       queryId++;
-      for (const cell of getCells(left, top, right, bottom)) {
-        // Without a JIT, the iterator of `for…of` costs as much as this loop's body.
-        for (let index = 0; index < cell.length; index++) {
-          const entry = cell[index] as Entry<Item>;
-          const overlaps =
-            entry.left <= right &&
-            entry.right >= left &&
-            entry.top <= bottom &&
-            entry.bottom >= top;
-          if (!overlaps || entry.lastQueryId === queryId) continue;
-          entry.lastQueryId = queryId;
-          items.push(entry.item);
+      for (let row = getGridIndex(top, lastRow); row <= endRow; row++) {
+        for (let column = startColumn; column <= endColumn; column++) {
+          const cell = cells[row * (lastColumn + 1) + column];
+          if (!cell) continue;
+          for (let index = 0; index < cell.length; index++) {
+            const entry = cell[index] as Entry<Item>;
+            const overlaps =
+              entry.left <= right &&
+              entry.right >= left &&
+              entry.top <= bottom &&
+              entry.bottom >= top;
+            if (!overlaps || entry.lastQueryId === queryId) continue;
+            entry.lastQueryId = queryId;
+            items.push(entry.item);
+          }
         }
       }
       return items;

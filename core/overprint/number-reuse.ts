@@ -1,4 +1,4 @@
-import { haveSameItems } from '@/core/collections';
+import { listChangedItems } from '@/core/collections';
 import { getCircleBounds } from '@/core/geometry/rect';
 import { createSpatialIndex } from '@/core/geometry/spatial-index';
 import { isDeepEqual } from '@/core/structural-sharing';
@@ -28,7 +28,7 @@ let latestPage: NumberedPage | null = null;
  * in its search area. A number that moves is itself a change for the numbers placed after it.
  */
 export function reuseUnaffectedNumbers(input: PageInput, placeNumber: NumberPlacer): NumberPlacer {
-  const previousPage = latestPage && canReusePage(latestPage, input) ? latestPage : null;
+  const previousPage = isDeepEqual(latestPage?.settings, input.settings) ? latestPage : null;
   const changedAreas = previousPage ? listChangedAreas(previousPage, input) : [];
   const changeIndex = createSpatialIndex<Rect>(input.settings.pageSize, changedAreas.length, 0);
   const recordChange = (area: Rect) => changeIndex.insertItem(area, area);
@@ -49,29 +49,12 @@ export function reuseUnaffectedNumbers(input: PageInput, placeNumber: NumberPlac
   };
 }
 
-/** Earlier numbers take precedence, so the symbols on both pages must be in the same order. */
-function canReusePage(previous: PageInput, next: PageInput): boolean {
-  const previousSymbols = new Set(previous.symbols);
-  const nextSymbols = new Set(next.symbols);
-  return (
-    isDeepEqual(previous.settings, next.settings) &&
-    haveSameItems(
-      previous.symbols.filter((symbol) => nextSymbols.has(symbol)),
-      next.symbols.filter((symbol) => previousSymbols.has(symbol)),
-    )
-  );
-}
-
-/** The bounds of the obstacles that are on only one of the two pages. */
+/** Earlier numbers take precedence, so a symbol that changes its order counts as a change. */
 function listChangedAreas(previous: NumberedPage, next: PageInput): Rect[] {
-  const changedSymbols = new Set(previous.symbols);
-  for (const symbol of next.symbols) {
-    if (!changedSymbols.delete(symbol)) changedSymbols.add(symbol);
-  }
   const areas = isDeepEqual(previous.blockedAreas, next.blockedAreas)
     ? []
     : [...previous.blockedAreas, ...next.blockedAreas];
-  for (const symbol of changedSymbols) {
+  for (const symbol of listChangedItems(previous.symbols, next.symbols)) {
     areas.push(getCircleBounds(symbol));
     const removedNumber = previous.numbers.get(symbol);
     if (removedNumber) areas.push(removedNumber.bounds);

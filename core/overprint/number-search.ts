@@ -128,7 +128,8 @@ function getObstaclePenalty(bounds: Rect, search: NumberSearch, limit: number): 
   let penalty = 0;
   // Most obstacles are far from this position, and without a JIT comparisons cost less than calls.
   const circleGap = OTHER_CIRCLE_GAP * fontSize;
-  for (const other of symbols) {
+  for (let index = 0; index < symbols.length; index++) {
+    const other = symbols[index] as PlacedSymbol;
     const { x, y } = other.centre;
     const extent = other.radius + symbol.numberMargin + circleGap;
     if (y + extent < top || y - extent > bottom || x + extent < left || x - extent > right)
@@ -140,7 +141,9 @@ function getObstaclePenalty(bounds: Rect, search: NumberSearch, limit: number): 
   }
   const numberGap = NUMBER_GAP * fontSize;
   const sameLineGap = numberGap + NUMBER_SIDE_GAP * fontSize;
-  for (const rect of rects) {
+  for (let index = 0; index < rects.length; index++) {
+    const rect = rects[index] as Rect;
+    if (rect.x - right > sameLineGap || left - rect.x - rect.width > sameLineGap) continue;
     if (rect.y - bottom > sameLineGap || top - rect.y - rect.height > sameLineGap) continue;
     const isOnSameLine = Math.abs(rect.y - top) < bounds.height / 2;
     penalty += getGapPenalty(

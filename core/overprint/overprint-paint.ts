@@ -45,24 +45,23 @@ export interface Stroke {
   dash?: readonly number[];
 }
 
-/** Skips empty strokes. One white casing lies under all of them. */
-export function buildStrokeShapes(context: PageContext, strokes: readonly Stroke[]): PathShape[] {
+/** Skips empty strokes. Each batch has one white casing, which lies under all of the batches. */
+export function buildStrokeShapes(context: PageContext, ...batches: Stroke[][]): PathShape[] {
   const strokeWidth = getLineWidth(context);
-  const shapes = strokes
-    .filter(({ data }) => data !== '')
-    .map(({ colour, ...path }): PathShape => ({
-      kind: 'path',
-      ...path,
-      stroke: colour,
-      strokeWidth,
-    }));
-  const [firstShape] = shapes;
-  if (!firstShape) return shapes;
-  const data = shapes.map((shape) => shape.data).join('');
-  return [
-    buildCasing(`${firstShape.key}-casing`, data, strokeWidth + 2 * getEdgeWidth(context)),
-    ...shapes,
-  ];
+  const casings: PathShape[] = [];
+  const lines: PathShape[] = [];
+  for (const batch of batches) {
+    const strokes = batch.filter(({ data }) => data !== '');
+    const [firstStroke] = strokes;
+    if (!firstStroke) continue;
+    const data = strokes.map((stroke) => stroke.data).join('');
+    const casingWidth = strokeWidth + 2 * getEdgeWidth(context);
+    casings.push(buildCasing(`${firstStroke.key}-casing`, data, casingWidth));
+    for (const { colour, ...path } of strokes) {
+      lines.push({ kind: 'path', ...path, stroke: colour, strokeWidth });
+    }
+  }
+  return [...casings, ...lines];
 }
 
 export function buildCasing(key: string, data: string, strokeWidth: number): PathShape {

@@ -1,14 +1,13 @@
 import { appendToGroup } from '@/core/collections';
 import { getCircleBounds, inflateRect } from '@/core/geometry/rect';
 import { createSpatialIndex, type SpatialIndex } from '@/core/geometry/spatial-index';
-import { memoizePerOwner } from '@/core/memoize';
+import { createDependencyCache } from '@/core/memoize';
 import { sumNumbers } from '@/core/numbers';
 import type { PageContext } from '@/core/page/page-context';
 import { MM_PER_POINT } from '@/core/page/paper';
 import type { Rect, Size } from '@/types/geometry';
 import type { Shape, TextShape } from '@/types/scene';
 
-import { formatSymbolPath, getSymbolRadius } from './control-symbols';
 import type { CourseGeometry, PlacedSymbol } from './course-geometry';
 import {
   formatLegPath,
@@ -19,6 +18,7 @@ import {
 } from './leg-paths';
 import { placeNumbers, type PlacedNumber } from './number-placement';
 import { buildStrokeShapes, getInkColour, getEdgeWidth, type Stroke } from './overprint-paint';
+import { buildSymbolStrokes } from './symbol-strokes';
 
 const MARKED_LEG_DASH_MM = [2, 0.75];
 const NUMBER_TO_LEG_GAP_MM = 0.5;
@@ -60,11 +60,11 @@ export function buildOverprint(
   const numbers = placeNumbers(geometry, fontSize, surroundings);
   const coveringNumbers = findCoveringNumbers(numbers);
   const legStrokes = buildLegStrokes(context, legs, symbolIndex, coveringNumbers);
-  const symbolStrokes = buildSymbolStrokes(context, symbols, symbolIndex);
+  const [firstBatch = [], ...otherBatches] = buildSymbolStrokes(context, symbols, symbolIndex);
   return {
     shapes: [
-      ...buildStrokeShapes(context, [...legStrokes, ...symbolStrokes]),
-      ...numbers.map((number) => buildNumberShape(context, number, fontSize)),
+      ...buildStrokeShapes(context, [...legStrokes, ...firstBatch], ...otherBatches),
+      ...buildNumberShapes(context, numbers, fontSize),
     ],
     numbers,
   };
@@ -86,11 +86,10 @@ function insertLeg(index: SpatialIndex<Segment>, { segments }: SegmentedLeg): vo
 function findCoveringNumbers(numbers: readonly PlacedNumber[]): Map<Segment, Rect[]> {
   const rectsBySegment = new Map<Segment, Rect[]>();
   for (const { bounds, nearbySegments } of numbers) {
-    const rect = inflateRect(bounds, NUMBER_TO_LEG_GAP_MM);
-    for (const segment of nearbySegments) {
-      if (getSegmentClearance(segment, bounds) >= 0) continue;
-      appendToGroup(rectsBySegment, segment, rect);
-    }
+    nearbySegments.forEach((segment) => {
+      if (getSegmentClearance(segment, bounds) >= 0) return;
+      appendToGroup(rectsBySegment, segment, inflateRect(bounds, NUMBER_TO_LEG_GAP_MM));
+    });
   }
   return rectsBySegment;
 }
@@ -118,67 +117,26 @@ function buildLegStrokes(
   ];
 }
 
-/** One stroke per colour. */
-function buildSymbolStrokes(
+const getCachedNumberShape = createDependencyCache<TextShape>();
+
+function buildNumberShapes(
   context: PageContext,
-  symbols: readonly PlacedSymbol[],
-  symbolIndex: SpatialIndex<PlacedSymbol>,
-): Stroke[] {
-  const { layout, finish } = context.resolved;
-  const dataByColour = new Map<string, string>();
-  for (const symbol of symbols) {
-    const { control } = symbol;
-    const data = formatCachedSymbolPath(symbol, {
-      symbol,
-      neighbours: symbolIndex.findItems(getCircleBounds(symbol)),
-      circleMm: layout.circleMm,
-      isFinish: control === finish,
-    });
-    const colour = getInkColour(context, control.colour);
-    dataByColour.set(colour, (dataByColour.get(colour) ?? '') + data);
-  }
-  return [...dataByColour].map(([colour, data]) => ({ key: `symbols-${colour}`, data, colour }));
-}
-
-interface SymbolPathInput {
-  symbol: PlacedSymbol;
-  neighbours: PlacedSymbol[];
-  circleMm: number;
-  isFinish: boolean;
-}
-
-const formatCachedSymbolPath = memoizePerOwner((input: SymbolPathInput) => {
-  const { symbol, neighbours, circleMm, isFinish } = input;
-  const { control, centre, direction } = symbol;
-  const circles = neighbours
-    .filter((other) => other !== symbol && isCircular(other))
-    .map((other) => ({
-      centre: other.centre,
-      radius: getSymbolRadius(other.control.kind, circleMm),
-    }));
-  const data = formatSymbolPath(control.kind, centre, circleMm, direction, circles);
-  const isSharedStart = isFinish && control.kind === 'start';
-  return isSharedStart ? data + formatSymbolPath('finish', centre, circleMm) : data;
-});
-
-function isCircular({ control }: PlacedSymbol): boolean {
-  return control.kind === 'control' || control.kind === 'finish';
-}
-
-function buildNumberShape(
-  context: PageContext,
-  { symbol, bounds }: PlacedNumber,
+  numbers: readonly PlacedNumber[],
   fontSize: number,
-): TextShape {
-  return {
-    kind: 'text',
-    key: symbol.key,
-    text: symbol.label,
-    x: bounds.x + bounds.width / 2,
-    y: bounds.y + bounds.height,
-    anchor: 'middle',
-    fontSize,
-    fill: getInkColour(context, symbol.control.colour),
-    haloWidth: Math.max(getEdgeWidth(context), MIN_NUMBER_EDGE_MM),
-  };
+): TextShape[] {
+  const haloWidth = Math.max(getEdgeWidth(context), MIN_NUMBER_EDGE_MM);
+  return numbers.map((number) => {
+    const fill = getInkColour(context, number.symbol.control.colour);
+    return getCachedNumberShape(number, [fill, haloWidth], () => ({
+      kind: 'text',
+      key: number.symbol.key,
+      text: number.symbol.label,
+      x: number.bounds.x + number.bounds.width / 2,
+      y: number.bounds.y + number.bounds.height,
+      anchor: 'middle',
+      fontSize,
+      fill,
+      haloWidth,
+    }));
+  });
 }

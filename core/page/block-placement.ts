@@ -101,9 +101,13 @@ function getOverlapCost(bounds: Rect, content: PageContent, limit: number): numb
   for (const detail of content.details) {
     if (doRectsOverlap(bounds, detail)) cost += PLACEMENT_COSTS.detail;
   }
-  const controlZone = inflateRect(bounds, CONTROL_SURROUNDINGS_MM);
-  for (const control of content.controls) {
-    if (!doRectsOverlap(controlZone, control)) continue;
+  const { x: left, y: top, width, height } = inflateRect(bounds, CONTROL_SURROUNDINGS_MM);
+  const { controls } = content;
+  // Most controls are far from `bounds`, and without a JIT comparisons cost less than calls.
+  for (let index = 0; index < controls.length; index++) {
+    const control = controls[index] as Rect;
+    if (control.y >= top + height || top >= control.y + control.height) continue;
+    if (control.x >= left + width || left >= control.x + control.width) continue;
     const isCovered = getRectClearance(bounds, control) < BLOCK_SPACING_MM;
     cost += isCovered ? PLACEMENT_COSTS.control : PLACEMENT_COSTS.controlSurroundings;
     if (cost >= limit) return cost;

@@ -1,6 +1,5 @@
-import { shallow } from 'zustand/shallow';
-
 import { buildCanvasModel, shouldShowOtherControls } from '@/core/canvas/canvas-model';
+import { createLatestValueCache } from '@/core/memoize';
 import { useServices } from '@/hooks/use-app-context';
 import { useOpenDocument } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
@@ -8,8 +7,8 @@ import { useTranslator } from '@/hooks/use-translator';
 import type { MapDocument } from '@/types/document';
 import type { CanvasModel } from '@/types/editor';
 
-/** One entry, shared by components and handlers. A cache per document would grow with undo. */
-let cacheEntry: { inputs: unknown[]; model: CanvasModel } | null = null;
+/** Shared by components and handlers. */
+const getCachedModel = createLatestValueCache<CanvasModel>();
 
 export function useCanvasModelGetter() {
   const translator = useTranslator();
@@ -31,10 +30,4 @@ export function useCanvasModel(): CanvasModel {
   const courseId = useEditorStore((state) => state.activeCourseId);
   const showOtherControls = useEditorStore(shouldShowOtherControls);
   return getModel(document, courseId, showOtherControls);
-}
-
-function getCachedModel(inputs: unknown[], buildModel: () => CanvasModel): CanvasModel {
-  if (!cacheEntry || !shallow(cacheEntry.inputs, inputs))
-    cacheEntry = { inputs, model: buildModel() };
-  return cacheEntry.model;
 }

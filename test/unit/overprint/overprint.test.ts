@@ -15,7 +15,7 @@ import {
 
 const listLegParts = ({ scene }) => listSubpaths(findByKey(scene, 'legs'));
 const listSymbolParts = ({ scene }) =>
-  listSubpaths(findByKey(scene, `symbols-${DEFAULT_OVERPRINT_COLOUR}`));
+  listSubpaths(findByKey(scene, `symbols-0-${DEFAULT_OVERPRINT_COLOUR}`));
 const listLabels = ({ scene }) => listTexts(scene, 'course');
 const getCentre = ({ regions }, id) =>
   regions.controls.find(({ controlId }) => controlId === id).centre;
@@ -75,7 +75,7 @@ describe('symbols', () => {
     const { scene } = buildPage(
       updateControl(buildDocumentWithCourse(), 'A', { colour: '#0A5FD0' }),
     );
-    expect(listSubpaths(findByKey(scene, 'symbols-#0A5FD0'))).toHaveLength(1);
+    expect(listSubpaths(findByKey(scene, 'symbols-0-#0A5FD0'))).toHaveLength(1);
     expect(findByKey(scene, 'A').fill).toBe('#0A5FD0');
     expect(findByKey(scene, 'legs').stroke).toBe(DEFAULT_OVERPRINT_COLOUR);
   });
