@@ -1,43 +1,64 @@
-import { memo, useId } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { ClipPath, G, Path, Rect, Text } from 'react-native-svg';
 
 import { PAGE_FONT_FAMILIES } from '@/constants/typography';
+import { composeMatrices, IDENTITY_MATRIX } from '@/core/geometry/matrix';
 import { PAPER_WHITE } from '@/core/scene/colours';
-import type { GroupShape, PathShape, Shape, TextShape } from '@/types/scene';
+import { isDeepEqual } from '@/core/structural-sharing';
+import type { Matrix, Rect as Bounds } from '@/types/geometry';
+import type { PathShape, Shape, TextShape } from '@/types/scene';
 
-interface ShapeListProps {
-  shapes: readonly Shape[];
-  /** Reaches into clipped groups (placed pages) but no others, whose fine rules it would clog. */
-  minStrokeWidth?: number;
+/** What a shape takes from the groups around it. */
+interface InheritedProps {
+  /** Always set, because iOS keeps the old matrix of a mounted shape whose transform is removed. */
+  transform: Matrix;
   /** Applied per path, because group opacity allocates a second bitmap on Android. */
   fillOpacity?: number;
 }
 
-export function ShapeList({ shapes, minStrokeWidth = 0, fillOpacity }: ShapeListProps) {
+interface ShapeListProps extends Partial<InheritedProps> {
+  shapes: readonly Shape[];
+  /** Reaches into clipped groups (placed pages) but no others, whose fine rules it would clog. */
+  minStrokeWidth?: number;
+}
+
+export function ShapeList(props: ShapeListProps) {
+  return renderShapes(props, '');
+}
+
+/** A group is a native view, so one without a clip passes its transform to its shapes instead. */
+function renderShapes(props: ShapeListProps, keyPrefix: string): ReactElement[] {
+  const { shapes, minStrokeWidth = 0, transform = IDENTITY_MATRIX, fillOpacity } = props;
   const strokeScale = getStrokeScale(shapes, minStrokeWidth);
-  return shapes.map(({ key, ...shape }, index) => {
-    const elementKey = key ?? String(index);
+  return shapes.flatMap((shape, index) => {
+    const key = `${keyPrefix}/${shape.key ?? index}`;
     switch (shape.kind) {
       case 'path':
         return (
           <PathPainter
-            key={elementKey}
-            {...shape}
+            key={key}
+            path={shape}
             strokeWidth={shape.stroke ? (shape.strokeWidth ?? 1) * strokeScale : 0}
+            transform={transform}
             fillOpacity={fillOpacity}
           />
         );
       case 'text':
-        return <TextPainter key={elementKey} {...shape} />;
-      case 'group':
+        return <TextPainter key={key} shape={shape} transform={transform} />;
+      case 'group': {
+        const { clip, transform: ownTransform = IDENTITY_MATRIX } = shape;
+        const contentProps = { shapes: shape.shapes, transform: ownTransform, fillOpacity };
+        if (!clip) {
+          const composedTransform = composeMatrices(ownTransform, transform);
+          return renderShapes({ ...contentProps, transform: composedTransform }, key);
+        }
+        const scale = Math.hypot(ownTransform[0], ownTransform[1]);
         return (
-          <GroupPainter
-            key={elementKey}
-            {...shape}
-            minStrokeWidth={shape.clip ? minStrokeWidth : 0}
-            fillOpacity={fillOpacity}
-          />
+          <ClippedGroup key={key} clip={clip} transform={transform}>
+            <ShapeList {...contentProps} minStrokeWidth={minStrokeWidth / scale} />
+          </ClippedGroup>
         );
+      }
     }
   });
 }
@@ -53,32 +74,41 @@ function getStrokeScale(shapes: readonly Shape[], minStrokeWidth: number): numbe
   );
 }
 
-// Shapes are spread into props so that `memo` skips equal shapes, not only identical ones.
+// Props are compared deeply, so that `memo` skips equal shapes, not only identical ones.
 
-const PathPainter = memo(function PathPainter(path: PathShape & { fillOpacity?: number }) {
+const PathPainter = memo(function PathPainter({
+  path,
+  strokeWidth,
+  transform,
+  fillOpacity,
+}: InheritedProps & { path: PathShape; strokeWidth: number }) {
   const fillRule = path.fillRule ?? 'nonzero';
   return (
     <Path
       // Android never resets a mounted path from even-odd to nonzero.
       key={fillRule}
       d={path.data}
+      transform={[...transform]}
       fill={path.fill ?? 'none'}
       fillRule={fillRule}
-      fillOpacity={path.fillOpacity}
+      fillOpacity={fillOpacity}
       stroke={path.stroke}
-      strokeWidth={path.strokeWidth}
+      strokeWidth={strokeWidth}
       strokeDasharray={path.dash}
       strokeLinecap={path.lineCap}
       strokeLinejoin={path.lineJoin}
     />
   );
-});
+}, isDeepEqual);
 
 /**
  * Both platforms draw unhinted glyph outlines, so millimetre font sizes scale cleanly. Neither
  * supports `paint-order`, so the halo is a stroked copy underneath.
  */
-const TextPainter = memo(function TextPainter(shape: TextShape) {
+const TextPainter = memo(function TextPainter({
+  shape,
+  transform,
+}: InheritedProps & { shape: TextShape }) {
   const textProps = {
     x: shape.x,
     y: shape.y,
@@ -87,7 +117,7 @@ const TextPainter = memo(function TextPainter(shape: TextShape) {
     textAnchor: shape.anchor,
   };
   return (
-    <>
+    <G transform={[...transform]}>
       {shape.haloWidth ? (
         <Text
           {...textProps}
@@ -102,30 +132,22 @@ const TextPainter = memo(function TextPainter(shape: TextShape) {
       <Text {...textProps} fill={shape.fill}>
         {shape.text}
       </Text>
-    </>
-  );
-});
-
-const GroupPainter = memo(function GroupPainter(group: GroupShape & ShapeListProps) {
-  const { shapes, transform, clip, minStrokeWidth = 0, fillOpacity } = group;
-  const scale = transform ? Math.hypot(transform[0], transform[1]) : 1;
-  const clipId = useId();
-  const content = (
-    <G transform={transform && [...transform]}>
-      <ShapeList
-        shapes={shapes}
-        minStrokeWidth={minStrokeWidth / scale}
-        fillOpacity={fillOpacity}
-      />
     </G>
   );
-  if (!clip) return content;
+}, isDeepEqual);
+
+function ClippedGroup({
+  clip,
+  transform,
+  children,
+}: InheritedProps & { clip: Bounds; children: ReactElement }) {
+  const clipId = useId();
   return (
-    <>
+    <G transform={[...transform]}>
       <ClipPath id={clipId}>
         <Rect x={clip.x} y={clip.y} width={clip.width} height={clip.height} />
       </ClipPath>
-      <G clipPath={`url(#${clipId})`}>{content}</G>
-    </>
+      <G clipPath={`url(#${clipId})`}>{children}</G>
+    </G>
   );
-});
+}

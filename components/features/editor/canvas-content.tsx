@@ -11,6 +11,7 @@ import type { DecodedImage } from '@/hooks/canvas/use-decoded-image';
 import { useCanvasModel } from '@/hooks/editor/use-canvas-model';
 import { usePalette } from '@/hooks/use-palette';
 import type { ViewFrame } from '@/types/canvas';
+import type { PrintFrame } from '@/types/map-page';
 
 interface CanvasContentProps {
   /** Its viewport maps image pixels, so the map stays still when the print frame moves. */
@@ -25,9 +26,7 @@ const MIN_STROKE_WIDTHS = { course: 1.5, 'other-controls': 1.5 };
 export function CanvasContent({ frame, image, isImageMissing }: CanvasContentProps) {
   const palette = usePalette();
   const { document, page } = useCanvasModel();
-  const paperRect = convertToViewRect(frame.viewport, page.frame.imageRect);
-  const scale = frame.viewport.scale / page.frame.mmPerPixel;
-  const paperFrame = { size: frame.size, viewport: { x: paperRect.x, y: paperRect.y, scale } };
+  const { paperRect, paperFrame } = placePaper(frame, page.frame);
 
   return (
     <>
@@ -52,6 +51,13 @@ export function CanvasContent({ frame, image, isImageMissing }: CanvasContentPro
       <PaperSurround rect={paperRect} viewSize={frame.size} colour={palette.insetTranslucent} />
     </>
   );
+}
+
+/** The page in view points, and the frame whose viewport maps paper millimetres. */
+function placePaper({ size, viewport }: ViewFrame, { imageRect, mmPerPixel }: PrintFrame) {
+  const paperRect = convertToViewRect(viewport, imageRect);
+  const paperViewport = { x: paperRect.x, y: paperRect.y, scale: viewport.scale / mmPerPixel };
+  return { paperRect, paperFrame: { size, viewport: paperViewport } };
 }
 
 const styles = StyleSheet.create({
