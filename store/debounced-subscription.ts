@@ -1,34 +1,28 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 /**
- * Calls `listener` `delayMs` after subscribing and after the last of each burst of changes. Its
- * `signal` aborts on the next change. Returns the function that unsubscribes.
+ * Calls `listener` `delayMs` after subscribing and after the last of each burst of changes. It may
+ * return a cleanup function, which runs on the next change. Returns the function that unsubscribes.
  */
 export function subscribeWithDebounce(
   store: Pick<StoreApi<unknown>, 'subscribe'>,
   delayMs: number,
-  listener: (signal: AbortSignal) => void,
+  listener: () => (() => void) | void,
 ): () => void {
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  let controller: AbortController | undefined;
+  let cancelCall: ReturnType<typeof listener>;
 
-  const callListener = () => {
-    controller = new AbortController();
-    listener(controller.signal);
-  };
-  const cancelCall = () => {
-    clearTimeout(timeout);
-    controller?.abort();
-  };
   const scheduleCall = () => {
-    cancelCall();
-    timeout = setTimeout(callListener, delayMs);
+    cancelCall?.();
+    const timeout = setTimeout(() => {
+      cancelCall = listener();
+    }, delayMs);
+    cancelCall = () => clearTimeout(timeout);
   };
 
   scheduleCall();
   const unsubscribe = store.subscribe(scheduleCall);
   return () => {
     unsubscribe();
-    cancelCall();
+    cancelCall?.();
   };
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { checkCourse } from '@/core/check/check-map';
 import { useStores } from '@/hooks/use-app-context';
@@ -9,21 +10,23 @@ import type { MapDocument } from '@/types/document';
 
 const CHECK_DELAY_MS = 1200;
 
-/** The number of findings, debounced after edits; null before the first check. */
+/** Debounced after edits, and null before the first check. Re-renders only when it changes. */
 export function useFindingCount(courseId: string | null): number | null {
   const { documentStore } = useStores();
   const translator = useTranslator();
-  const [checkedDocument, setCheckedDocument] = useState<MapDocument>();
+  const [checkedStore] = useState(() => createStore<{ document?: MapDocument }>(() => ({})));
 
   useFocusEffect(
     useCallback(
       () =>
         subscribeWithDebounce(documentStore, CHECK_DELAY_MS, () =>
-          setCheckedDocument(documentStore.getState().history?.present),
+          checkedStore.setState({ document: documentStore.getState().history?.present }),
         ),
-      [documentStore],
+      [documentStore, checkedStore],
     ),
   );
 
-  return checkedDocument ? checkCourse(checkedDocument, courseId, translator).length : null;
+  return useStore(checkedStore, ({ document }) =>
+    document ? checkCourse(document, courseId, translator).length : null,
+  );
 }
