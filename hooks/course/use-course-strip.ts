@@ -1,10 +1,7 @@
-import { useState } from 'react';
-
 import { buildStripEntries } from '@/core/course/strip-entries';
 import { useActiveCourse } from '@/hooks/editor/use-active-course';
 import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
-import type { CourseSet } from '@/types/course';
 
 export function useCourseStrip() {
   const courses = useDocumentValue((document) => document.courses);
@@ -12,17 +9,11 @@ export function useCourseStrip() {
   const showCourse = useEditorStore((state) => state.showCourse);
   const activeCourse = useActiveCourse();
   const expandedSetId = activeCourse?.setId ?? null;
-  const [isNewCourseMenuOpen, setNewCourseMenuOpen] = useState(false);
-  const [menuSet, setMenuSet] = useState<CourseSet | null>(null);
 
   return {
     entries: buildStripEntries(courses, courseSets, expandedSetId),
     activeCourseId: activeCourse?.id ?? null,
     expandedSetId,
     showCourse,
-    isNewCourseMenuOpen,
-    setNewCourseMenuOpen,
-    menuSet,
-    setMenuSet,
   };
 }

@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChoicePill } from '@/components/ui';
@@ -6,7 +7,8 @@ import { useCourseStrip } from '@/hooks/course/use-course-strip';
 import { useOutdatedCourseIds } from '@/hooks/export/use-outdated-course-ids';
 import { usePalette } from '@/hooks/use-palette';
 import { useTranslator } from '@/hooks/use-translator';
-import { useScrollToActive } from '@/hooks/window/use-scroll-to-active';
+import { useScrollIntoView } from '@/hooks/window/use-scroll-into-view';
+import type { CourseSet } from '@/types/course';
 
 import { CourseSetMenu } from './course-set-menu';
 import { NewCourseMenu } from './new-course-menu';
@@ -15,11 +17,9 @@ import { CoursePill, CourseSetPill } from './strip-pills';
 export function CourseStrip() {
   const { t } = useTranslator();
   const { hairline } = usePalette();
-  const strip = useCourseStrip();
-  const { activeCourseId, showCourse, setMenuSet, setNewCourseMenuOpen } = strip;
-  const outdatedIds = useOutdatedCourseIds();
-  const { viewportRef, scrollViewRef, activeItemRef, recordScrollOffset } =
-    useScrollToActive(activeCourseId);
+  const [isNewCourseMenuOpen, setNewCourseMenuOpen] = useState(false);
+  const [menuSet, setMenuSet] = useState<CourseSet | null>(null);
+  const { viewportRef, scrollViewRef, scrollIntoView, recordScrollOffset } = useScrollIntoView();
 
   return (
     <View style={styles.strip}>
@@ -35,39 +35,7 @@ export function CourseStrip() {
           scrollEventThrottle={100}
           onScroll={(event) => recordScrollOffset(event.nativeEvent.contentOffset.x)}
         >
-          <View role="tablist" aria-label={t('course.courses')} style={styles.pills}>
-            <CoursePill
-              courseId={null}
-              name={t('common.masterMap')}
-              isActive={activeCourseId === null}
-              isOutdated={false}
-              activeRef={activeItemRef}
-              onShow={showCourse}
-            />
-            {strip.entries.map((entry) =>
-              entry.kind === 'course' ? (
-                <CoursePill
-                  key={entry.course.id}
-                  courseId={entry.course.id}
-                  name={entry.course.name}
-                  isActive={entry.course.id === activeCourseId}
-                  isOutdated={outdatedIds.has(entry.course.id)}
-                  activeRef={activeItemRef}
-                  onShow={showCourse}
-                />
-              ) : (
-                <CourseSetPill
-                  key={entry.courseSet.id}
-                  courseSet={entry.courseSet}
-                  courseIds={entry.courseIds}
-                  isExpanded={entry.courseSet.id === strip.expandedSetId}
-                  isOutdated={entry.courseIds.some((courseId) => outdatedIds.has(courseId))}
-                  onShow={showCourse}
-                  onOpenMenu={setMenuSet}
-                />
-              ),
-            )}
-          </View>
+          <CourseTabs onActiveTabChange={scrollIntoView} onOpenSetMenu={setMenuSet} />
         </ScrollView>
       </View>
       <ChoicePill
@@ -78,11 +46,60 @@ export function CourseStrip() {
         isSelected={false}
         onPress={() => setNewCourseMenuOpen(true)}
       />
-      <NewCourseMenu
-        isOpen={strip.isNewCourseMenuOpen}
-        onClose={() => setNewCourseMenuOpen(false)}
+      <NewCourseMenu isOpen={isNewCourseMenuOpen} onClose={() => setNewCourseMenuOpen(false)} />
+      <CourseSetMenu courseSet={menuSet} onClose={() => setMenuSet(null)} />
+    </View>
+  );
+}
+
+interface CourseTabsProps {
+  onActiveTabChange: (tab: View) => void;
+  onOpenSetMenu: (courseSet: CourseSet) => void;
+}
+
+/** Separate from the strip, so that switching course does not render the ScrollView. */
+function CourseTabs({ onActiveTabChange, onOpenSetMenu }: CourseTabsProps) {
+  const { t } = useTranslator();
+  const { entries, activeCourseId, expandedSetId, showCourse } = useCourseStrip();
+  const outdatedIds = useOutdatedCourseIds();
+  const activeItemRef = useRef<View>(null);
+  useEffect(() => {
+    if (activeItemRef.current) onActiveTabChange(activeItemRef.current);
+  }, [activeCourseId, onActiveTabChange]);
+
+  return (
+    <View role="tablist" aria-label={t('course.courses')} style={styles.pills}>
+      <CoursePill
+        courseId={null}
+        name={t('common.masterMap')}
+        isActive={activeCourseId === null}
+        isOutdated={false}
+        activeRef={activeItemRef}
+        onShow={showCourse}
       />
-      <CourseSetMenu courseSet={strip.menuSet} onClose={() => setMenuSet(null)} />
+      {entries.map((entry) =>
+        entry.kind === 'course' ? (
+          <CoursePill
+            key={entry.course.id}
+            courseId={entry.course.id}
+            name={entry.course.name}
+            isActive={entry.course.id === activeCourseId}
+            isOutdated={outdatedIds.has(entry.course.id)}
+            activeRef={activeItemRef}
+            onShow={showCourse}
+          />
+        ) : (
+          <CourseSetPill
+            key={entry.courseSet.id}
+            courseSet={entry.courseSet}
+            courseIds={entry.courseIds}
+            isExpanded={entry.courseSet.id === expandedSetId}
+            isOutdated={entry.courseIds.some((courseId) => outdatedIds.has(courseId))}
+            onShow={showCourse}
+            onOpenMenu={onOpenSetMenu}
+          />
+        ),
+      )}
     </View>
   );
 }
