@@ -39,13 +39,14 @@ async function copyFile(source: FilePath, destination: FilePath): Promise<void> 
   await writeBlob(destination, await readBlob(source));
 }
 
-async function renameFile(source: FilePath, destination: FilePath): Promise<void> {
-  const blob = await readBlob(source);
-  await database('readwrite', (store) => {
+function renameFile(source: FilePath, destination: FilePath): Promise<void> {
+  return database('readwrite', async (store) => {
+    const blob = await promisifyRequest<Blob | undefined>(store.get(source));
+    if (!blob) throw new Error(`File does not exist: ${source}`);
     // `add` aborts the transaction when `destination` exists.
     store.add(blob, destination);
     store.delete(source);
-    return promisifyRequest(store.transaction);
+    await promisifyRequest(store.transaction);
   });
 }
 
