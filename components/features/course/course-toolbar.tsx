@@ -5,8 +5,9 @@ import { ActionButton, AppText, Tappable } from '@/components/ui';
 import { ToolButton } from '@/components/ui/tool-button';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/metrics';
 import { formatCourseSummary } from '@/core/course/course-summary';
+import { useActiveCourseId } from '@/hooks/editor/use-active-course-id';
 import { useStores } from '@/hooks/use-app-context';
-import { useOpenDocument } from '@/hooks/use-document';
+import { useDocumentValue } from '@/hooks/use-document';
 import { useEditorStore } from '@/hooks/use-editor-store';
 import { useTranslator } from '@/hooks/use-translator';
 
@@ -45,7 +46,6 @@ export function CourseToolbar({ onShowTools }: { onShowTools: () => void }) {
         <ToolButton icon="shapes-outline" label={t('course.toolbar.tools')} onPress={onShowTools} />
         <ActionButton
           label={t('course.toolbar.export')}
-
           onPress={() => navigate('Export', { courseId: editorStore.getState().activeCourseId })}
         />
       </View>
@@ -56,9 +56,10 @@ export function CourseToolbar({ onShowTools }: { onShowTools: () => void }) {
 function CourseTotals() {
   const translator = useTranslator();
   const { navigate } = useNavigation();
-  const document = useOpenDocument();
-  const courseId = useEditorStore((state) => state.activeCourseId);
-  if (courseId === null) return null;
+  const courseId = useActiveCourseId();
+  // The toolbar is hidden on the master map, where no edit should render it.
+  const document = useDocumentValue((openDocument) => (courseId === null ? null : openDocument));
+  if (courseId === null || !document) return null;
 
   return (
     <View style={styles.totals}>

@@ -64,16 +64,26 @@ function useIsPanelVisible(): boolean {
   });
 }
 
+/** Both toolbars stay mounted, because mounting one costs as much as drawing a course. */
 function ActiveToolbar() {
+  const styles = useStyles(createStyles);
   const isCourse = useActiveCourseId() !== null;
   const isShowingTools = useEditorStore((state) => state.isShowingTools);
   const setShowingTools = useEditorStore((state) => state.setShowingTools);
   const hasAreaOptions = useEditorStore(({ tool }) => tool === 'mask' || tool === 'outOfBounds');
+  const hasCourseToolbar = isCourse && !isShowingTools;
 
-  if (hasAreaOptions) return <AreaOptions />;
-  if (!isCourse) return <ToolGrid />;
-  if (isShowingTools) return <ToolGrid onClose={() => setShowingTools(false)} />;
-  return <CourseToolbar onShowTools={() => setShowingTools(true)} />;
+  return (
+    <>
+      {hasAreaOptions && <AreaOptions />}
+      <View style={(hasAreaOptions || hasCourseToolbar) && styles.hidden}>
+        <ToolGrid canClose={isCourse && isShowingTools} />
+      </View>
+      <View style={(hasAreaOptions || !hasCourseToolbar) && styles.hidden}>
+        <CourseToolbar onShowTools={() => setShowingTools(true)} />
+      </View>
+    </>
+  );
 }
 
 const createStyles = (palette: Palette) =>

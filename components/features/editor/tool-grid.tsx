@@ -18,12 +18,13 @@ const TOOL_ROWS = [
 
 type MainTool = (typeof TOOL_ROWS)[number][number];
 
-/** `onClose` adds a button that returns to the course toolbar. */
-export function ToolGrid({ onClose }: { onClose?: () => void }) {
+/** `canClose` adds a button that returns to the course toolbar. */
+export function ToolGrid({ canClose }: { canClose: boolean }) {
   const { t } = useTranslator();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const { applyOutcome, getContext } = useEditorActions();
   const armTool = useEditorStore((state) => state.armTool);
+  const setShowingTools = useEditorStore((state) => state.setShowingTools);
   const hasMenuTool = useEditorStore(
     ({ tool }) =>
       tool !== null && tool !== 'move' && !TOOL_ROWS.flat().some((main) => main === tool),
@@ -67,7 +68,13 @@ export function ToolGrid({ onClose }: { onClose?: () => void }) {
             onPress={() => setMenuOpen(true)}
           />
         )}
-        {onClose && <ToolButton icon="checkmark" label={t('common.done')} onPress={onClose} />}
+        {canClose && (
+          <ToolButton
+            icon="checkmark"
+            label={t('common.done')}
+            onPress={() => setShowingTools(false)}
+          />
+        )}
       </View>
       <MoreToolsMenu isOpen={isMenuOpen} onClose={() => setMenuOpen(false)} />
     </View>
