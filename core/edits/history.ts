@@ -25,7 +25,7 @@ export function recordEdit(
   const isMerged = mergeKey !== null && mergeKey === history.mergeKey;
   const past = isMerged
     ? history.past
-    : [...history.past, history.present].slice(-MAX_UNDO_STEP_COUNT);
+    : [...history.past, createSnapshot(history.present)].slice(-MAX_UNDO_STEP_COUNT);
   return { past, present, future: [], mergeKey };
 }
 
@@ -43,7 +43,7 @@ export function undoEdit(history: EditHistory): EditHistory {
   return {
     past: past.slice(0, -1),
     present: restoreSnapshot(snapshot, present),
-    future: [present, ...future],
+    future: [createSnapshot(present), ...future],
     mergeKey: null,
   };
 }
@@ -53,11 +53,16 @@ export function redoEdit(history: EditHistory): EditHistory {
   const [snapshot, ...future] = history.future;
   if (!snapshot) return history;
   return {
-    past: [...past, present],
+    past: [...past, createSnapshot(present)],
     present: restoreSnapshot(snapshot, present),
     future,
     mergeKey: null,
   };
+}
+
+/** Derived values are cached by a document's identity, and the history must not retain them. */
+function createSnapshot(document: MapDocument): MapDocument {
+  return { ...document };
 }
 
 /** An export cannot be undone, so its record is carried over. */
