@@ -39,7 +39,7 @@ export function placeNumbers(
   { pageSize, area, blockedAreas, symbolIndex, segmentIndex }: NumberSurroundings,
 ): PlacedNumber[] {
   const labelled = geometry.symbols.filter((symbol) => symbol.label !== '');
-  const rectIndex = createSpatialIndex<Rect>(pageSize, labelled.length, 5 * fontSize);
+  const rectIndex = createSpatialIndex<Rect>(pageSize, labelled.length, 2 * fontSize);
   blockedAreas.forEach((rect) => rectIndex.insertItem(rect, rect));
   const legAngles = getLegAngles(geometry);
 

@@ -10,7 +10,6 @@ import type { Point, Rect, Size } from '@/types/geometry';
 import type { PlacedSymbol } from './course-geometry';
 import { getSegmentClearance, type Segment } from './leg-paths';
 
-const DIRECTION_COUNT = 24;
 const PREFERRED_DIRECTION_DEGREES = -30;
 
 /** Gaps as fractions of the font size. A number is nearer to its own circle than to any other. */
@@ -28,12 +27,11 @@ const CONTACT_PENALTY = 10;
 /** Trigonometry differs between JavaScript engines in the last bits, which must not decide a tie. */
 const TIE_TOLERANCE = 1e-9;
 
-/** Unit vectors, alternating to both sides of the preferred direction. */
-const DIRECTIONS: Point[] = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
-  const stepCount = Math.ceil(index / 2) * (index % 2 === 0 ? 1 : -1);
-  const angle = convertToRadians(PREFERRED_DIRECTION_DEGREES + (stepCount * 360) / DIRECTION_COUNT);
-  return { x: Math.cos(angle), y: Math.sin(angle) };
-});
+/** Among more circles than this no position is likely to be free, so a coarse search is enough. */
+const MAX_UNCROWDED_SYMBOL_COUNT = 16;
+
+const FINE_DIRECTIONS = listDirections(24);
+const COARSE_DIRECTIONS = listDirections(6);
 
 /** One number and what lies near it, in paper millimetres. */
 interface NumberSearch {
@@ -67,7 +65,9 @@ export function findNumberBounds(search: NumberSearch): Rect {
     getOverflow(getSearchArea(symbol, size, fontSize), area) > 0;
   let bestBounds = createCentredRect(symbol.centre, size);
   let bestPenalty = Infinity;
-  for (const direction of sortDirections(search.legAngles)) {
+  const isCrowded = search.symbols.length > MAX_UNCROWDED_SYMBOL_COUNT;
+  const directions = isCrowded ? COARSE_DIRECTIONS : FINE_DIRECTIONS;
+  for (const direction of sortDirections(directions, search.legAngles)) {
     const bounds = getTangentRect(symbol.centre, clearRadius, direction, size);
     const areaPenalty = canLeaveArea ? getGapPenalty(-getOverflow(bounds, area), 0) : 0;
     const penalty = areaPenalty + getObstaclePenalty(bounds, search, bestPenalty - areaPenalty);
@@ -80,10 +80,21 @@ export function findNumberBounds(search: NumberSearch): Rect {
   return bestBounds;
 }
 
-/** Furthest from any leg first. Ties keep the order of `DIRECTIONS`. */
-function sortDirections(legAngles: readonly number[]): Point[] {
-  if (legAngles.length === 0) return DIRECTIONS;
-  const ranked = DIRECTIONS.map((direction, index) => ({ direction, index, alignment: -1 }));
+/** Unit vectors, alternating to both sides of the preferred direction. */
+function listDirections(directionCount: number): Point[] {
+  return Array.from({ length: directionCount }, (_, index) => {
+    const stepCount = Math.ceil(index / 2) * (index % 2 === 0 ? 1 : -1);
+    const angle = convertToRadians(
+      PREFERRED_DIRECTION_DEGREES + (stepCount * 360) / directionCount,
+    );
+    return { x: Math.cos(angle), y: Math.sin(angle) };
+  });
+}
+
+/** Furthest from any leg first. Ties keep the order of `directions`. */
+function sortDirections(directions: Point[], legAngles: readonly number[]): Point[] {
+  if (legAngles.length === 0) return directions;
+  const ranked = directions.map((direction, index) => ({ direction, index, alignment: -1 }));
   for (const angle of legAngles) {
     const legX = Math.cos(angle);
     const legY = Math.sin(angle);

@@ -44,7 +44,7 @@ export function buildOverprint(
 ): Overprint {
   const { size: pageSize, resolved } = context;
   const { symbols } = geometry;
-  const minCellSize = 4 * resolved.layout.circleMm;
+  const minCellSize = 2 * resolved.layout.circleMm;
   const symbolIndex = createSpatialIndex<PlacedSymbol>(pageSize, symbols.length, minCellSize);
   symbols.forEach((symbol) => symbolIndex.insertItem(symbol, getCircleBounds(symbol)));
 

@@ -17,7 +17,9 @@ interface DrawnPage {
   paths: Map<PlacedSymbol, string>;
 }
 
-const getLatestPage = createLatestValueCache<DrawnPage>();
+// Showing a course must not evict the master map's paths, of which there are many more.
+const getLatestMasterPage = createLatestValueCache<DrawnPage>();
+const getLatestCoursePage = createLatestValueCache<DrawnPage>();
 
 /** Batches of one stroke per colour. */
 export function buildSymbolStrokes(
@@ -46,6 +48,7 @@ function updateSymbolPaths(
   symbols: readonly PlacedSymbol[],
   symbolIndex: SpatialIndex<PlacedSymbol>,
 ): ReadonlyMap<PlacedSymbol, string> {
+  const getLatestPage = resolved.course ? getLatestCoursePage : getLatestMasterPage;
   const page = getLatestPage([resolved.layout.circleMm, resolved.finish], () => ({
     symbols: [],
     paths: new Map(),
@@ -53,7 +56,8 @@ function updateSymbolPaths(
   const findNeighbours = (symbol: PlacedSymbol) => symbolIndex.findItems(getCircleBounds(symbol));
   const changedSymbols = listChangedItems(page.symbols, symbols);
   changedSymbols.forEach((symbol) => page.paths.delete(symbol));
-  for (const symbol of new Set(changedSymbols.flatMap(findNeighbours))) {
+  const isMostlyNew = changedSymbols.length >= symbols.length;
+  for (const symbol of isMostlyNew ? symbols : new Set(changedSymbols.flatMap(findNeighbours))) {
     page.paths.set(symbol, formatCutSymbolPath(resolved, symbol, findNeighbours(symbol)));
   }
   page.symbols = symbols;
