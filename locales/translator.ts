@@ -63,7 +63,10 @@ export function createTranslator(
   const i18n = new I18n({ [language]: catalogue }, { locale: language });
   // French uses the singular for zero.
   i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
-  const t: Translator['t'] = (key, params) => i18n.t(key, params);
+  // A screen has dozens of fixed labels, and each lookup parses its key and copies the options.
+  const fixedMessages: Partial<Record<MessageKey, string>> = {};
+  const t: Translator['t'] = (key, params) =>
+    params ? i18n.t(key, params) : (fixedMessages[key] ??= i18n.t<string>(key));
 
   // Constructing an Intl formatter is slow on Hermes, so each one is created once.
   const dateFormat = new Intl.DateTimeFormat(dateLocale, {

@@ -74,14 +74,15 @@ function findLabelAt(model: CanvasModel, touch: CanvasTouch, touchRadius: number
   for (const { overlayId, outline } of getOverlayRegions(model, ['text', 'symbol'])) {
     labels.push({ item: { kind: 'overlay', overlayId }, bounds: getBoundingRect(outline) });
   }
-  for (const { controlId, bounds } of numbers) {
-    labels.push({ item: { kind: 'number', controlId }, bounds });
+  const getLabelDistance = ({ bounds }: { bounds: Rect }) => getDistanceToRect(point, bounds);
+  const number = findMinItem(numbers, getLabelDistance, tolerance);
+  if (number) {
+    labels.push({ item: { kind: 'number', controlId: number.controlId }, bounds: number.bounds });
   }
   if (title) labels.push({ item: { kind: 'title' }, bounds: title });
   if (descriptionPanel)
     labels.push({ item: { kind: 'descriptionPanel' }, bounds: descriptionPanel });
-  const label = findMinItem(labels, ({ bounds }) => getDistanceToRect(point, bounds), tolerance);
-  return label?.item ?? null;
+  return findMinItem(labels, getLabelDistance, tolerance)?.item ?? null;
 }
 
 /** Of several areas under the touch, the smallest: it could not be reached otherwise. */

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@/core/collections';
 import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
 import { formatRectPath } from '@/core/scene/path-data';
 import type { MapDocument } from '@/types/document';
@@ -38,7 +39,8 @@ export function buildDescriptionSheet(
   resolved: ResolvedCourse,
   options: DescriptionSheetOptions,
 ): DescriptionSheet {
-  const { columns, cellMm, size } = layOutSheet(resolved, options);
+  const { rows, rowsPerColumn, cellMm, size } = layOutSheet(resolved, options);
+  const columns = splitIntoChunks(rows, rowsPerColumn);
   return { shapes: drawColumns(columns, cellMm, { document, resolved, ...options }), size };
 }
 
@@ -50,7 +52,8 @@ export function buildDescriptionColumns(
 ): DescriptionSheet[] {
   const { cellMm, style, maxHeight } = options;
   const maxSize = { width: Infinity, height: maxHeight };
-  return layOutSheet(resolved, { cellMm, style, maxSize }).columns.map((rows) => ({
+  const sheet = layOutSheet(resolved, { cellMm, style, maxSize });
+  return splitIntoChunks(sheet.rows, sheet.rowsPerColumn).map((rows) => ({
     shapes: drawColumns([rows], cellMm, { document, resolved, ...options }),
     size: { width: ROW_CELL_COUNTS[style] * cellMm, height: rows.length * cellMm },
   }));

@@ -1,4 +1,3 @@
-import { splitIntoChunks } from '@/core/collections';
 import type { Size } from '@/types/geometry';
 import type { DescriptionStyle } from '@/types/layout';
 import type { ResolvedCourse } from '@/types/resolved-course';
@@ -23,7 +22,8 @@ export interface SheetLayoutOptions {
 }
 
 interface SheetLayout {
-  columns: SheetRow[][];
+  rows: SheetRow[];
+  rowsPerColumn: number;
   cellMm: number;
   size: Size;
 }
@@ -49,10 +49,10 @@ export function layOutSheet(resolved: ResolvedCourse, options: SheetLayoutOption
   }
   const rows = truncateRows(allRows, getCapacity(cellMm));
   const columnCount = Math.max(1, Math.ceil(rows.length / getMaxRowCount(cellMm)));
-  const rowCount = Math.ceil(rows.length / columnCount);
-  const columns = splitIntoChunks(rows, rowCount);
-  const widthCells = columns.length * columnPitchCells - COLUMN_GAP_CELLS;
-  return { columns, cellMm, size: { width: widthCells * cellMm, height: rowCount * cellMm } };
+  const rowsPerColumn = Math.ceil(rows.length / columnCount);
+  const widthCells = Math.ceil(rows.length / rowsPerColumn) * columnPitchCells - COLUMN_GAP_CELLS;
+  const size = { width: widthCells * cellMm, height: rowsPerColumn * cellMm };
+  return { rows, rowsPerColumn, cellMm, size };
 }
 
 function truncateRows(rows: SheetRow[], capacity: number): SheetRow[] {

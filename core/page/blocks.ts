@@ -1,5 +1,6 @@
 import { createRectFromSize } from '@/core/geometry/rect';
 import { getFitFactor, scaleSize } from '@/core/geometry/size';
+import { createDependencyCache } from '@/core/memoize';
 import { clampNumber, sumNumbers } from '@/core/numbers';
 import { INK_BLACK, PAPER_WHITE } from '@/core/scene/colours';
 import { formatRectPath } from '@/core/scene/path-data';
@@ -72,12 +73,14 @@ export function placeBlockAt(block: Block, position: Point, area: Rect): PlacedB
   return { block, bounds: { x, y, ...size } };
 }
 
+const getCachedShape = createDependencyCache<Shape>();
+
 export function buildBlockShape({ block, bounds }: PlacedBlock, isOverImage: boolean): Shape {
   const scale = bounds.width / block.size.width;
-  return {
+  return getCachedShape(block, [scale, bounds.x, bounds.y, isOverImage], () => ({
     kind: 'group',
     key: block.key,
     transform: [scale, 0, 0, scale, bounds.x, bounds.y],
     shapes: block.buildShapes(isOverImage),
-  };
+  }));
 }

@@ -1,3 +1,4 @@
+import { listChangedItems } from '@/core/collections';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { doesCourseUseControl, findControl, findCourse } from '@/core/document/queries';
 import { updateCourse } from '@/core/edits/course-edits';
@@ -28,8 +29,8 @@ export function updateSavedFrames(previous: MapDocument, edited: MapDocument): M
 /** Leaves out a new course, and one whose frame the edit itself has set. */
 function listAffectedCourses(previous: MapDocument, edited: MapDocument): Course[] {
   const affectsAll = SHARED_FIELDS.some((field) => edited[field] !== previous[field]);
-  const changedControls = previous.controls.filter(
-    (control) => findControl(edited, control.id) !== control,
+  const changedControls = listChangedItems(previous.controls, edited.controls).filter(
+    ({ id }) => findControl(previous, id) !== findControl(edited, id),
   );
   return edited.courses.filter((course) => {
     const previousCourse = findCourse(previous, course.id);

@@ -1,3 +1,4 @@
+import { createLatestValueCache } from '@/core/memoize';
 import { INK_BLACK } from '@/core/scene/colours';
 import { formatRectPath } from '@/core/scene/path-data';
 import { measureText } from '@/core/scene/text-metrics';
@@ -25,8 +26,17 @@ export function formatScaleCaption(scaleDenominator: number | null, { t }: Trans
   return scaleDenominator === null ? t('page.notToScale') : `1:${scaleDenominator}`;
 }
 
+/** Formatting a date is a slow call into the platform on Hermes. */
+const getCachedBlock = createLatestValueCache<Block>();
+
 /** The scale and the date, over a scale bar when the map is calibrated. */
-export function createScaleBlock({ frame, date, translator }: PageContext): Block {
+export function createScaleBlock(context: PageContext): Block {
+  const { frame, date, translator } = context;
+  const dependencies = [frame.scaleDenominator, date?.toDateString(), translator];
+  return getCachedBlock(dependencies, () => layOutScaleBlock(context));
+}
+
+function layOutScaleBlock({ frame, date, translator }: PageContext): Block {
   const caption = [
     formatScaleCaption(frame.scaleDenominator, translator),
     ...(date ? [translator.formatDate(date)] : []),

@@ -2,6 +2,7 @@ import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
 import { formatSheetDistance } from '@/core/descriptions/sheet-header';
 import { getMapTitle } from '@/core/document/queries';
 import { createRectFromSize, doRectsOverlap } from '@/core/geometry/rect';
+import { createLatestValueCache } from '@/core/memoize';
 import { getAnchorOnPaper } from '@/core/overprint/map-symbols';
 import { wrapText } from '@/core/scene/text-metrics';
 import { DETAIL_SEPARATOR } from '@/core/text';
@@ -23,6 +24,8 @@ const MIN_SUBTITLE_SIZE_MM = 3.2;
 /** In multiples of the font size: about 45 characters. */
 const MAX_LINE_LENGTH_EM = 22;
 
+const getCachedTitleBlock = createLatestValueCache<Block>();
+
 /** The map's title over the course's name, length and time. */
 export function createTitleBlock(context: PageContext): Block {
   const { document, resolved, pageSize } = context;
@@ -30,10 +33,14 @@ export function createTitleBlock(context: PageContext): Block {
   const titleSize = (pageSize ? Math.min(titlePt, MAX_SLOT_TITLE_PT) : titlePt) * MM_PER_POINT;
   const subtitleSize = Math.max(titleSize * SUBTITLE_SIZE_RATIO, MIN_SUBTITLE_SIZE_MM);
   const maxWidth = getMaxLineWidth(context, titleSize);
-  return createTextBlock('title', [
-    ...wrapLines(getMapTitle(document), maxWidth, titleSize, true),
-    ...wrapLines(listCourseDetails(context).join(DETAIL_SEPARATOR), maxWidth, subtitleSize, false),
-  ]);
+  const title = getMapTitle(document);
+  const subtitle = listCourseDetails(context).join(DETAIL_SEPARATOR);
+  return getCachedTitleBlock([title, subtitle, titleSize, maxWidth], () =>
+    createTextBlock('title', [
+      ...wrapLines(title, maxWidth, titleSize, true),
+      ...wrapLines(subtitle, maxWidth, subtitleSize, false),
+    ]),
+  );
 }
 
 /** A text that touches the page is moved wholly onto it. Each block's key is its overlay's id. */
