@@ -4,6 +4,7 @@ import { checkMap } from '@/core/check/check-map';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { addControl, deleteControl, moveControl } from '@/core/edits/control-edits';
 import { moveVisit } from '@/core/edits/visit-edits';
+import { buildMapPage } from '@/core/page/map-page';
 import { createRandomSource } from '@/core/random';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { parseMapFile } from '@/test/fixtures/map-files';
@@ -11,6 +12,8 @@ import { applyRandomEdit, createEditStepsArbitrary } from '@/test/fixtures/rando
 import { readFixture } from '@/test/support/library';
 import { buildDocumentFromPositions, buildPage, PAGE_OPTIONS } from '@/test/support/map-page';
 import { createTestServices } from '@/test/support/test-services';
+
+const EDITING_OPTIONS = { ...PAGE_OPTIONS, isEditing: true };
 
 /** A copy shares no object with `versions`, so no cached value applies to it. */
 function expectSameAsUncached(versions, derive) {
@@ -34,6 +37,16 @@ describe('after each of any sequence of edits', () => {
     checkRandomEdits((document) => document.courses.map(({ id }) => resolveCourse(document, id)));
   });
 
+  test('the cached master map equals an uncached one', () => {
+    checkRandomEdits((document) => buildMapPage(document, null, EDITING_OPTIONS).scene);
+  });
+
+  test('the first course’s cached page equals an uncached one', () => {
+    checkRandomEdits(
+      (document) => buildMapPage(document, document.courses[0]?.id ?? null, EDITING_OPTIONS).scene,
+    );
+  });
+
   test('cached findings equal uncached ones', () => {
     checkRandomEdits((document) => checkMap(document, PAGE_OPTIONS.translator));
   });
@@ -45,7 +58,7 @@ test('a course is not resolved again when a control is added to the master map',
   expect(resolveCourse(edited, 'Blue')).toBe(resolveCourse(document, 'Blue'));
 });
 
-describe('reused numbers on a dense page equal newly placed ones', () => {
+describe('reused circles and numbers on a dense page equal newly drawn ones', () => {
   const random = createRandomSource(7);
   const pickPoint = () => ({ x: 100 + random() * 500, y: 100 + random() * 400 });
   const positions = Array.from({ length: 90 }, pickPoint).map(({ x, y }) => [x, y]);
@@ -54,10 +67,32 @@ describe('reused numbers on a dense page equal newly placed ones', () => {
     ['moving controls', (map, index) => moveControl(map, `c${index}`, pickPoint())],
     ['deleting controls', (map, index) => deleteControl(map, `c${index}`)],
     ['reordering controls', (map, index) => moveVisit(map, 'Blue', 89 - index, 0)],
+    [
+      'resizing the circles',
+      (map, index) => ({ ...map, layout: { ...map.layout, circleMm: 4 + (index % 3) } }),
+    ],
     ['moving the title', (map, index) => ({ ...map, titlePos: { x: 4 * index, y: 4 * index } })],
   ])('after %s', (_name, applyEdit) => {
     const versions = [buildDocumentFromPositions(positions, { mode: 'score' })];
     for (let index = 0; index < 30; index++) versions.push(applyEdit(versions.at(-1), index));
-    expectSameAsUncached(versions, (document) => buildPage(document).regions.numbers);
+    expectSameAsUncached(versions, (document) => buildPage(document).scene);
   });
+});
+
+test('a control placed apart from 300 others changes only its batch of circles and its number', () => {
+  const positions = Array.from({ length: 300 }, (_, index) => [
+    200 + (index % 20) * 30,
+    200 + Math.floor(index / 20) * 30,
+  ]);
+  const document = buildDocumentFromPositions(positions);
+  const listShapes = (map) => buildMapPage(map, null, EDITING_OPTIONS).scene.layers.at(-1).shapes;
+  const initialShapes = listShapes(document);
+
+  const shapes = listShapes(addControl(document, 'new', 'control', { x: 1000, y: 700 }));
+
+  expect(shapes.filter((shape) => !initialShapes.includes(shape)).map(({ key }) => key)).toEqual([
+    'symbols-6-#A0289C-casing',
+    'symbols-6-#A0289C',
+    'new',
+  ]);
 });

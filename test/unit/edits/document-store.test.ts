@@ -1,5 +1,5 @@
 import { createDocumentStore } from '@/store/document-store';
-import { buildDocument } from '@/test/fixtures/documents';
+import { buildControl, buildDocument } from '@/test/fixtures/documents';
 
 const NOW = '2027-02-03T10:00:00.000Z';
 
@@ -10,6 +10,7 @@ function openStore() {
     ...store.getState(),
     renameMap: (name, mergeKey) =>
       store.getState().applyEdit((map) => ({ ...map, name }), mergeKey),
+    getEditError: () => store.getState().editError,
     getHistory: () => store.getState().history,
   };
 }
@@ -48,4 +49,23 @@ test('undo keeps the export record', () => {
   recordExport({ Blue: 'hash' });
   undoLastEdit();
   expect(getHistory().present.exportedPageHashes).toEqual({ Blue: 'hash' });
+});
+
+test.each([
+  ['a map field', (map) => ({ ...map, metresPerPixel: -1 }), 'metresPerPixel'],
+  ['a missing field', ({ paper, ...map }) => map, 'paper'],
+  ['a nested field', (map) => ({ ...map, layout: { ...map.layout, circleMm: NaN } }), 'circleMm'],
+  ['a new control', (map) => ({ ...map, controls: [buildControl('A', NaN, 5)] }), 'x'],
+])('an edit with an invalid value in %s is rejected after a valid edit', (_name, edit, field) => {
+  const { renameMap, applyEdit, getEditError } = openStore();
+  renameMap('Forest');
+  expect(applyEdit(edit)).toBe(false);
+  expect(getEditError().params.field).toBe(field);
+});
+
+test('an edit that repeats an id is rejected on every attempt', () => {
+  const { applyEdit } = openStore();
+  const controls = [buildControl('A', 5, 5), buildControl('A', 9, 9)];
+  const repeatId = (map) => ({ ...map, controls });
+  expect([applyEdit(repeatId), applyEdit(repeatId)]).toEqual([false, false]);
 });
