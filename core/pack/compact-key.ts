@@ -27,10 +27,17 @@ const NAME_FONT_SIZE = 4;
 const FACTS_FONT_SIZE = 2.8;
 const CODE_FONT_SIZE = 6;
 
-/** A row of small boxes for each course, in visit order, for marking cards at a glance. */
-export function buildCompactKey(courseIds: readonly string[], options: SheetOptions): Scene[] {
+/** A row of small boxes per course, in visit order, for marking cards. Yields after each course. */
+export function* buildCompactKey(
+  courseIds: readonly string[],
+  options: SheetOptions,
+): Generator<void, Scene[], undefined> {
   const { document, translator } = options;
-  const cards = courseIds.map((courseId) => getCardContent(document, courseId, true, translator));
+  const cards: CardContent[] = [];
+  for (const courseId of courseIds) {
+    cards.push(getCardContent(document, courseId, true, translator));
+    yield;
+  }
   const body = getBodyRect(options);
   const nameWidths = cards.map(({ title }) => measureText(title, NAME_FONT_SIZE, true));
   const labelWidth = clampNumber(Math.max(...nameWidths), MIN_LABEL_WIDTH_MM, body.width / 3);
@@ -65,6 +72,7 @@ export function buildCompactKey(courseIds: readonly string[], options: SheetOpti
       y += height;
     });
     y += COURSE_GAP_MM;
+    yield;
   }
   const bodies = splitIntoChunks(columns, columnCount).map((pageColumns) => pageColumns.flat());
 

@@ -2,13 +2,16 @@ import { getCardContent, type CardContent } from '@/core/card/card-content';
 import { addMarginCard, listMarginCardLayouts } from '@/core/card/margin-card';
 import { getMapPageSize } from '@/core/export/sheet-paper';
 import { isLandscape, transposeSize } from '@/core/geometry/size';
+import { listPageScenes } from '@/core/page/course-scenes';
+import { drawMapPage } from '@/core/page/map-page';
+import type { PageLayout } from '@/core/page/page-layout';
 import { getPaperSizeMm } from '@/core/page/paper';
 import type { MapsPerSheet, PackSettings, PrintContext } from '@/types/export';
 import type { Size } from '@/types/geometry';
 import type { PaperFormat } from '@/types/layout';
 import type { Scene } from '@/types/scene';
 
-import { createSlotBuilder } from './map-slot';
+import { createSlotPlanner } from './map-slot';
 
 export const MAPS_PER_SHEET_OPTIONS: readonly MapsPerSheet[] = [1, 2, 4];
 
@@ -17,7 +20,8 @@ export type HandoutException = 'cutOff' | 'fewerPerSheet' | 'separateCard';
 /** What one team gets for one course. */
 export interface Handout {
   card: CardContent;
-  mapScenes: Scene[];
+  /** Deferred, because the search for a scale needs only the layout. */
+  drawMapScenes: () => Scene[];
   /** Less than requested when the course needs a larger part of the sheet. */
   mapsPerSheet: MapsPerSheet;
   hasCardOnMap: boolean;
@@ -26,22 +30,26 @@ export interface Handout {
 }
 
 /** Keeps the scale and the whole course. Falls back to a larger slot, then to a separate card. */
-export function buildHandout(
+export function planHandout(
   courseId: string,
   settings: PackSettings,
   { document, translator, date }: PrintContext,
 ): Handout {
   const card = getCardContent(document, courseId, false, translator);
   const mapOptions = { translator, date, copierMode: settings.copierMode };
-  const { buildScenes, buildCompleteScenes } = createSlotBuilder(document, courseId, mapOptions);
+  const { layOutSlot, findCompleteLayout } = createSlotPlanner(document, courseId, mapOptions);
   const prefersLandscape = isLandscape(getMapPageSize(document, courseId));
 
-  const buildScenesWithCard = (slotSize: Size) => {
-    for (const layout of listMarginCardLayouts(card, slotSize)) {
-      const scenes = buildCompleteScenes(layout.mapArea);
-      if (scenes) return addMarginCard(scenes, card, layout, translator);
+  const planMapWithCard = (slotSize: Size) => {
+    for (const cardLayout of listMarginCardLayouts(card, slotSize)) {
+      const layout = findCompleteLayout(cardLayout.mapArea);
+      if (layout) return () => addMarginCard(drawScenes(layout), card, cardLayout, translator);
     }
     return null;
+  };
+  const planMap = (slotSize: Size) => {
+    const layout = findCompleteLayout(slotSize);
+    return layout && (() => drawScenes(layout));
   };
 
   const sheetDivisions = MAPS_PER_SHEET_OPTIONS.filter(
@@ -50,14 +58,19 @@ export function buildHandout(
   for (const hasCardOnMap of settings.cards === 'onMap' ? [true, false] : [false]) {
     for (const mapsPerSheet of sheetDivisions) {
       for (const size of getSlotSizes(settings.paperFormat, mapsPerSheet, prefersLandscape)) {
-        const mapScenes = hasCardOnMap ? buildScenesWithCard(size) : buildCompleteScenes(size);
-        if (mapScenes) return { card, mapScenes, mapsPerSheet, hasCardOnMap, isCutOff: false };
+        const drawMapScenes = hasCardOnMap ? planMapWithCard(size) : planMap(size);
+        if (!drawMapScenes) continue;
+        return { card, drawMapScenes, mapsPerSheet, hasCardOnMap, isCutOff: false };
       }
     }
   }
   const [sheetSize] = getSlotSizes(settings.paperFormat, 1, prefersLandscape);
-  const mapScenes = buildScenes(sheetSize);
-  return { card, mapScenes, mapsPerSheet: 1, hasCardOnMap: false, isCutOff: true };
+  const drawMapScenes = () => drawScenes(layOutSlot(sheetSize));
+  return { card, drawMapScenes, mapsPerSheet: 1, hasCardOnMap: false, isCutOff: true };
+}
+
+function drawScenes(layout: PageLayout) {
+  return listPageScenes(drawMapPage(layout));
 }
 
 /** How `handout` differs from what `settings` ask for. */

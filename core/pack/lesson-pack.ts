@@ -3,6 +3,7 @@ import { buildTableCard } from '@/core/card/table-card';
 import { resolveCourse } from '@/core/course/resolve-course';
 import { areMostLandscape, getMapPageSize } from '@/core/export/sheet-paper';
 import { isLandscape, transposeSize } from '@/core/geometry/size';
+import { createDependencyCache } from '@/core/memoize';
 import { buildSolutionScene } from '@/core/page/course-scenes';
 import { getPaperSizeMm } from '@/core/page/paper';
 import { imposeScenes, repeatScenes } from '@/core/scene/imposition';
@@ -14,9 +15,9 @@ import { buildCompactKey } from './compact-key';
 import { buildControlMarkers } from './control-markers';
 import { buildFlagList, buildFlagMap } from './flag-pages';
 import {
-  buildHandout,
   getSlotSizes,
   listHandoutExceptions,
+  planHandout,
   type Handout,
   type HandoutException,
 } from './handout';
@@ -29,18 +30,31 @@ export interface LessonPack {
   exceptions: Record<HandoutException, string[]>;
 }
 
+interface DrawnHandout extends Handout {
+  mapScenes: Scene[];
+  cardScenes: Scene[];
+}
+
+/** Keyed by the screen's `PrintContext`, so the pages are released when the screen closes. */
+const getCachedHandouts = createDependencyCache<Map<string, DrawnHandout>>();
+
 /** The participants' sheets, then the teacher's. Yields after each course and each section. */
 export function* buildLessonPack(
   settings: PackSettings,
-  { document, translator, date }: PrintContext,
+  printContext: PrintContext,
 ): Generator<void, LessonPack, undefined> {
+  const { document, translator, date } = printContext;
   const context = { document: applyPackSettings(document, settings), translator, date };
-  const handouts: Handout[] = [];
-  const cards: Scene[] = [];
+  const handoutsById = getCachedHandouts(
+    printContext,
+    listHandoutSettings(settings),
+    () => new Map(),
+  );
+  const handouts: DrawnHandout[] = [];
   for (const courseId of settings.courseIds) {
-    const handout = buildHandout(courseId, settings, context);
+    const handout = handoutsById.get(courseId) ?? drawHandout(courseId, settings, context);
+    handoutsById.set(courseId, handout);
     handouts.push(handout);
-    cards.push(...repeatScenes(buildSeparateCard(handout, settings, context), settings.copyCount));
     yield;
   }
   const exceptions = listExceptions(handouts, settings);
@@ -48,13 +62,31 @@ export function* buildLessonPack(
 
   const pageSize = chooseSheetSize(handouts, settings);
   const maps = handouts.flatMap(({ mapScenes }) => repeatScenes(mapScenes, settings.copyCount));
+  const cards = handouts.flatMap(({ cardScenes }) => repeatScenes(cardScenes, settings.copyCount));
   const teacherSections = yield* buildTeacherSections(handouts, settings, { ...context, pageSize });
   const sections = [maps, cards, ...teacherSections];
   return { pages: sections.flatMap((scenes) => imposeScenes(pageSize, scenes)), exceptions };
 }
 
+/** The values of all settings but those that cannot change a course's handout. */
+function listHandoutSettings(settings: PackSettings): unknown[] {
+  const { includeAnswerKey, includeFlagList, includeTeamGrid, includeMarkers, ...rest } = settings;
+  const { courseIds, copyCount, teamCount, ...handoutSettings } = rest;
+  return Object.values(handoutSettings);
+}
+
+function drawHandout(
+  courseId: string,
+  settings: PackSettings,
+  context: PrintContext,
+): DrawnHandout {
+  const handout = planHandout(courseId, settings, context);
+  const cardScenes = buildSeparateCard(handout, settings, context);
+  return { ...handout, mapScenes: handout.drawMapScenes(), cardScenes };
+}
+
 /** The orientation that leaves most maps upright. Halving a sheet swaps its orientation. */
-function chooseSheetSize(handouts: readonly Handout[], { paperFormat }: PackSettings) {
+function chooseSheetSize(handouts: readonly DrawnHandout[], { paperFormat }: PackSettings) {
   const sheetShapes = handouts.flatMap(({ mapScenes, mapsPerSheet }) =>
     mapsPerSheet === 2 ? mapScenes.map(transposeSize) : mapScenes,
   );
@@ -84,7 +116,7 @@ function* buildTeacherSections(
   const flagOptions = { ...options, document: keepUsedControls(document, courseIds) };
   const sections: Scene[][] = [];
   if (settings.includeAnswerKey) {
-    sections.push(buildCompactKey(courseIds, options));
+    sections.push(yield* buildCompactKey(courseIds, options));
     for (const courseId of courseIds) {
       const prefersLandscape = isLandscape(getMapPageSize(document, courseId));
       const [pageSize] = getSlotSizes(paperFormat, 1, prefersLandscape);

@@ -2,7 +2,7 @@ import { getPrintFrame } from '@/core/page/print-frame';
 import { getNextSmallerScale } from '@/core/page/round-scale';
 import type { PackSettings, PrintContext } from '@/types/export';
 
-import { buildHandout, listHandoutExceptions } from './handout';
+import { listHandoutExceptions, planHandout } from './handout';
 import { applyPackSettings } from './pack-document';
 
 /** Beyond this, the circles cover the detail that they mark. */
@@ -36,7 +36,7 @@ export function* findPackScale(
 function* doAllHandoutsFit(settings: PackSettings, context: PrintContext) {
   const document = applyPackSettings(context.document, settings);
   for (const courseId of settings.courseIds) {
-    const handout = buildHandout(courseId, settings, { ...context, document });
+    const handout = planHandout(courseId, settings, { ...context, document });
     yield;
     if (listHandoutExceptions(handout, settings).length > 0) return false;
   }

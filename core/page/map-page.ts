@@ -45,7 +45,7 @@ export function buildMapPage(
   courseId: string | null,
   options: MapPageOptions,
 ): MapPage {
-  const page = drawExercisePages(layOutPage(document, courseId, options));
+  const page = drawMapPage(layOutPage(document, courseId, options));
   if (!options.isEditing) return page;
   previousEditorPage = {
     ...page,
@@ -55,14 +55,19 @@ export function buildMapPage(
   return previousEditorPage;
 }
 
-function drawExercisePages(layout: PageLayout): MapPage {
+/** The regions that `drawMapPage` gives, except the numbers, at a fraction of its cost. */
+export function getLayoutRegions(layout: PageLayout): PageRegions {
+  const { context } = layout;
+  if (listMemoryCards(context).length > 0) return NO_REGIONS;
+  return buildPageRegions(layout, placeCourse(context), []);
+}
+
+export function drawMapPage(layout: PageLayout): MapPage {
   const { context, content } = layout;
   const { exercise, frame, isEditing, showSolution } = context;
-  if (exercise?.kind === 'memory' && !showSolution && !isEditing) {
-    const [scene, ...extraScenes] = buildCutOutSheets(
-      context,
-      createMemoryCards(context, exercise),
-    );
+  const memoryCards = listMemoryCards(context);
+  if (memoryCards.length > 0) {
+    const [scene, ...extraScenes] = buildCutOutSheets(context, memoryCards);
     if (scene) return { scene, extraScenes, frame, regions: NO_REGIONS };
   }
   if (exercise?.kind === 'puzzle' && !showSolution) {
@@ -74,6 +79,13 @@ function drawExercisePages(layout: PageLayout): MapPage {
     return { ...page, extraScenes: [...pieceScenes, ...page.extraScenes] };
   }
   return drawPage(layout);
+}
+
+/** The cards that a participant gets instead of the map, if any. */
+function listMemoryCards(context: PageContext) {
+  const { exercise, showSolution, isEditing } = context;
+  const replacesMap = exercise?.kind === 'memory' && !showSolution && !isEditing;
+  return replacesMap ? createMemoryCards(context, exercise) : [];
 }
 
 function drawPage(layout: PageLayout, cutOutLayers: readonly SceneLayer[] = []): MapPage {

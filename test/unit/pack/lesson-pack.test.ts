@@ -6,6 +6,7 @@ import { createPackSettings } from '@/core/pack/pack-settings';
 import { PAPER_FORMATS } from '@/core/page/paper';
 import { paintScene } from '@/core/scene/svg-painter';
 import { buildLessonDocument, createPrintContext } from '@/test/fixtures/lessons';
+import { findByKey } from '@/test/support/map-page';
 import { listPrintedLabels, listPrintedTexts, runToCompletion } from '@/test/support/printed-pages';
 
 const NO_TEACHER_PAGES = {
@@ -230,5 +231,37 @@ describe.each(['line', 'score', 'star'])('a %s course with hidden codes', (mode)
       buildTeacherPages(document, { includeAnswerKey: true }),
     );
     expect(first).not.toEqual(second);
+  });
+});
+
+describe('after a change of settings on one screen', () => {
+  function buildPacksAroundChange(changes) {
+    const document = buildLessonDocument();
+    const context = createPrintContext(document);
+    const settings = { ...createPackSettings(document, null), ...NO_TEACHER_PAGES };
+    const [before, after] = [settings, { ...settings, ...changes }].map((packSettings) =>
+      runToCompletion(buildLessonPack(packSettings, context)),
+    );
+    return { document, before, after };
+  }
+
+  test.each([
+    { hideCodes: true },
+    { copierMode: true },
+    { cards: 'table' },
+    { mapsPerSheet: 2 },
+    { paperFormat: 'A3' },
+    { scaleDenominator: 10_000 },
+    { copyCount: 3 },
+  ])('the pack with %o equals a newly built one', (changes) => {
+    const { document, after } = buildPacksAroundChange(changes);
+    expect(after).toEqual(buildPack(document, { ...NO_TEACHER_PAGES, ...changes }));
+  });
+
+  test('more copies draw no course again', () => {
+    const { before, after } = buildPacksAroundChange({ copyCount: 3 });
+    const legsBefore = findByKey(before.pages[0], 'legs');
+    expect(legsBefore).toMatchObject({ kind: 'path' });
+    expect(findByKey(after.pages[0], 'legs')).toBe(legsBefore);
   });
 });
