@@ -6,9 +6,12 @@ import {
   getButton,
   openBlueCourse,
   openExportScreen,
+  openFirstCourse,
+  pollSavedMap,
   tapButton,
   test,
 } from '@/test/support/browser';
+import { buildDocumentFromPositions } from '@/test/support/map-page';
 
 async function locateDragHandle(page, code) {
   const handle = page.getByRole('img', { name: `Drag ${code}` });
@@ -46,6 +49,43 @@ test('acceptance check 2: dragging C to first renumbers the course and its answe
   }
   const [card] = await exportPages(page, 'Card');
   expect(card.text).toMatch(/1\s+33\s+2\s+31\s+3\s+32/);
+});
+
+test('the open control order requests no animation frames', async ({ page }) => {
+  await openBlueCourse(page);
+  await tapButton(page, 'Control order');
+  await locateDragHandle(page, 31);
+  // Frame ids are consecutive, so the difference counts every other request in between.
+  const countOtherRequests = async () => {
+    const firstId = await new Promise((resolve) => {
+      const id = requestAnimationFrame(() => setTimeout(resolve, 100, id));
+    });
+    return requestAnimationFrame(() => {}) - firstId - 1;
+  };
+
+  await expect.poll(() => page.evaluate(countOtherRequests)).toBe(0);
+});
+
+test('a row held at the end of the control order scrolls the list', async ({ page }) => {
+  const positions = Array.from({ length: 16 }, (_, index) => [100 + 50 * index, 300]);
+  await openFirstCourse(page, buildDocumentFromPositions(positions));
+  await tapButton(page, 'Control order');
+  const firstRow = await locateDragHandle(page, 31);
+  const actions = await page.getByRole('button', { name: 'Add from list' }).boundingBox();
+
+  await dragFinger(
+    page,
+    firstRow,
+    { x: firstRow.x, y: actions.y - 10 },
+    {
+      holdMs: 400,
+      beforeLift: () => expect(page.getByRole('img', { name: 'Drag 46' })).toBeInViewport(),
+    },
+  );
+
+  await pollSavedMap(page, ({ courses }) => courses[0].controlIds.indexOf('c0')).toBeGreaterThan(
+    11,
+  );
 });
 
 test('acceptance check 5: score mode draws no legs and shows codes', async ({ page }) => {

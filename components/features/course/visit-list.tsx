@@ -19,6 +19,7 @@ export function VisitList({ course }: { course: Course }) {
   const { rows, selectedRow, finishLeg } = list;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [isPickerOpen, setPickerOpen] = useState(false);
+  const [draggedKey, setDraggedKey] = useState<string | null>(null);
   const moveSelectedRow = (offset: number) => {
     const fromIndex = selectedRow?.listIndex ?? 0;
     if (rows[fromIndex + offset]) list.moveRow(fromIndex, fromIndex + offset);
@@ -43,6 +44,12 @@ export function VisitList({ course }: { course: Course }) {
           activeItemScale={1.02}
           overDrag="vertical"
           scrollableRef={scrollViewRef}
+          // Once enabled, the grid runs a callback on every frame until a drag ends.
+          autoScrollEnabled={draggedKey !== null}
+          onDragStart={({ key }) => setDraggedKey(key)}
+          onActiveItemDropped={({ key }) =>
+            setDraggedKey((latest) => (latest === key ? null : latest))
+          }
           onDragEnd={({ fromIndex, toIndex }) => list.moveRow(fromIndex, toIndex)}
           renderItem={({ item }) => (
             <VisitListRow
