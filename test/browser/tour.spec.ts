@@ -1,6 +1,11 @@
 import { expect, test } from '@/test/support/browser';
 
-import { listAxeViolations, listControls, listOverflowingElements } from './tour/page-audits';
+import {
+  countAnimationFrameRequests,
+  listAxeViolations,
+  listControls,
+  listOverflowingElements,
+} from './tour/page-audits';
 import { TOUR_SEGMENTS } from './tour/segments';
 import { createTourDriver, waitUntilIdle } from './tour/tour-driver';
 import { listYogaDifferences } from './tour/yoga-audit';
@@ -35,6 +40,12 @@ for (const [segmentName, runSegment] of Object.entries(TOUR_SEGMENTS)) {
       await runSegment(createTourDriver(page, { language: 'en', inspectCheckpoint: () => {} }));
       // Blob and data URLs have no host.
       expect([...hosts].filter(Boolean)).toEqual([new URL(baseURL).host]);
+    });
+
+    test('a screen at rest requests no animation frames', async ({ page }) => {
+      const inspectCheckpoint = (checkpointName) =>
+        expect.poll(() => countAnimationFrameRequests(page), checkpointName).toBe(0);
+      await runSegment(createTourDriver(page, { language: 'en', inspectCheckpoint }));
     });
 
     test("controls keep their size under the phones' layout engine", async ({ page }) => {

@@ -50,3 +50,16 @@ export function listOverflowingElements(page) {
       .map((element) => element.ariaLabel ?? element.textContent);
   }, CONTROL_SELECTOR);
 }
+
+/** Request ids are consecutive, so a gap between two of ours counts the app's own requests. */
+export function countAnimationFrameRequests(page) {
+  return page.evaluate(async () => {
+    const waitForFrame = () =>
+      new Promise((resolve) => {
+        const requestId = requestAnimationFrame(() => resolve(requestId));
+      });
+    await waitForFrame();
+    const firstId = await waitForFrame();
+    return (await waitForFrame()) - firstId - 1;
+  });
+}
