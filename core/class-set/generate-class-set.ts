@@ -26,11 +26,11 @@ export function* generateClassSetInSteps(
 ): Generator<number, GeneratedSet> {
   const random = createRandomSource(request.seed);
   const site = selectSite(document, request, random);
-  const graph = yield* buildLegGraph(document, site);
+  const isStar = request.kind === 'starRotation';
+  const graph = yield* buildLegGraph(document, site, { hasInnerLegs: !isStar });
   const plans = planCourses(request, site.controls.length);
   const targetLength = site.targetPixels && site.targetPixels * graph.unitsPerPixel;
 
-  const isStar = request.kind === 'starRotation';
   const lengthTolerance = LENGTH_TOLERANCES[request.kind];
   const courses = isStar
     ? yield* planStarRotation(graph, plans, targetLength, random)

@@ -56,7 +56,11 @@ export const UNITS_PER_SITE_DIAGONAL = 100_000;
 const CLEARANCE_FRACTION = 0.03;
 
 /** Yields after each node, because testing every leg against out-of-bounds areas is slow. */
-export function* buildLegGraph(document: MapDocument, site: Site): Generator<number, LegGraph> {
+export function* buildLegGraph(
+  document: MapDocument,
+  site: Site,
+  { hasInnerLegs }: { hasInnerLegs: boolean },
+): Generator<number, LegGraph> {
   const controls = site.controls.map(createNode);
   const start = createNode(site.start, controls.length);
   const finish = createNode(site.finish, controls.length + 1);
@@ -73,7 +77,7 @@ export function* buildLegGraph(document: MapDocument, site: Site): Generator<num
     clearancePixels: diagonal * CLEARANCE_FRACTION,
   };
   for (const from of controls) {
-    for (const to of nodes.slice(from.index)) {
+    for (const to of hasInnerLegs ? nodes.slice(from.index) : [start, finish]) {
       const leg = createLeg(document, graph, from, to);
       from.legs[to.index] = leg;
       to.legs[from.index] = leg;

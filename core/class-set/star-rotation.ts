@@ -7,6 +7,7 @@ import { TIER_FACTORS, type CoursePlan } from './request';
 
 const PASS_COUNT = 40;
 const STEPS_PER_VISIT = 25;
+const STEPS_PER_YIELD = 2000;
 /** Costs here are in squared percent of length. */
 const INITIAL_TEMPERATURE = 40;
 const COOLING_FACTOR = 0.85;
@@ -26,6 +27,7 @@ export function* planStarRotation(
     createRotatedCourse(graph, plan, Math.floor((index * graph.controls.length) / plans.length)),
   );
   for (const node of courses.flatMap(getDraftControls)) node.useCount++;
+  const visitors = indexVisitors(courses);
   const stepCount = STEPS_PER_VISIT * sumNumbers(plans.map(({ controlCount }) => controlCount));
   const pickItem = <Item>(items: Item[]) => items[Math.floor(random() * items.length)]!;
 
@@ -38,16 +40,11 @@ export function* planStarRotation(
       const course = pickItem(courses);
       const round = 1 + Math.floor(random() * (course.route.length - 2));
       const node = pickItem(graph.controls);
-      const otherCourse = courses.find((other) => other.route[round] === node);
-      tryAssignment(
-        graph,
-        { course, round, node, otherCourse },
-        standardLength,
-        temperature * random(),
-      );
+      const assignment = { course, round, node, visitorsByNode: visitors[round]! };
+      tryAssignment(graph, assignment, standardLength, temperature * random());
+      if (step % STEPS_PER_YIELD === 0) yield (pass + step / stepCount) / PASS_COUNT;
     }
     temperature *= COOLING_FACTOR;
-    yield (pass + 1) / PASS_COUNT;
   }
   return courses;
 }
@@ -61,25 +58,38 @@ function createRotatedCourse(graph: LegGraph, plan: CoursePlan, offset: number):
   };
 }
 
+/** The courses at each control, by round and node index. */
+function indexVisitors(courses: DraftCourse[]): DraftCourse[][][] {
+  const visitors: DraftCourse[][][] = [];
+  for (const course of courses) {
+    course.route.forEach(({ index }, round) => {
+      const visitorsByNode = (visitors[round] ??= []);
+      (visitorsByNode[index] ??= []).push(course);
+    });
+  }
+  return visitors;
+}
+
 function getOutAndBackLength(graph: LegGraph, node: GraphNode): number {
   return 2 * getLeg(graph.start, node).length;
 }
 
-/** Assigns `node` to `course` in `round`. If `otherCourse` has it, the two swap controls. */
+/** Assigns `node` to `course` in `round`. If another course has it, the two swap controls. */
 interface Assignment {
   course: DraftCourse;
   round: number;
   node: GraphNode;
-  otherCourse: DraftCourse | undefined;
+  visitorsByNode: DraftCourse[][];
 }
 
 function tryAssignment(
   graph: LegGraph,
-  { course, round, node, otherCourse }: Assignment,
+  { course, round, node, visitorsByNode }: Assignment,
   standardLength: number,
   maxCostIncrease: number,
 ): void {
   const previousNode = course.route[round]!;
+  const otherCourse = visitorsByNode[node.index]?.[0];
   if (course.route.includes(node) || otherCourse?.route.includes(previousNode)) return;
   const lengthChange = getOutAndBackLength(graph, node) - getOutAndBackLength(graph, previousNode);
   const sideEffectCost = otherCourse
@@ -88,9 +98,14 @@ function tryAssignment(
   const costChange = getLengthCostChange(course, lengthChange, standardLength) + sideEffectCost;
   if (costChange > maxCostIncrease) return;
 
+  const previousVisitors = visitorsByNode[previousNode.index]!;
+  const nodeVisitors = (visitorsByNode[node.index] ??= []);
+  previousVisitors.splice(previousVisitors.indexOf(course), 1);
+  nodeVisitors[0] = course;
   course.route[round] = node;
   course.length += lengthChange;
   if (otherCourse) {
+    previousVisitors.push(otherCourse);
     otherCourse.route[round] = previousNode;
     otherCourse.length -= lengthChange;
   } else {
