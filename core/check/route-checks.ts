@@ -26,22 +26,27 @@ export function checkRoute(document: MapDocument, resolved: ResolvedCourse): Fin
 
   for (const overlay of listCourseOverlays(document, courseId)) {
     if (overlay.kind !== 'outOfBounds') continue;
-    const area = measureArea(overlay.geometry);
-    for (const { from, to } of resolved.legs.filter((leg) => doesLegViolateArea(leg, area))) {
+    for (const { from, to } of getViolationFinder(overlay.geometry)(resolved.legs)) {
       findings.push({ kind: 'outOfBounds', controlIds: [from.id, to.id], courseIds: [courseId] });
     }
   }
   return findings;
 }
 
+/** Cached per area and course, so that moving one area does not test the others again. */
+const getViolationFinder = memoizeByIdentity((geometry: OverlayGeometry) => {
+  const area = measureArea(geometry);
+  return memoizeByIdentity((legs: Leg[]) => legs.filter((leg) => doesLegViolateArea(leg, area)));
+});
+
 /** The outline with an outer and an inner circle, which decide most legs without an edge test. */
-const measureArea = memoizeByIdentity((geometry: OverlayGeometry) => {
+function measureArea(geometry: OverlayGeometry) {
   const outline = getGeometryOutline(geometry);
   const centre = getRectCentre(getBoundingRect(outline));
   const outerRadius = Math.max(...outline.map((point) => getDistance(centre, point)));
   const innerRadius = isPointInPolygon(centre, outline) ? getDistanceToOutline(centre, outline) : 0;
   return { outline, centre, outerRadius, innerRadius };
-});
+}
 
 /** A marked route, or a crossing point inside the area, is a permitted way through it. */
 function doesLegViolateArea(leg: Leg, area: ReturnType<typeof measureArea>): boolean {

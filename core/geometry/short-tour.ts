@@ -12,13 +12,10 @@ export function findShortTour<Node extends Point>(
   points: readonly Node[],
   finish: Node | null,
 ): Node[] {
-  const remaining = new Set(points);
+  const remaining = [...new Set(points)];
   const tour = start ? [start] : [];
-  while (remaining.size > 0) {
-    const next = findNearestPoint(tour.at(-1) ?? { x: 0, y: 0 }, remaining);
-    if (!next) break;
-    remaining.delete(next);
-    tour.push(next);
+  while (remaining.length > 0) {
+    tour.push(...remaining.splice(findNearestIndex(tour.at(-1) ?? { x: 0, y: 0 }, remaining), 1));
   }
   const lastMovableIndex = tour.length - 1;
   if (finish) tour.push(finish);
@@ -30,17 +27,21 @@ export function findShortTour<Node extends Point>(
   return tour;
 }
 
-function findNearestPoint<Node extends Point>(origin: Point, candidates: Set<Node>): Node | null {
-  let nearestPoint: Node | null = null;
-  let nearestDistance = Infinity;
-  for (const candidate of candidates) {
-    const distance = getDistance(origin, candidate);
-    if (distance <= nearestDistance) {
-      nearestPoint = candidate;
-      nearestDistance = distance;
+/** Runs once per pair of points, so it avoids a call and an iterator. */
+function findNearestIndex({ x, y }: Point, candidates: readonly Point[]): number {
+  let nearestIndex = 0;
+  let minSquaredDistance = Infinity;
+  for (let index = 0; index < candidates.length; index++) {
+    const candidate = candidates[index] as Point;
+    const dx = candidate.x - x;
+    const dy = candidate.y - y;
+    const squaredDistance = dx * dx + dy * dy;
+    if (squaredDistance <= minSquaredDistance) {
+      nearestIndex = index;
+      minSquaredDistance = squaredDistance;
     }
   }
-  return nearestPoint;
+  return nearestIndex;
 }
 
 /** Mutates `tour`, and returns whether it became shorter. */

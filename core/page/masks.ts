@@ -12,7 +12,7 @@ import { PAPER_WHITE } from '@/core/scene/colours';
 import { formatPolygonSetPath } from '@/core/scene/path-data';
 import type { MapDocument } from '@/types/document';
 import type { Matrix } from '@/types/geometry';
-import type { Overlay } from '@/types/overlay';
+import type { Overlay, OverlayGeometry } from '@/types/overlay';
 import type { PathShape, Shape } from '@/types/scene';
 
 /** Of the image's longer side. A mask that ends exactly at the image's edge leaves a hairline. */
@@ -39,9 +39,12 @@ export function getHiddenArea(
   exerciseMasks: Masks | null = null,
 ): PolygonSet {
   if (exerciseMasks) return computeHiddenArea(document, courseId, exerciseMasks);
+  // A course without masks of its own shares the master map's area.
+  const { windows, covers } = getOwnerMasks(document, courseId);
+  const ownerId = windows.length + covers.length > 0 ? courseId : null;
   const cache = getHiddenAreaCache(document.overlays);
-  const cacheKey = `${courseId}/${document.imageWidth}/${document.imageHeight}`;
-  const hiddenArea = cache.get(cacheKey) ?? computeHiddenArea(document, courseId, null);
+  const cacheKey = `${ownerId}/${document.imageWidth}/${document.imageHeight}`;
+  const hiddenArea = cache.get(cacheKey) ?? computeHiddenArea(document, ownerId, null);
   cache.set(cacheKey, hiddenArea);
   return hiddenArea;
 }
@@ -81,12 +84,16 @@ function computeHiddenArea(
   return hiddenParts.length > 1 ? unitePolygonSets(hiddenParts) : hiddenParts.flat();
 }
 
+const getMaskPolygons = memoizeByIdentity((geometry: OverlayGeometry) =>
+  createPolygonSet(getGeometryOutline(geometry)),
+);
+
 function getOwnerMasks({ overlays }: MapDocument, ownerId: string | null): Masks {
   const masks: Masks = { windows: [], covers: [] };
   for (const overlay of overlays) {
     if (overlay.courseId !== ownerId) continue;
     if (overlay.kind === 'mask') {
-      const polygons = createPolygonSet(getGeometryOutline(overlay.geometry));
+      const polygons = getMaskPolygons(overlay.geometry);
       // A window with no area would blank the whole map.
       if (polygons.length === 0) continue;
       if (overlay.maskInvert) masks.windows.push(polygons);

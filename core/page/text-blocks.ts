@@ -2,7 +2,7 @@ import { getCourseTotals, roundMinutes } from '@/core/course/course-totals';
 import { formatSheetDistance } from '@/core/descriptions/sheet-header';
 import { getMapTitle } from '@/core/document/queries';
 import { createRectFromSize, doRectsOverlap } from '@/core/geometry/rect';
-import { createLatestValueCache } from '@/core/memoize';
+import { createDependencyCache, createLatestValueCache } from '@/core/memoize';
 import { getAnchorOnPaper } from '@/core/overprint/map-symbols';
 import { wrapText } from '@/core/scene/text-metrics';
 import { DETAIL_SEPARATOR } from '@/core/text';
@@ -43,15 +43,20 @@ export function createTitleBlock(context: PageContext): Block {
   );
 }
 
+const getCachedTextBlock = createDependencyCache<Block>();
+
 /** A text that touches the page is moved wholly onto it. Each block's key is its overlay's id. */
 export function placeTextOverlays(context: PageContext): PlacedBlock[] {
   const { overlays, frame, size, printableArea } = context;
   return overlays
     .filter((overlay) => overlay.kind === 'text')
-    .map(({ id, text, fontPt, geometry }) => {
+    .map((overlay) => {
+      const { id, text, fontPt, geometry } = overlay;
       const fontSize = fontPt * MM_PER_POINT;
-      const lines = wrapLines(text, getMaxLineWidth(context, fontSize), fontSize, false);
-      const block = createTextBlock(id, lines);
+      const maxWidth = getMaxLineWidth(context, fontSize);
+      const block = getCachedTextBlock(overlay, [maxWidth], () =>
+        createTextBlock(id, wrapLines(text, maxWidth, fontSize, false)),
+      );
       const bounds = { ...getAnchorOnPaper(geometry, frame.imageToPaper), ...block.size };
       const isOnPage = doRectsOverlap(bounds, createRectFromSize(size));
       return isOnPage ? placeBlockAt(block, bounds, printableArea) : { block, bounds };

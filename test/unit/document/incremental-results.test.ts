@@ -5,6 +5,7 @@ import { resolveCourse } from '@/core/course/resolve-course';
 import { addControl, deleteControl, moveControl } from '@/core/edits/control-edits';
 import { moveVisit } from '@/core/edits/visit-edits';
 import { buildMapPage } from '@/core/page/map-page';
+import { getHiddenArea } from '@/core/page/masks';
 import { createRandomSource } from '@/core/random';
 import { buildDocumentWithCourse } from '@/test/fixtures/documents';
 import { parseMapFile } from '@/test/fixtures/map-files';
@@ -95,4 +96,17 @@ test('a control placed apart from 300 others changes only its batch of circles a
     'symbols-6-#A0289C',
     'new',
   ]);
+});
+
+test('a course without masks shares the hidden area of the master map', () => {
+  const geometry = {
+    shape: 'ellipse',
+    points: [
+      { x: 100, y: 100 },
+      { x: 400, y: 300 },
+    ],
+  };
+  const mask = { id: 'window', kind: 'mask', courseId: null, geometry, maskInvert: true };
+  const document = buildDocumentWithCourse({}, { overlays: [mask] });
+  expect(getHiddenArea(document, 'Blue')).toBe(getHiddenArea(document, null));
 });
