@@ -63,10 +63,14 @@ export function createTranslator(
   const i18n = new I18n({ [language]: catalogue }, { locale: language });
   // French uses the singular for zero.
   i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
-  // A screen has dozens of fixed labels, and each lookup parses its key and copies the options.
-  const fixedMessages: Partial<Record<MessageKey, string>> = {};
-  const t: Translator['t'] = (key, params) =>
-    params ? i18n.t(key, params) : (fixedMessages[key] ??= i18n.t<string>(key));
+  // `i18n.t` parses the key and copies its options on every call, so only plurals go through it.
+  const messages: Partial<Record<MessageKey, string | PluralMessage>> = {};
+  const t: Translator['t'] = (key, params = {}) => {
+    const message = (messages[key] ??= i18n.get(key));
+    return typeof message === 'string'
+      ? i18n.interpolate(i18n, message, params)
+      : i18n.t(key, params);
+  };
 
   // Constructing an Intl formatter is slow on Hermes, so each one is created once.
   const dateFormat = new Intl.DateTimeFormat(dateLocale, {
