@@ -6,6 +6,8 @@ export const FILE_HEADER_BYTE_COUNT = 256;
 const SIGNATURES: [RegExp, FileKind][] = [
   [/^PK(\x03\x04|\x05\x06)/, 'archive'],
   [/^(\xEF\xBB\xBF)?\s*[{[]/, 'json'],
+  // Behind a comment or a Markdown fence. The map reader then names that as the cause.
+  [/^(\xEF\xBB\xBF)?\s*(\/[/*]|#|```)[^{]*\{\s*"/, 'json'],
   [/^(\xFF\xD8\xFF|\x89PNG|GIF8|RIFF[^]{4}WEBP|BM[^]{4}\0{4}|II\*\0|MM\0\*|[^]{4}ftyp)/, 'image'],
 ];
 

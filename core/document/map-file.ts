@@ -58,6 +58,7 @@ function parseJson(text: string): unknown {
   // `trim` also removes a byte-order mark.
   const json = text.trim();
   if (json === '') throw new UserFacingError('storage.errors.emptyFile');
+  if (/^(\/[/*]|#|```)/.test(json)) throw new UserFacingError('storage.errors.leadingText');
   if (!json.startsWith('{')) throw new UserFacingError('storage.errors.notMapFile');
   try {
     return JSON.parse(json);

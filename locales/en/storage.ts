@@ -2,6 +2,7 @@ export const storage = {
   errors: {
     emptyFile: 'This file is empty.',
     notMapFile: 'This file is not a Pinpunch map.',
+    leadingText: 'This map file has other text before its first “{”. Remove it and try again.',
     truncated: 'This map file is cut short or damaged: it is not valid JSON.',
     missingField: 'This map file is damaged: “%{field}” is missing.',
     invalidField: 'This map file is damaged: “%{field}” cannot be %{value}.',

@@ -4,6 +4,8 @@ export const storage: Catalogue['storage'] = {
   errors: {
     emptyFile: 'Ce fichier est vide.',
     notMapFile: 'Ce fichier n’est pas une carte Pinpunch.',
+    leadingText:
+      'Ce fichier de carte contient du texte avant sa première « { ». Supprimez-le et réessayez.',
     truncated: 'Ce fichier de carte est tronqué ou endommagé : ce n’est pas du JSON valide.',
     missingField: 'Ce fichier de carte est endommagé : il manque « %{field} ».',
     invalidField: 'Ce fichier de carte est endommagé : « %{field} » ne peut pas valoir %{value}.',

@@ -114,3 +114,7 @@ test.each([
 ])('content is recognised as %s', (expectedKind, bytes) => {
   expect(detectFileKind(bytes)).toBe(expectedKind);
 });
+
+test('JSON behind a comment goes to the map reader', () => {
+  expect(detectFileKind(Buffer.from('// Park\n{\n  "name": "Park"}'))).toBe('json');
+});

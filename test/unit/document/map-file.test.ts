@@ -97,6 +97,8 @@ test('references to missing entities are removed and reported', () => {
 test.each([
   ['an empty file', '', /is empty/],
   ['a truncated file', stringifyMap({}).slice(0, 400), /cut short/],
+  ['a leading comment', `// Park\n${stringifyMap({})}`, /other text before/],
+  ['a Markdown fence', '```json\n' + stringifyMap({}) + '\n```', /other text before/],
   ['XML', '<?xml version="1.0"?><gpx/>', /not a Pinpunch map/],
   ['foreign JSON', '{"type":"FeatureCollection"}', /not a Pinpunch map/],
   ['foreign JSON with a schemaVersion', '{"schemaVersion":39,"panels":[]}', /not a Pinpunch map/],
