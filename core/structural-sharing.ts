@@ -25,6 +25,7 @@ export function isDeepEqual(a: unknown, b: unknown): boolean {
   let propertyCount = 0;
   for (const name in a) {
     if (a[name] !== b[name] && !isDeepEqual(a[name], b[name])) return false;
+    if (a[name] === undefined && !(name in b)) return false;
     propertyCount++;
   }
   return propertyCount === Object.keys(b).length;
