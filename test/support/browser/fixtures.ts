@@ -31,7 +31,8 @@ export const test = base.extend({
       const recordTap = (event) => {
         if (event.isPrimary) sessionStorage.tapCount = Number(sessionStorage.tapCount ?? 0) + 1;
       };
-      addEventListener('pointerdown', recordTap, true);
+      // Playwright stops a tap that missed a moving target at the window, and then repeats it.
+      document.addEventListener('pointerdown', recordTap, true);
     });
     await runTest({
       // NaN until the first tap, so a counter that never ran fails every comparison.
