@@ -25,6 +25,8 @@ interface ZoomableViewProps extends CanvasHandlers {
   magnifierImage?: DecodedImage | null;
   /** False when the parent places ZoomButtons itself. */
   hasZoomButtons?: boolean;
+  /** Shown in the top left corner, in the same direction as the zoom buttons. */
+  leadingButtons?: ReactNode;
   /** Draws the content in view points, typically with ImageLayerView and ViewportSvg. */
   children: (frame: ViewFrame) => ReactNode;
 }
@@ -37,6 +39,7 @@ export function ZoomableView(props: ZoomableViewProps) {
     contentRect,
     magnifierImage = null,
     hasZoomButtons = true,
+    leadingButtons,
     children,
     ...handlers
   } = props;
@@ -55,6 +58,7 @@ export function ZoomableView(props: ZoomableViewProps) {
   const commandsRef = useRef<ViewportCommands>(null);
   useImperativeHandle(commandsRef, () => commands, [commands]);
   useImperativeHandle(ref, () => commands, [commands]);
+  const buttonDirection = frame && isLetterboxed(contentRect, frame.size) && styles.buttonRow;
 
   return (
     <View style={styles.surface}>
@@ -87,9 +91,12 @@ export function ZoomableView(props: ZoomableViewProps) {
         </GestureDetector>
       </View>
       {frame && hasZoomButtons && (
-        <View style={[styles.buttons, isLetterboxed(contentRect, frame.size) && styles.buttonRow]}>
+        <View style={[styles.buttons, styles.trailing, buttonDirection]}>
           <ZoomButtons kind="floating" commandsRef={commandsRef} />
         </View>
+      )}
+      {leadingButtons && (
+        <View style={[styles.buttons, styles.leading, buttonDirection]}>{leadingButtons}</View>
       )}
     </View>
   );
@@ -126,6 +133,8 @@ function LiveTransform({ frame, liveViewport, children }: LiveTransformProps) {
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
   content: { width: '100%', height: '100%', pointerEvents: 'none' },
-  buttons: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, gap: SPACING.xs },
+  buttons: { position: 'absolute', top: SPACING.sm, gap: SPACING.xs },
+  leading: { left: SPACING.sm },
+  trailing: { right: SPACING.sm },
   buttonRow: { flexDirection: 'row' },
 });

@@ -47,6 +47,18 @@ export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
         label={t('editor.canvas')}
         contentRect={bounds}
         magnifierImage={decodedImage}
+        leadingButtons={
+          <>
+            <IconButton
+              kind="floating"
+              icon="list"
+              label={t('editor.controlList')}
+              onPress={() => setPanel({ kind: 'controlList' })}
+            />
+            <CheckButton kind="floating" courseId={courseId} />
+            <ZoomToControlsButton commandsRef={commandsRef} />
+          </>
+        }
         {...canvasHandlers}
       >
         {(frame) => (
@@ -62,16 +74,6 @@ export function EditorCanvas({ hasPrompts }: { hasPrompts: boolean }) {
           </>
         )}
       </ZoomableView>
-      <View style={styles.buttons}>
-        <IconButton
-          kind="floating"
-          icon="list"
-          label={t('editor.controlList')}
-          onPress={() => setPanel({ kind: 'controlList' })}
-        />
-        <CheckButton kind="floating" courseId={courseId} />
-        <ZoomToControlsButton commandsRef={commandsRef} />
-      </View>
       {isMissing && <MissingImageOverlay />}
       {hasPrompts && (
         <View style={styles.footer}>
@@ -108,17 +110,10 @@ const BUTTON_CLEARANCE = MIN_TOUCH_TARGET + 2 * SPACING.sm;
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     canvas: { flex: 1, overflow: 'hidden', backgroundColor: palette.inset },
-    buttons: {
-      position: 'absolute',
-      top: SPACING.sm,
-      left: SPACING.sm,
-      flexDirection: 'row',
-      gap: SPACING.xs,
-    },
     banner: {
       position: 'absolute',
       top: BUTTON_CLEARANCE,
-      left: SPACING.sm,
+      left: BUTTON_CLEARANCE,
       right: BUTTON_CLEARANCE,
       maxWidth: 420,
       borderRadius: RADII.lg,
